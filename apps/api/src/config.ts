@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+export const databaseConfigSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+});
+
+export const configSchema = databaseConfigSchema
+  .extend({
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().min(3),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    PROCESS_ROLE: z.enum(['all', 'http', 'jobs']).default('all'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    CORS_ORIGIN: z.string().optional(),
+
+    STORAGE_DIRECTORY: z.string().min(1).default('storage'),
+
+    LLM_BASE_URL: httpUrlSchema.optional(),
+    LLM_MODEL: z.string().optional(),
+    LLM_API_KEY: z.string().optional(),
+    LLM_CONTEXT_TOKENS: z.coerce.number().int().min(2048).default(4096),
+    LLM_TIMEOUT_MS: z.coerce.number().int().positive().default(300_000),
+
+    TRANSCRIPTION_BASE_URL: httpUrlSchema.optional(),
+    TRANSCRIPTION_MODEL: z.string().default('whisper-1'),
+    TRANSCRIPTION_API_KEY: z.string().optional(),
+  })
+  .refine((config) => !config.LLM_BASE_URL || config.LLM_MODEL, {
+    path: ['LLM_MODEL'],
+    error: 'LLM_MODEL is required when LLM_BASE_URL is set',
+  });
+
+export type Config = z.infer<typeof configSchema>;
+
+/** Parses `environment` with `schema`, or exits with a message that names each invalid variable. */
+export function readConfig<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv,
+): Output {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+  console.error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  process.exit(1);
+}

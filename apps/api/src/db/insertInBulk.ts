@@ -1,0 +1,45 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { QueryExecutor } from './connection';
+
+function joinWithCommas(fragments: SQL[]): SQL {
+  return sql.join(fragments, sql`, `);
+}
+
+function quoteColumn(field: string): SQL {
+  return sql`${sql.identifier(toSnakeCase(field))}`;
+}
+
+/**
+ * Inserts any number of rows through one JSON parameter. Drizzle's `values()` binds one parameter
+ * a value, which is slow for thousands of rows and fails above 65,535 values. An omitted field
+ * takes its column's constant default. On an `id` conflict, `overwrittenFields` are updated.
+ */
+export async function insertInBulk<Table extends PgTable>(
+  executor: QueryExecutor,
+  table: Table,
+  rows: Table['$inferInsert'][],
+  overwrittenFields: string[] = [],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns<PgTable>(table)).filter(
+    ([, column]) => !column.generated,
+  );
+  const defaults = Object.fromEntries(columns.map(([field, column]) => [field, column.default]));
+  const rowsJson = JSON.stringify(rows.map((row) => ({ ...defaults, ...row })));
+
+  const columnNames = columns.map(([field]) => quoteColumn(field));
+  const fieldTypes = columns.map(
+    ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+  );
+  const assignments = overwrittenFields.map(
+    (field) => sql`${quoteColumn(field)} = excluded.${quoteColumn(field)}`,
+  );
+
+  await executor.execute(sql`
+    insert into ${table} (${joinWithCommas(columnNames)})
+    select * from json_to_recordset(${rowsJson}::json) as new_rows (${joinWithCommas(fieldTypes)})
+    ${sql`on conflict (id) do update set ${joinWithCommas(assignments)}`.if(assignments.length > 0)}
+  `);
+}

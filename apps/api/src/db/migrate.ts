@@ -1,0 +1,14 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const database = drizzle(databaseUrl);
+  try {
+    await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } finally {
+    await database.$client.end();
+  }
+}

@@ -1,0 +1,34 @@
+import type { Citation, Passage } from './studyEngine';
+
+const MAX_SNIPPET_LENGTH = 400;
+
+function normalizeWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Cuts at a word boundary and adds no ellipsis, so that the result stays a verbatim quotation. */
+function truncateSnippet(snippet: string): string {
+  if (snippet.length <= MAX_SNIPPET_LENGTH) return snippet;
+  const boundaryIndex = snippet.lastIndexOf(' ', MAX_SNIPPET_LENGTH);
+  if (boundaryIndex > 0) return snippet.slice(0, boundaryIndex);
+  return Array.from(snippet).slice(0, MAX_SNIPPET_LENGTH).join('');
+}
+
+export function createCitation(passage: Passage, snippet: string): Citation {
+  return {
+    materialId: passage.materialId,
+    passageId: passage.id,
+    location: passage.location,
+    snippet: truncateSnippet(normalizeWhitespace(snippet)),
+  };
+}
+
+/** Returns a predicate that is true when a citation's snippet occurs in the passage it names. */
+export function createCitationValidator(passages: Passage[]): (citation: Citation) => boolean {
+  const passagesById = new Map(passages.map((passage) => [passage.id, passage]));
+  return ({ materialId, passageId, snippet }) => {
+    const passage = passagesById.get(passageId);
+    if (passage?.materialId !== materialId || snippet === '') return false;
+    return normalizeWhitespace(`${passage.heading ?? ''} ${passage.text}`).includes(snippet);
+  };
+}

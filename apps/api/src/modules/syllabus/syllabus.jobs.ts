@@ -1,0 +1,4 @@
+import type { Dependencies } from '../../dependencies';
+import type { JobHandlers } from '../../jobs/jobTypes';
+
+export const createSyllabusJobs: (dependencies: Dependencies) => JobHandlers = () => ({});

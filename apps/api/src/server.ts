@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createApp } from './app';
+import type { Config } from './config';
+import { connectDatabase } from './db/connection';
+import type { Adapters, Dependencies } from './dependencies';
+import { startJobQueue } from './jobs/jobQueue';
+import { healthRoutes } from './modules/health/health.routes';
+import { createJobHandlers, ROUTES } from './modules/registry';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+/** Long enough for a 50 MB upload at 250 kbit/s. Node's default is 5 minutes. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
+export interface RunningServer {
+  dependencies: Dependencies;
+  port: number;
+  stop: () => Promise<void>;
+}
+
+/** Starts the roles in `config.PROCESS_ROLE`. A jobs-only process serves GET /health alone. */
+export async function startServer(
+  config: Config,
+  adapters: Adapters,
+  routes = ROUTES,
+): Promise<RunningServer> {
+  const { logger } = adapters;
+  const database = connectDatabase(config.DATABASE_URL, logger);
+  const jobQueue = await startJobQueue(config.DATABASE_URL, adapters);
+  const dependencies: Dependencies = { ...adapters, config, database, jobQueue };
+
+  if (config.PROCESS_ROLE !== 'http') {
+    await jobQueue.startWorkers(createJobHandlers(dependencies));
+  }
+
+  const app = createApp(dependencies, config.PROCESS_ROLE === 'jobs' ? healthRoutes : routes);
+  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app).listen(config.PORT);
+  await once(httpServer, 'listening');
+  const { port } = httpServer.address() as AddressInfo;
+  logger.info({ port, role: config.PROCESS_ROLE }, 'Server started');
+
+  async function stopServer(): Promise<void> {
+    const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await once(httpServer.close(), 'close');
+    clearTimeout(timer);
+    await jobQueue.stop(SHUTDOWN_TIMEOUT_MS);
+    await database.$client.end();
+  }
+
+  return { dependencies, port, stop: stopServer };
+}
+
+/** Finishes open requests and running jobs, then exits, on SIGINT or SIGTERM. */
+export function stopOnSignal(server: RunningServer): void {
+  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(async () => {
+    server.dependencies.logger.info('Server stopping');
+    await server.stop();
+    process.exit(0);
+  });
+}

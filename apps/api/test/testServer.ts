@@ -1,0 +1,37 @@
+import supertest from 'supertest';
+import { afterAll, afterEach } from 'vitest';
+import { createFakeMailer } from '../dev/mailer.fake';
+import { startTemporaryServer } from '../dev/temporaryServer';
+import { createProductionAdapters } from '../src/adapters';
+import type { Adapters } from '../src/dependencies';
+import { startServer } from '../src/server';
+
+export const TEST_TIME = '2027-02-01T15:00:00.000Z';
+
+/** Starts a server on its own database for one test file. Call it at the top level of the file. */
+export async function startTestServer(
+  adapters: Partial<Adapters> = {},
+  environment: NodeJS.ProcessEnv = {},
+) {
+  const mailer = createFakeMailer();
+  let currentTime = TEST_TIME;
+  const server = await startTemporaryServer({ LOG_LEVEL: 'silent', ...environment }, (config) =>
+    startServer(config, {
+      ...createProductionAdapters(config),
+      mailer,
+      getCurrentTime: () => new Date(currentTime),
+      retryDelaysMs: [0, 0, 0],
+      ...adapters,
+    }),
+  );
+  const setCurrentTime = (time: string) => {
+    currentTime = time;
+  };
+  afterEach(() => setCurrentTime(TEST_TIME));
+  afterAll(() => server.stop());
+
+  const baseUrl = `http://127.0.0.1:${server.port}`;
+  return { ...server, baseUrl, mailer, setCurrentTime, request: supertest(baseUrl) };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
