@@ -215,6 +215,8 @@ CREATE TABLE "study_sets" (
 	"status" text DEFAULT 'ready' NOT NULL,
 	"error" text,
 	"content" jsonb,
+	"size" integer,
+	"topic_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint

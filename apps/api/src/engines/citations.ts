@@ -7,11 +7,11 @@ function normalizeWhitespace(text: string): string {
 }
 
 /** Cuts at a word boundary and adds no ellipsis, so that the result stays a verbatim quotation. */
-function truncateSnippet(snippet: string): string {
-  if (snippet.length <= MAX_SNIPPET_LENGTH) return snippet;
-  const boundaryIndex = snippet.lastIndexOf(' ', MAX_SNIPPET_LENGTH);
-  if (boundaryIndex > 0) return snippet.slice(0, boundaryIndex);
-  return Array.from(snippet).slice(0, MAX_SNIPPET_LENGTH).join('');
+export function truncateAtWord(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const boundaryIndex = text.lastIndexOf(' ', maxLength);
+  if (boundaryIndex > 0) return text.slice(0, boundaryIndex);
+  return text.slice(0, maxLength).replace(/\p{Surrogate}$/u, '');
 }
 
 export function createCitation(passage: Passage, snippet: string): Citation {
@@ -19,7 +19,7 @@ export function createCitation(passage: Passage, snippet: string): Citation {
     materialId: passage.materialId,
     passageId: passage.id,
     location: passage.location,
-    snippet: truncateSnippet(normalizeWhitespace(snippet)),
+    snippet: truncateAtWord(normalizeWhitespace(snippet), MAX_SNIPPET_LENGTH),
   };
 }
 

@@ -34,10 +34,14 @@ export const studySets = pgTable(
     status: text({ enum: STUDY_SET_STATUSES }).notNull().default('ready'),
     error: text({ enum: STUDY_SET_ERRORS }),
     content: jsonb().$type<ContentSection[]>(),
+    /** Not synced: the generation options, kept for retries. */
+    size: integer(),
+    topicIds: uuid().array().notNull().default([]),
     createdAt: instant().notNull(),
   },
   (table) => [createVersionIndex(table), index().on(table.classId)],
 );
+export type StudySetRow = typeof studySets.$inferSelect;
 
 const studySetChildColumns = {
   ...classChildColumns,

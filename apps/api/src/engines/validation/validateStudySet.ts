@@ -1,8 +1,104 @@
-import type { StudySetRequest, GeneratedStudySet } from '../studyEngine';
+import { randomInt } from 'node:crypto';
+import { createCitationValidator } from '../citations';
+import type {
+  Citation,
+  ContentSection,
+  GeneratedCard,
+  GeneratedQuestion,
+  GeneratedStudySet,
+  StudySetRequest,
+} from '../studyEngine';
+import { containsPhrase, normalizeText, removeDuplicates } from '../textMatching';
 
-export const validateStudySet: (
-  output: GeneratedStudySet,
-  request: StudySetRequest,
-) => GeneratedStudySet = () => {
-  throw new Error('validateStudySet is not implemented');
-};
+// The limits of the synced records, which the app pushes back after a review.
+const MAX_FRONT_LENGTH = 1000;
+const MAX_BACK_LENGTH = 4000;
+const MAX_TOPIC_NAME_LENGTH = 120;
+
+const MIN_CHOICE_COUNT = 3;
+const MAX_CHOICE_COUNT = 5;
+/** The phone grades a short answer by near-exact match. */
+export const MAX_SHORT_ANSWER_WORDS = 4;
+
+function isWithinLength(text: string, maxLength: number): boolean {
+  return text.trim() !== '' && text.length <= maxLength;
+}
+
+function isValidPair(prompt: string, answer: string): boolean {
+  return (
+    isWithinLength(prompt, MAX_FRONT_LENGTH) &&
+    isWithinLength(answer, MAX_BACK_LENGTH) &&
+    !containsPhrase(prompt, answer)
+  );
+}
+
+function isValidCard({ front, back, topicName }: GeneratedCard): boolean {
+  return isValidPair(front, back) && isWithinLength(topicName, MAX_TOPIC_NAME_LENGTH);
+}
+
+function hasOneCorrectChoice(choices: string[], answer: string): boolean {
+  const distinctChoices = new Set(choices.map(normalizeText));
+  return (
+    choices.length >= MIN_CHOICE_COUNT &&
+    choices.length <= MAX_CHOICE_COUNT &&
+    distinctChoices.size === choices.length &&
+    !distinctChoices.has('') &&
+    choices.includes(answer)
+  );
+}
+
+function isValidQuestion(question: GeneratedQuestion): boolean {
+  const { kind, prompt, choices, answer, explanation, topicName } = question;
+  const isGradable =
+    kind === 'mcq'
+      ? hasOneCorrectChoice(choices ?? [], answer)
+      : answer.split(' ').length <= MAX_SHORT_ANSWER_WORDS;
+  return (
+    isGradable &&
+    isValidPair(prompt, answer) &&
+    isWithinLength(explanation, MAX_BACK_LENGTH) &&
+    isWithinLength(topicName, MAX_TOPIC_NAME_LENGTH)
+  );
+}
+
+/** Inserts each choice at a uniformly random index, which makes all orders equally likely. */
+function shuffleChoices(question: GeneratedQuestion): GeneratedQuestion {
+  if (question.kind === 'short') return { ...question, choices: null };
+  const choices: string[] = [];
+  for (const choice of question.choices ?? []) {
+    choices.splice(randomInt(choices.length + 1), 0, choice);
+  }
+  return { ...question, choices };
+}
+
+function hasEntries({ points, keyTerms, selfChecks }: ContentSection): boolean {
+  return points.length + keyTerms.length + selfChecks.length > 0;
+}
+
+/** Drops every entry that is uncited, ungradable, a duplicate, or gives away its answer. */
+export function validateStudySet(
+  { cards, questions, content }: GeneratedStudySet,
+  { materials }: Pick<StudySetRequest, 'materials'>,
+): GeneratedStudySet {
+  const isValidCitation = createCitationValidator(materials.flatMap(({ passages }) => passages));
+  const isCited = (entry: { citation: Citation }): boolean => isValidCitation(entry.citation);
+
+  const validateSection = (section: ContentSection): ContentSection => ({
+    heading: section.heading,
+    points: removeDuplicates(section.points.filter(isCited), ({ text }) => normalizeText(text)),
+    keyTerms: removeDuplicates(section.keyTerms.filter(isCited), ({ term }) => normalizeText(term)),
+    selfChecks: section.selfChecks.filter(
+      (check) => isCited(check) && isValidPair(check.question, check.answer),
+    ),
+  });
+
+  return {
+    cards: removeDuplicates(cards.filter(isCited).filter(isValidCard), ({ front }) =>
+      normalizeText(front),
+    ),
+    questions: removeDuplicates(questions.filter(isCited).filter(isValidQuestion), ({ prompt }) =>
+      normalizeText(prompt),
+    ).map(shuffleChoices),
+    content: content?.map(validateSection).filter(hasEntries) ?? null,
+  };
+}

@@ -1,0 +1,85 @@
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+import type { QueryExecutor } from '../../db/connection';
+import { materials, type MaterialRow } from '../../db/schema/materials';
+import { passages } from '../../db/schema/passages';
+import { topics, type StudySetRow } from '../../db/schema/study';
+import type { StudySetRequest } from '../../engines/studyEngine';
+import { getMaterialTitle } from '../../engines/titles';
+import { ApiError } from '../../http/errors';
+import { listPassages } from '../materials/passages.service';
+
+type SourceIds = Pick<StudySetRow, 'classId' | 'sourceMaterialIds' | 'topicIds'>;
+
+interface SourceMaterial extends Pick<MaterialRow, 'id' | 'fileName' | 'status'> {
+  title: string;
+}
+
+interface Sources {
+  /** In the order of `sourceMaterialIds`. */
+  materials: SourceMaterial[];
+  topicNames: string[];
+}
+
+/** Omits records that are deleted or in another class. The caller checks who owns the class. */
+export async function findSources(
+  executor: QueryExecutor,
+  { classId, sourceMaterialIds, topicIds }: SourceIds,
+): Promise<Sources> {
+  const materialRows = await executor
+    .select({
+      id: materials.id,
+      fileName: materials.fileName,
+      status: materials.status,
+      heading: passages.heading,
+    })
+    .from(materials)
+    .leftJoin(passages, and(eq(passages.materialId, materials.id), eq(passages.passageIndex, 0)))
+    .where(
+      and(
+        inArray(materials.id, sourceMaterialIds),
+        eq(materials.classId, classId),
+        isNull(materials.deletedAt),
+      ),
+    );
+  const topicRows = await executor
+    .select({ name: topics.name })
+    .from(topics)
+    .where(and(inArray(topics.id, topicIds), eq(topics.classId, classId), isNull(topics.deletedAt)))
+    .orderBy(topics.name);
+
+  return {
+    materials: sourceMaterialIds
+      .flatMap((id) => materialRows.filter((row) => row.id === id))
+      .map(({ heading, ...row }) => ({ ...row, title: getMaterialTitle(row.fileName, heading) })),
+    topicNames: topicRows.map((row) => row.name),
+  };
+}
+
+export function assertSourcesReady(
+  { classId, sourceMaterialIds, topicIds }: SourceIds,
+  sources: Sources,
+): void {
+  for (const id of sourceMaterialIds) {
+    const status = sources.materials.find((material) => material.id === id)?.status;
+    if (!status) throw new ApiError('not_found', `Class ${classId} has no material with id ${id}`);
+    if (status !== 'ready') {
+      throw new ApiError('material_not_ready', `Material ${id} has status ${status}`);
+    }
+  }
+  if (sources.topicNames.length < topicIds.length) {
+    throw new ApiError('not_found', `topicIds has an id that is no topic of class ${classId}`);
+  }
+}
+
+export async function loadStudySetRequest(
+  executor: QueryExecutor,
+  studySet: StudySetRow,
+): Promise<StudySetRequest> {
+  const sources = await findSources(executor, studySet);
+  const loadedMaterials: StudySetRequest['materials'] = [];
+  for (const { id, fileName } of sources.materials) {
+    loadedMaterials.push({ id, fileName, passages: await listPassages(executor, id) });
+  }
+  const { type, size } = studySet;
+  return { type, size, materials: loadedMaterials, topicNames: sources.topicNames };
+}

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { vi } from 'vitest';
+import type { TestAccount } from './accounts';
+import { buildHeading, buildListItem } from './blocks';
+
+export const GEOLOGY_NOTES = [
+  buildHeading('Rocks and Rivers'),
+  buildHeading('Rock Types', { level: 2 }),
+  buildListItem('Basalt: a dark rock that forms when lava cools quickly'),
+  buildListItem('Granite: a coarse rock that forms when magma cools underground'),
+  buildListItem('Marble: a rock that forms when limestone is heated under pressure'),
+  buildListItem('Shale: a layered rock that forms from compacted mud'),
+  buildHeading('River Landforms', { level: 2 }),
+  buildListItem('Delta: a fan of sediment at the mouth of a river'),
+  buildListItem('Meander: a wide bend in the course of a river'),
+  buildListItem('Levee: a ridge of sediment along the bank of a river'),
+  buildListItem('Gorge: a narrow valley that a river cuts through hard ground'),
+];
+
+export function postStudySet(account: TestAccount, materialId: string, fields = {}) {
+  return account.request.post('/study-sets').send({
+    id: randomUUID(),
+    classId: account.classId,
+    type: 'flashcards',
+    sourceMaterialIds: [materialId],
+    ...fields,
+  });
+}
+
+/** Returns the set, with its cards and questions, once it is ready or failed. */
+export function waitUntilGenerated(account: TestAccount, studySetId: string) {
+  return vi.waitUntil(
+    async () => {
+      const { body } = await account.request.get(`/study-sets/${studySetId}`).expect(200);
+      return body.status !== 'generating' && body;
+    },
+    { timeout: 20_000, interval: 20 },
+  );
+}
+
+export async function createGeneratedSet(account: TestAccount, materialId: string, fields = {}) {
+  const { body } = await postStudySet(account, materialId, fields).expect(200);
+  return waitUntilGenerated(account, body.id);
+}
