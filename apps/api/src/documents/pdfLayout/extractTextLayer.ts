@@ -1,6 +1,96 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { Block } from '../blocks';
+import type { Block, SourceLocation } from '../blocks';
+import { extractAlignedTables } from './alignedTables';
+import { measureDocumentStyle, type DocumentStyle } from './documentStyle';
+import { getBounds } from './geometry';
+import { buildLines, type Line } from './lines';
+import { joinColumns } from './pageBreaks';
+import { readPages, type PageContent } from './readPages';
+import { extractRuledTables } from './ruledTables';
+import { findRunningLines } from './runningText';
+import { splitSequence } from './sequences';
+import { getTableRows, type Table } from './tableCells';
+import { buildTextBlocks } from './textBlocks';
+import { splitIntoColumns } from './textColumns';
 
-/** Returns the blocks of every page's text layer, in reading order. A scanned page has none. */
-export const extractTextLayer: (document: PDFDocumentProxy) => Promise<Block[]> = () =>
-  Promise.reject(new Error('extractTextLayer is not implemented'));
+const MIN_FULL_LINE_COUNT = 3;
+
+interface PageLayout extends PageContent {
+  ruledTables: Table[];
+  /** The text outside `ruledTables`. */
+  lines: Line[];
+}
+
+interface Column {
+  elements: (Line | Table)[];
+  right: number;
+}
+
+function isTable(element: Line | Table): element is Table {
+  return 'rows' in element;
+}
+
+function isLine(element: Line | Table): element is Line {
+  return !isTable(element);
+}
+
+function analyzePage(page: PageContent): PageLayout {
+  const { tables, remainingRuns } = extractRuledTables(page.runs, page.rules);
+  return { ...page, ruledTables: tables, lines: buildLines(remainingRuns) };
+}
+
+/** A page with few full lines does not show its right margin, so the left one is mirrored. */
+function findRightMargin(lines: Line[], pageWidth: number): number {
+  const { left, right } = getBounds(lines);
+  const fullLines = lines.filter((line) => right - line.right < line.fontSize);
+  return fullLines.length >= MIN_FULL_LINE_COUNT ? right : Math.max(right, pageWidth - left);
+}
+
+function arrangeColumns(page: PageLayout, runningLines: Set<Line>): Column[] {
+  const bodyRuns = page.lines
+    .filter((line) => !runningLines.has(line))
+    .flatMap((line) => line.runs)
+    .sort((first, second) => first.streamIndex - second.streamIndex);
+  if (bodyRuns.length === 0) return [{ elements: page.ruledTables, right: page.width }];
+
+  const linesByColumn = splitIntoColumns(bodyRuns, page.height).map(buildLines);
+  const columns = linesByColumn.map((lines) => ({
+    elements: extractAlignedTables(lines),
+    right: linesByColumn.length > 1 ? getBounds(lines).right : findRightMargin(lines, page.width),
+  }));
+  for (const table of page.ruledTables) {
+    const column = columns.find(({ right }) => right > table.left) ?? columns[0];
+    column?.elements.push(table);
+  }
+  return columns;
+}
+
+function buildBlocks(column: Column, location: SourceLocation, style: DocumentStyle): Block[] {
+  return splitSequence(
+    column.elements.toSorted((first, second) => first.top - second.top),
+    (element, previous) => isTable(element) || isTable(previous),
+  ).flatMap((group): Block[] =>
+    isTable(group[0])
+      ? [{ type: 'table', rows: getTableRows(group[0], style.compoundWords), location }]
+      : buildTextBlocks(group.filter(isLine), { style, location, columnRight: column.right }),
+  );
+}
+
+/**
+ * Returns the blocks of every page's text layer, in reading order. A scanned page has none.
+ * Open `document` with `maxImageSize: 0`, or reading its ruling lines also decodes its images.
+ */
+export async function extractTextLayer(document: PDFDocumentProxy): Promise<Block[]> {
+  const pages = (await readPages(document)).map(analyzePage);
+  const style = measureDocumentStyle(
+    pages.flatMap((page) => page.lines),
+    pages.flatMap((page) => page.runs),
+  );
+  const runningLines = findRunningLines(pages, style.bodyFontSize);
+  const blocksByColumn = pages.flatMap((page) =>
+    arrangeColumns(page, runningLines).map((column) =>
+      buildBlocks(column, { kind: 'page', value: page.pageNumber }, style),
+    ),
+  );
+  return joinColumns(blocksByColumn, style.compoundWords);
+}

@@ -1,0 +1,80 @@
+import { getBounds, getWidth, type Box } from './geometry';
+import { buildLines, type Line } from './lines';
+import { isWrappedLine, joinWrappedText } from './lineWrapping';
+import { splitSequence } from './sequences';
+import type { TextRun } from './textRuns';
+
+const KEY_COLUMN_COUNT = 3;
+const MAX_LINE_GAP_EM = 0.8;
+const BASELINE_TOLERANCE = 3;
+
+const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}|m|tu?|w|th|r|f)\b[.,]{0,2}`;
+const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?`;
+const DATE = String.raw`(?:${MONTH} ?\d\d?|\d\d?[ -]${MONTH}|\d\d?/\d\d?(?:/\d{2,4})?)`;
+/** A date, weekday or percentage on its own: a value that a row has only one of. */
+const ROW_KEY = new RegExp(
+  String.raw`^(?:(?:${WEEKDAY} ?)?${DATE}(?: \(?${WEEKDAY}\)?)?|${WEEKDAY}|[\d.]{1,5} ?%)$`,
+  'i',
+);
+
+export interface Cell {
+  runs: TextRun[];
+  /** The width that is available to the cell's text. */
+  width: number;
+}
+
+export interface Table extends Box {
+  rows: Cell[][];
+}
+
+export function isRowKey(text: string): boolean {
+  return ROW_KEY.test(text);
+}
+
+/** True if `keys` start at the top of the row, and each has other text on its baseline. */
+function areStackedKeys(keys: Line[], rowLines: Line[]): boolean {
+  const alignedLines = keys.map((key) =>
+    rowLines.find(
+      (line) => Math.abs(line.bottom - key.bottom) < BASELINE_TOLERANCE && line.segments.length > 1,
+    ),
+  );
+  return alignedLines[0] === rowLines[0] && !alignedLines.includes(undefined);
+}
+
+/** Splits a row that holds several unseparated rows, such as a week with a line for each date. */
+function splitStackedRows(row: Cell[]): Cell[][] {
+  const keys = row
+    .slice(0, KEY_COLUMN_COUNT)
+    .map((cell) => buildLines(cell.runs))
+    .find((lines) => lines.length > 1 && lines.every((line) => isRowKey(line.text)));
+  if (!keys || !areStackedKeys(keys, buildLines(row.flatMap((cell) => cell.runs)))) return [row];
+
+  const findKey = (run: TextRun): Line | undefined =>
+    keys.findLast((key) => key.top + BASELINE_TOLERANCE < run.bottom) ?? keys[0];
+  return keys.map((key) =>
+    row.map((cell) => ({ ...cell, runs: cell.runs.filter((run) => findKey(run) === key) })),
+  );
+}
+
+function getCellText({ runs, width }: Cell, compoundWords: Set<string>): string {
+  const textWidth = Math.max(width, getWidth(getBounds(runs)));
+  const paragraphs = splitSequence(
+    buildLines(runs),
+    (line, previous) =>
+      line.top - previous.bottom > MAX_LINE_GAP_EM * line.fontSize ||
+      (isRowKey(line.text) && isRowKey(previous.text)) ||
+      !isWrappedLine(line, previous, textWidth - getWidth(previous)),
+  );
+  return paragraphs
+    .map((lines) => lines.map((line) => line.text))
+    .map((texts) => joinWrappedText(texts, compoundWords))
+    .join('\n');
+}
+
+/** Returns the text of each cell, without the rows that are empty. */
+export function getTableRows(table: Table, compoundWords: Set<string>): string[][] {
+  return table.rows
+    .flatMap(splitStackedRows)
+    .map((row) => row.map((cell) => getCellText(cell, compoundWords)))
+    .filter((row) => row.some((text) => text !== ''));
+}

@@ -1,0 +1,104 @@
+import type { Block, SourceLocation } from '../blocks';
+import type { DocumentStyle } from './documentStyle';
+import { BULLET, joinRuns, LIST_NUMBER, type Line } from './lines';
+import { isWrappedLine, joinWrappedText } from './lineWrapping';
+import { splitSequence, type NonEmptyArray } from './sequences';
+
+const PARAGRAPH_SPACING_FACTOR = 1.2;
+const MIN_INDENT_EM = 0.7;
+const MAX_HEADING_LENGTH = 160;
+const MAX_BOLD_HEADING_LENGTH = 90;
+const MAX_HEADING_LEVEL = 6;
+const SENTENCE_END = /[.!?:]["”’)]?$/;
+const CLAUSE_END = /[.,;]$/;
+
+type Paragraph = NonEmptyArray<Line>;
+
+export interface TextContext {
+  style: DocumentStyle;
+  location: SourceLocation;
+  /** The right edge of the column's text. */
+  columnRight: number;
+}
+
+function isListItem({ text }: Line): boolean {
+  return BULLET.test(text) || LIST_NUMBER.test(text);
+}
+
+function startsParagraph(line: Line, paragraph: Paragraph, context: TextContext): boolean {
+  const [firstLine] = paragraph;
+  const previous = paragraph.at(-1) ?? firstLine;
+  const spacingEm = (line.bottom - previous.bottom) / line.fontSize;
+  if (spacingEm > PARAGRAPH_SPACING_FACTOR * context.style.lineSpacingEm) return true;
+  if (line.text.includes('\t')) return true;
+
+  const followsSentence = SENTENCE_END.test(previous.text);
+  const changesIndent =
+    paragraph.length > 1 && Math.abs(line.left - previous.left) > MIN_INDENT_EM * line.fontSize;
+  const startsWithBoldTerm = line.runs[0]?.isBold && !previous.runs.at(-1)?.isBold;
+  if (followsSentence && (changesIndent || startsWithBoldTerm)) return true;
+  if (isListItem(line) && (followsSentence || isListItem(firstLine))) return true;
+
+  // A centered title wraps before it reaches the right edge of the column.
+  const isTitle = context.style.headingFontSizes[0] === line.fontSize;
+  return !isWrappedLine(line, previous, isTitle ? 0 : context.columnRight - previous.right);
+}
+
+function getHeadingLevel(lines: Paragraph, text: string, style: DocumentStyle): number | null {
+  const [{ fontSize }] = lines;
+  if (text.length > MAX_HEADING_LENGTH || BULLET.test(text) || CLAUSE_END.test(text)) return null;
+  if (!/\p{L}{2}/u.test(text)) return null;
+  const sizeRank = style.headingFontSizes.indexOf(fontSize) + 1;
+  if (sizeRank > 0) return Math.min(sizeRank, MAX_HEADING_LEVEL - 1);
+
+  const isBoldHeading =
+    lines.every((line) => line.isBold) &&
+    text.length <= MAX_BOLD_HEADING_LENGTH &&
+    fontSize >= style.bodyFontSize - 1;
+  return isBoldHeading ? Math.min(style.headingFontSizes.length + 1, MAX_HEADING_LEVEL) : null;
+}
+
+function findBoldTerms(lines: Paragraph, { compoundWords }: DocumentStyle): string[] {
+  const haveDifferentWeight = (first: { isBold: boolean }, second: { isBold: boolean }): boolean =>
+    first.isBold !== second.isBold;
+  const spans = lines
+    .flatMap((line) => splitSequence(line.runs, haveDifferentWeight))
+    .map((runs) => ({ isBold: runs[0].isBold, runs }));
+  return splitSequence(spans, haveDifferentWeight)
+    .filter(([span]) => span.isBold)
+    .map((group) => group.map((span) => joinRuns(span.runs).text))
+    .map((texts) => joinWrappedText(texts, compoundWords).replace(BULLET, ''))
+    .filter((term) => /[\p{L}\d]/u.test(term));
+}
+
+/** Returns the left edge of each level of list items, outermost first. */
+function findListIndents(paragraphs: Paragraph[]): number[] {
+  const firstLines = paragraphs.map(([line]) => line).filter(isListItem);
+  return splitSequence(
+    firstLines.sort((first, second) => first.left - second.left),
+    (line, previous) => line.left - previous.left > MIN_INDENT_EM * line.fontSize,
+  ).map(([line]) => line.left);
+}
+
+/** Joins consecutive lines into headings, paragraphs and list items. */
+export function buildTextBlocks(lines: Line[], context: TextContext): Block[] {
+  const { style, location } = context;
+  const paragraphs = splitSequence(lines, (line, _, paragraph) =>
+    startsParagraph(line, paragraph, context),
+  );
+  const listIndents = findListIndents(paragraphs);
+
+  return paragraphs.flatMap((paragraph): Block[] => {
+    const lineTexts = paragraph.map((line) => line.text);
+    const printedText = joinWrappedText(lineTexts, style.compoundWords);
+    const level = getHeadingLevel(paragraph, printedText, style);
+    if (level !== null) return [{ type: 'heading', level, text: printedText, location }];
+
+    const text = printedText.replace(BULLET, '');
+    if (text === '') return [];
+    const boldTerms = findBoldTerms(paragraph, style).filter((term) => text.includes(term));
+    if (!isListItem(paragraph[0])) return [{ type: 'paragraph', text, boldTerms, location }];
+    const depth = listIndents.findLastIndex((indent) => indent <= paragraph[0].left);
+    return [{ type: 'listItem', depth, text, boldTerms, location }];
+  });
+}
