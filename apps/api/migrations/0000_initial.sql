@@ -51,6 +51,12 @@ CREATE TABLE "materials" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "class_terms" (
+	"class_id" uuid NOT NULL,
+	"term" text NOT NULL,
+	"passage_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "passages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -60,7 +66,8 @@ CREATE TABLE "passages" (
 	"heading" text,
 	"location" jsonb,
 	"text" text NOT NULL,
-	"blocks" jsonb NOT NULL
+	"blocks" jsonb NOT NULL,
+	"search_vector" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "classes" (
@@ -258,14 +265,16 @@ CREATE TABLE "chat_threads" (
 --> statement-breakpoint
 CREATE TABLE "tutor_usage" (
 	"user_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
 	"date" date NOT NULL,
-	"message_count" integer NOT NULL,
-	CONSTRAINT "tutor_usage_user_id_date_pk" PRIMARY KEY("user_id","date")
+	"request_count" integer NOT NULL,
+	CONSTRAINT "tutor_usage_user_id_message_id_pk" PRIMARY KEY("user_id","message_id")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_terms" ADD CONSTRAINT "class_terms_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passages" ADD CONSTRAINT "passages_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_term_id_terms_id_fk" FOREIGN KEY ("term_id") REFERENCES "public"."terms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -298,7 +307,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "materials_user_id_version_index" ON "materials" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "materials_class_id_index" ON "materials" USING btree ("class_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "class_terms_class_id_term_index" ON "class_terms" USING btree ("class_id","term" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "passages_material_id_passage_index_index" ON "passages" USING btree ("material_id","passage_index");--> statement-breakpoint
+CREATE INDEX "passages_search_vector_index" ON "passages" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "classes_user_id_version_index" ON "classes" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "classes_term_id_index" ON "classes" USING btree ("term_id");--> statement-breakpoint
 CREATE INDEX "items_user_id_version_index" ON "items" USING btree ("user_id","version");--> statement-breakpoint
@@ -322,6 +333,8 @@ CREATE INDEX "study_sets_class_id_index" ON "study_sets" USING btree ("class_id"
 CREATE INDEX "topics_user_id_version_index" ON "topics" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "topics_class_id_index" ON "topics" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_version_index" ON "chat_messages" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "chat_messages_thread_id_index" ON "chat_messages" USING btree ("thread_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_thread_id_created_at_index" ON "chat_messages" USING btree ("thread_id","created_at");--> statement-breakpoint
+CREATE INDEX "chat_messages_reply_to_id_index" ON "chat_messages" USING btree ("reply_to_id");--> statement-breakpoint
 CREATE INDEX "chat_threads_user_id_version_index" ON "chat_threads" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "chat_threads_class_id_index" ON "chat_threads" USING btree ("class_id");
+CREATE INDEX "chat_threads_class_id_index" ON "chat_threads" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "tutor_usage_user_id_date_index" ON "tutor_usage" USING btree ("user_id","date");

@@ -91,10 +91,30 @@ export interface GeneratedStudySet {
   content: ContentSection[] | null;
 }
 
+export interface TutorTurn {
+  role: 'user' | 'assistant';
+  text: string;
+}
+
+/** A content word of a question, resolved against the vocabulary of the material. */
+export interface Keyword {
+  /** In lower case, as typed. */
+  word: string;
+  /** The material's terms that stand for the word: its own, or a correction of its spelling. */
+  terms: string[];
+  /** The material's terms with a similar meaning, which match more weakly. */
+  relatedTerms: string[];
+  /** Higher for a word that is rare in the material and in English. */
+  weight: number;
+  /** True if the word comes from the earlier question that a follow-up refers to. */
+  isInherited: boolean;
+}
+
 export interface TutorRequest {
   question: string;
   /** The thread's most recent messages, oldest first. */
-  history: { role: 'user' | 'assistant'; text: string }[];
+  history: TutorTurn[];
+  keywords: Keyword[];
   /** The retrieved passages, best first. */
   passages: Passage[];
   onDelta: (text: string) => void;

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   createDocument,
   type ZodOpenApiContentObject,
@@ -24,7 +24,10 @@ function describeOperation({ definition, isPublic }: Route): ZodOpenApiOperation
     definition.documentedBody ?? definition.body,
     definition.requestContentType,
   );
-  const responseContent = describeContent(definition.response, definition.responseContentType);
+  const responseContent = describeContent(
+    definition.eventSchemas ? z.union(definition.eventSchemas) : definition.response,
+    definition.responseContentType,
+  );
   return {
     operationId,
     summary,

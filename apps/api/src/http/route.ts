@@ -30,6 +30,8 @@ export interface RouteDefinition<
   response?: z.ZodType<Result>;
   /** Content type of a response that the handler writes as a stream. */
   responseContentType?: string;
+  /** Payload schemas of the server-sent events that the handler writes. Each has a meta id. */
+  eventSchemas?: z.ZodType[];
 }
 
 export interface Session {

@@ -42,18 +42,28 @@ export const chatMessages = pgTable(
     citations: jsonb().$type<Citation[]>().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [createVersionIndex(table), index().on(table.threadId)],
+  (table) => [
+    createVersionIndex(table),
+    index().on(table.threadId, table.createdAt),
+    index().on(table.replyToId),
+  ],
 );
 
+/** One row for each message that counts against a daily limit. */
 export const tutorUsage = pgTable(
   'tutor_usage',
   {
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    messageId: uuid().notNull(),
     /** The date in the account's time zone. */
     date: date().notNull(),
-    messageCount: integer().notNull(),
+    /** The requests with `messageId` that have not failed. The message is refunded at 0. */
+    requestCount: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.date] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.messageId] }),
+    index().on(table.userId, table.date),
+  ],
 );

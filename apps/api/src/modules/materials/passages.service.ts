@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../db/connection';
 import { insertInBulk } from '../../db/insertInBulk';
 import type { MaterialRow } from '../../db/schema/materials';
-import { passages } from '../../db/schema/passages';
+import { classTerms, passages } from '../../db/schema/passages';
 import type { Block } from '../../documents/blocks';
 import { splitIntoPassages } from '../../documents/passages';
+import { listPassageTerms } from '../../engines/retrieval/passageTerms';
 import type { Passage } from '../../engines/studyEngine';
 
 export const PASSAGE_COLUMNS = {
@@ -25,6 +26,40 @@ export function listPassages(executor: QueryExecutor, materialId: string): Promi
     .orderBy(passages.passageIndex);
 }
 
+/** Adds the terms of the materials' passages to their classes' vocabularies, or subtracts them. */
+async function updateVocabulary(
+  transaction: Transaction,
+  materialIds: string[],
+  sign: 1 | -1,
+): Promise<void> {
+  // The order by gives concurrent transactions one lock order.
+  await transaction.execute(sql`
+    insert into ${classTerms} (class_id, term, passage_count)
+    select class_id, term, ${sign} * count(*)
+    from ${passages}, unnest(tsvector_to_array(search_vector)) as term
+    where ${inArray(passages.materialId, materialIds)}
+    group by class_id, term
+    order by class_id, term collate "C"
+    on conflict (class_id, term)
+    do update set passage_count = ${classTerms.passageCount} + excluded.passage_count
+  `);
+}
+
+export async function deletePassages(
+  transaction: Transaction,
+  materialIds: string[],
+): Promise<void> {
+  await updateVocabulary(transaction, materialIds, -1);
+  const deletedRows = await transaction
+    .delete(passages)
+    .where(inArray(passages.materialId, materialIds))
+    .returning({ classId: passages.classId });
+  const classIds = [...new Set(deletedRows.map((row) => row.classId))];
+  await transaction
+    .delete(classTerms)
+    .where(and(inArray(classTerms.classId, classIds), eq(classTerms.passageCount, 0)));
+}
+
 export async function replacePassages(
   transaction: Transaction,
   { id: materialId, userId, classId }: Pick<MaterialRow, 'id' | 'userId' | 'classId'>,
@@ -37,7 +72,9 @@ export async function replacePassages(
     classId,
     materialId,
     passageIndex,
+    searchVector: [classId, ...listPassageTerms(passage)].join(' '),
   }));
-  await transaction.delete(passages).where(eq(passages.materialId, materialId));
+  await deletePassages(transaction, [materialId]);
   await insertInBulk(transaction, passages, rows);
+  await updateVocabulary(transaction, [materialId], 1);
 }

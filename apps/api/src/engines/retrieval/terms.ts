@@ -1,0 +1,25 @@
+import { stem } from 'porter2';
+import { BASE_FORMS, STOP_WORDS } from './wordLists';
+
+/** The bound keeps a term below PostgreSQL's limit for a lexeme. */
+const WORD = /[\p{L}\p{N}]{1,40}/gu;
+const ACCENTS_AND_APOSTROPHES = /[\p{M}'’]/gu;
+
+/** Returns the words in lower case, as a student types them: without accents or apostrophes. */
+export function splitWords(text: string): string[] {
+  return (
+    text.normalize('NFKD').replace(ACCENTS_AND_APOSTROPHES, '').toLowerCase().match(WORD) ?? []
+  );
+}
+
+/** A term is what the inflections of a word share. It has letters and digits only. */
+export function convertToTerm(word: string): string {
+  return stem(BASE_FORMS.get(word) ?? word);
+}
+
+/** Returns the terms of the content words of `text`, in order and with repetitions. */
+export function extractTerms(text: string): string[] {
+  return splitWords(text)
+    .filter((word) => !STOP_WORDS.has(word))
+    .map(convertToTerm);
+}
