@@ -39,11 +39,20 @@ function analyzePage(page: PageContent): PageLayout {
   return { ...page, ruledTables: tables, lines: buildLines(remainingRuns) };
 }
 
-/** A page with few full lines does not show its right margin, so the left one is mirrored. */
-function findRightMargin(lines: Line[], pageWidth: number): number {
+/** Returns the right edge that several lines reach. A title above two columns is wider. */
+function findFullLineEdge(lines: Line[]): number | undefined {
+  return splitSequence(
+    lines.toSorted((first, second) => second.right - first.right),
+    (line, _, [widest]) => widest.right - line.right > line.fontSize,
+  ).find((group) => group.length >= MIN_FULL_LINE_COUNT)?.[0].right;
+}
+
+function findColumnRight(lines: Line[], columnCount: number, pageWidth: number): number {
   const { left, right } = getBounds(lines);
-  const fullLines = lines.filter((line) => right - line.right < line.fontSize);
-  return fullLines.length >= MIN_FULL_LINE_COUNT ? right : Math.max(right, pageWidth - left);
+  const fullLineEdge = findFullLineEdge(lines);
+  if (columnCount > 1) return fullLineEdge ?? right;
+  // A page of short lines does not show its right margin, so the left one is mirrored.
+  return fullLineEdge === right ? right : Math.max(right, pageWidth - left);
 }
 
 function arrangeColumns(page: PageLayout, runningLines: Set<Line>): Column[] {
@@ -56,7 +65,7 @@ function arrangeColumns(page: PageLayout, runningLines: Set<Line>): Column[] {
   const linesByColumn = splitIntoColumns(bodyRuns, page.height).map(buildLines);
   const columns = linesByColumn.map((lines) => ({
     elements: extractAlignedTables(lines),
-    right: linesByColumn.length > 1 ? getBounds(lines).right : findRightMargin(lines, page.width),
+    right: findColumnRight(lines, linesByColumn.length, page.width),
   }));
   for (const table of page.ruledTables) {
     const column = columns.find(({ right }) => right > table.left) ?? columns[0];
