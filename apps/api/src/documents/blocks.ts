@@ -45,6 +45,12 @@ export interface TableBlock extends LocatedBlock {
 /** The structure that every file format is converted to. */
 export type Block = HeadingBlock | ParagraphBlock | ListItemBlock | TableBlock;
 
+export interface ExtractedDocument {
+  blocks: Block[];
+  /** The pages of a PDF that need text recognition. */
+  scannedPageNumbers: number[];
+}
+
 export function getRowText(cells: string[]): string {
   return cells
     .filter((cell) => cell !== '')

@@ -1,0 +1,38 @@
+import type { Block, ExtractedDocument } from './blocks';
+import { detectFormat } from './detectFormat';
+import { DocumentError } from './documentError';
+import type { FileFormat } from './fileFormats';
+import { normalizeBlocks } from './normalizeBlocks';
+import { parseDocx } from './office/parseDocx';
+import { parsePptx } from './office/parsePptx';
+import { parsePdf } from './pdf/parsePdf';
+import { decodeText } from './text/decodeText';
+import { parseText } from './text/parseText';
+
+async function parseDocument(bytes: Uint8Array, format: FileFormat): Promise<ExtractedDocument> {
+  switch (format) {
+    case 'pdf':
+      return parsePdf(bytes);
+    case 'docx':
+      return { blocks: await parseDocx(bytes), scannedPageNumbers: [] };
+    case 'pptx':
+      return { blocks: await parsePptx(bytes), scannedPageNumbers: [] };
+    case 'txt':
+      return { blocks: parseText(decodeText(bytes)), scannedPageNumbers: [] };
+    default:
+      throw new DocumentError('file_unsupported', `Format ${format} has no text layer`);
+  }
+}
+
+export async function extractDocument(
+  bytes: Uint8Array,
+  format: FileFormat,
+): Promise<ExtractedDocument> {
+  const { blocks, scannedPageNumbers } = await parseDocument(bytes, format);
+  return { blocks: normalizeBlocks(blocks), scannedPageNumbers };
+}
+
+/** Reads a PDF, DOCX, PPTX or text file in the calling process, without text recognition. */
+export async function extractBlocks(bytes: Uint8Array): Promise<Block[]> {
+  return (await extractDocument(bytes, await detectFormat(bytes))).blocks;
+}

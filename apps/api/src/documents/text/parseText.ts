@@ -1,0 +1,117 @@
+import type { Block } from '../blocks';
+import { assertWithinLimit } from '../limits';
+import { parseInlineMarkup } from './inlineMarkup';
+import { canBeHeading, findContinuations, removeListMarker } from './lineRules';
+import { convertTabbedParagraphs } from './tabbedTables';
+
+const LINE_BREAK = /\r\n|[\n\r\f\v\u2028\u2029]/;
+const MARKDOWN_HEADING = /^(#(?= +\S)|#{2,6}(?= *[^#\s]))/;
+const HORIZONTAL_RULE = /^(?:={3,}|-{3,}|_{3,}|\*{3,})$/;
+const TABLE_RULE = /^(?=.*-)(?=.*[|+])[-=:|+ ]+$/;
+const CELL_SEPARATOR = /(?<!\\)\|/;
+const LOWER_CASE_WORD = /(?:^| )(?!with|from|into|between|versus|through)\p{Ll}{4,}/u;
+const MIN_BODY_LENGTH = 80;
+
+/** Splits `text` at its blank lines. */
+function splitIntoLineGroups(text: string): string[][] {
+  const groups: string[][] = [[]];
+  for (const line of text.split(LINE_BREAK)) {
+    if (line.trim() !== '') groups.at(-1)?.push(line.replace(/[^\S\t]/g, ' '));
+    else if (groups.at(-1)?.length) groups.push([]);
+  }
+  return groups;
+}
+
+function splitPipeRow(line: string): string[] {
+  return line.replace(/^\||(?<!\\)\|$/g, '').split(CELL_SEPARATOR);
+}
+
+function isPipeRow(lines: string[], index: number): boolean {
+  const hasCells = (line = ''): boolean =>
+    TABLE_RULE.test(line) ||
+    (/^\|.*\|$|\s\|\s|^[^(|]*[^(|\\]\|[^|]*\|/.test(line) && removeListMarker(line) === null);
+  return hasCells(lines[index]) && (hasCells(lines[index - 1]) || hasCells(lines[index + 1]));
+}
+
+/** `listIndents` holds the indentation of each open list level, and is updated. */
+function parseLine(rawLine: string, listIndents: number[]): Block {
+  const line = rawLine.trim();
+  const level = MARKDOWN_HEADING.exec(line)?.[1]?.length;
+  const itemText = removeListMarker(line);
+  const indent = rawLine.replaceAll('\t', '    ').search(/\S/);
+  while ((listIndents.at(-1) ?? -1) >= indent) listIndents.pop();
+
+  if (level) {
+    return { type: 'heading', level, text: line.replace(/^#+| #+$/g, ''), location: null };
+  }
+  if (itemText === null) return { type: 'paragraph', text: rawLine, boldTerms: [], location: null };
+  const depth = listIndents.push(indent) - 1;
+  return { type: 'listItem', depth, text: itemText, boldTerms: [], location: null };
+}
+
+function parseLineGroup(rawLines: string[], listIndents: number[]): Block[] {
+  const lines = rawLines.map((line) => line.trim());
+  const continuations = findContinuations(lines);
+  const blocks: Block[] = [];
+  for (const [index, line] of lines.entries()) {
+    const previous = blocks.at(-1);
+    if (HORIZONTAL_RULE.test(line)) {
+      if (previous?.type !== 'paragraph' || blocks.length > 1) continue;
+      const level = line.startsWith('=') ? 1 : 2;
+      blocks[0] = { type: 'heading', level, text: previous.text, location: null };
+    } else if (isPipeRow(lines, index)) {
+      if (TABLE_RULE.test(line)) continue;
+      if (previous?.type === 'table') previous.rows.push(splitPipeRow(line));
+      else blocks.push({ type: 'table', rows: [splitPipeRow(line)], location: null });
+    } else {
+      const block = parseLine(rawLines[index] ?? '', listIndents);
+      const isContinuation =
+        continuations[index] && block.type === 'paragraph' && !line.includes('\t');
+      if (isContinuation && (previous?.type === 'paragraph' || previous?.type === 'listItem')) {
+        previous.text += /\p{L}-$/u.test(lines[index - 1] ?? '') ? line : ` ${line}`;
+      } else {
+        blocks.push(block);
+      }
+    }
+  }
+  return blocks;
+}
+
+function applyInlineMarkup(block: Block): Block {
+  if (block.type === 'table') {
+    const rows = block.rows.map((row) => row.map((cell) => parseInlineMarkup(cell).text));
+    return { ...block, rows };
+  }
+  const { text, boldTerms } = parseInlineMarkup(block.text);
+  return block.type === 'heading' ? { ...block, text } : { ...block, text, boldTerms };
+}
+
+/** Plain text marks a heading by its position: a title-case line after a blank one, above a body. */
+function promoteHeadings(groups: Block[][]): void {
+  let followingBlock: Block | undefined;
+  for (const group of groups.toReversed()) {
+    const [first, next = followingBlock] = group;
+    if (first?.type === 'paragraph' && next) {
+      const text = first.text.trim();
+      const isAboveBody =
+        next.type !== 'paragraph' ||
+        next.text.length >= MIN_BODY_LENGTH ||
+        /[.:?]$/.test(next.text.trim());
+      if (isAboveBody && canBeHeading(text) && !LOWER_CASE_WORD.test(text)) {
+        group[0] = { type: 'heading', level: 2, text, location: null };
+      }
+    }
+    followingBlock = group[0] ?? followingBlock;
+  }
+}
+
+/** Parses plain text, with the Markdown that people type in notes. */
+export function parseText(text: string): Block[] {
+  assertWithinLimit('characterCount', text.length);
+  const listIndents: number[] = [];
+  const groups = splitIntoLineGroups(text).map((lines) =>
+    convertTabbedParagraphs(parseLineGroup(lines, listIndents).map(applyInlineMarkup)),
+  );
+  promoteHeadings(groups);
+  return groups.flat();
+}
