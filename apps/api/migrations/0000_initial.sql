@@ -30,6 +30,27 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "material_parts" (
+	"storage_key" text PRIMARY KEY NOT NULL,
+	"material_id" uuid NOT NULL,
+	"part_index" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"format" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"duration_sec" double precision,
+	CONSTRAINT "material_parts_materialId_partIndex_unique" UNIQUE("material_id","part_index")
+);
+--> statement-breakpoint
+CREATE TABLE "material_segments" (
+	"material_id" uuid NOT NULL,
+	"part_index" integer NOT NULL,
+	"segment_index" integer NOT NULL,
+	"source" jsonb,
+	"is_pending" boolean NOT NULL,
+	"blocks" jsonb NOT NULL,
+	CONSTRAINT "material_segments_material_id_segment_index_pk" PRIMARY KEY("material_id","segment_index")
+);
+--> statement-breakpoint
 CREATE TABLE "materials" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -41,6 +62,7 @@ CREATE TABLE "materials" (
 	"file_name" text NOT NULL,
 	"mime_type" text NOT NULL,
 	"size_bytes" integer NOT NULL,
+	"part_count" integer DEFAULT 1 NOT NULL,
 	"duration_sec" integer,
 	"status" text NOT NULL,
 	"stage" text,
@@ -272,6 +294,8 @@ CREATE TABLE "tutor_usage" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "material_parts" ADD CONSTRAINT "material_parts_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "material_segments" ADD CONSTRAINT "material_segments_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_terms" ADD CONSTRAINT "class_terms_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +329,7 @@ ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_class_id_classes_id_fk" 
 ALTER TABLE "tutor_usage" ADD CONSTRAINT "tutor_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "material_parts_user_id_index" ON "material_parts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "materials_user_id_version_index" ON "materials" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "materials_class_id_index" ON "materials" USING btree ("class_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "class_terms_class_id_term_index" ON "class_terms" USING btree ("class_id","term" text_pattern_ops);--> statement-breakpoint

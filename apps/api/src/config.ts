@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const positiveIntegerSchema = z.coerce.number().int().positive();
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -17,12 +18,23 @@ export const configSchema = databaseConfigSchema
     CORS_ORIGIN: z.string().optional(),
 
     STORAGE_DIRECTORY: z.string().min(1).default('storage'),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: httpUrlSchema.optional(),
+    S3_REGION: z.string().min(1).default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().default(''),
+    S3_SECRET_ACCESS_KEY: z.string().default(''),
+    ACCOUNT_STORAGE_MB: positiveIntegerSchema.default(20_480),
+
+    EXTRACTION_PROCESS_COUNT: positiveIntegerSchema.default(2),
+    RECOGNITION_PROCESS_COUNT: positiveIntegerSchema.default(2),
+    PARSER_TIMEOUT_MS: positiveIntegerSchema.default(180_000),
+    PARSER_MEMORY_MB: positiveIntegerSchema.default(1536),
 
     LLM_BASE_URL: httpUrlSchema.optional(),
     LLM_MODEL: z.string().optional(),
     LLM_API_KEY: z.string().optional(),
     LLM_CONTEXT_TOKENS: z.coerce.number().int().min(2048).default(4096),
-    LLM_TIMEOUT_MS: z.coerce.number().int().positive().default(300_000),
+    LLM_TIMEOUT_MS: positiveIntegerSchema.default(300_000),
 
     TRANSCRIPTION_BASE_URL: httpUrlSchema.optional(),
     TRANSCRIPTION_MODEL: z.string().default('whisper-1'),
@@ -31,7 +43,16 @@ export const configSchema = databaseConfigSchema
   .refine((config) => !config.LLM_BASE_URL || config.LLM_MODEL, {
     path: ['LLM_MODEL'],
     error: 'LLM_MODEL is required when LLM_BASE_URL is set',
-  });
+  })
+  .refine(
+    (config) =>
+      !config.S3_BUCKET ||
+      (config.S3_ENDPOINT && config.S3_ACCESS_KEY_ID && config.S3_SECRET_ACCESS_KEY),
+    {
+      path: ['S3_BUCKET'],
+      error: 'S3_BUCKET requires S3_ENDPOINT, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
+    },
+  );
 
 export type Config = z.infer<typeof configSchema>;
 

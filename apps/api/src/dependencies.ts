@@ -1,10 +1,12 @@
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './db/connection';
+import type { WorkerPools } from './documents/workers/workerPools';
 import type { StudyEngine } from './engines/studyEngine';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './modules/auth/mailer';
 import type { ReceiptVerifier } from './modules/billing/receiptVerifier';
+import type { FileStore } from './storage/fileStore';
 
 /** The implementations that an entry point chooses. */
 export interface Adapters {
@@ -22,4 +24,6 @@ export interface Dependencies extends Adapters {
   config: Config;
   database: Database;
   jobQueue: JobQueue;
+  fileStore: FileStore;
+  workerPools: WorkerPools;
 }

@@ -5,9 +5,11 @@ import { createApp } from './app';
 import type { Config } from './config';
 import { connectDatabase } from './db/connection';
 import type { Adapters, Dependencies } from './dependencies';
+import { createWorkerPools } from './documents/workers/workerPools';
 import { startJobQueue } from './jobs/jobQueue';
 import { healthRoutes } from './modules/health/health.routes';
 import { createJobHandlers, ROUTES } from './modules/registry';
+import { createFileStore } from './storage/fileStore';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 /** Long enough for a 50 MB upload at 250 kbit/s. Node's default is 5 minutes. */
@@ -28,7 +30,9 @@ export async function startServer(
   const { logger } = adapters;
   const database = connectDatabase(config.DATABASE_URL, logger);
   const jobQueue = await startJobQueue(config.DATABASE_URL, adapters);
-  const dependencies: Dependencies = { ...adapters, config, database, jobQueue };
+  const fileStore = await createFileStore(config);
+  const workerPools = createWorkerPools(config);
+  const dependencies = { ...adapters, config, database, jobQueue, fileStore, workerPools };
 
   if (config.PROCESS_ROLE !== 'http') {
     await jobQueue.startWorkers(createJobHandlers(dependencies));
@@ -45,6 +49,7 @@ export async function startServer(
     await once(httpServer.close(), 'close');
     clearTimeout(timer);
     await jobQueue.stop(SHUTDOWN_TIMEOUT_MS);
+    await Promise.all(Object.values(workerPools).map((pool) => pool.stop()));
     await database.$client.end();
   }
 

@@ -1,6 +1,14 @@
 import { getBlockText, type Block, type SourceLocation } from './blocks';
 
 const TARGET_PASSAGE_LENGTH = 1000;
+const MAX_PARAGRAPH_LENGTH = 1400;
+/** Transcripts often omit the space after a sentence. An initial or a title does not end one. */
+const SENTENCE_BOUNDARY =
+  /(?<=[.!?]["”’)]? )(?<!\b(?:\p{Lu}|Dr|Mr|Mrs|Ms|Prof|St|vs)\. )(?=["“(]?\p{Lu})|(?<=\p{Ll}{2}[.!?])(?=\p{Lu})|(?<=[。！？])/u;
+const WORD_GROUP = new RegExp(
+  `.{1,${TARGET_PASSAGE_LENGTH}}(?: |$)|.{1,${TARGET_PASSAGE_LENGTH}}`,
+  'gsu',
+);
 
 /** Consecutive blocks under one heading and at one location: the unit of search and citation. */
 export interface PassageContent {
@@ -13,6 +21,33 @@ export interface PassageContent {
   blocks: Block[];
 }
 
+/** Splits at sentence ends, or between words where a text has no punctuation. */
+function splitText(text: string): string[] {
+  const sentences = text
+    .split(SENTENCE_BOUNDARY)
+    .flatMap((sentence) => sentence.match(WORD_GROUP) ?? []);
+  const chunks: string[] = [];
+  let chunk = '';
+  for (const sentence of sentences) {
+    if (chunk !== '' && chunk.length + sentence.length > TARGET_PASSAGE_LENGTH) {
+      chunks.push(chunk.trim());
+      chunk = '';
+    }
+    chunk += sentence;
+  }
+  return [...chunks, chunk.trim()];
+}
+
+function splitLongBlock(block: Block): Block[] {
+  if (!('boldTerms' in block) || block.text.length <= MAX_PARAGRAPH_LENGTH) return [block];
+  const boldTerms = [...new Set(block.boldTerms)];
+  return splitText(block.text).map((text) => ({
+    ...block,
+    text,
+    boldTerms: boldTerms.filter((term) => text.includes(term)),
+  }));
+}
+
 function canAppendBlock(passage: PassageContent, block: Block): boolean {
   if (block.type === 'heading' || block.location?.value !== passage.location?.value) return false;
   return (
@@ -22,7 +57,7 @@ function canAppendBlock(passage: PassageContent, block: Block): boolean {
 
 export function splitIntoPassages(blocks: Block[]): PassageContent[] {
   const passages: PassageContent[] = [];
-  for (const block of blocks) {
+  for (const block of blocks.flatMap(splitLongBlock)) {
     const previous = passages.at(-1);
     const { location } = block;
     if (block.type === 'heading') {

@@ -1,4 +1,17 @@
-import { doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { FileFormat } from '../../documents/fileFormats';
+import type { Segment } from '../../documents/segments';
 import { instant } from '../columns';
 import { createVersionIndex } from '../syncedColumns';
 import { classChildColumns } from './planner';
@@ -42,6 +55,7 @@ export const materials = pgTable(
     fileName: text().notNull(),
     mimeType: text().notNull(),
     sizeBytes: integer().notNull(),
+    partCount: integer().notNull().default(1),
     durationSec: integer(),
     status: text({ enum: MATERIAL_STATUSES }).notNull(),
     stage: text({ enum: MATERIAL_STAGES }),
@@ -54,3 +68,38 @@ export const materials = pgTable(
   (table) => [createVersionIndex(table), index().on(table.classId)],
 );
 export type MaterialRow = typeof materials.$inferSelect;
+
+const partColumns = {
+  materialId: uuid()
+    .notNull()
+    .references(() => materials.id, { onDelete: 'cascade' }),
+  partIndex: integer().notNull(),
+};
+
+/** One stored file: a document, a photo or a piece of a recording. */
+export const materialParts = pgTable(
+  'material_parts',
+  {
+    storageKey: text().primaryKey(),
+    ...partColumns,
+    userId: uuid().notNull(),
+    format: text().$type<FileFormat>().notNull(),
+    sizeBytes: integer().notNull(),
+    durationSec: doublePrecision(),
+  },
+  (table) => [unique().on(table.materialId, table.partIndex), index().on(table.userId)],
+);
+export type MaterialPartRow = typeof materialParts.$inferSelect;
+
+/** The state of text recognition or transcription, kept until the whole material is read. */
+export const materialSegments = pgTable(
+  'material_segments',
+  {
+    ...partColumns,
+    segmentIndex: integer().notNull(),
+    source: jsonb().$type<Segment['source']>(),
+    isPending: boolean().notNull(),
+    blocks: jsonb().$type<Segment['blocks']>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.materialId, table.segmentIndex] })],
+);

@@ -15,13 +15,16 @@ function throwOpenError(error: unknown): never {
     : new DocumentError('file_corrupt', 'The PDF structure is invalid', { cause: error });
 }
 
+/** An image of more than `maxImagePixels` is skipped without being decoded. */
 export async function withPdfDocument<Result>(
   bytes: Uint8Array,
   readDocument: (document: PDFDocumentProxy) => Promise<Result> | Result,
+  maxImagePixels = 0,
 ): Promise<Result> {
   const loadingTask = getDocument({
     // A copy, because pdf.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
+    maxImageSize: maxImagePixels,
     verbosity: VerbosityLevel.ERRORS,
     cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
     iccUrl: `${PDFJS_DIRECTORY}/iccs/`,

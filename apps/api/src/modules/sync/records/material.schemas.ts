@@ -14,6 +14,7 @@ export const materialSchema = classChildSchema
     fileName: createTextSchema(1, 255),
     mimeType: createTextSchema(0, 255),
     sizeBytes: z.int().min(0),
+    partCount: z.int().describe('The number of files: photos, or pieces of a recording.'),
     durationSec: z.int().nullable(),
     status: z.enum(MATERIAL_STATUSES),
     stage: z.enum(MATERIAL_STAGES).meta({ id: 'MaterialStage' }).nullable(),

@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+import type { ExtractedDocument } from './blocks';
+import { extractDocument } from './extractBlocks';
+import type { FileFormat } from './fileFormats';
+import type { Segment, SegmentPlan } from './segments';
+
+/** A scanned page's segment starts with the little text that the page has, such as a stamp. */
+function splitAtScannedPages({ blocks, scannedPageNumbers }: ExtractedDocument): Segment[] {
+  const selectBlocks = (firstPage: number, lastPage: number): Segment['blocks'] =>
+    blocks.filter(({ location }) => {
+      const pageNumber = location?.value ?? 1;
+      return pageNumber >= firstPage && pageNumber <= lastPage;
+    });
+
+  const segments: Segment[] = [];
+  let nextPageNumber = 1;
+  for (const pageNumber of scannedPageNumbers) {
+    segments.push(
+      { blocks: selectBlocks(nextPageNumber, pageNumber - 1), source: null },
+      { blocks: selectBlocks(pageNumber, pageNumber), source: { job: 'recognize', pageNumber } },
+    );
+    nextPageNumber = pageNumber + 1;
+  }
+  return [...segments, { blocks: selectBlocks(nextPageNumber, Infinity), source: null }];
+}
+
+/** Extracts a file's text, and lists the pieces that need text recognition or transcription. */
+export async function planSegments(filePath: string, format: FileFormat): Promise<SegmentPlan> {
+  const document = await extractDocument(await readFile(filePath), format);
+  return { segments: splitAtScannedPages(document), durationSec: null };
+}

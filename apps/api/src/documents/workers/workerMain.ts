@@ -1,0 +1,24 @@
+// The entry point of a worker process. Its arguments are its memory limit and scheduling priority.
+import { getPriority, setPriority } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import { DocumentError } from '../documentError';
+import { MEMORY_LIMIT_SIGNAL, TASK_LOADERS, type TaskRequest, type TaskResponse } from './tasks';
+
+const [maxMemoryBytes, priority = 0] = process.argv.slice(2).map(Number);
+
+setPriority(Math.max(getPriority(), priority));
+new Worker(new URL('watchdog.js', import.meta.url), {
+  execArgv: [],
+  workerData: { maxMemoryBytes, signal: MEMORY_LIMIT_SIGNAL, parentProcessId: process.ppid },
+}).unref();
+
+export default async function handleTask({ name, parameters }: TaskRequest): Promise<TaskResponse> {
+  const runTask = (await TASK_LOADERS[name]()) as (...parameters: unknown[]) => Promise<unknown>;
+  try {
+    return { result: await runTask(...parameters), memoryBytes: process.memoryUsage.rss() };
+  } catch (error) {
+    if (!(error instanceof DocumentError)) throw error;
+    const { code, message } = error;
+    return { error: { code, message }, memoryBytes: process.memoryUsage.rss() };
+  }
+}

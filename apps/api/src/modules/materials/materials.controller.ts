@@ -1,0 +1,49 @@
+import type { Request, Response } from 'express';
+import type { MaterialPartRow } from '../../db/schema/materials';
+import { FILE_FORMATS } from '../../documents/fileFormats';
+import { ApiError } from '../../http/errors';
+import { sendStream } from '../../http/sendStream';
+import type { FileStore } from '../../storage/fileStore';
+import { assertNotTooLarge } from './materials.rules';
+
+/** Yields the request body, and throws as soon as it is known to be over the size limit. */
+export async function* readUpload(request: Request): AsyncGenerator<Uint8Array> {
+  let sizeBytes = 0;
+  try {
+    assertNotTooLarge(Number(request.get('Content-Length')));
+    // Destroying the request would reset the connection before the client reads the rejection.
+    for await (const chunk of request.iterator({
+      destroyOnReturn: false,
+    }) as AsyncIterable<Buffer>) {
+      sizeBytes += chunk.length;
+      assertNotTooLarge(sizeBytes);
+      yield chunk;
+    }
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError('invalid_request', `The connection closed after ${sizeBytes} bytes`);
+  } finally {
+    request.resume();
+  }
+}
+
+/** Serves a single byte range too, which audio players need for seeking. */
+export async function sendPart(
+  fileStore: FileStore,
+  { storageKey, format, sizeBytes }: MaterialPartRow,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const ranges = request.range(sizeBytes, { combine: true });
+  const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+  const content = await fileStore.openFile(storageKey, range);
+  if (range) {
+    response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
+  }
+  response.attachment().set({
+    'Accept-Ranges': 'bytes',
+    'Content-Length': range ? range.end - range.start + 1 : sizeBytes,
+    'Content-Type': FILE_FORMATS[format].mimeType,
+  });
+  await sendStream(content, response);
+}
