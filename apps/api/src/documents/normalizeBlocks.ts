@@ -4,10 +4,11 @@ import { assertWithinLimit } from './limits';
 /** Control characters and unpaired surrogates, which PostgreSQL rejects, and invisible marks. */
 const UNPRINTABLE_CHARACTERS = /[\u00ad\u200b\ufeff\p{Surrogate}]|(?!\s)\p{Cc}/gu;
 
+/** Keeps one tab for each tabbed gap, since it separates a schedule's columns. */
 function normalizeText(text: string): string {
   return text
     .replace(UNPRINTABLE_CHARACTERS, '')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, (gap) => (gap.includes('\t') ? '\t' : ' '))
     .trim()
     .normalize();
 }
