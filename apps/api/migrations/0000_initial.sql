@@ -259,6 +259,14 @@ CREATE TABLE "topics" (
 	"name" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "syllabus_items" (
+	"material_id" uuid NOT NULL,
+	"item_index" integer NOT NULL,
+	"passage_id" uuid NOT NULL,
+	"item" jsonb NOT NULL,
+	CONSTRAINT "syllabus_items_material_id_item_index_pk" PRIMARY KEY("material_id","item_index")
+);
+--> statement-breakpoint
 CREATE TABLE "chat_messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -322,6 +330,7 @@ ALTER TABLE "study_sets" ADD CONSTRAINT "study_sets_user_id_users_id_fk" FOREIGN
 ALTER TABLE "study_sets" ADD CONSTRAINT "study_sets_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "syllabus_items" ADD CONSTRAINT "syllabus_items_passage_id_passages_id_fk" FOREIGN KEY ("passage_id") REFERENCES "public"."passages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -357,6 +366,7 @@ CREATE INDEX "study_sets_user_id_version_index" ON "study_sets" USING btree ("us
 CREATE INDEX "study_sets_class_id_index" ON "study_sets" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "topics_user_id_version_index" ON "topics" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "topics_class_id_index" ON "topics" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "syllabus_items_passage_id_index" ON "syllabus_items" USING btree ("passage_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_version_index" ON "chat_messages" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "chat_messages_thread_id_created_at_index" ON "chat_messages" USING btree ("thread_id","created_at");--> statement-breakpoint
 CREATE INDEX "chat_messages_reply_to_id_index" ON "chat_messages" USING btree ("reply_to_id");--> statement-breakpoint

@@ -85,12 +85,9 @@ function buildBlocks(column: Column, location: SourceLocation, style: DocumentSt
   );
 }
 
-/**
- * Returns the blocks of every page's text layer, in reading order. A scanned page has none.
- * Open `document` with `maxImageSize: 0`, or reading its ruling lines also decodes its images.
- */
-export async function extractTextLayer(document: PDFDocumentProxy): Promise<Block[]> {
-  const pages = (await readPages(document)).map(analyzePage);
+/** Converts positioned text to blocks, in reading order. */
+export function layOutPages(pageContents: PageContent[]): Block[] {
+  const pages = pageContents.map(analyzePage);
   const style = measureDocumentStyle(
     pages.flatMap((page) => page.lines),
     pages.flatMap((page) => page.runs),
@@ -102,4 +99,12 @@ export async function extractTextLayer(document: PDFDocumentProxy): Promise<Bloc
     ),
   );
   return joinColumns(blocksByColumn, style.compoundWords);
+}
+
+/**
+ * Returns the blocks of every page's text layer. A scanned page has none.
+ * Open `document` with `maxImageSize: 0`, or reading its ruling lines also decodes its images.
+ */
+export async function extractTextLayer(document: PDFDocumentProxy): Promise<Block[]> {
+  return layOutPages(await readPages(document));
 }

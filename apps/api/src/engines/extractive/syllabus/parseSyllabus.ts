@@ -1,4 +1,47 @@
-import type { SyllabusRequest, SyllabusItem } from '../../studyEngine';
+import type { SyllabusItem, SyllabusRequest } from '../../studyEngine';
+import { formatDay, parseTerm } from '../../syllabusDates';
+import { citeMention } from './items/candidate';
+import { findDeadlines } from './items/deadlines';
+import { mergeCandidates } from './items/mergeCandidates';
+import { findReadings } from './items/readings';
+import { expandSeries, findStandingRules, findUsualTime } from './items/standingRules';
+import { assignWeights, findGradeComponents, findUnscheduledItems } from './items/weights';
+import { findMentions } from './mentions/findMentions';
+import { ScheduleCursor } from './schedule/periods';
+import { readLines } from './schedule/readLines';
+import { detectDateContext } from './tokens/dates';
 
-export const parseSyllabus: (request: SyllabusRequest) => Promise<SyllabusItem[]> = () =>
-  Promise.reject(new Error('parseSyllabus is not implemented'));
+/** Runs the stages: blocks to dated lines, lines to mentions of items, and mentions to items. */
+export function parseSyllabus(request: SyllabusRequest): Promise<SyllabusItem[]> {
+  const { passages, meetingWeekdays } = request;
+  const term = parseTerm(request.term);
+  const fullText = passages.map(({ heading, text }) => `${heading ?? ''}\n${text}`).join('\n');
+  const cursor = new ScheduleCursor(term);
+  const lines = readLines(passages, cursor, detectDateContext(fullText, term));
+
+  const mentions = findMentions(lines);
+  const standingRules = findStandingRules(mentions);
+  const gradeComponents = findGradeComponents(mentions);
+
+  const deadlines = findDeadlines(mentions, { cursor, standingRules, meetingWeekdays });
+  const unscheduledItems = findUnscheduledItems(gradeComponents, deadlines);
+  const listedItems = mergeCandidates([...deadlines, ...unscheduledItems], term);
+  const candidates = [...listedItems, ...expandSeries(standingRules, listedItems, term)];
+  const weights = assignWeights(candidates, gradeComponents);
+
+  const items = candidates.map((candidate): SyllabusItem => {
+    const { name, date, dueTime, mention } = candidate;
+    return {
+      title: name.title,
+      type: name.type,
+      dueDate: date && formatDay(date.day),
+      dueTime: dueTime ?? findUsualTime(name, standingRules),
+      weightPct: weights.get(candidate) ?? null,
+      flags: date?.flags ?? [],
+      citation: citeMention(mention),
+    };
+  });
+  const deadlineLines = new Set(deadlines.map(({ mention }) => mention.line));
+  const readings = findReadings(lines.filter((line) => !deadlineLines.has(line)));
+  return Promise.resolve([...items, ...readings]);
+}

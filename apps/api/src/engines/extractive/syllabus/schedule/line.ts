@@ -1,0 +1,23 @@
+import type { Passage } from '../../../studyEngine';
+import type { ResolvedDate } from '../../../syllabusDates';
+import type { Token } from '../tokens/token';
+
+/** The day or days that a schedule row or a dated heading covers. */
+export interface Period {
+  first: ResolvedDate;
+  last: ResolvedDate;
+  time: string | null;
+}
+
+/** A heading, a paragraph, a list item, or a paragraph in a table cell. */
+export interface Line {
+  kind: 'heading' | 'text' | 'cell';
+  text: string;
+  tokens: Token[];
+  /** The column header, or the line such as "Readings:" that introduces this one. */
+  label: string;
+  period: Period | null;
+  passage: Passage;
+  /** For a cell, the verbatim text to cite. `text` may include other cells of the row. */
+  snippet?: string;
+}

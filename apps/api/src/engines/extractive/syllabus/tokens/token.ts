@@ -1,0 +1,80 @@
+import type { ResolvedDate } from '../../../syllabusDates';
+import type { ItemNoun } from '../vocabulary/itemNouns';
+
+export type TokenValue =
+  | { kind: 'date'; dates: ResolvedDate[]; isRange: boolean }
+  | { kind: 'time'; time: string }
+  | { kind: 'percent'; percent: number }
+  | { kind: 'weekday'; weekday: number; isPlural: boolean }
+  | { kind: 'week'; weekNumber: number }
+  | { kind: 'noun'; noun: ItemNoun; singular: string; isPlural: boolean; number: string | null }
+  | { kind: 'due' }
+  | { kind: 'undated' }
+  | { kind: 'points' }
+  | { kind: 'word' }
+  | { kind: 'punctuation' };
+
+export type Token = TokenValue & {
+  text: string;
+  lowerText: string;
+  /** Offsets in the tokenized text. */
+  start: number;
+  end: number;
+};
+
+export type TokenOfKind<Kind extends Token['kind']> = Extract<Token, { kind: Kind }>;
+
+export function filterTokens<Kind extends Token['kind']>(
+  tokens: Token[],
+  kind: Kind,
+): TokenOfKind<Kind>[] {
+  return tokens.filter((token): token is TokenOfKind<Kind> => token.kind === kind);
+}
+
+export function findToken<Kind extends Token['kind']>(
+  tokens: Token[],
+  kind: Kind,
+): TokenOfKind<Kind> | undefined {
+  return tokens.find((token): token is TokenOfKind<Kind> => token.kind === kind);
+}
+
+export function hasKind(tokens: Token[], ...kinds: Token['kind'][]): boolean {
+  return tokens.some((token) => kinds.includes(token.kind));
+}
+
+export function isOneOf(token: Token | undefined, words: Set<string>): boolean {
+  return token !== undefined && words.has(token.lowerText);
+}
+
+export function hasOneOf(tokens: Token[], words: Set<string>): boolean {
+  return tokens.some((token) => words.has(token.lowerText));
+}
+
+export function isWordOrNoun(token: Token | undefined): boolean {
+  return token?.kind === 'word' || token?.kind === 'noun';
+}
+
+export function isNumeral(token: Token): boolean {
+  return token.kind === 'word' && !/\p{L}/u.test(token.text);
+}
+
+export function takeWhile(tokens: Token[], predicate: (token: Token) => boolean): Token[] {
+  const endIndex = tokens.findIndex((token) => !predicate(token));
+  return endIndex < 0 ? tokens : tokens.slice(0, endIndex);
+}
+
+export function takeLastWhile(tokens: Token[], predicate: (token: Token) => boolean): Token[] {
+  return tokens.slice(tokens.findLastIndex((token) => !predicate(token)) + 1);
+}
+
+/** Removes the brackets, and the tokens between each pair of them. */
+export function omitParentheses(tokens: Token[]): Token[] {
+  const keptTokens: Token[] = [];
+  const openIndexes: number[] = [];
+  for (const token of tokens) {
+    if ('(['.includes(token.text)) openIndexes.push(keptTokens.length);
+    else if (')]'.includes(token.text)) keptTokens.splice(openIndexes.pop() ?? keptTokens.length);
+    else keptTokens.push(token);
+  }
+  return keptTokens;
+}

@@ -1,0 +1,71 @@
+import type { SyllabusItem } from '../../../studyEngine';
+
+export interface ItemNoun {
+  /** The name that all spellings share. */
+  family: string;
+  /** A regular expression for the singular forms. */
+  spellings: string;
+  type: SyllabusItem['type'];
+  /**
+   * - `event` takes place on its date, so it is a deadline without the word "due".
+   * - `work` is handed in.
+   * - `stage` is handed in as a step of other work, as in "draft of Essay 1".
+   * - `activity` is usually a class session, and is a deadline only when it is due.
+   */
+  role: 'event' | 'work' | 'stage' | 'activity';
+  /** The word also occurs in lecture topics, as in "the ratio test". */
+  isAmbiguous?: boolean;
+}
+
+function defineAssignments(role: ItemNoun['role'], families: string): ItemNoun[] {
+  return families
+    .split(/\s+/)
+    .map((family) => ({ family, spellings: family, type: 'assignment', role }));
+}
+
+/** The first match wins, so a phrase precedes the words in it. */
+export const ITEM_NOUNS: ItemNoun[] = [
+  { family: 'exam', spellings: 'exam(?:ination)?', type: 'exam', role: 'event' },
+  { family: 'midterm', spellings: 'mid[- ]?term|prelim|mid-?sem', type: 'exam', role: 'event' },
+  { family: 'exam', spellings: 'test', type: 'exam', role: 'event', isAmbiguous: true },
+  { family: 'final', spellings: 'final', type: 'exam', role: 'event', isAmbiguous: true },
+  { family: 'practical', spellings: 'lab practical', type: 'exam', role: 'event' },
+  { family: 'quiz', spellings: 'quiz', type: 'quiz', role: 'event' },
+  { family: 'presentation', spellings: 'presentation', type: 'assignment', role: 'event' },
+  { family: 'homework', spellings: 'home ?work(?: set)?|hm?wk?', type: 'assignment', role: 'work' },
+  {
+    family: 'problem set',
+    spellings: '(?:problem|exercise) (?:set|sheet)|p-?set|ps(?= ?#?\\d\\d?\\b)',
+    type: 'assignment',
+    role: 'work',
+  },
+  {
+    family: 'assignment',
+    spellings: 'assigne?ment|(?:assign|assn|asgn|asst|pa)\\.?(?= ?#?\\d\\d?\\b)',
+    type: 'assignment',
+    role: 'work',
+  },
+  { family: 'write-up', spellings: 'write-?up', type: 'assignment', role: 'work' },
+  { family: 'précis', spellings: 'pr[eé]cis', type: 'assignment', role: 'work' },
+  {
+    family: 'review',
+    spellings: '(?:book|literature|lit|article|film|critical) review',
+    type: 'assignment',
+    role: 'work',
+  },
+  { family: 'peer review', spellings: 'peer review', type: 'assignment', role: 'activity' },
+  { family: 'case study', spellings: 'case study', type: 'assignment', role: 'activity' },
+  ...defineAssignments(
+    'work',
+    'paper essay project report portfolio reflection response memo critique worksheet coursework',
+  ),
+  ...defineAssignments(
+    'stage',
+    'draft outline proposal prospectus bibliography milestone checkpoint deliverable',
+  ),
+  ...defineAssignments(
+    'activity',
+    `lab exercise journal discussion post blog poster abstract summary analysis revision activity
+    assessment task speech`,
+  ),
+];

@@ -1,0 +1,41 @@
+// Sources of case-insensitive regular expressions.
+
+export const DUE_PHRASES = [
+  'due(?! (?:process|diligence|course))(?! to (?!me|us|canvas|blackboard|moodle|gradescope))(?: dates?)?',
+  'deadlines?',
+  'closes',
+  'no later than',
+  'submit(?:ted)?',
+  'submission',
+  'upload(?:ed)?',
+  '(?:turn|hand)(?:ed)?[- ]in',
+];
+
+/** Phrases that stand in for a date that is not known yet. */
+export const UNDATED_PHRASES = [
+  String.raw`t\.?b\.?[adc]`,
+  'to be (?:announced|determined|confirmed|scheduled|arranged|decided)',
+  "finals?['’]? (?:week|period)",
+  '(?:during|in) (?:the )?(?:[a-z]+ ){0,2}exam(?:ination)?s? (?:week|period)',
+  '(?:scheduled|set|determined) by the (?:registrar|university)',
+];
+
+// A label is a column header, or a short line that introduces the lines below it.
+
+export const DUE_LABEL =
+  /\b(?:due|deadlines?|deliverables?|submit|submissions?|(?:turn|hand)[- ]in)\b/i;
+export const ASSIGNMENT_LABEL =
+  /\b(?:assignments?|assessments?|homework|tasks?|milestones?|(?:important|key) dates)\b/i;
+export const RELEASE_LABEL = /\b(?:assigned|out|released?|posted|opens?|available|set)\b/i;
+export const READING_LABEL = /\b(?:read|readings?|chapters?|text(?:book)?s?|pages)\b/i;
+export const OPTIONAL_LABEL = /\b(?:optional|recommended|further|suggested|supplementa\w+)\b/i;
+export const DATE_LABEL = /\b(?:dates?|when|week of)\b/i;
+export const WEEK_LABEL = /^(?:week|wk)\b/i;
+export const WEEK_START_LABEL = /\b(?:week|wk) (?:of|beginning|commencing|starting)\b|\bw\/c\b/i;
+export const WEIGHT_LABEL = /%|\b(?:weight\w*|percent\w*)\b/i;
+export const TOPIC_LABEL =
+  /\b(?:topics?|day|class|lecture|session|activit\w+|component|events?|notes|details|item)\b/i;
+
+/** Headings of the sections that follow a schedule. */
+export const POLICY_HEADING =
+  /\b(?:policies|grading|grades|requirements|integrity|honesty|accommodations?|disabilit\w+|attendance|office hours|descriptions?)\b/i;

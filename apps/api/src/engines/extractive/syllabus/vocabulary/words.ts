@@ -1,0 +1,132 @@
+function createWordSet(...lists: (string | Set<string>)[]): Set<string> {
+  return new Set(
+    lists.flatMap((list) => (typeof list === 'string' ? list.split(/\s+/) : [...list])),
+  );
+}
+
+export const CARDINALS = 'one two three four five six seven eight nine ten eleven twelve'.split(
+  ' ',
+);
+export const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(
+  ' ',
+);
+export const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x'.split(' ');
+
+/** Words that qualify an item's noun, as in "take-home exam". */
+export const MODIFIERS = createWordSet(
+  ...ORDINALS,
+  `1st 2nd 3rd 4th 5th 6th 7th 8th 9th short long medium mini major brief term research group team
+  individual student class in-class take-home takehome online oral written writing reading
+  programming coding computer design capstone comprehensive cumulative unit chapter module weekly
+  hour hourly lecture laboratory middle mid-semester midsemester semester end-of-term annotated rough
+  revised full complete preliminary initial formal case policy position reaction map syllabus`,
+);
+
+export const DETERMINERS = createWordSet('the this your their a an each every all both any our my');
+export const DEFINITE_DETERMINERS = createWordSet('the this your');
+export const CONJUNCTIONS = createWordSet('and & + / ,');
+export const RANGE_CONNECTORS = createWordSet('- – — -- to through thru until till');
+export const DATE_PREPOSITIONS = createWordSet('on by before (');
+
+/** Prepositions that link the parts of a title, as in "outline for the term paper". */
+export const TITLE_PREPOSITIONS = createWordSet('of for on about');
+
+/** Words that make a line a sentence, as opposed to a schedule entry. */
+export const PROSE_WORDS = createWordSet(
+  `will shall must should may can cannot would is are was were be been has have had do does you we i
+  they it there that which who when if what how why you'll we'll you’ll we’ll please`,
+);
+
+/** Words that end a title. */
+export const FUNCTION_WORDS = createWordSet(
+  DETERMINERS,
+  TITLE_PREPOSITIONS,
+  PROSE_WORDS,
+  ...CARDINALS,
+  `and or but as at by in to from with without during after before since until than into via per
+  no not also then now today tonight tomorrow these those its his her me us only other another next
+  worth count counts counting account accounts contribute contributes constitutes plus take
+  reminder note`,
+);
+
+/** Before a noun: the item does not exist, or is not the graded one. */
+export const NEGATIONS = createWordSet(
+  `no not late missed miss make-up makeup practice sample mock past previous old pop unannounced
+  surprise conflict alternate alternative deferred supplementary placement nothing`,
+);
+
+const SESSION_WORDS = createWordSet(
+  `review reviews prep preparation workshop workshops overview intro introduction recap feedback
+  debrief help q&a solution solutions work brainstorming planning editing preview`,
+);
+
+/** Before a noun: the line refers to the item, as in "review for Exam 1". */
+export const REFERRING_PREFIXES = createWordSet(
+  SESSION_WORDS,
+  `study studying prepare preparing discuss discussing discussion start starting begin continue
+  working assign introduce introducing return distribute receive out over since after before until
+  covers covering cover including includes like unlike about regarding through toward towards from
+  except between during grade grading choose plan brainstorm drafting revising revision read see`,
+);
+
+/** After a noun or before a date: the item is handed out or back, which is not a deadline. */
+export const RELEASE_WORDS = createWordSet(
+  `out assigned distributed posted released available open opens begins starts returned back graded
+  introduced announced discussed issued launched cancelled canceled review updated revised`,
+);
+
+/** After a noun: the line refers to the item, as in "Exam 1 review". */
+export const REFERRING_SUFFIXES = createWordSet(
+  SESSION_WORDS,
+  `session sessions week weeks break recess grade grades score scores results policy policies
+  instructions guidelines prompt rubric study questions tips skills strategies conferences conference
+  practice make-up makeup retake material materials format accommodations workday info information`,
+);
+
+/** Dated lines with these words concern enrollment or the calendar, not course work. */
+export const ADMINISTRATIVE_WORDS = createWordSet(
+  `add drop withdraw withdrawal registration register enrollment tuition fee fees refund payment
+  accommodation accommodations absence absences holiday holidays break recess vacation thanksgiving
+  graduation census regrade incomplete none nothing no n/a last`,
+);
+
+/** Words that name no item on their own. */
+export const GENERIC_WORDS = createWordSet(
+  `date dates day days time times item items work important key tentative schedule total course
+  grade grades grading weight class topic topics week official original new what's what’s everything`,
+);
+
+/** A percentage in a sentence with one of these words is not a weight. */
+export const PENALTY_WORDS = createWordSet(
+  'late penalty penalized deducted deduction docked lose reduced below above least minimum bonus if',
+);
+
+/** Words that may precede the date of a schedule entry, as in "Class 4: Sep 9". */
+export const ENTRY_LABELS = createWordSet(
+  'week wk class lecture lec session meeting day date dates unit module lesson seminar part of',
+);
+
+export const RECURRENCE_WORDS = createWordSet('every each weekly');
+export const IRREGULARITY_WORDS = createWordSet('some occasional occasionally sometimes several');
+export const ALTERNATION_WORDS = createWordSet('other alternate alternating biweekly');
+
+/** A period after these words does not end a sentence. */
+export const ABBREVIATIONS = createWordSet(
+  'ch chs chap chaps chp sec pp pg pgs no vol ed eds dr prof mr mrs ms st vs al approx rm pts',
+);
+
+export const SERIES_START_WORDS = createWordSet('starting beginning begins starts from');
+export const SERIES_END_WORDS = createWordSet('through until ending');
+export const EXCEPTION_WORDS = createWordSet('except excluding');
+
+/** Beside a percentage: it is the weight of each item of a group. */
+export const PER_ITEM_WORDS = createWordSet('each apiece per x × @');
+
+/** Families of which a course has a few items, each of which needs a date. */
+export const SINGLE_ITEM_FAMILIES = createWordSet(
+  'exam midterm final paper essay project portfolio',
+);
+
+export const READING_WORDS = createWordSet(
+  'read readings chapter chapters ch chs chap section sections pp pages watch listen',
+);
