@@ -6,6 +6,7 @@ import { createDevRoutes } from './dev.routes';
 import { createFakeMailer } from './mailer.fake';
 import { fakeReceiptVerifier } from './receiptVerifier.fake';
 import { addGenerationFaults } from './studyEngine.fake';
+import { fakeTranscriber } from './transcriber.fake';
 
 const DEV_RETRY_DELAYS_MS = [200, 200, 200];
 
@@ -19,6 +20,7 @@ export function startDevServer(config: Config): Promise<RunningServer> {
     mailer,
     studyEngine,
     receiptVerifier: fakeReceiptVerifier,
+    transcriber: productionAdapters.transcriber ?? fakeTranscriber,
     retryDelaysMs: DEV_RETRY_DELAYS_MS,
   };
   return startServer(config, adapters, [...ROUTES, ...createDevRoutes(mailer, studyEngine)]);

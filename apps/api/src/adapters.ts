@@ -3,6 +3,7 @@ import type { Adapters } from './dependencies';
 import { createStudyEngine } from './engines/createStudyEngine';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './modules/auth/mailer';
+import { createTranscriber } from './transcription/transcriber';
 
 const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
 
@@ -12,6 +13,7 @@ export function createProductionAdapters(config: Config): Adapters {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     studyEngine: createStudyEngine(config),
     receiptVerifier: null,
+    transcriber: createTranscriber(config),
     getCurrentTime: () => new Date(),
     retryDelaysMs: RETRY_DELAYS_MS,
   };

@@ -39,6 +39,7 @@ export const configSchema = databaseConfigSchema
     TRANSCRIPTION_BASE_URL: httpUrlSchema.optional(),
     TRANSCRIPTION_MODEL: z.string().default('whisper-1'),
     TRANSCRIPTION_API_KEY: z.string().optional(),
+    TRANSCRIPTION_CONCURRENCY: positiveIntegerSchema.default(2),
   })
   .refine((config) => !config.LLM_BASE_URL || config.LLM_MODEL, {
     path: ['LLM_MODEL'],

@@ -7,6 +7,7 @@ import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './modules/auth/mailer';
 import type { ReceiptVerifier } from './modules/billing/receiptVerifier';
 import type { FileStore } from './storage/fileStore';
+import type { Transcriber } from './transcription/transcriber';
 
 /** The implementations that an entry point chooses. */
 export interface Adapters {
@@ -15,6 +16,8 @@ export interface Adapters {
   studyEngine: StudyEngine;
   /** Null when no store billing is available. */
   receiptVerifier: ReceiptVerifier | null;
+  /** Null when no transcription endpoint is configured. */
+  transcriber: Transcriber | null;
   getCurrentTime: () => Date;
   retryDelaysMs: readonly number[];
 }

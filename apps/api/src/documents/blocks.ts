@@ -61,3 +61,7 @@ export function getRowText(cells: string[]): string {
 export function getBlockText(block: Block): string {
   return block.type === 'table' ? block.rows.map(getRowText).join('\n') : block.text;
 }
+
+export function countCharacters(blocks: Block[]): number {
+  return blocks.reduce((count, block) => count + getBlockText(block).length, 0);
+}

@@ -1,4 +1,5 @@
 export type DocumentErrorCode =
+  | 'file_too_large'
   | 'file_encrypted'
   | 'file_unsupported'
   | 'file_corrupt'
@@ -6,9 +7,10 @@ export type DocumentErrorCode =
   | 'too_many_scanned_pages'
   | 'image_too_large'
   | 'unpacked_too_large'
-  | 'too_complex';
+  | 'too_complex'
+  | 'transcription_unavailable';
 
-/** A permanent error in a file, which no retry fixes. `message` never quotes the file's content. */
+/** An error that no automatic retry fixes. `message` never quotes the file's content. */
 export class DocumentError extends Error {
   override readonly name = 'DocumentError';
 

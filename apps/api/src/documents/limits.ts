@@ -7,6 +7,8 @@ export const DOCUMENT_LIMITS = {
   blockCount: { max: 200_000, code: 'too_many_pages' },
   scannedPageCount: { max: 200, code: 'too_many_scanned_pages' },
   pixelCount: { max: 100_000_000, code: 'image_too_large' },
+  // Twice the recorder's limit. It bounds the work that audio at a very low bit rate can cause.
+  durationSec: { max: 6 * 3600, code: 'file_too_large' },
   unpackedBytes: { max: 500 * 1024 ** 2, code: 'unpacked_too_large' },
 } satisfies Record<string, { max: number; code: DocumentErrorCode }>;
 

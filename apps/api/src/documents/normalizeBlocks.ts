@@ -1,4 +1,4 @@
-import { getBlockText, type Block, type TableBlock } from './blocks';
+import { countCharacters, getBlockText, type Block, type TableBlock } from './blocks';
 import { assertWithinLimit } from './limits';
 
 /** Control characters and unpaired surrogates, which PostgreSQL rejects, and invisible marks. */
@@ -39,9 +39,6 @@ function normalizeBlock(block: Block): Block {
 export function normalizeBlocks(blocks: Block[]): Block[] {
   const normalizedBlocks = blocks.map(normalizeBlock).filter((block) => getBlockText(block) !== '');
   assertWithinLimit('blockCount', normalizedBlocks.length);
-  assertWithinLimit(
-    'characterCount',
-    normalizedBlocks.reduce((count, block) => count + getBlockText(block).length, 0),
-  );
+  assertWithinLimit('characterCount', countCharacters(normalizedBlocks));
   return normalizedBlocks;
 }

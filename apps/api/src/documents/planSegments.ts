@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { planAudioSegments } from './audio/splitAudio';
 import type { ExtractedDocument } from './blocks';
 import { extractDocument } from './extractBlocks';
-import type { FileFormat } from './fileFormats';
+import { FILE_FORMATS, type FileFormat } from './fileFormats';
+import { measurePhoto } from './recognition/pageImages';
 import type { Segment, SegmentPlan } from './segments';
 
 /** A scanned page's segment starts with the little text that the page has, such as a stamp. */
@@ -25,7 +27,22 @@ function splitAtScannedPages({ blocks, scannedPageNumbers }: ExtractedDocument):
 }
 
 /** Extracts a file's text, and lists the pieces that need text recognition or transcription. */
-export async function planSegments(filePath: string, format: FileFormat): Promise<SegmentPlan> {
-  const document = await extractDocument(await readFile(filePath), format);
-  return { segments: splitAtScannedPages(document), durationSec: null };
+export async function planSegments(
+  filePath: string,
+  format: FileFormat,
+  partIndex: number,
+): Promise<SegmentPlan> {
+  switch (FILE_FORMATS[format].category) {
+    case 'document': {
+      const document = await extractDocument(await readFile(filePath), format);
+      return { segments: splitAtScannedPages(document), durationSec: null };
+    }
+    case 'image': {
+      await measurePhoto(filePath);
+      const source = { job: 'recognize', pageNumber: partIndex + 1 } as const;
+      return { segments: [{ blocks: [], source }], durationSec: null };
+    }
+    case 'audio':
+      return planAudioSegments(filePath);
+  }
 }

@@ -1,4 +1,5 @@
 import type { Block } from './blocks';
+import type { FileFormat } from './fileFormats';
 
 /** A page of a PDF, or a photo, that needs text recognition. */
 export interface PageSource {
@@ -25,4 +26,11 @@ export interface SegmentPlan {
   segments: Segment[];
   /** Null unless the file is audio. */
   durationSec: number | null;
+}
+
+/** The audio of one segment, as a complete file. */
+export interface AudioClip {
+  bytes: Uint8Array<ArrayBuffer>;
+  format: FileFormat;
+  durationSec: number;
 }

@@ -1,3 +1,5 @@
+import { decodeHTMLStrict } from 'entities';
+
 const BOLD = /\*\*(?=\S)([^*]{1,300})\*\*(?!\d)/g;
 const ITALIC = /(?<=^|[\s(["“])([*_])(?=[\p{L}"“])([^*_]{1,300})(?<=\S)\1(?=$|[\s.,;:!?)\]"”])/gu;
 const LINK = /!?\[((?:\\.|[^[\]\\]){0,300})\]\((?=[^\s)]{0,500}[./#:])[^\s)]{1,500}\)/g;
@@ -9,7 +11,7 @@ const ESCAPED_PUNCTUATION = /\\([*_[\]|#$<>])/g;
 
 /** Removes Markdown's inline syntax. Asterisks and underscores in formulas and names stay. */
 export function parseInlineMarkup(source: string): { text: string; boldTerms: string[] } {
-  const markedText = source
+  const markedText = decodeHTMLStrict(source)
     .replace(HTML_COMMENT, '')
     .replace(LINK, '$1')
     .replace(ATTRIBUTE_LIST, '')

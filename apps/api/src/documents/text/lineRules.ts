@@ -1,5 +1,7 @@
 const MAX_HEADING_LENGTH = 90;
-const MIN_WRAP_WIDTH = 30;
+const MIN_WRAP_WIDTH = 60;
+/** Narrower lines, as pasted from a column, count as wrapped only if they end a sentence. */
+const MIN_COLUMN_WIDTH = 30;
 const MAX_WRAP_WIDTH = 135;
 const FULL_LINE_RATIO = 0.8;
 
@@ -35,6 +37,17 @@ export function canBeHeading(text: string): boolean {
   );
 }
 
+export function isLabelledEntry(line: string): boolean {
+  return LABELLED_ENTRY.test(line.trim());
+}
+
+/** A few words in any case, as a student writes above a list in their notes. */
+export function isTopicLabel(text: string): boolean {
+  return (
+    /^\p{L}[\p{L}\d'’/&-]*(?: (?:&|[\p{L}\d][\p{L}\d'’/-]*)){0,4}$/u.test(text) && !DATE.test(text)
+  );
+}
+
 function startsEntry(line: string, previousLine: string): boolean {
   const dateIndex = line.search(DATE);
   if (dateIndex === 0 || NUMBERED_ENTRY.test(line)) return true;
@@ -50,7 +63,11 @@ function startsEntry(line: string, previousLine: string): boolean {
  */
 export function findContinuations(lines: string[]): boolean[] {
   const width = lines.reduce((maxLength, line) => Math.max(maxLength, line.length), 0);
-  if (width < MIN_WRAP_WIDTH || width > MAX_WRAP_WIDTH) return lines.map(() => false);
+  const isProse = /[.!?]["”)]?$/.test(lines.at(-1) ?? '')
+    ? width >= MIN_COLUMN_WIDTH
+    : width >= MIN_WRAP_WIDTH &&
+      lines.some((line) => /^\P{L}*\p{Lu}/u.test(line) && line.length >= FULL_LINE_RATIO * width);
+  if (!isProse || width > MAX_WRAP_WIDTH) return lines.map(() => false);
 
   let isInWrappedParagraph = false;
   return lines.map((line, index) => {

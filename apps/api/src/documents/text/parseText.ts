@@ -1,7 +1,13 @@
 import type { Block } from '../blocks';
 import { assertWithinLimit } from '../limits';
 import { parseInlineMarkup } from './inlineMarkup';
-import { canBeHeading, findContinuations, removeListMarker } from './lineRules';
+import {
+  canBeHeading,
+  findContinuations,
+  isLabelledEntry,
+  isTopicLabel,
+  removeListMarker,
+} from './lineRules';
 import { convertTabbedParagraphs } from './tabbedTables';
 
 const LINE_BREAK = /\r\n|[\n\r\f\v\u2028\u2029]/;
@@ -86,20 +92,24 @@ function applyInlineMarkup(block: Block): Block {
   return block.type === 'heading' ? { ...block, text } : { ...block, text, boldTerms };
 }
 
-/** Plain text marks a heading by its position: a title-case line after a blank one, above a body. */
+function isHeadingAbove(text: string, next: Block): boolean {
+  const isAboveList =
+    next.type === 'listItem' || (next.type === 'paragraph' && isLabelledEntry(next.text));
+  if (isAboveList && isTopicLabel(text)) return true;
+  const isAboveBody =
+    next.type !== 'paragraph' ||
+    next.text.length >= MIN_BODY_LENGTH ||
+    /[.:?]$/.test(next.text.trim());
+  return isAboveBody && canBeHeading(text) && !LOWER_CASE_WORD.test(text);
+}
+
+/** Plain text marks a heading by its position: a short line after a blank one, above its content. */
 function promoteHeadings(groups: Block[][]): void {
   let followingBlock: Block | undefined;
   for (const group of groups.toReversed()) {
     const [first, next = followingBlock] = group;
-    if (first?.type === 'paragraph' && next) {
-      const text = first.text.trim();
-      const isAboveBody =
-        next.type !== 'paragraph' ||
-        next.text.length >= MIN_BODY_LENGTH ||
-        /[.:?]$/.test(next.text.trim());
-      if (isAboveBody && canBeHeading(text) && !LOWER_CASE_WORD.test(text)) {
-        group[0] = { type: 'heading', level: 2, text, location: null };
-      }
+    if (first?.type === 'paragraph' && next && isHeadingAbove(first.text.trim(), next)) {
+      group[0] = { type: 'heading', level: 2, text: first.text, location: null };
     }
     followingBlock = group[0] ?? followingBlock;
   }

@@ -4,6 +4,8 @@ import type { DocumentErrorCode } from '../documentError';
 export const TASK_LOADERS = {
   inspectFile: async () => (await import('../inspectFile')).inspectFile,
   planSegments: async () => (await import('../planSegments')).planSegments,
+  recognizePage: async () => (await import('../recognition/recognizePage')).recognizePage,
+  cutAudioClip: async () => (await import('../audio/splitAudio')).cutAudioClip,
 };
 
 export type TaskName = keyof typeof TASK_LOADERS;

@@ -6,6 +6,9 @@ import { MEMORY_LIMIT_SIGNAL, TASK_LOADERS, type TaskRequest, type TaskResponse 
 
 const [maxMemoryBytes, priority = 0] = process.argv.slice(2).map(Number);
 
+// This process's output goes to the server's log, and a library's warning can quote the file.
+for (const stream of [process.stdout, process.stderr]) stream.write = () => true;
+
 setPriority(Math.max(getPriority(), priority));
 new Worker(new URL('watchdog.js', import.meta.url), {
   execArgv: [],

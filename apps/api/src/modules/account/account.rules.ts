@@ -48,7 +48,10 @@ export function getLimits(user: User, currentTime: Date): Limits {
   return LIMITS_BY_TIER[getEffectiveTier(user, currentTime)];
 }
 
-export function describeAccount({ config, getCurrentTime }: Dependencies, user: User): Account {
+export function describeAccount(
+  { config, getCurrentTime, transcriber }: Dependencies,
+  user: User,
+): Account {
   const tier = getEffectiveTier(user, getCurrentTime());
   return {
     id: user.id,
@@ -62,7 +65,7 @@ export function describeAccount({ config, getCurrentTime }: Dependencies, user: 
     limitsByTier: LIMITS_BY_TIER,
     capabilities: {
       engine: config.LLM_BASE_URL ? 'llm' : 'extractive',
-      transcription: config.TRANSCRIPTION_BASE_URL !== undefined,
+      transcription: transcriber !== null,
     },
   };
 }

@@ -42,7 +42,7 @@ export async function extractMaterial(dependencies: Dependencies, job: MaterialJ
   const parts: PlannedPart[] = [];
   for (const part of await listParts(database, materialId)) {
     const plan = await fileStore.withLocalFile(part.storageKey, (filePath) =>
-      workerPools.extraction.runTask('planSegments', filePath, part.format),
+      workerPools.extraction.runTask('planSegments', filePath, part.format, part.partIndex),
     );
     parts.push({ ...part, ...plan });
   }

@@ -4,6 +4,7 @@ import { DocumentError } from '../../documents/documentError';
 import type { JobHandler, JobHandlers } from '../../jobs/jobTypes';
 import { extractMaterial } from './extraction.service';
 import { failMaterial, writeJobResult, type MaterialJob } from './processing.service';
+import { readNextSegment } from './segments.service';
 
 /** With the last retry delay of 5 minutes, deletion outlasts a storage outage of a week. */
 const MAX_DELETION_ATTEMPTS = 2000;
@@ -39,6 +40,8 @@ export function createMaterialJobs(dependencies: Dependencies): JobHandlers {
 
   return {
     extract: createHandler(config.EXTRACTION_PROCESS_COUNT, extractMaterial),
+    recognize: createHandler(config.RECOGNITION_PROCESS_COUNT, readNextSegment),
+    transcribe: createHandler(config.TRANSCRIPTION_CONCURRENCY, readNextSegment),
     delete_files: {
       concurrency: 1,
       maxAttempts: MAX_DELETION_ATTEMPTS,
