@@ -54,8 +54,10 @@ async function convertToPageImage(image: Sharp): Promise<PageImage> {
   return { pixels: data, width: info.width, height: info.height };
 }
 
-export function decodeDataUrl(dataUrl: string): Promise<PageImage> {
-  return convertToPageImage(sharp(Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64')));
+/** Rotates clockwise, and enlarges the page to hold its corners. */
+export async function rotatePage(image: PageImage, degrees: number): Promise<PageImage> {
+  if (degrees === 0) return image;
+  return convertToPageImage(openPageImage(image).rotate(degrees, { background: 'white' }));
 }
 
 /** Returns dark text on white: dividing by the local background level removes shadows and fills. */

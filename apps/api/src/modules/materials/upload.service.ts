@@ -97,14 +97,15 @@ async function storePart(
 
 async function recordRejection(
   dependencies: Dependencies,
-  { userId, materialId }: PartAddress,
+  { userId, materialId, partIndex }: PartAddress,
   error: unknown,
 ): Promise<void> {
   const code = REJECTION_CODES.find((code) => error instanceof ApiError && error.code === code);
   if (!code) return;
   await writeToAccount(dependencies, userId, async (writer) => {
     const material = await getMaterial(writer.transaction, userId, materialId);
-    if (material.status === 'processing' || material.status === 'ready') return;
+    const storedParts = await listParts(writer.transaction, materialId);
+    if (storedParts.some((part) => part.partIndex === partIndex)) return;
     await updateMaterial(writer, material, { status: 'failed', error: code });
   });
 }
