@@ -7,11 +7,16 @@ import { instantSchema } from '../src/http/schemas';
 import { findOrCreateUser, setTier } from '../src/modules/account/account.service';
 import { emailSchema, signInResultSchema } from '../src/modules/auth/auth.schemas';
 import { createSession } from '../src/modules/auth/session.service';
+import type { FakeClock } from './clock.fake';
 import type { FakeMailer } from './mailer.fake';
 import type { FaultyStudyEngine } from './studyEngine.fake';
 
 /** The routes behind the app's dev menu and the end-to-end tests. */
-export function createDevRoutes(mailer: FakeMailer, studyEngine: FaultyStudyEngine): Route[] {
+export function createDevRoutes(
+  mailer: FakeMailer,
+  studyEngine: FaultyStudyEngine,
+  clock: FakeClock,
+): Route[] {
   return [
     definePublicRoute(
       {
@@ -71,6 +76,16 @@ export function createDevRoutes(mailer: FakeMailer, studyEngine: FaultyStudyEngi
           else studyEngine.failingMaterialIds.delete(id);
         }
       },
+    ),
+    definePublicRoute(
+      {
+        operationId: 'setDevTime',
+        summary: "Set the server's clock",
+        method: 'put',
+        path: '/dev/time',
+        body: z.object({ time: instantSchema }),
+      },
+      ({ body }) => clock.setCurrentTime(body.time),
     ),
   ];
 }

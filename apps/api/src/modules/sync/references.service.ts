@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { ErrorCode } from '../../http/errors';
 import type { AccountWriter } from './accountWriter';
 import type { SyncedRecord } from './records/base.schemas';
@@ -32,24 +32,26 @@ export async function createReferenceValidator(
   records: SyncedRecord[],
 ): Promise<(record: SyncedRecord) => ErrorCode | null> {
   const references = records.flatMap((record) => listReferences(syncedTable, record));
-  const isDeletedByKey = new Map<string, boolean>();
+  const rowsByKey = new Map<string, { userId: unknown; deletedAt: unknown }>();
   for (const tableName of new Set(references.map((reference) => reference.tableName))) {
     const { table } = SYNCED_TABLES[tableName];
     const ids = new Set(
       references.filter((reference) => reference.tableName === tableName).map(({ id }) => id),
     );
     const rows = await transaction
-      .select({ id: sql<string>`${table.id}`, deletedAt: table.deletedAt })
+      .select({ id: sql<string>`${table.id}`, userId: table.userId, deletedAt: table.deletedAt })
       .from(table)
-      .where(and(eq(table.userId, user.id), sql`${table.id} = any(${sql.param([...ids])})`));
-    for (const row of rows) isDeletedByKey.set(`${tableName}/${row.id}`, row.deletedAt !== null);
+      .where(sql`${table.id} = any(${sql.param([...ids])})`);
+    for (const row of rows) rowsByKey.set(`${tableName}/${row.id}`, row);
   }
 
   return (record) => {
     for (const { tableName, id, isParent } of listReferences(syncedTable, record)) {
-      const isDeleted = isDeletedByKey.get(`${tableName}/${id}`);
-      if (isDeleted === undefined) return 'not_found';
-      if (isDeleted && isParent) return 'parent_deleted';
+      const row = rowsByKey.get(`${tableName}/${id}`);
+      if (row && row.userId !== user.id) return 'not_found';
+      // Only a parent must exist: an attempt stays valid when its card was deleted before any push.
+      if (isParent && !row) return 'not_found';
+      if (isParent && row?.deletedAt) return 'parent_deleted';
     }
     return null;
   };
