@@ -1,0 +1,38 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'lucide-react-native',
+  'd3-',
+  'internmap',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'marked',
+  'github-slugger',
+  '@jsamr',
+  '@shopify/flash-list',
+];
+
+function createProject(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}']),
+    // Only the routes and the Expo adapters behave differently by platform.
+    createProject('android', ['<rootDir>/src/**/{routes,*.expo}.test.{ts,tsx}']),
+  ],
+};

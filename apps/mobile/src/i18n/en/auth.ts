@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Drop in your syllabus. Get your semester planned and your notes ready to study.',
+  email: 'Email',
+  emailPlaceholder: 'you@school.edu',
+  invalidEmail: 'Enter an email like you@school.edu.',
+  emailCode: 'Email me a code',
+  usePassword: 'Use a password',
+  newHere: 'New here? The code creates your account.',
+  expired: { title: 'Please sign in again', message: 'Your changes are still safe on this phone.' },
+  signIn: 'Sign in',
+  code: {
+    title: 'Check your email',
+    message: 'We sent an 8-digit code to {{email}}. It works for 15 minutes.',
+    label: 'Code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  password: {
+    title: 'Welcome back',
+    label: 'Password',
+    required: 'Enter your password.',
+    show: 'Show password',
+    hide: 'Hide password',
+    forgot: 'Forgot it? Email me a code',
+  },
+};

@@ -1,0 +1,3 @@
+export type Billing = object;
+
+export const unavailableBilling: Billing = {};

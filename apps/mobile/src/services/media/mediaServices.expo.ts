@@ -1,0 +1,5 @@
+import type { MediaServices } from './mediaServices';
+
+export function createExpoMediaServices(): MediaServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { PermissionRequester } from './permission';
+
+export type Notifications = PermissionRequester;
