@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../theme/theme';
+import { RADIUS, SPACING, TONES, type Tone } from '../theme/tokens';
+import { layout } from './layout';
+import { TextButton, type Action } from './TextButton';
+import { Typography } from './Typography';
+
+interface BannerProps {
+  icon: LucideIcon;
+  title?: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+export function Banner({
+  icon: Icon,
+  title,
+  message,
+  tone = 'neutral',
+  action,
+}: BannerProps): ReactNode {
+  const colors = useColors();
+  const { fill, text } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[fill] }]}
+    >
+      <Icon size={22} color={colors[text]} />
+      <View style={layout.fill}>
+        {Boolean(title) && (
+          <Typography variant="bodyStrong" color={text}>
+            {title}
+          </Typography>
+        )}
+        {Boolean(message) && (
+          <Typography variant="caption" color={text}>
+            {message}
+          </Typography>
+        )}
+      </View>
+      {action && <TextButton {...action} color={text} isUnderlined />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADIUS.md,
+  },
+});
