@@ -1,0 +1,1 @@
+export { TutorScreen as default } from '../../../src/features/tutor/TutorScreen';

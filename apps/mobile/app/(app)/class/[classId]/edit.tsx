@@ -1,0 +1,1 @@
+export { EditClassScreen as default } from '../../../../src/features/classes/EditClassScreen';

@@ -1,0 +1,1 @@
+export { ClassDetailScreen as default } from '../../../../src/features/classDetail/ClassDetailScreen';

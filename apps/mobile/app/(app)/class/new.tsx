@@ -1,0 +1,1 @@
+export { AddClassScreen as default } from '../../../src/features/classes/AddClassScreen';

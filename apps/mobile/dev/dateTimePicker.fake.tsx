@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { Button } from '../src/components/Button';
+import { InputField } from '../src/components/InputField';
+import { Sheet } from '../src/components/Sheet';
+import type { DateTimePickerProps } from '../src/services/services';
+
+const FORMATS = {
+  date: { label: 'YYYY-MM-DD', schema: z.iso.date() },
+  time: { label: 'HH:mm', schema: z.iso.time({ precision: -1 }) },
+};
+
+function PickerForm({ mode, value, onSelect }: DateTimePickerProps): ReactNode {
+  const [text, setText] = useState(value);
+  const { label, schema } = FORMATS[mode];
+  return (
+    <>
+      <InputField
+        label={label}
+        hint="A phone shows its own picker here."
+        value={text}
+        onChangeText={setText}
+      />
+      <Button
+        label={`Set ${mode}`}
+        isDisabled={!schema.safeParse(text).success}
+        onPress={() => onSelect(text)}
+      />
+    </>
+  );
+}
+
+/** Stands in for the system picker, which renders nothing in a browser. */
+export function FakeDateTimePicker(props: DateTimePickerProps): ReactNode {
+  return (
+    <Sheet isVisible={props.isVisible} title={props.title} onClose={props.onCancel}>
+      <PickerForm {...props} />
+    </Sheet>
+  );
+}

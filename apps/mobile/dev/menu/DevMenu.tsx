@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { useTestControls } from '../useTestControls';
+
+export function DevMenu(): ReactNode {
+  useTestControls();
+  return null;
+}

@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const EXPORT_PORT = 8090;
+/** Set PREVIEW_URL to test against a running `npm run dev` instead of a new export. */
+const previewUrl = process.env.PREVIEW_URL;
+
+function findChromium(): string {
+  const candidates = String(process.env.PATH)
+    .split(delimiter)
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
+    );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: previewUrl ?? `http://localhost:${EXPORT_PORT}`,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: ['*.spec.ts', '*.states.ts'], timeout: 300_000 },
+  ],
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: `npm run export:preview && npx expo serve dev --port ${EXPORT_PORT}`,
+        port: EXPORT_PORT,
+        timeout: 600_000,
+        env: { EXPO_OFFLINE: '1' },
+      },
+});

@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ColorCard } from '../../components/ColorCard';
+import { layout } from '../../components/layout';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Typography } from '../../components/Typography';
+import { useColors } from '../../theme/theme';
+import type { ClassSummary } from './classes.endpoints';
+
+interface ClassCardProps {
+  summary: ClassSummary;
+  overline: string;
+  icon?: LucideIcon;
+}
+
+export function ClassCard({ summary, overline, icon: Icon }: ClassCardProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { name, color, itemCount, doneCount, upcomingCount } = summary;
+  const doneShare = itemCount === 0 ? 0 : doneCount / itemCount;
+  const progressText =
+    itemCount === 0
+      ? t('classes.noItems')
+      : t('classes.progress', { percentage: Math.round(doneShare * 100) });
+  return (
+    <ColorCard color={color}>
+      <View>
+        {overline !== '' && (
+          <Typography variant="caption" color="onPrimary">
+            {overline}
+          </Typography>
+        )}
+        <View style={layout.row}>
+          <Typography variant="title" color="onPrimary" numberOfLines={3} style={layout.fill}>
+            {name}
+          </Typography>
+          {Icon && <Icon size={20} color={colors.onPrimary} />}
+        </View>
+      </View>
+      <ProgressBar label={progressText} value={doneShare} tone="onColor" />
+      <View style={layout.rowBetween}>
+        <Typography variant="caption" color="onPrimary" style={layout.shrink}>
+          {progressText}
+        </Typography>
+        {itemCount > 0 && (
+          <Typography variant="caption" color="onPrimary">
+            {t('classes.upcoming', { upcomingCount })}
+          </Typography>
+        )}
+      </View>
+    </ColorCard>
+  );
+}

@@ -1,0 +1,23 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { useAddClass } from './useAddClass';
+
+export function NoClassesState({
+  title,
+  message,
+}: {
+  title?: string;
+  message?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const addClass = useAddClass();
+  return (
+    <EmptyState
+      title={title ?? t('classes.empty.title')}
+      message={message ?? t('classes.empty.message')}
+      action={{ label: t('classes.empty.action'), icon: Plus, onPress: addClass }}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useAccount } from '../../store/account';
+import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
+import { useListClassesQuery } from './classes.endpoints';
+
+/** Returns a function that reports whether another class fits, and opens the upgrade sheet if not. */
+export function useCheckClassLimit(): () => boolean {
+  const { limits } = useAccount();
+  const { data: classRecords = [] } = useListClassesQuery();
+  const openUpgradeSheet = useOpenUpgradeSheet();
+  return () => {
+    const isBelowLimit =
+      classRecords.filter(({ isActive }) => isActive).length < limits.maxActiveClasses;
+    if (!isBelowLimit) openUpgradeSheet('classes');
+    return isBelowLimit;
+  };
+}
+
+export function useAddClass(): () => void {
+  const checkClassLimit = useCheckClassLimit();
+  return () => {
+    if (checkClassLimit()) router.navigate('/class/new');
+  };
+}

@@ -1,0 +1,3 @@
+export function TutorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TierSheets(): null {
+  return null;
+}

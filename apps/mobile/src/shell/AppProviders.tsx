@@ -1,0 +1,56 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmProvider } from '../components/ConfirmProvider';
+import { ToastProvider } from '../components/ToastProvider';
+import { createSessionManager, type SessionManager } from '../features/auth/sessionManager';
+import { SessionManagerContext } from '../features/auth/SessionManagerContext';
+import { i18n } from '../i18n/i18n';
+import type { Services } from '../services/services';
+import { ServicesContext } from '../services/ServicesContext';
+import { AppearanceProvider, loadThemePreference } from '../theme/AppearanceProvider';
+import type { ThemePreference } from '../theme/theme';
+import { SESSION_CLEANUP } from './sessionCleanup';
+
+interface AppState {
+  services: Services;
+  sessionManager: SessionManager;
+  themePreference: ThemePreference;
+}
+
+export async function loadAppState(services: Services): Promise<AppState> {
+  const [sessionManager, themePreference] = await Promise.all([
+    createSessionManager(services, SESSION_CLEANUP),
+    loadThemePreference(),
+  ]);
+  return { services, sessionManager, themePreference };
+}
+
+export function AppProviders({
+  services,
+  sessionManager,
+  themePreference,
+  children,
+}: PropsWithChildren<AppState>): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <SessionManagerContext value={sessionManager}>
+        <I18nextProvider i18n={i18n}>
+          <AppearanceProvider initialPreference={themePreference}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <KeyboardProvider>
+                  <ToastProvider>
+                    <ConfirmProvider>{children}</ConfirmProvider>
+                  </ToastProvider>
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </AppearanceProvider>
+        </I18nextProvider>
+      </SessionManagerContext>
+    </ServicesContext>
+  );
+}
