@@ -1,7 +1,8 @@
 import { getBounds, getWidth } from './geometry';
 import { BULLET, LIST_NUMBER, type Line } from './lines';
+import { isRowKey } from './scheduleText';
 import { splitSequence, type NonEmptyArray } from './sequences';
-import { isRowKey, type Table } from './tableCells';
+import type { Table } from './tableCells';
 import type { TextRun } from './textRuns';
 
 const MAX_ROW_GAP_EM = 3.5;
@@ -10,10 +11,13 @@ const MIN_ROW_COUNT = 2;
 const ALIGNMENT_TOLERANCE = 2;
 /** Text that crosses a column boundary outweighs a gap at it by this factor. */
 const CROSSING_PENALTY = 2;
+const SECTION_NUMBER = /^\d\d?(?:\.\d\d?){0,3}$/;
 
-function hasCells({ segments }: Line): boolean {
-  const startsWithListNumber = segments[0]?.text.replace(LIST_NUMBER, '') === '';
-  return segments.length > (startsWithListNumber ? 2 : 1);
+function hasCells({ segments, isBold }: Line): boolean {
+  const firstText = segments[0]?.text ?? '';
+  const isNumbered =
+    firstText.replace(LIST_NUMBER, '') === '' || (isBold && SECTION_NUMBER.test(firstText));
+  return segments.length > (isNumbered ? 2 : 1);
 }
 
 /** True if `line` is a row, or stays on one side of the gap after the table's first column. */
@@ -22,7 +26,7 @@ function continuesTable(line: Line, previous: Line, tableLines: NonEmptyArray<Li
   if (line.top - previous.bottom > MAX_ROW_GAP_EM * line.fontSize) return false;
   if (hasCells(line)) return true;
   const [firstCell, secondCell] = tableLines[0].segments;
-  if (!firstCell || !secondCell || line.fontSize > tableLines[0].fontSize + 1) return false;
+  if (!firstCell || !secondCell || line.fontSize > previous.fontSize + 1) return false;
   return line.left > firstCell.right || line.right < secondCell.left;
 }
 

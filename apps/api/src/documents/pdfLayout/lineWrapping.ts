@@ -13,7 +13,8 @@ const COMPOUND_WORD = /(?<!\p{L})\p{L}+-\p{L}+/gu;
 export function isWrappedLine(line: Line, previous: Line, unusedWidth: number): boolean {
   if (Math.abs(line.fontSize - previous.fontSize) > MAX_FONT_SIZE_DIFFERENCE) return false;
   if (BULLET.test(line.text)) return false;
-  if (LOWERCASE_START.test(line.text)) return !LIST_NUMBER.test(line.text);
+  const isPreviousHalfFull = getWidth(previous) > unusedWidth;
+  if (LOWERCASE_START.test(line.text) && isPreviousHalfFull) return !LIST_NUMBER.test(line.text);
   if (previous.isBold && !line.runs[0]?.isBold) return false;
   if (line.isBold && !previous.runs.at(-1)?.isBold && !line.text.endsWith('.')) return false;
 

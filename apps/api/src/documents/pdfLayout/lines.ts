@@ -4,6 +4,8 @@ import type { TextRun } from './textRuns';
 
 // An em is the font size.
 const MAX_BASELINE_OFFSET_EM = 0.45;
+const MAX_SCRIPT_OFFSET_EM = 0.6;
+const MAX_SCRIPT_SCALE = 0.8;
 const MIN_WORD_GAP_EM = 0.12;
 const MIN_BULLET_GAP_EM = 0.35;
 const MIN_SEGMENT_GAP_EM = 0.85;
@@ -82,12 +84,18 @@ function buildLine(unorderedRuns: TextRun[]): Line {
   };
 }
 
+function getMaxBaselineOffset(first: TextRun, second: TextRun): number {
+  const fontSize = Math.max(first.fontSize, second.fontSize);
+  const hasScript = Math.min(first.fontSize, second.fontSize) <= MAX_SCRIPT_SCALE * fontSize;
+  return (hasScript ? MAX_SCRIPT_OFFSET_EM : MAX_BASELINE_OFFSET_EM) * fontSize;
+}
+
 /** Groups runs by baseline, top to bottom. Superscripts and subscripts stay in their line. */
 export function buildLines(runs: TextRun[]): Line[] {
   return splitSequence(
     runs.toSorted((first, second) => first.bottom - second.bottom),
     (run, previous, [first]) => {
-      const maxOffset = MAX_BASELINE_OFFSET_EM * Math.max(run.fontSize, previous.fontSize);
+      const maxOffset = getMaxBaselineOffset(run, previous);
       return run.bottom - previous.bottom > maxOffset || run.bottom - first.bottom > 2 * maxOffset;
     },
   ).map(buildLine);

@@ -4,6 +4,8 @@ import { splitSequence } from './sequences';
 const MARGIN_SHARE_OF_PAGE = 0.2;
 const MIN_GAP_TO_BODY_EM = 0.6;
 const MAX_MARGIN_LINE_COUNT = 3;
+/** Left, center and right. A line with more segments is a table's repeated header. */
+const MAX_SEGMENT_COUNT = 3;
 const MIN_REPEAT_COUNT = 3;
 const PAGE_NUMBER =
   /^[-– ]*(?:page |p\. ?)?(?:\d{1,4}|[ivx]{1,5})(?: ?(?:of|\/) ?\d{1,4})?[-– ]*$/i;
@@ -24,7 +26,8 @@ function getMarginLines({ lines, height }: PageLines): Line[] {
   const isInMargin = (line: Line): boolean => line.top < margin || line.bottom > height - margin;
   return groups
     .filter((group) => group.length <= MAX_MARGIN_LINE_COUNT && group.every(isInMargin))
-    .flat();
+    .flat()
+    .filter((line) => line.segments.length <= MAX_SEGMENT_COUNT);
 }
 
 /** Two texts share a key if they are equal, apart from a number that advances with the page. */

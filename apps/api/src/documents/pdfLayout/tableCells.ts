@@ -1,21 +1,13 @@
 import { getBounds, getWidth, type Box } from './geometry';
 import { buildLines, type Line } from './lines';
 import { isWrappedLine, joinWrappedText } from './lineWrapping';
+import { isRowKey } from './scheduleText';
 import { splitSequence } from './sequences';
 import type { TextRun } from './textRuns';
 
 const KEY_COLUMN_COUNT = 3;
 const MAX_LINE_GAP_EM = 0.8;
 const BASELINE_TOLERANCE = 3;
-
-const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}|m|tu?|w|th|r|f)\b[.,]{0,2}`;
-const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?`;
-const DATE = String.raw`(?:${MONTH} ?\d\d?|\d\d?[ -]${MONTH}|\d\d?/\d\d?(?:/\d{2,4})?)`;
-/** A date, weekday or percentage on its own: a value that a row has only one of. */
-const ROW_KEY = new RegExp(
-  String.raw`^(?:(?:${WEEKDAY} ?)?${DATE}(?: \(?${WEEKDAY}\)?)?|${WEEKDAY}|[\d.]{1,5} ?%)$`,
-  'i',
-);
 
 export interface Cell {
   runs: TextRun[];
@@ -25,10 +17,6 @@ export interface Cell {
 
 export interface Table extends Box {
   rows: Cell[][];
-}
-
-export function isRowKey(text: string): boolean {
-  return ROW_KEY.test(text);
 }
 
 /** True if `keys` start at the top of the row, and each has other text on its baseline. */

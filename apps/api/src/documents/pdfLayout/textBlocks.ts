@@ -2,6 +2,7 @@ import type { Block, SourceLocation } from '../blocks';
 import type { DocumentStyle } from './documentStyle';
 import { BULLET, joinRuns, LIST_NUMBER, type Line } from './lines';
 import { isWrappedLine, joinWrappedText } from './lineWrapping';
+import { startsWithEntryKey } from './scheduleText';
 import { splitSequence, type NonEmptyArray } from './sequences';
 
 const PARAGRAPH_SPACING_FACTOR = 1.2;
@@ -10,6 +11,7 @@ const MAX_HEADING_LENGTH = 160;
 const MAX_BOLD_HEADING_LENGTH = 90;
 const MAX_HEADING_LEVEL = 6;
 const SENTENCE_END = /[.!?:]["”’)]?$/;
+const UNFINISHED_PHRASE = /(?:,| (?:and|by|due|for|in|is|of|on|or|the|to))$/;
 const CLAUSE_END = /[.,;]$/;
 
 type Paragraph = NonEmptyArray<Line>;
@@ -38,6 +40,8 @@ function startsParagraph(line: Line, paragraph: Paragraph, context: TextContext)
   const startsWithBoldTerm = line.runs[0]?.isBold && !previous.runs.at(-1)?.isBold;
   if (followsSentence && (changesIndent || startsWithBoldTerm)) return true;
   if (isListItem(line) && (followsSentence || isListItem(firstLine))) return true;
+  const areEntries = startsWithEntryKey(line.text) && startsWithEntryKey(firstLine.text);
+  if (areEntries && !UNFINISHED_PHRASE.test(previous.text)) return true;
 
   // A centered title wraps before it reaches the right edge of the column.
   const isTitle = context.style.headingFontSizes[0] === line.fontSize;

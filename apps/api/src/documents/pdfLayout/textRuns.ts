@@ -5,6 +5,8 @@ import { getWeightedMode } from './sequences';
 const CONTROL_CHARACTERS = /[\p{Cc}\p{Surrogate}\u200B\uFEFF]/gu;
 /** Symbol fonts map their bullets to private-use code points. */
 const LEADING_SYMBOL = /^\p{Private_Use}/u;
+/** Word for macOS maps one hyphen glyph to three characters. */
+const TRIPLE_HYPHEN = '-\u00AD\u2010';
 const MAX_SKEW_DEGREES = 10;
 
 /** Text in one font on one baseline, which is `bottom`. */
@@ -23,6 +25,13 @@ export interface PageText {
   height: number;
   /** Maps PDF coordinates to the coordinates of `runs`. */
   transform: Matrix;
+}
+
+function normalizeGlyphs(text: string): string {
+  return text
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(LEADING_SYMBOL, '•')
+    .replaceAll(TRIPLE_HYPHEN, '-');
 }
 
 function getAngle(transform: unknown[]): number {
@@ -54,7 +63,7 @@ export async function readTextRuns(page: PDFPageProxy): Promise<PageText> {
     const fontSize = Math.hypot(skewX, scaleY);
     const isUpright = roundToRightAngle(getAngle(matrix)) === 0;
     return {
-      text: item.str.replace(CONTROL_CHARACTERS, '').replace(LEADING_SYMBOL, '•'),
+      text: normalizeGlyphs(item.str),
       fontId: item.fontName,
       fontSize,
       isBold: false,

@@ -2,13 +2,15 @@ import type { SyllabusItem, SyllabusRequest } from '../../studyEngine';
 import { formatDay, parseTerm } from '../../syllabusDates';
 import { citeMention } from './items/candidate';
 import { findDeadlines } from './items/deadlines';
+import { findGradeComponents, findUnscheduledItems } from './items/gradeComponents';
 import { mergeCandidates } from './items/mergeCandidates';
 import { findReadings } from './items/readings';
-import { expandSeries, findStandingRules, findUsualTime } from './items/standingRules';
-import { assignWeights, findGradeComponents, findUnscheduledItems } from './items/weights';
+import { expandSeries } from './items/series';
+import { findStandingRules, findUsualTime } from './items/standingRules';
+import { assignWeights } from './items/weights';
 import { findMentions } from './mentions/findMentions';
-import { ScheduleCursor } from './schedule/periods';
 import { readLines } from './schedule/readLines';
+import { ScheduleCursor } from './schedule/scheduleCursor';
 import { detectDateContext } from './tokens/dates';
 
 /** Runs the stages: blocks to dated lines, lines to mentions of items, and mentions to items. */
@@ -24,9 +26,9 @@ export function parseSyllabus(request: SyllabusRequest): Promise<SyllabusItem[]>
   const gradeComponents = findGradeComponents(mentions);
 
   const deadlines = findDeadlines(mentions, { cursor, standingRules, meetingWeekdays });
-  const unscheduledItems = findUnscheduledItems(gradeComponents, deadlines);
+  const unscheduledItems = findUnscheduledItems(mentions, deadlines);
   const listedItems = mergeCandidates([...deadlines, ...unscheduledItems], term);
-  const candidates = [...listedItems, ...expandSeries(standingRules, listedItems, term)];
+  const candidates = [...listedItems, ...expandSeries(standingRules, listedItems, lines, term)];
   const weights = assignWeights(candidates, gradeComponents);
 
   const items = candidates.map((candidate): SyllabusItem => {
@@ -41,7 +43,5 @@ export function parseSyllabus(request: SyllabusRequest): Promise<SyllabusItem[]>
       citation: citeMention(mention),
     };
   });
-  const deadlineLines = new Set(deadlines.map(({ mention }) => mention.line));
-  const readings = findReadings(lines.filter((line) => !deadlineLines.has(line)));
-  return Promise.resolve([...items, ...readings]);
+  return Promise.resolve([...items, ...findReadings(lines, deadlines)]);
 }

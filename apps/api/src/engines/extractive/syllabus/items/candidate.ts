@@ -1,7 +1,7 @@
 import { createCitation } from '../../../citations';
 import type { Citation } from '../../../studyEngine';
 import type { ResolvedDate } from '../../../syllabusDates';
-import type { Mention } from '../mentions/findMentions';
+import type { Mention } from '../mentions/mention';
 import type { ItemName } from '../mentions/itemName';
 
 const MAX_LINE_SNIPPET_LENGTH = 120;

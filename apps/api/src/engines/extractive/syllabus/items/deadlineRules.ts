@@ -1,11 +1,16 @@
-import type { Mention } from '../mentions/findMentions';
+import { isSpecificName } from '../mentions/itemName';
+import type { Mention } from '../mentions/mention';
+import { omitEntryPrefix } from '../schedule/periods';
 import { isProse } from '../tokens/sentences';
 import {
+  filterTokens,
+  getTokensBefore,
   hasKind,
   hasOneOf,
   isOneOf,
   isWordOrNoun,
   omitParentheses,
+  omitWords,
   takeLastWhile,
   takeWhile,
   type Token,
@@ -18,104 +23,148 @@ import {
   TOPIC_LABEL,
 } from '../vocabulary/phrases';
 import {
+  ADMINISTRATIVE_WORDS,
   DATE_PREPOSITIONS,
+  DEADLINE_PREPOSITIONS,
   FUNCTION_WORDS,
+  INSTRUCTION_WORDS,
+  READING_WORDS,
   RELEASE_WORDS,
+  SAME_DAY_WORDS,
   TITLE_PREPOSITIONS,
+  TOPIC_LINKS,
 } from '../vocabulary/words';
 
-const MAX_RELEASE_WORD_DISTANCE = 4;
 const QUOTATION_MARKS = new Set(['"', '“', '”']);
+const DIGIT = /\d/;
+
+function endsWithDueLabel(tokens: Token[]): boolean {
+  return tokens.at(-2)?.kind === 'due' && tokens.at(-1)?.text === ':';
+}
 
 /** True for "Essay 1 due", "Due: Essay 1 and Essay 2" and "submit Essay 1". */
-export function isStatedDue({ before, after, sentence }: Mention): boolean {
-  const introduction = takeWhile(sentence, (token) => token.kind !== 'noun');
-  const hasLeadingCue = hasKind(
-    before[0] === sentence[0] ? before : takeWhile(introduction, (token) => token.kind !== 'word'),
-    'due',
+export function isStatedDue(mention: Mention): boolean {
+  const { before, after, sentence, indexInSentence, isLastInSentence } = mention;
+  const labelsNextName =
+    !isLastInSentence && endsWithDueLabel(after) && before.at(-1)?.text === ':';
+  return (
+    (hasKind(after, 'due') && !labelsNextName) ||
+    (indexInSentence === 0 && hasKind(before, 'due')) ||
+    omitEntryPrefix(sentence)[0]?.kind === 'due' ||
+    filterTokens(before, 'due').some((cue) => cue.isVerb) ||
+    endsWithDueLabel(before)
   );
-  const hasVerbCue = before
-    .slice(1)
-    .some((token) => token.kind === 'due' && token.lowerText !== 'due');
-  const hasLabelCue = before.at(-2)?.kind === 'due' && before.at(-1)?.text === ':';
-  return hasKind(after, 'due') || hasLeadingCue || hasVerbCue || hasLabelCue;
 }
 
 export function isUnderDueLabel({ line, name }: Mention): boolean {
   const isMixedColumn = READING_LABEL.test(line.label) || TOPIC_LABEL.test(line.label);
-  return DUE_LABEL.test(line.label) && (!isMixedColumn || name.number !== null);
-}
-
-/** True for "HW 3 out", and for a column of the work that is handed out. */
-export function isReleased({ after, line }: Mention): boolean {
-  const words = omitParentheses(after).slice(0, MAX_RELEASE_WORD_DISTANCE);
-  const [firstWord] = after.filter(isWordOrNoun);
-  const phrase = takeWhile(words, isWordOrNoun);
-  const isReleaseColumn =
-    RELEASE_LABEL.test(line.label) &&
-    !DUE_LABEL.test(line.label) &&
-    !READING_LABEL.test(line.label);
   return (
-    hasOneOf(phrase, RELEASE_WORDS) ||
-    (isOneOf(firstWord, RELEASE_WORDS) && firstWord?.lowerText !== 'review') ||
-    (isOneOf(after.at(-1), RELEASE_WORDS) && after.at(-1)?.lowerText !== 'review') ||
-    isReleaseColumn
+    DUE_LABEL.test(line.label) && (!isMixedColumn || name.number !== null || name.isConventional)
   );
 }
 
-/** False for a topic that contains an item's noun, as in "the ratio test" or "final thoughts". */
-function isItemName({ name, after }: Mention): boolean {
-  if (!name.headNoun?.isAmbiguous || name.number !== null) return true;
+/** True for "HW 3 out", "Assigned: HW 3", and a column of the work that is handed out. */
+export function isReleased({ before, after, isLastInSentence, line: { label } }: Mention): boolean {
+  const isReleaseColumn =
+    RELEASE_LABEL.test(label) && !DUE_LABEL.test(label) && !READING_LABEL.test(label);
+  const neighbors = [
+    ...(before.at(-1)?.text === ':' ? before.slice(-2) : []),
+    ...takeWhile(omitParentheses(after), isWordOrNoun),
+    ...(isLastInSentence || after.at(-1)?.text !== ':'
+      ? after.filter(isWordOrNoun).slice(0, 1)
+      : []),
+    ...after.slice(-1),
+  ];
+  return isReleaseColumn || hasOneOf(neighbors, RELEASE_WORDS);
+}
+
+/** True for "Essays are due at the start of class", which is about no particular day. */
+export function isPolicy({ name, sentence, line }: Mention): boolean {
+  if (name.number !== null || hasKind(sentence, 'weekday') || hasOneOf(sentence, SAME_DAY_WORDS))
+    return false;
+  return line.isPeriodInherited && isProse(sentence);
+}
+
+/** True for "Assignments due:", which introduces the items after it. */
+export function isListLabel({ name, after }: Mention): boolean {
+  const isBare = name.type === 'assignment' && name.headNoun !== null && !isSpecificName(name);
+  return isBare && after.at(-1)?.text === ':' && !after.some(isWordOrNoun);
+}
+
+export function isWholePhrase({ before, after }: Mention): boolean {
+  return !isWordOrNoun(omitEntryPrefix(before).at(-1)) && !isWordOrNoun(after[0]);
+}
+
+/** True for a lecture topic that contains an item's noun, as in "the ratio test". */
+function isTopic({ name, after }: Mention): boolean {
+  if (!name.headNoun?.isAmbiguous || (name.number !== null && !name.isPlural)) return false;
   const [next] = after;
-  const endsPhrase =
-    !isWordOrNoun(next) ||
-    (isOneOf(next, FUNCTION_WORDS) && !['of', 'for', 'and'].includes(next?.lowerText ?? ''));
-  return name.isConventional && endsPhrase;
+  const continuesTopic =
+    isOneOf(next, TOPIC_LINKS) ||
+    (isWordOrNoun(next) &&
+      !isOneOf(next, FUNCTION_WORDS, READING_WORDS) &&
+      !next?.lowerText.startsWith('date'));
+  return !name.isConventional || continuesTopic;
 }
 
-/** True if a sentence without "due" dates the item with `dateToken`, or says that it has no date. */
-export function isDatedBy(mention: Mention, dateToken: Token): boolean {
-  const { name, after, sentence, line } = mention;
-  if (!isItemName(mention)) return false;
-  if (name.headNoun?.role === 'event') return true;
+function isQuoted({ before, after }: Mention): boolean {
+  const markCount = before.filter((token) => isOneOf(token, QUOTATION_MARKS)).length;
+  return markCount % 2 === 1 && hasOneOf(after, QUOTATION_MARKS);
+}
 
-  const isGraded = hasKind(after, 'percent', 'points') || ASSIGNMENT_LABEL.test(line.label);
-  const link = after.includes(dateToken) ? after.slice(0, after.indexOf(dateToken)) : sentence;
-  if (link.at(-1)?.lowerText === 'by') return true;
-  if (name.headNoun === null || name.headNoun.role === 'activity')
-    return isGraded && !isProse(sentence);
-  const linkWords = omitParentheses(link).filter(
-    (token) => isWordOrNoun(token) && !isOneOf(token, DATE_PREPOSITIONS),
+function isGraded({ after, line: { label } }: Mention): boolean {
+  const isInAssignmentColumn = ASSIGNMENT_LABEL.test(label) && !READING_LABEL.test(label);
+  return isInAssignmentColumn || hasKind(after, 'percent', 'points');
+}
+
+/** True for "Requests to move the midterm are due Sep 15". */
+export function isAdministrative({ sentence }: Mention, dateToken: Token): boolean {
+  return isProse(sentence) && hasOneOf(getTokensBefore(sentence, dateToken), ADMINISTRATIVE_WORDS);
+}
+
+/** True if a sentence without "due" gives the item `dateToken`: a date, a week or "TBA". */
+export function isDatedBy(mention: Mention, dateToken: Token): boolean {
+  const { name, after, sentence } = mention;
+  if (isTopic(mention) || isQuoted(mention)) return false;
+  const link = omitParentheses(
+    after.includes(dateToken) ? getTokensBefore(after, dateToken) : after,
   );
-  return linkWords.length === 0 || (!isProse(sentence) && (isGraded || name.number !== null));
+  if (name.headNoun?.role === 'event') return !hasOneOf(link, INSTRUCTION_WORDS);
+  if (isOneOf(link.at(-1), DEADLINE_PREPOSITIONS)) return true;
+  if (!name.headNoun || name.headNoun.role === 'activity')
+    return isGraded(mention) && !isProse(sentence);
+
+  const isAdjacent = !omitWords(link, DATE_PREPOSITIONS).some(isWordOrNoun);
+  if (isProse(sentence)) return isAdjacent && after.includes(dateToken);
+  return isAdjacent || isGraded(mention) || name.number !== null;
+}
+
+function isListedAssignment(mention: Mention): boolean {
+  const { name } = mention;
+  const role = name.headNoun?.role;
+  const isGradedEntry =
+    isGraded(mention) && (mention.line.label !== '' || !mention.line.isPeriodInherited);
+  if (role === 'activity') return isGradedEntry && isSpecificName(name);
+  if (isGradedEntry) return true;
+  // "Immune Response II" is the second lecture on a topic.
+  if (name.number !== null) return name.isConventional || DIGIT.test(name.title);
+  if (!name.isConventional) return false;
+  if (role === 'event') return isWholePhrase(mention) || isSpecificName(name);
+  return isWholePhrase(mention) && isSpecificName(name) && !name.isPlural;
 }
 
 /** True if a schedule entry is a deadline without the word "due", as "Quiz 4" is. */
 export function isListedDeadline(mention: Mention): boolean {
-  const { name, before, after, sentence, line } = mention;
-  const { headNoun } = name;
+  const { name, before, after } = mention;
+  if (!name.headNoun || isTopic(mention) || isQuoted(mention)) return false;
   const wordsBefore = takeLastWhile(before, isWordOrNoun);
+  if (hasOneOf(wordsBefore.slice(-2), TITLE_PREPOSITIONS)) return false;
   if (
-    !headNoun ||
-    !isItemName(mention) ||
-    (hasOneOf(before.slice(-6), QUOTATION_MARKS) && hasOneOf(after, QUOTATION_MARKS))
+    mention.line.isPeriodInherited &&
+    isProse([...wordsBefore, ...takeWhile(after, isWordOrNoun)])
   )
     return false;
-  if (isProse([...wordsBefore, ...takeWhile(after, isWordOrNoun)])) return false;
-  if (hasOneOf(wordsBefore.slice(-2), TITLE_PREPOSITIONS)) return false;
-  if (headNoun.type !== 'assignment') return !name.isPlural || name.number !== null;
-
-  const isInAssignmentColumn = ASSIGNMENT_LABEL.test(line.label) && !READING_LABEL.test(line.label);
-  const isGraded = isInAssignmentColumn || hasKind(sentence, 'percent', 'points');
-  if (headNoun.role === 'activity')
-    return isGraded && (name.number !== null || name.keywords.length > 1);
-  if (name.number !== null || isGraded) return true;
-  const isWholePhrase = wordsBefore.length === 0 && !isWordOrNoun(after[0]);
-  if (headNoun.role === 'event')
-    return (
-      wordsBefore.length === 0 &&
-      (isWholePhrase || name.keywords.length > 1) &&
-      (name.isConventional || name.keywords.includes('project'))
-    );
-  return isWholePhrase && name.isConventional && name.keywords.length > 1 && !name.isPlural;
+  return name.type === 'assignment'
+    ? isListedAssignment(mention)
+    : !name.isPlural || name.number !== null;
 }

@@ -1,28 +1,50 @@
-import { findWeekdayOnOrAfter, type ResolvedDate } from '../../../syllabusDates';
-import type { Mention } from '../mentions/findMentions';
+import { DAYS_PER_WEEK, findWeekdayOnOrAfter, type ResolvedDate } from '../../../syllabusDates';
 import { createMemberName } from '../mentions/itemName';
+import type { Mention } from '../mentions/mention';
+import { isFinalExam } from '../mentions/nameMatching';
 import type { Period } from '../schedule/line';
+import { countDays, createWeekPeriod, selectWeekday } from '../schedule/periods';
+import type { ScheduleCursor } from '../schedule/scheduleCursor';
 import {
-  getEntryPrefix,
-  isSingleDay,
-  selectWeekday,
-  type ScheduleCursor,
-} from '../schedule/periods';
-import { isProse } from '../tokens/sentences';
-import { filterTokens, findToken, hasKind, isOneOf, type TokenOfKind } from '../tokens/token';
-import { CONJUNCTIONS, DETERMINERS } from '../vocabulary/words';
+  filterTokens,
+  findToken,
+  getTokensBefore,
+  hasKind,
+  hasOneOf,
+  isOneOf,
+  omitWords,
+  type Token,
+  type TokenOfKind,
+} from '../tokens/token';
+import { WEEK_START_LABEL } from '../vocabulary/phrases';
+import {
+  CONJUNCTIONS,
+  DETAIL_WORDS,
+  DETERMINERS,
+  ENUMERATION_WORDS,
+  EXCEPTION_WORDS,
+  RELEASE_WORDS,
+  SERIES_END_WORDS,
+  SERIES_START_WORDS,
+} from '../vocabulary/words';
 import type { Candidate } from './candidate';
 import {
+  isAdministrative,
   isDatedBy,
   isListedDeadline,
+  isListLabel,
+  isPolicy,
   isReleased,
   isStatedDue,
   isUnderDueLabel,
 } from './deadlineRules';
-import { findUsualWeekdays, type StandingRule } from './standingRules';
+import { findUsualWeekdays, isRecurring, type StandingRule } from './standingRules';
 import { findStatedDate, findStatedTime } from './statedDates';
 
-export interface ScheduleFacts {
+/** A longer range beside a final exam is the university's exam period. */
+const MAX_EXAM_WINDOW_DAYS = 4;
+
+interface ScheduleFacts {
   cursor: ScheduleCursor;
   standingRules: StandingRule[];
   meetingWeekdays: number[];
@@ -32,105 +54,153 @@ export interface ScheduleFacts {
 function shareConjoinedDetails(mentions: Mention[]): Mention[] {
   const sharedMentions: Mention[] = [];
   for (const mention of mentions.toReversed()) {
-    const next = sharedMentions.at(-1);
-    const links = mention.after.filter((token) => !isOneOf(token, DETERMINERS));
+    const next = mention.isLastInSentence ? undefined : sharedMentions.at(-1);
+    const links = omitWords(mention.after, DETERMINERS);
     const isConjoined =
-      next?.sentence === mention.sentence &&
       links.every((token) => isOneOf(token, CONJUNCTIONS)) &&
       links.some((token) => token.text !== ',') &&
-      mention.name.type !== 'exam';
-    sharedMentions.push(isConjoined ? { ...mention, after: next.after } : mention);
+      mention.name.type !== 'exam' &&
+      !mention.name.isPlural;
+    sharedMentions.push(next && isConjoined ? { ...mention, after: next.after } : mention);
   }
   return sharedMentions.reverse();
 }
 
-/** A plural name has one item on each date. A single item is due at the end of a range. */
-function createDatedCandidates(mention: Mention, token: TokenOfKind<'date'>): Candidate[] {
-  const { name, after } = mention;
-  const candidate = { name, dueTime: findStatedTime(mention, token), isExplicit: true, mention };
-  const dates = filterTokens(after, 'date').flatMap((other) =>
-    other.isRange ? other.dates.slice(-1) : other.dates,
-  );
-  if (!name.isPlural || dates.length < 2)
-    return [{ ...candidate, date: token.dates.at(-1) ?? null }];
-  return dates.map((date, index) => ({
-    ...candidate,
-    name: createMemberName(name, index + 1),
-    date,
-  }));
+function createCandidate(
+  mention: Mention,
+  date: ResolvedDate | null,
+  isExplicit: boolean,
+): Candidate {
+  const { isPlural, number, type } = mention.name;
+  const isOneItem = isPlural && number === null && (type !== 'assignment' || isStatedDue(mention));
+  const name = isOneItem ? createMemberName(mention.name, null) : mention.name;
+  return { name, date, dueTime: findStatedTime(mention), isExplicit, mention };
 }
 
 /** Returns null if `period` has several days and nothing says which one applies. */
 function selectDate(mention: Mention, period: Period, facts: ScheduleFacts): ResolvedDate | null {
-  const { first, last } = period;
+  const { first } = period;
   const weekdayAfter = filterTokens(mention.after, 'weekday').at(-1);
-  const isLastName = mention.after.at(-1) === mention.sentence.at(-1);
   const weekdayBefore = filterTokens(mention.before, 'weekday').at(-1);
   if (
     weekdayAfter &&
-    (isLastName || !weekdayBefore || !hasKind(getEntryPrefix(mention.sentence), 'weekday'))
+    (mention.isLastInSentence || !weekdayBefore || hasKind(mention.after, 'due'))
   ) {
     return { ...first, day: findWeekdayOnOrAfter(first.day, weekdayAfter.weekday) };
   }
   if (weekdayBefore) return selectWeekday(period, weekdayBefore.weekday).first;
-  if (isSingleDay(period)) return first;
+  if (countDays(period) === 1) return first;
 
-  const usualWeekdays =
+  const [weekday, ...otherWeekdays] =
     findUsualWeekdays(mention.name, facts.standingRules) ?? facts.meetingWeekdays;
-  const [weekday, ...otherWeekdays] = usualWeekdays;
-  if (weekday === undefined || otherWeekdays.length > 0 || last.day - first.day > 7) return null;
-  return { day: findWeekdayOnOrAfter(first.day, weekday), flags: ['inferred'] };
+  if (weekday === undefined || otherWeekdays.length > 0) return null;
+  const lastWeekStart = Math.max(first.day, period.last.day - DAYS_PER_WEEK + 1);
+  return { day: findWeekdayOnOrAfter(lastWeekStart, weekday), flags: ['inferred'] };
 }
 
-function findScheduledCandidate(mention: Mention, facts: ScheduleFacts): Candidate | null {
-  const { name, before, after, sentence, line } = mention;
-  const isDue = isStatedDue(mention);
-  if (!isDue && isReleased(mention)) return null;
-  const dueTime = findStatedTime(mention, undefined);
-  const isExplicit = isDue || isUnderDueLabel(mention);
+/** Returns the dates of "quizzes on Oct 5 and Oct 19", or of "the first on …, the second on …". */
+function listMemberDates({ name, after }: Mention): ResolvedDate[] {
+  if (!name.isPlural && !hasOneOf(after, ENUMERATION_WORDS)) return [];
+  return filterTokens(after, 'date').flatMap((token) =>
+    token.isRange ? token.dates.slice(-1) : token.dates,
+  );
+}
 
-  const week = findToken(after, 'week');
-  const isDueInWeek =
-    week &&
-    (line.period === null || isDue) &&
-    !name.isPlural &&
-    (isDue || isDatedBy(mention, week));
-  if (isDueInWeek) {
-    const date = selectDate(mention, facts.cursor.getWeek(week.weekNumber), facts);
-    return { name, date, dueTime, isExplicit: false, mention };
-  }
+/** An item is due at the end of a range, unless the range only says which week it is in. */
+function selectStatedDate(
+  mention: Mention,
+  token: TokenOfKind<'date'>,
+  facts: ScheduleFacts,
+): ResolvedDate | null {
+  const [first, last] = [token.dates[0], token.dates.at(-1)];
+  if (!first || !last) return null;
+  const prefix = getTokensBefore(mention.sentence, token);
+  const label = prefix
+    .slice(-2)
+    .map(({ text }) => text)
+    .join(' ');
+  if (WEEK_START_LABEL.test(label)) return selectDate(mention, createWeekPeriod(first), facts);
+  const isOneDateEach = mention.after.some(({ lowerText }) => lowerText === 'respectively');
+  if (isOneDateEach) return token.dates[mention.indexInSentence] ?? last;
+  if (!token.isRange) return first;
 
-  const undated = findToken([...after, ...getEntryPrefix(before)], 'undated');
+  const isOpenForRange = hasKind(prefix, 'due') || hasOneOf(prefix, RELEASE_WORDS);
+  const isExamPeriod = hasKind(prefix, 'undated') || (isFinalExam(mention.name) && !isOpenForRange);
+  return isExamPeriod && last.day - first.day >= MAX_EXAM_WINDOW_DAYS ? null : last;
+}
+
+function findByStatedDate(
+  mention: Mention,
+  token: TokenOfKind<'date'>,
+  facts: ScheduleFacts,
+): Candidate[] {
+  const isDeadline = isStatedDue(mention) || isUnderDueLabel(mention) || isDatedBy(mention, token);
+  if (!isDeadline || isAdministrative(mention, token)) return [];
+  const candidate = {
+    ...createCandidate(mention, selectStatedDate(mention, token, facts), true),
+    dueTime: findStatedTime(mention, token),
+  };
+  const memberDates = listMemberDates(mention);
+  if (memberDates.length < 2)
+    return candidate.date === null && mention.name.isPlural ? [] : [candidate];
+  return memberDates.map((date, index) => ({
+    ...candidate,
+    name: createMemberName(mention.name, index + 1),
+    date,
+  }));
+}
+
+/** Returns the "TBA" or "week 5" that the item's own sentence gives in place of a date. */
+function findDateSubstitute(mention: Mention): Token | undefined {
+  const { name, after, line } = mention;
+  const token = findToken(after, 'week') ?? findToken(after, 'undated');
+  if (!token || name.isPlural || isAdministrative(mention, token)) return undefined;
+  if (name.keywords.join() === 'assignment' && name.number === null) return undefined;
+  const prefix = getTokensBefore(after, token);
+  const isAboutDetail =
+    hasOneOf(prefix, DETAIL_WORDS) && !prefix.some(({ lowerText }) => lowerText === 'date');
+  if (isAboutDetail && line.period) return undefined;
+
+  // In a schedule, "Quiz 2: week 3" says what the quiz covers.
+  const overridesPeriod =
+    hasKind(prefix, 'due') || (token.kind === 'undated' && line.isPeriodInherited);
+  if (line.period && !overridesPeriod) return undefined;
+  return hasKind(prefix, 'due') || isDatedBy(mention, token) ? token : undefined;
+}
+
+function findBySchedule(mention: Mention, facts: ScheduleFacts): Candidate | null {
+  const { name, line } = mention;
+  const isExplicit = isStatedDue(mention) || isUnderDueLabel(mention);
+  if (isRecurring(mention) || isListLabel(mention) || isPolicy(mention)) return null;
+  if (!isExplicit && !isListedDeadline(mention)) return null;
   if (!line.period) {
-    const isUndated = undated && !name.isPlural && (isDue || isDatedBy(mention, undated));
-    const isUndatedExam = line.kind === 'cell' && name.type === 'exam' && isListedDeadline(mention);
-    return isUndated || isUndatedExam ? { name, date: null, dueTime, isExplicit, mention } : null;
+    const isUndatedExamRow = line.kind === 'cell' && isFinalExam(name);
+    return line.isDatePending || isUndatedExamRow ? createCandidate(mention, null, false) : null;
   }
+  const candidate = createCandidate(mention, selectDate(mention, line.period, facts), isExplicit);
+  return { ...candidate, dueTime: candidate.dueTime ?? line.period.time };
+}
 
-  const isPolicy =
-    isProse(sentence) &&
-    name.number === null &&
-    !hasKind(sentence, 'weekday') &&
-    !sentence.some((token) => token.lowerText === 'today');
-  const isRecurring = filterTokens(after, 'weekday').some((token) => token.isPlural);
-  const isBareLabel =
-    name.keywords.length === 1 &&
-    name.number === null &&
-    name.type === 'assignment' &&
-    after.slice(0, 2).some((token) => token.text === ':');
-  if (isRecurring || (isBareLabel && after.length <= 2)) return null;
-  if (!(isExplicit && !isPolicy) && !isListedDeadline(mention)) return null;
-  const date = selectDate(mention, line.period, facts);
-  return { name, date, dueTime: dueTime ?? line.period.time, isExplicit, mention };
+function findCandidates(mention: Mention, facts: ScheduleFacts): Candidate[] {
+  if (
+    isRecurring(mention) &&
+    hasOneOf(mention.sentence, SERIES_START_WORDS, SERIES_END_WORDS, EXCEPTION_WORDS)
+  )
+    return [];
+  const dateToken = findStatedDate(mention);
+  if (dateToken) return findByStatedDate(mention, dateToken, facts);
+  if (isReleased(mention) && !isStatedDue(mention)) return [];
+
+  const substitute = findDateSubstitute(mention);
+  if (substitute) {
+    const week = substitute.kind === 'week' ? facts.cursor.getWeek(substitute.weekNumber) : null;
+    return [createCandidate(mention, week && selectDate(mention, week, facts), false)];
+  }
+  const candidate = findBySchedule(mention, facts);
+  return candidate ? [candidate] : [];
 }
 
 /** Decides which mentions are deadlines, and dates each from its sentence or its schedule entry. */
 export function findDeadlines(mentions: Mention[], facts: ScheduleFacts): Candidate[] {
-  return shareConjoinedDetails(mentions).flatMap((mention) => {
-    const dateToken = findStatedDate(mention);
-    if (!dateToken) return findScheduledCandidate(mention, facts) ?? [];
-    const isDeadline =
-      isStatedDue(mention) || isUnderDueLabel(mention) || isDatedBy(mention, dateToken);
-    return isDeadline ? createDatedCandidates(mention, dateToken) : [];
-  });
+  return shareConjoinedDetails(mentions).flatMap((mention) => findCandidates(mention, facts));
 }

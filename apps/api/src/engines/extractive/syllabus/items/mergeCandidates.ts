@@ -1,84 +1,95 @@
-import { getDistanceToTerm, type Term } from '../../../syllabusDates';
-import { canBeSameItem, isSameName, type ItemName } from '../mentions/itemName';
+import { DAYS_PER_WEEK, getDistanceToTerm, type Term } from '../../../syllabusDates';
+import { isSpecificName, type ItemName } from '../mentions/itemName';
+import {
+  canBeSameItem,
+  haveConflictingNumbers,
+  isFinalExam,
+  isSameName,
+} from '../mentions/nameMatching';
 import type { Candidate } from './candidate';
+import { isWholePhrase } from './deadlineRules';
 
 /** Bounds the pairwise comparison for a document that is not a syllabus. */
 const MAX_CANDIDATE_COUNT = 2000;
 const MAX_DAYS_FROM_TERM = 400;
+const EXAM_PERIOD_DAY_COUNT = 10;
 
-/** A date years from the term is a citation's, unless the whole syllabus is that old. */
-function omitCitationDates(candidates: Candidate[], term: Term): Candidate[] {
-  const nearCandidates = candidates.filter(
-    ({ date }) => date === null || getDistanceToTerm(date.day, term) <= MAX_DAYS_FROM_TERM,
-  );
-  return nearCandidates.length > candidates.length / 2 ? nearCandidates : candidates;
-}
+type Criterion = (candidate: Candidate) => boolean | number;
 
-/** False for a name that several items can share, such as "Quiz". */
-function isUniqueName({ number, keywords, headNoun }: ItemName): boolean {
-  if (headNoun?.family === 'presentation') return false;
-  return (
-    number !== null ||
-    keywords.includes('final') ||
-    (headNoun?.role !== 'event' && keywords.length > 1)
-  );
+/** Each criterion ranks a higher value first, and a later one only breaks a tie. */
+const RELIABILITY_CRITERIA: Criterion[] = [
+  ({ date }) => date !== null,
+  (candidate) => !isInferred(candidate),
+  ({ isExplicit }) => isExplicit,
+  ({ mention }) => isWholePhrase(mention),
+  ({ date }) => date?.day ?? 0,
+];
+const NAME_CRITERIA: Criterion[] = [
+  ({ mention }) => !mention.name.isPlural,
+  ({ name }) => name.number !== null,
+  ({ name }) => name.type === 'exam' && name.isConventional && isSpecificName(name),
+  ({ name }) => name.keywords.length,
+  ({ name }) => name.headNoun?.family !== 'exam',
+];
+
+function compareBy(criteria: Criterion[], first: Candidate, second: Candidate): number {
+  const criterion = criteria.find((getRank) => getRank(first) !== getRank(second));
+  return criterion ? Number(criterion(second)) - Number(criterion(first)) : 0;
 }
 
 function isInferred({ date }: Candidate): boolean {
   return date?.flags.includes('inferred') ?? false;
 }
 
-function isDuplicate(candidate: Candidate, kept: Candidate): boolean {
+/** A date years from the term is a citation's, unless the whole syllabus is that old. */
+function omitCitationDates(candidates: Candidate[], term: Term): Candidate[] {
+  const isFar = ({ date }: Candidate): boolean =>
+    date !== null && getDistanceToTerm(date.day, term) > MAX_DAYS_FROM_TERM;
+  const datedCandidates = candidates.filter(({ date }) => date !== null);
+  const isOldSyllabus = datedCandidates.filter(isFar).length > datedCandidates.length / 2;
+  return isOldSyllabus ? candidates : candidates.filter((candidate) => !isFar(candidate));
+}
+
+/** False for a name that several items can share, such as "Quiz". */
+function isUniqueName(name: ItemName): boolean {
+  if (name.headNoun?.role !== 'event') return isSpecificName(name);
+  return name.number !== null || isFinalExam(name);
+}
+
+function isDuplicate(candidate: Candidate, kept: Candidate, term: Term): boolean {
   const { name, date } = candidate;
   if (name.type !== kept.name.type) return false;
-  if (date === null)
-    return canBeSameItem(name, kept.name) || (name.type === 'exam' && name.title.length <= 4);
-  if (date.day === kept.date?.day) {
+  if (!date || !kept.date) {
+    const isInExamPeriod = (kept.date?.day ?? 0) > term.lastDay - EXAM_PERIOD_DAY_COUNT;
+    return (
+      canBeSameItem(name, kept.name) ||
+      (isFinalExam(name) && isInExamPeriod && kept.name.number === null)
+    );
+  }
+  const dayDifference = Math.abs(date.day - kept.date.day);
+  if (dayDifference === 0) {
     return name.type === 'exam'
-      ? name.number === null || kept.name.number === null || name.number === kept.name.number
+      ? !haveConflictingNumbers(name, kept.name)
       : canBeSameItem(name, kept.name);
   }
-  // The schedule also lists an item on the days when it is handed out or worked on.
-  return (
-    !candidate.isExplicit &&
-    (isUniqueName(name) || (isInferred(candidate) && !isInferred(kept))) &&
-    isSameName(name, kept.name) &&
-    (name.type !== 'exam' || name.headNoun === kept.name.headNoun || kept.isExplicit)
-  );
-}
-
-/** Dated before undated, explicit before listed, numbered before unnumbered, later before earlier. */
-function compareByReliability(first: Candidate, second: Candidate): number {
-  const compareBy = (getRank: (candidate: Candidate) => boolean | number): number =>
-    Number(getRank(second)) - Number(getRank(first));
-  return (
-    compareBy(({ date }) => date !== null) ||
-    compareBy((candidate) => !isInferred(candidate)) ||
-    compareBy(({ isExplicit }) => isExplicit) ||
-    compareBy(({ date }) => date?.day ?? 0)
-  );
-}
-
-/** Prefers a printed number, then a name that the schedule would use, then the longer name. */
-function selectName(first: Candidate, second: Candidate): ItemName {
-  const getScore = ({ name, mention }: Candidate): number =>
-    (mention.name.number === null ? 0 : 100) +
-    (mention.name.isPlural ? 0 : 20) +
-    (name.isConventional && name.type === 'exam' ? 10 : 0) +
-    name.keywords.length;
-  return getScore(second) > getScore(first) ? second.name : first.name;
+  // The schedule also lists an item on the days when it is handed out or prepared for.
+  if (candidate.isExplicit || !isSameName(name, kept.name)) return false;
+  const isSameExam = name.type === 'exam' && dayDifference < DAYS_PER_WEEK;
+  return isUniqueName(name) || isSameExam || (isInferred(candidate) && !isInferred(kept));
 }
 
 /** Merges the candidates that describe one item, even under two names. */
 export function mergeCandidates(candidates: Candidate[], term: Term): Candidate[] {
   const merged: Candidate[] = [];
-  const plausible = omitCitationDates(candidates.slice(0, MAX_CANDIDATE_COUNT), term);
-  for (const candidate of plausible.sort(compareByReliability)) {
-    const original = merged.find((kept) => isDuplicate(candidate, kept));
+  const rankedCandidates = omitCitationDates(candidates.slice(0, MAX_CANDIDATE_COUNT), term).sort(
+    (first, second) => compareBy(RELIABILITY_CRITERIA, first, second),
+  );
+  for (const candidate of rankedCandidates) {
+    const original = merged.find((kept) => isDuplicate(candidate, kept, term));
     if (!original) {
       merged.push({ ...candidate });
-    } else if (original.date?.day === candidate.date?.day) {
-      original.name = selectName(original, candidate);
+    } else if (original.date?.day === candidate.date?.day || isFinalExam(candidate.name)) {
+      if (compareBy(NAME_CRITERIA, original, candidate) > 0) original.name = candidate.name;
       original.dueTime ??= candidate.dueTime;
     }
   }

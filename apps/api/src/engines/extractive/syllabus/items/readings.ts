@@ -1,73 +1,88 @@
 import type { SyllabusItem } from '../../../studyEngine';
 import { formatDay } from '../../../syllabusDates';
 import type { Line } from '../schedule/line';
-import { getEntryPrefix, isSingleDay } from '../schedule/periods';
+import { countDays, getEntryPrefix } from '../schedule/periods';
+import { isProse } from '../tokens/sentences';
 import { hasKind, hasOneOf } from '../tokens/token';
 import { OPTIONAL_LABEL, READING_LABEL, TOPIC_LABEL } from '../vocabulary/phrases';
-import { ADMINISTRATIVE_WORDS } from '../vocabulary/words';
-import { citeMention } from './candidate';
+import { BREAK_WORDS } from '../vocabulary/words';
+import { citeMention, type Candidate } from './candidate';
 
 const MAX_TITLE_LENGTH = 70;
+const MAX_CITATION_LENGTH = 50;
 const READ_INSTRUCTION =
-  /(?:^|[.;:–—-] )(?:(?:required )?readings?(?: due)?(?: \d\d?)?:|read\b:?) ?/i;
+  /(?:^|\t|[.;:–—-] )(?:(?:required )?readings?(?: due)?(?: \d\d?)?:|read\b:?)\s?/i;
 const CHAPTER_OR_PAGES = /\b(?:chapters?|chaps?|chs?|pp|pgs?|pages)\b\.? ?\d/i;
+const CHAPTER_LABEL = /^ch/i;
+const MIXED_LABEL = /topic|activit/i;
 const QUOTED_TITLE = /["“]([^"“”]{8,200})["”]/;
 const AUTHOR_BEFORE_TITLE = /^\p{Lu}[^"“:]{1,80}[,.] ["“]/u;
+const NO_READING = /^(?:none|no|n\/a|review|catch[- ]?up|\w+ day$)\b|:$|^[^\p{L}\p{N}]*$/iu;
 const LEADING_PUNCTUATION = /^[^\p{L}\p{N}"“§]+/u;
 const TRAILING_PUNCTUATION = /[\s,;:.(–-]{1,5}$/;
 const URL_TO_END = /<?(?:https?:|www\.).*/;
 const ONLY_NUMBERS = /^[\d\s.,;&–-]+$/;
 
-/** Returns the part of the line that names what to read, or null if it assigns no reading. */
-function findReadingText({ text, tokens, label, kind }: Line): string | null {
+function omitDatePrefix({ text, tokens }: Line): string {
   const prefix = getEntryPrefix(tokens);
   const isDated = hasKind(prefix, 'date', 'week', 'weekday');
-  const entry = text
-    .slice(isDated ? prefix.findLast((token) => token.kind !== 'word')?.end : 0)
-    .replace(LEADING_PUNCTUATION, '');
-  const instruction = READ_INSTRUCTION.exec(entry);
-  if (instruction) return entry.slice(instruction.index + instruction[0].length);
-
-  const isReadingList = READING_LABEL.test(label) && !/topic|activit/i.test(label);
-  const isTopicColumn = kind === 'cell' && TOPIC_LABEL.test(label) && !READING_LABEL.test(label);
-  const isCitation = CHAPTER_OR_PAGES.test(entry) || AUTHOR_BEFORE_TITLE.test(entry);
-  return (isReadingList && !isDated) || (isCitation && !isTopicColumn) ? entry : null;
+  const startOffset = isDated ? prefix.findLast((token) => token.kind !== 'word')?.end : 0;
+  return text.slice(startOffset).replace(LEADING_PUNCTUATION, '');
 }
 
-function truncateAtWord(text: string): string {
-  if (text.length <= MAX_TITLE_LENGTH) return text;
-  const endIndex = text.lastIndexOf(' ', MAX_TITLE_LENGTH);
-  return `${text.slice(0, endIndex > 0 ? endIndex : MAX_TITLE_LENGTH).replace(TRAILING_PUNCTUATION, '')}…`;
+/** Returns the part of the line that names what to read, or "" if it assigns no reading. */
+function findReadingText(line: Line): string {
+  const { label, tokens } = line;
+  const text = omitDatePrefix(line);
+  const instruction = READ_INSTRUCTION.exec(text);
+  if (instruction) return text.slice(instruction.index + instruction[0].length);
+  if (TOPIC_LABEL.test(label) && !READING_LABEL.test(label)) return '';
+  if (AUTHOR_BEFORE_TITLE.test(text)) return text;
+  const isInReadingList = READING_LABEL.test(label) && !MIXED_LABEL.test(label);
+  return (isInReadingList || CHAPTER_OR_PAGES.test(text)) && !isProse(tokens) ? text : '';
 }
 
-function formatReadingTitle(readingText: string, label: string): string | null {
-  const text = readingText.replace(URL_TO_END, '').replace(TRAILING_PUNCTUATION, '');
-  if (!/[\p{L}\p{N}]/u.test(text) || readingText.endsWith(':')) return null;
-  if (ONLY_NUMBERS.test(text) && /\bch/i.test(label)) return `Read Chapter ${truncateAtWord(text)}`;
-  const quotedTitle = text.length > MAX_TITLE_LENGTH ? QUOTED_TITLE.exec(text)?.[1] : undefined;
-  if (quotedTitle === undefined) return `Read ${truncateAtWord(text)}`;
-  return `Read “${truncateAtWord(quotedTitle.replace(TRAILING_PUNCTUATION, ''))}”`;
+function shortenTitle(title: string): string {
+  if (title.length <= MAX_TITLE_LENGTH) return title.replace(TRAILING_PUNCTUATION, '');
+  const wordEnd = title.lastIndexOf(' ', MAX_TITLE_LENGTH);
+  return `${shortenTitle(title.slice(0, wordEnd > 0 ? wordEnd : MAX_TITLE_LENGTH))}…`;
+}
+
+/** A long citation is reduced to the title in its quotation marks. */
+function formatReadingTitle(text: string, label: string): string {
+  if (ONLY_NUMBERS.test(text) && CHAPTER_LABEL.test(label))
+    return `Read Chapter ${shortenTitle(text)}`;
+  const quotedTitle = text.length > MAX_CITATION_LENGTH ? QUOTED_TITLE.exec(text)?.[1] : undefined;
+  return quotedTitle ? `Read “${shortenTitle(quotedTitle)}”` : `Read ${shortenTitle(text)}`;
 }
 
 function parseReading(line: Line): SyllabusItem | null {
   const { period, tokens, label } = line;
-  if (!period || OPTIONAL_LABEL.test(label) || OPTIONAL_LABEL.test(line.text)) return null;
-  if (hasKind(tokens, 'undated') || hasOneOf(tokens.slice(0, 3), ADMINISTRATIVE_WORDS)) return null;
-  const title = formatReadingTitle(findReadingText(line) ?? '', label);
-  if (title === null) return null;
+  if (!period || OPTIONAL_LABEL.test(`${label} ${line.text}`)) return null;
+  if (hasKind(tokens, 'undated') || hasOneOf(tokens, BREAK_WORDS)) return null;
+  const text = findReadingText(line).replace(URL_TO_END, '').trim();
+  if (NO_READING.test(text)) return null;
   const { day, flags } = period.first;
   return {
-    title,
+    title: formatReadingTitle(text, label),
     type: 'reading',
     dueDate: formatDay(day),
     dueTime: null,
     weightPct: null,
-    flags: isSingleDay(period) ? flags : [...flags, 'inferred'],
+    flags: countDays(period) === 1 ? flags : [...flags, 'inferred'],
     citation: citeMention({ line, sentence: tokens }),
   };
 }
 
 /** Returns the readings that the schedule assigns. A week's readings are due on its first day. */
-export function findReadings(lines: Line[]): SyllabusItem[] {
-  return lines.flatMap((line) => parseReading(line) ?? []);
+export function findReadings(lines: Line[], deadlines: Candidate[]): SyllabusItem[] {
+  const deadlineLines = new Set(deadlines.map(({ mention }) => mention.line));
+  // The chapters in an exam's row are the ones that it covers.
+  const examDays = new Set(
+    deadlines.filter(({ name }) => name.type === 'exam').map(({ date }) => date?.day),
+  );
+  return lines
+    .filter((line) => !deadlineLines.has(line))
+    .filter((line) => line.kind !== 'cell' || !examDays.has(line.period?.first.day))
+    .flatMap((line) => parseReading(line) ?? []);
 }

@@ -1,76 +1,92 @@
-import type { Mention } from '../mentions/findMentions';
+import type { Mention } from '../mentions/mention';
 import { getEntryPrefix } from '../schedule/periods';
 import {
   filterTokens,
   findToken,
+  getTokensAfter,
+  getTokensBefore,
   hasKind,
   hasOneOf,
   isOneOf,
   isWordOrNoun,
   omitParentheses,
+  omitWords,
   takeLastWhile,
+  takeWhile,
   type Token,
   type TokenOfKind,
 } from '../tokens/token';
 import {
   ADMINISTRATIVE_WORDS,
   DATE_PREPOSITIONS,
+  FUNCTION_WORDS,
   RANGE_CONNECTORS,
   RELEASE_WORDS,
+  SESSION_WORDS,
 } from '../vocabulary/words';
+
+const MAX_DATE_LABEL_LENGTH = 5;
 
 type DateToken = TokenOfKind<'date'>;
 
 /** Returns the tokens between `date` and the date before it. */
 function getDatePrefix(tokens: Token[], date: Token): Token[] {
-  return takeLastWhile(tokens.slice(0, tokens.indexOf(date)), (token) => token.kind !== 'date');
+  return takeLastWhile(getTokensBefore(tokens, date), (token) => token.kind !== 'date');
 }
 
-/** True for the second date in "9/5 Quiz 1, 9/12 Quiz 2". */
-function introducesNextItem(date: Token, { after, sentence }: Mention): boolean {
-  const index = after.indexOf(date);
+/** True for the second date in "9/5 Quiz 1, 9/12 Quiz 2". `gap` is between the two names. */
+function introducesNextName(date: Token, gap: Token[], sentence: Token[]): boolean {
+  const previous = getTokensBefore(gap, date).at(-1);
   return (
     hasKind(getEntryPrefix(sentence), 'date') &&
-    after.at(-1) !== sentence.at(-1) &&
-    !isOneOf(after[index - 1], DATE_PREPOSITIONS) &&
-    !after.slice(index).some(isWordOrNoun)
+    previous?.kind !== 'due' &&
+    !isOneOf(previous, DATE_PREPOSITIONS) &&
+    !getTokensAfter(gap, date).some(isWordOrNoun)
   );
 }
 
-function findDateAfter(mention: Mention): DateToken | undefined {
-  const dates = filterTokens(mention.after, 'date')
-    .filter((date) => !introducesNextItem(date, mention))
-    .map((date) => ({ date, prefix: getDatePrefix(mention.after, date) }));
-  const isOtherEvent = (prefix: Token[]): boolean =>
-    [RELEASE_WORDS, ADMINISTRATIVE_WORDS].some((words) =>
-      hasOneOf(omitParentheses(prefix).slice(-4), words),
-    );
+/** True for the words before the date in "posted on Oct 1" or "review session Oct 1". */
+function labelsOtherEvent(prefix: Token[]): boolean {
+  const label = omitParentheses(prefix).slice(-MAX_DATE_LABEL_LENGTH);
+  return hasOneOf(label, RELEASE_WORDS, ADMINISTRATIVE_WORDS, SESSION_WORDS);
+}
 
-  const dueDate = dates.find(({ prefix }) => hasKind(prefix, 'due'));
-  const rangeEnd = dates.slice(1).find(({ prefix }) => isOneOf(prefix.at(-1), RANGE_CONNECTORS));
-  return (dueDate ?? rangeEnd ?? dates.find(({ prefix }) => !isOtherEvent(prefix)))?.date;
+/** True for the tokens between the dates in "Oct 1 (9 am) to Oct 3". */
+function continuesRange(prefix: Token[]): boolean {
+  const words = omitWords(prefix, FUNCTION_WORDS, RANGE_CONNECTORS).filter(isWordOrNoun);
+  return isOneOf(prefix.at(-1), RANGE_CONNECTORS) && words.length === 0;
+}
+
+function findDateAfter({ after, sentence, isLastInSentence }: Mention): DateToken | undefined {
+  const dates = filterTokens(after, 'date')
+    .filter((date) => isLastInSentence || !introducesNextName(date, after, sentence))
+    .map((date) => ({ date, prefix: getDatePrefix(after, date) }));
+  const selected =
+    dates.find(({ prefix }) => hasKind(prefix, 'due')) ??
+    dates.slice(1).find(({ prefix }) => continuesRange(prefix)) ??
+    dates.find(({ date, prefix }) => date.isRange || !labelsOtherEvent(prefix));
+  return selected?.date;
+}
+
+function findDateBefore({ before, sentence, line }: Mention): DateToken | undefined {
+  const introduction = takeWhile(sentence, (token) => token.kind !== 'noun');
+  const date =
+    filterTokens(before, 'date').findLast((token) => introducesNextName(token, before, sentence)) ??
+    filterTokens(introduction, 'date').findLast((token) => token.end <= (before.at(-1)?.end ?? 0));
+  return date?.dates[0] === line.period?.first ? undefined : date;
 }
 
 /** Returns the date that the sentence gives the item, apart from the date that starts its line. */
 export function findStatedDate(mention: Mention): DateToken | undefined {
-  const { before, sentence, line } = mention;
-  const dateBefore = filterTokens(before, 'date').at(-1);
-  const isOwnDate =
-    dateBefore !== undefined &&
-    dateBefore.dates[0] !== line.period?.first &&
-    (before[0] === sentence[0] ||
-      (hasKind(getEntryPrefix(sentence), 'date') &&
-        !hasKind(before, 'due') &&
-        !isOneOf(before[before.indexOf(dateBefore) - 1], DATE_PREPOSITIONS)));
-  return findDateAfter(mention) ?? (isOwnDate ? dateBefore : undefined);
+  return findDateAfter(mention) ?? findDateBefore(mention);
 }
 
 /** Prefers the time that follows `date`, since an earlier one may be when the item opens. */
 export function findStatedTime(
-  { before, after, sentence }: Mention,
-  date: Token | undefined,
+  { before, after, indexInSentence }: Mention,
+  date?: Token,
 ): string | null {
-  const tokensAfterDate = date ? after.slice(after.indexOf(date) + 1) : [];
-  const leadingTokens = before[0] === sentence[0] ? before : [];
+  const tokensAfterDate = date ? getTokensAfter(after, date) : [];
+  const leadingTokens = indexInSentence === 0 ? before : [];
   return findToken([...tokensAfterDate, ...after, ...leadingTokens], 'time')?.time ?? null;
 }

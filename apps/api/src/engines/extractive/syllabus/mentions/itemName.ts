@@ -1,19 +1,30 @@
 import type { SyllabusItem } from '../../../studyEngine';
 import { parseNumber } from '../tokens/numbers';
-import { filterTokens, isOneOf, isWordOrNoun, takeWhile, type Token } from '../tokens/token';
+import {
+  filterTokens,
+  getTokensAfter,
+  isOneOf,
+  isWordOrNoun,
+  takeWhile,
+  type Token,
+} from '../tokens/token';
 import type { ItemNoun } from '../vocabulary/itemNouns';
-import { FUNCTION_WORDS, MODIFIERS, TITLE_PREPOSITIONS } from '../vocabulary/words';
+import { FUNCTION_WORDS, MODIFIERS, PART_WORDS, TITLE_PREPOSITIONS } from '../vocabulary/words';
 
 /** Acronyms and Roman numerals, which keep their capitals. */
 const ACRONYM = /^(?:[^AEIOU]+|[IVX]+|PA)$/;
+const WORD_IN_CAPITALS = /\d{0,2}\p{Lu}{2,}/gu;
+const LOWERCASE_LETTER = /\p{Ll}/u;
+const LOWERCASE_INITIAL = /^\p{Ll}/u;
 
 export interface ItemName {
   title: string;
+  /** Without the number. */
   singularTitle: string;
   type: SyllabusItem['type'];
   /** The noun that the name is about: "report" in "final project report". */
   headNoun: ItemNoun | null;
-  /** "2" for "Exam II" and for "second exam". */
+  /** "2" for "Exam II" and for "second exam", and "2.1" for "Project 2 Part 1". */
   number: string | null;
   /** The content words in a canonical spelling, without the number. */
   keywords: string[];
@@ -30,26 +41,30 @@ function convertFromCapitals(word: string): string {
 
 function formatWord(token: Token, isSingular: boolean): string {
   if (token.kind !== 'noun') return token.text;
-  if (token.number !== null) return `${token.singular} ${token.number}`;
-  return isSingular ? token.singular : token.text;
+  if (isSingular) return token.singular;
+  return token.number === null ? token.text : `${token.singular} ${token.number}`;
 }
 
 function formatTitle(tokens: Token[], isSingular: boolean): string {
-  const isInCapitals = tokens.every((token) => !/\p{Ll}/u.test(token.text));
+  const isInCapitals =
+    tokens.length > 1 && !tokens.some((token) => LOWERCASE_LETTER.test(token.text));
   const words = tokens.map((token) => {
     const word = formatWord(token, isSingular);
     const isKnownWord = token.kind === 'noun' || isOneOf(token, MODIFIERS);
-    return isInCapitals || isKnownWord
-      ? word.replace(/\d*\p{Lu}{2,}/gu, convertFromCapitals)
-      : word;
+    return isInCapitals || isKnownWord ? word.replace(WORD_IN_CAPITALS, convertFromCapitals) : word;
   });
-  return words.join(' ').replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+  return words
+    .join(' ')
+    .replaceAll(' / ', '/')
+    .replace(LOWERCASE_INITIAL, (letter) => letter.toUpperCase());
 }
 
 function findNumber(tokens: Token[]): string | null {
-  const nounNumber = filterTokens(tokens, 'noun').find((token) => token.number !== null)?.number;
-  const text = nounNumber ?? tokens.find((token) => parseNumber(token.text) !== null)?.text;
-  return text === undefined ? null : String(parseNumber(text) ?? text);
+  const numbers = tokens.flatMap((token) => {
+    if (token.kind !== 'noun') return parseNumber(token.text) ?? [];
+    return token.number === null ? [] : [parseNumber(token.number) ?? token.number];
+  });
+  return numbers.length > 0 ? numbers.join('.') : null;
 }
 
 function getKeywords(tokens: Token[]): string[] {
@@ -66,11 +81,18 @@ export function createItemName(nameTokens: Token[]): ItemName {
   const mainTokens = takeWhile(tokens, (token) => !isOneOf(token, TITLE_PREPOSITIONS));
   const lastNoun = filterTokens(mainTokens, 'noun').at(-1);
   // In "exam corrections" and "final thoughts", the noun only qualifies the word after it.
-  const isQualifier = lastNoun?.noun.role === 'event' && lastNoun !== mainTokens.at(-1);
+  const [nextWord] = lastNoun ? getTokensAfter(mainTokens, lastNoun) : [];
+  const isQualifier = lastNoun?.noun.type === 'exam' && nextWord && !isOneOf(nextWord, PART_WORDS);
   const head = isQualifier ? undefined : lastNoun;
   return {
-    title: formatTitle(tokens, false),
-    singularTitle: formatTitle(tokens, true),
+    title: formatTitle(
+      nameTokens.filter((token) => isWordOrNoun(token) || token.text === '/'),
+      false,
+    ),
+    singularTitle: formatTitle(
+      tokens.filter((token) => parseNumber(token.text) === null),
+      true,
+    ),
     type: head?.noun.type ?? 'assignment',
     headNoun: head?.noun ?? null,
     number: findNumber(tokens),
@@ -86,36 +108,17 @@ export function createMemberName(name: ItemName, number: number | null): ItemNam
   return { ...name, title, number: number === null ? null : String(number), isPlural: false };
 }
 
-/** Exams go by many names, so only "final" and "lab" tell two of them apart. */
-function getDistinctiveKeywords({ type, keywords }: ItemName): string[] {
-  if (type !== 'exam')
-    return keywords.filter((keyword) => keyword !== 'assignment' || keywords.length === 1);
-  if (keywords.includes('lab') || keywords.includes('practical')) return ['lab'];
-  return keywords.includes('final') || keywords.includes('comprehensive') ? ['final'] : ['midterm'];
+/** Names a step of `work`: "draft" becomes "Essay 1 draft". */
+export function createStageName(stage: ItemName, work: ItemName): ItemName {
+  return {
+    ...stage,
+    title: `${work.title} ${stage.title.toLowerCase()}`,
+    number: work.number,
+    keywords: [...new Set([...work.keywords, ...stage.keywords])],
+  };
 }
 
-/** True if `name` is `general` with or without more words: "Reading Quiz 2" and "quizzes". */
-export function isInstanceOf(name: ItemName, general: ItemName): boolean {
-  const keywords = getDistinctiveKeywords(name);
-  return (
-    name.type === general.type &&
-    (general.number === null || general.number === name.number) &&
-    getDistinctiveKeywords(general).every((keyword) => keywords.includes(keyword))
-  );
-}
-
-export function isSameName(first: ItemName, second: ItemName): boolean {
-  return isInstanceOf(first, second) && isInstanceOf(second, first);
-}
-
-/** True if nothing in the two names says that they are different items. */
-export function canBeSameItem(first: ItemName, second: ItemName): boolean {
-  if (first.number !== null && second.number !== null && first.number !== second.number)
-    return false;
-  const isStage = (name: ItemName): boolean => name.headNoun?.role === 'stage';
-  if (first.headNoun && second.headNoun && isStage(first) !== isStage(second)) return false;
-  return (
-    isInstanceOf(first, { ...second, number: null }) ||
-    isInstanceOf(second, { ...first, number: null })
-  );
+/** False for a bare noun such as "Essay". */
+export function isSpecificName(name: ItemName): boolean {
+  return name.number !== null || name.keywords.length > 1;
 }

@@ -1,11 +1,11 @@
 import { isProse } from '../tokens/sentences';
 import {
-  hasKind,
   hasOneOf,
   isNumeral,
   isOneOf,
   isWordOrNoun,
   omitParentheses,
+  omitWords,
   takeLastWhile,
   takeWhile,
   type Token,
@@ -15,163 +15,107 @@ import {
   DETERMINERS,
   FUNCTION_WORDS,
   GENERIC_WORDS,
-  MODIFIERS,
   NEGATIONS,
+  PLACEHOLDER_WORDS,
   PROSE_WORDS,
   READING_WORDS,
-  REFERRING_PREFIXES,
+  REFERRING_SUFFIXES,
   RELEASE_WORDS,
   TITLE_PREPOSITIONS,
 } from '../vocabulary/words';
+import { findNounSpans, type Span } from './nounSpans';
 
-const MAX_QUALIFIER_COUNT = 3;
 const MAX_TITLE_WORD_COUNT = 8;
-const STAGE_SEPARATORS = new Set([':', '-', '–', '—', '(']);
 
-/** The tokens of a sentence that name an item. `end` is exclusive. */
-export interface Span {
-  start: number;
-  end: number;
-}
-
-function isNumbered(token: Token | undefined): boolean {
-  return token?.kind === 'noun' && token.number !== null;
-}
-
-function isQualifier(token: Token): boolean {
-  return (
-    token.kind === 'word' &&
-    !isNumeral(token) &&
-    ![FUNCTION_WORDS, NEGATIONS, REFERRING_PREFIXES].some((words) => isOneOf(token, words)) &&
-    (isOneOf(token, MODIFIERS) ||
-      !(isOneOf(token, RELEASE_WORDS) || /^\d|^minute|page$/.test(token.lowerText)))
-  );
-}
-
-/** True if `noun` extends the name that ends with `previous`, as in "project report". */
-function continuesName(previous: Token | undefined, gap: Token[], noun: Token): boolean {
-  if (previous?.kind !== 'noun' || noun.kind !== 'noun') return false;
-  const links = gap.filter((token) => !isOneOf(token, MODIFIERS) && !isOneOf(token, DETERMINERS));
-  if (links.length === 1 && isOneOf(links[0], TITLE_PREPOSITIONS))
-    return previous.noun.role === 'stage';
-  const isStage = noun.noun.role === 'stage' || noun.noun.family === 'final';
-  const canHaveStage = previous.noun.role === 'work' && !previous.isPlural;
-  if (links.length === 1 && isOneOf(links[0], STAGE_SEPARATORS)) return isStage && canHaveStage;
-  if (!isNumbered(previous))
-    return (
-      gap.length <= 2 &&
-      gap.every(isQualifier) &&
-      !previous.isPlural &&
-      (gap.length === 0 || !isNumbered(noun))
-    );
-  return (
-    links.length === 0 &&
-    previous.noun.role !== 'event' &&
-    (isStage || (!isNumbered(noun) && noun.noun.type === 'assignment'))
-  );
-}
-
-/** Text in a cell can run into a numbered name, so that takes only the usual modifiers. */
-function countQualifiers(precedingTokens: Token[], noun: Token): number {
-  const qualifiers = takeLastWhile(precedingTokens, isQualifier);
-  const maxCount = isNumbered(noun) ? 1 : MAX_QUALIFIER_COUNT;
-  if (qualifiers.length <= maxCount) return qualifiers.length;
-  const modifierCount = takeLastWhile(qualifiers, (token) => isOneOf(token, MODIFIERS)).length;
-  return isNumbered(noun) || modifierCount > 0 ? modifierCount : maxCount;
-}
-
-function findNounSpans(tokens: Token[]): Span[] {
-  const spans: Span[] = [];
-  for (const [index, token] of tokens.entries()) {
-    if (token.kind !== 'noun') continue;
-    const previous = spans.at(-1);
-    const gap = tokens.slice(previous?.end ?? 0, index);
-    if (previous && continuesName(tokens[previous.end - 1], gap, token)) previous.end = index + 1;
-    else spans.push({ start: index - countQualifiers(gap, token), end: index + 1 });
-  }
-  return spans;
+function isContentWord(token: Token): boolean {
+  return isWordOrNoun(token) && !isNumeral(token) && !isOneOf(token, FUNCTION_WORDS);
 }
 
 function canBeTitle(phrase: Token[]): boolean {
-  const isContentWord = (token: Token): boolean =>
-    !isNumeral(token) &&
-    token.text.length > 1 &&
-    !isOneOf(token, FUNCTION_WORDS) &&
-    !isOneOf(token, GENERIC_WORDS);
   return (
     phrase.length <= MAX_TITLE_WORD_COUNT &&
-    phrase.some(isContentWord) &&
-    !isOneOf(phrase[0], READING_WORDS) &&
-    ![PROSE_WORDS, ADMINISTRATIVE_WORDS, NEGATIONS].some((words) => hasOneOf(phrase, words))
+    omitWords(phrase, GENERIC_WORDS, READING_WORDS, RELEASE_WORDS).some(
+      (token) => isContentWord(token) && token.text.length > 1,
+    ) &&
+    !isOneOf(phrase[0], READING_WORDS, PLACEHOLDER_WORDS) &&
+    !hasOneOf(phrase, PROSE_WORDS, ADMINISTRATIVE_WORDS, NEGATIONS)
   );
 }
 
 function createPhraseSpan(tokens: Token[], phrase: Token[]): Span | null {
-  const isEdge = (token: Token): boolean => !isOneOf(token, FUNCTION_WORDS);
-  const first = phrase.find((token) => isEdge(token) && !isNumeral(token));
-  const last = phrase.findLast(isEdge);
+  const first = phrase.find(isContentWord);
+  const last = omitWords(phrase, FUNCTION_WORDS).at(-1);
   if (!first || !last || !canBeTitle(phrase)) return null;
   return { start: tokens.indexOf(first), end: tokens.indexOf(last) + 1 };
 }
 
 /** Returns the span of the first run of words at or after `startIndex`. */
 export function findPhraseAfter(tokens: Token[], startIndex: number): Span | null {
-  const rest = tokens.slice(startIndex);
-  const skippedTokens = takeWhile(rest, (token) => !isWordOrNoun(token) || isNumeral(token));
-  return createPhraseSpan(tokens, takeWhile(rest.slice(skippedTokens.length), isWordOrNoun));
+  const index = tokens.findIndex(
+    (token, tokenIndex) => tokenIndex >= startIndex && isWordOrNoun(token) && !isNumeral(token),
+  );
+  return index < 0 ? null : createPhraseSpan(tokens, takeWhile(tokens.slice(index), isWordOrNoun));
 }
 
 /** Returns the span of the words before a cue, as in "Field notes (2 pages) are due". */
-function findPhraseBefore(
-  tokens: Token[],
-  cueIndex: number,
-  canSkipPunctuation: boolean,
-): Span | null {
+function findPhraseBefore(tokens: Token[], cueIndex: number): Span | null {
   const precedingTokens = omitParentheses(tokens.slice(0, cueIndex));
-  const links = takeLastWhile(precedingTokens, (token) =>
-    isWordOrNoun(token) ? isOneOf(token, PROSE_WORDS) : canSkipPunctuation,
+  const lastWord = omitWords(precedingTokens, PROSE_WORDS).findLast(isWordOrNoun);
+  const subject = lastWord ? tokens.slice(0, tokens.indexOf(lastWord) + 1) : [];
+  if (isProse(subject)) return null;
+  return createPhraseSpan(
+    tokens,
+    takeLastWhile(subject, (token) => isWordOrNoun(token) || token.text === '/'),
   );
-  const subjectTokens = precedingTokens.slice(0, precedingTokens.length - links.length);
-  if (!canSkipPunctuation && tokens[cueIndex - 1]?.text === '(') return null;
-  const subjectEnd = subjectTokens.at(-1);
-  if (!subjectEnd || isProse(subjectTokens)) return null;
-  const phrase = takeLastWhile(
-    tokens.slice(0, tokens.indexOf(subjectEnd) + 1),
-    (token) => isWordOrNoun(token) || token.text === '/',
-  );
-  return createPhraseSpan(tokens, phrase);
 }
 
-/** Returns the phrase that a "due" or a percentage at `cueIndex` is about. */
-function findCuedPhrase(tokens: Token[], cueIndex: number, spans: Span[]): Span | null {
-  const isFirstName = spans.every((span) => span.start > cueIndex);
-  const phraseBefore = findPhraseBefore(tokens, cueIndex, isFirstName);
-  if (phraseBefore || !isFirstName || tokens[cueIndex]?.kind !== 'due') return phraseBefore;
-  const cueEnd = takeWhile(
+/** Returns the span of the words after "Due:" or "Due Oct 5:". */
+function findPhraseAfterLabel(tokens: Token[], cueIndex: number): Span | null {
+  const label = takeWhile(
     tokens.slice(cueIndex),
-    (token) => !isQualifier(token) && token.kind !== 'noun',
+    (token) => !isContentWord(token) || isOneOf(token, GENERIC_WORDS),
   );
-  const colonIndex = cueEnd.findIndex((token) => token.text === ':');
+  const colonIndex = label.findIndex((token) => token.text === ':');
   return colonIndex < 0 ? null : findPhraseAfter(tokens, cueIndex + colonIndex);
 }
 
-/** A phrase replaces the one noun span in it, unless that is a complete name such as "Essay 2". */
+/** Returns the phrase that the token at `index` marks as an item, if that token is a cue. */
+function findCuedPhrase(tokens: Token[], index: number, isFirstName: boolean): Span | null {
+  const cue = tokens[index];
+  // After another name, a cue that is set off by punctuation is about that name.
+  if (!isFirstName && !isWordOrNoun(tokens[index - 1])) return null;
+  if (cue?.kind === 'percent') return isProse(tokens) ? null : findPhraseBefore(tokens, index);
+  if (cue?.kind !== 'due') return null;
+  if (cue.isVerb) {
+    const hasObject = omitWords(tokens.slice(index + 1), DETERMINERS)
+      .slice(0, 1)
+      .some(isContentWord);
+    return isFirstName && hasObject && !isProse(tokens) ? findPhraseAfter(tokens, index) : null;
+  }
+  return (
+    findPhraseBefore(tokens, index) ?? (isFirstName ? findPhraseAfterLabel(tokens, index) : null)
+  );
+}
+
+/** True if `phrase` is a better name than `span`: "topic for the essay", "project plan". */
+function extendsName(tokens: Token[], phrase: Span, span: Span): boolean {
+  const leadingWords = omitWords(tokens.slice(phrase.start, span.start), DETERMINERS);
+  if (leadingWords.length > 0) return isOneOf(leadingWords.at(-1), TITLE_PREPOSITIONS);
+  const [noun, ...trailingWords] = tokens.slice(span.end - 1, phrase.end);
+  const [nextWord] = trailingWords;
+  if (!nextWord || noun?.kind !== 'noun') return false;
+  if (noun.noun.role === 'event' && isOneOf(nextWord, REFERRING_SUFFIXES)) return false;
+  if (noun.number !== null) return trailingWords.length === 1;
+  // In "paper of 10 pages", the rest is a length.
+  const isAboutTopic =
+    isOneOf(nextWord, TITLE_PREPOSITIONS) && !trailingWords.slice(0, 2).some(isNumeral);
+  return isContentWord(nextWord) || isAboutTopic;
+}
+
 function addPhrase(tokens: Token[], spans: Span[], phrase: Span): Span[] {
-  const overlapping = spans.filter((span) => span.start < phrase.end && phrase.start < span.end);
-  const isComplete = (span: Span): boolean => {
-    const linkWord = tokens
-      .slice(phrase.start, span.start)
-      .findLast((token) => !isOneOf(token, DETERMINERS));
-    if (isOneOf(linkWord, TITLE_PREPOSITIONS)) return false;
-    return (
-      span.start !== phrase.start ||
-      isNumbered(tokens[span.end - 1]) ||
-      span.end > phrase.end ||
-      (isOneOf(tokens[span.end], FUNCTION_WORDS) && !isOneOf(tokens[span.end], TITLE_PREPOSITIONS))
-    );
-  };
-  if (overlapping.some(isComplete)) return spans;
-  return [...spans.filter((span) => !overlapping.includes(span)), phrase].sort(
+  const overlaps = (span: Span): boolean => span.start < phrase.end && phrase.start < span.end;
+  if (!spans.filter(overlaps).every((span) => extendsName(tokens, phrase, span))) return spans;
+  return [...spans.filter((span) => !overlaps(span)), phrase].sort(
     (first, second) => first.start - second.start,
   );
 }
@@ -179,11 +123,10 @@ function addPhrase(tokens: Token[], spans: Span[], phrase: Span): Span[] {
 /** Finds names by their nouns, as in "Quiz 2", and by their cues, as in "Field notes due". */
 export function findNameSpans(tokens: Token[]): Span[] {
   let spans = findNounSpans(tokens);
-  for (const [index, { kind }] of tokens.entries()) {
-    const isCue = kind === 'due' || (kind === 'percent' && !isProse(tokens));
-    const phrase = isCue ? findCuedPhrase(tokens, index, spans) : null;
-    if (phrase && !hasKind(tokens.slice(phrase.start, phrase.end), 'due'))
-      spans = addPhrase(tokens, spans, phrase);
+  for (const index of tokens.keys()) {
+    const isFirstName = (spans[0]?.start ?? Infinity) > index;
+    const phrase = findCuedPhrase(tokens, index, isFirstName);
+    if (phrase) spans = addPhrase(tokens, spans, phrase);
   }
   return spans;
 }

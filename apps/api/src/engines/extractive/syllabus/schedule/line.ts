@@ -17,6 +17,10 @@ export interface Line {
   /** The column header, or the line such as "Readings:" that introduces this one. */
   label: string;
   period: Period | null;
+  /** True if `period` is printed above the line's own row or text. */
+  isPeriodInherited: boolean;
+  /** True if the line's row or heading has "TBA" or "finals week" in place of a date. */
+  isDatePending: boolean;
   passage: Passage;
   /** For a cell, the verbatim text to cite. `text` may include other cells of the row. */
   snippet?: string;

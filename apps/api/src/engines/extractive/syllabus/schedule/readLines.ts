@@ -2,7 +2,7 @@ import type { Block, HeadingBlock, TableBlock } from '../../../../documents/bloc
 import type { Passage } from '../../../studyEngine';
 import type { DateContext } from '../tokens/dates';
 import { isProse } from '../tokens/sentences';
-import { hasKind, isOneOf, type Token } from '../tokens/token';
+import { hasKind, omitWords, takeWhile, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import {
   ASSIGNMENT_LABEL,
@@ -11,39 +11,53 @@ import {
   POLICY_HEADING,
   READING_LABEL,
 } from '../vocabulary/phrases';
-import { FUNCTION_WORDS, GENERIC_WORDS } from '../vocabulary/words';
+import { FUNCTION_WORDS, GENERIC_WORDS, MODIFIERS } from '../vocabulary/words';
 import type { Line, Period } from './line';
-import { getEntryPrefix, type ScheduleCursor } from './periods';
+import { getEntryPrefix } from './periods';
+import type { ScheduleCursor } from './scheduleCursor';
 import { TableReader } from './tableLines';
 
 const MAX_LINES_UNDER_DATE = 30;
+const MAX_LINES_UNDER_PENDING_DATE = 2;
 const MAX_LABEL_TOKEN_COUNT = 6;
 const MIN_SECTION_TEXT_LENGTH = 120;
 const LIST_LABELS = [DUE_LABEL, ASSIGNMENT_LABEL, READING_LABEL, OPTIONAL_LABEL];
+const DIGIT = /\d/;
 
-/** A dated line, whose period applies to the lines below it. */
+type TextBlock = Exclude<Block, TableBlock>;
+
+/** A line that starts with a date, which applies to the lines below it. */
 interface DatedEntry {
-  period: Period;
+  /** Null for "TBA" and "finals week". */
+  period: Period | null;
   /** 0 if the line is not a heading. */
   headingLevel: number;
-  blockIndex: number;
+  lastBlockIndex: number;
 }
 
 /** True for a line such as "Readings:" or "Due this week", which names no item itself. */
-function isListLabel(tokens: Token[]): boolean {
-  const isLabelWord = ({ text }: Token): boolean =>
-    !/\d/.test(text) && LIST_LABELS.some((pattern) => pattern.test(text));
-  const isFiller = (token: Token): boolean =>
-    token.kind === 'punctuation' || isOneOf(token, GENERIC_WORDS) || isOneOf(token, FUNCTION_WORDS);
-  if (tokens.length > MAX_LABEL_TOKEN_COUNT) return false;
-  if (tokens.at(-1)?.text === ':') return !hasKind(tokens, 'date');
-  return tokens.some(isLabelWord) && tokens.every((token) => isLabelWord(token) || isFiller(token));
+function isListLabel(text: string, tokens: Token[]): boolean {
+  if (tokens.length > MAX_LABEL_TOKEN_COUNT || DIGIT.test(text)) return false;
+  const isLabel = (candidate: string): boolean =>
+    LIST_LABELS.some((pattern) => pattern.test(candidate));
+  const words = omitWords(tokens, GENERIC_WORDS, FUNCTION_WORDS, MODIFIERS).filter(
+    (token) => token.kind !== 'punctuation',
+  );
+  return isLabel(text) && (text.endsWith(':') || words.every((word) => isLabel(word.text)));
+}
+
+/** True for "Grading" as a heading, or as the label that starts a paragraph. */
+function startsPolicy(block: TextBlock, tokens: Token[]): boolean {
+  const label = takeWhile(tokens, (token) => token.text !== ':');
+  if (block.type !== 'heading' && label.length > MAX_LABEL_TOKEN_COUNT / 2) return false;
+  return POLICY_HEADING.test(block.text.slice(0, label.at(-1)?.end));
 }
 
 class LineReader {
   private readonly tableReader: TableReader;
   private entry: DatedEntry | null = null;
   private label = '';
+  private isAfterPercentage = false;
 
   constructor(
     private readonly blocks: Block[],
@@ -54,7 +68,7 @@ class LineReader {
   }
 
   readBlock(block: Block, blockIndex: number, passage: Passage): Line[] {
-    if (this.entry && blockIndex - this.entry.blockIndex > MAX_LINES_UNDER_DATE) this.entry = null;
+    if (this.entry && blockIndex > this.entry.lastBlockIndex) this.entry = null;
     if (block.type !== 'table') return [this.readText(block, blockIndex, passage)];
     const lines = this.tableReader.readTable(block, passage, this.entry?.period ?? null);
     this.entry = null;
@@ -64,35 +78,70 @@ class LineReader {
 
   /** Distinguishes a new section from a bold topic or deadline inside a schedule. */
   private startsSection(heading: HeadingBlock, blockIndex: number): boolean {
+    if (DUE_LABEL.test(heading.text) && DIGIT.test(heading.text)) return false;
     if (heading.level < (this.entry?.headingLevel ?? 0)) return true;
-    if (POLICY_HEADING.test(heading.text)) return true;
     const next = this.blocks[blockIndex + 1];
     return (
       next?.type === 'paragraph' &&
       next.text.length >= MIN_SECTION_TEXT_LENGTH &&
-      !DUE_LABEL.test(heading.text) &&
+      !heading.text.toLowerCase().endsWith('due') &&
       isProse(tokenize(next.text.slice(0, MIN_SECTION_TEXT_LENGTH), this.context))
     );
   }
 
-  private readText(block: Exclude<Block, TableBlock>, blockIndex: number, passage: Passage): Line {
-    const isHeading = block.type === 'heading';
-    const tokens = tokenize(block.text, this.context);
-    const line = { kind: isHeading ? 'heading' : 'text', text: block.text, tokens } as const;
-    if (isHeading && this.startsSection(block, blockIndex)) {
+  private closeFinishedEntry(block: TextBlock, tokens: Token[], blockIndex: number): void {
+    const isAboutGrades =
+      this.isAfterPercentage || tokens.some(({ lowerText }) => lowerText === 'grade');
+    const isGradeList = isAboutGrades && hasKind(tokens, 'percent') && !hasKind(tokens, 'due');
+    this.isAfterPercentage = hasKind(tokens, 'percent');
+    const isSection = block.type === 'heading' && this.startsSection(block, blockIndex);
+    if (isGradeList || isSection || startsPolicy(block, tokens)) {
       this.entry = null;
       this.tableReader.startTable([]);
     }
-    if (hasKind(getEntryPrefix(tokens), 'undated')) this.entry = null;
+  }
 
-    const period = this.cursor.readPeriod({ ...line, label: '' });
-    if (period) this.entry = { period, headingLevel: isHeading ? block.level : 0, blockIndex };
+  private readEntry(
+    block: TextBlock,
+    line: Pick<Line, 'kind' | 'text' | 'tokens'>,
+    blockIndex: number,
+  ): DatedEntry | null {
+    const period = this.cursor.readPeriod({
+      ...line,
+      label: '',
+      weekday: null,
+      isInDateColumn: false,
+    });
+    if (!period && !hasKind(getEntryPrefix(line.tokens), 'undated')) return null;
+    return {
+      period,
+      headingLevel: block.type === 'heading' ? block.level : 0,
+      lastBlockIndex: blockIndex + (period ? MAX_LINES_UNDER_DATE : MAX_LINES_UNDER_PENDING_DATE),
+    };
+  }
 
-    const hasOwnLabel = tokens[1]?.text === ':';
-    if (period || isHeading || hasOwnLabel || isListLabel(tokens)) this.label = '';
-    const { label } = this;
-    if (isListLabel(tokens)) this.label = block.text;
-    return { ...line, label, period: this.entry?.period ?? null, passage };
+  private readText(block: TextBlock, blockIndex: number, passage: Passage): Line {
+    const { text } = block;
+    const kind = block.type === 'heading' ? 'heading' : 'text';
+    const tokens = tokenize(text, this.context);
+    this.closeFinishedEntry(block, tokens, blockIndex);
+    const ownEntry = this.readEntry(block, { kind, text, tokens }, blockIndex);
+    this.entry = ownEntry ?? this.entry;
+
+    const isLabel = isListLabel(text, tokens);
+    const hasOwnLabel = tokens[1]?.text === ':' || text.endsWith(':');
+    const label = ownEntry || kind === 'heading' || isLabel || hasOwnLabel ? '' : this.label;
+    this.label = isLabel ? text : label;
+    return {
+      kind,
+      text,
+      tokens,
+      label,
+      passage,
+      period: this.entry?.period ?? null,
+      isPeriodInherited: !ownEntry,
+      isDatePending: this.entry?.period === null,
+    };
   }
 }
 

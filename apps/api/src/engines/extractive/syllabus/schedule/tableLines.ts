@@ -2,15 +2,23 @@ import { getRowText, type TableBlock } from '../../../../documents/blocks';
 import type { Passage } from '../../../studyEngine';
 import type { DateContext } from '../tokens/dates';
 import { findToken, hasKind } from '../tokens/token';
-import { DATE_LABEL } from '../vocabulary/phrases';
+import { DATE_LABEL, DUE_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
 import type { Line, Period } from './line';
-import { createDayPeriod, getEntryPrefix, selectWeekday, type ScheduleCursor } from './periods';
-import { parseHeader, parseRow, type Cell, type CellParagraph, type Column } from './tableCells';
+import {
+  countDays,
+  createDayPeriod,
+  getEntryPrefix,
+  omitEntryPrefix,
+  selectWeekday,
+} from './periods';
+import type { ScheduleCursor } from './scheduleCursor';
+import { isTransposed, parseHeader, type Column } from './tableHeaders';
+import { getCellTokens, parseRow, type Cell, type CellParagraph } from './tableRows';
 
 const MAX_ROW_SNIPPET_LENGTH = 120;
+const MAX_HEADER_ROW_INDEX = 2;
 /** A wider table is a spreadsheet of data. The bound keeps the work for each row small. */
 const MAX_COLUMN_COUNT = 20;
-const LEADING_DAY_OF_MONTH = /^(?:\p{L}{1,9}[.,]? )?(\d\d?)(?:st|nd|rd|th)?(?: |$)/u;
 
 interface DatedCell extends Cell {
   /** The period that each paragraph starts with. */
@@ -18,15 +26,43 @@ interface DatedCell extends Cell {
 }
 
 function isOnlyPeriod({ tokens }: CellParagraph): boolean {
-  return getEntryPrefix(tokens).length === tokens.length;
+  return omitEntryPrefix(tokens).length === 0;
 }
 
 /** Two dates on separate lines of a cell cover the days from the first to the second. */
-function getCellPeriod({ periods }: DatedCell): Period | null {
-  const days = periods.filter((period) => period !== null && period.first === period.last);
+function getCellPeriod(cell: DatedCell): Period | null {
+  const periods = cell.periods.filter((period) => period !== null);
+  const days = periods.filter((period) => countDays(period) === 1);
   const [firstDay, lastDay] = [days[0], days.at(-1)];
-  if (firstDay && lastDay) return { ...firstDay, last: lastDay.last };
-  return periods.findLast((period) => period !== null) ?? null;
+  return firstDay && lastDay ? { ...firstDay, last: lastDay.last } : (periods.at(-1) ?? null);
+}
+
+/** The row's date is in the last of its leading date cells, as in "Week 2 | Sep 7-11 | Tue". */
+function findDateCell(cells: DatedCell[]): DatedCell | undefined {
+  const isDated = (cell: DatedCell): boolean =>
+    cell.weekday === null && getCellPeriod(cell) !== null;
+  const hasDate = (cell: DatedCell): boolean =>
+    DATE_LABEL.test(cell.label) || hasKind(getCellTokens(cell), 'date');
+
+  let dateCell = cells.filter(isDated).find(hasDate) ?? cells.find(isDated);
+  if (!dateCell) return undefined;
+  for (const cell of cells.slice(cells.indexOf(dateCell) + 1)) {
+    if (!isDated(cell) || !cell.paragraphs.every(isOnlyPeriod)) break;
+    dateCell = cell;
+  }
+  return dateCell;
+}
+
+/** In "Date | Topic | Date | Topic", the second date applies to the cells after it. */
+function findSideBySidePeriod(cellsAfterRowDate: DatedCell[]): Period | null {
+  const dateCell = cellsAfterRowDate.findLast(
+    (cell) =>
+      cell.weekday === null &&
+      !RELEASE_LABEL.test(cell.label) &&
+      hasKind(getCellTokens(cell), 'date') &&
+      cell.paragraphs.every(isOnlyPeriod),
+  );
+  return dateCell ? getCellPeriod(dateCell) : null;
 }
 
 /** Returns the days of a cell such as "Sep 1, 3", for a row that has one paragraph for each. */
@@ -52,14 +88,16 @@ export class TableReader {
   /** `headingPeriod` is the period of the dated heading that the table is under. */
   readTable(table: TableBlock, passage: Passage, headingPeriod: Period | null): Line[] {
     const rows = table.rows.map((row) => row.slice(0, MAX_COLUMN_COUNT));
+    if (isTransposed(rows, this.context)) return this.readColumns(rows, passage);
     const isContinuation = rows[0]?.length === this.columns.length;
     if (!isContinuation) this.startTable([]);
     this.rowPeriod = headingPeriod ?? this.rowPeriod;
 
     return rows.flatMap((row, rowIndex) => {
-      const canBeHeader = rowIndex === 0 || this.dateColumnIndex < 0;
-      const header = canBeHeader && rowIndex < 3 ? parseHeader(row, this.context) : null;
-      if (!header) return this.readRow(row, passage);
+      const canBeHeader =
+        rowIndex === 0 || (rowIndex <= MAX_HEADER_ROW_INDEX && this.dateColumnIndex < 0);
+      const header = canBeHeader ? parseHeader(row, this.context) : null;
+      if (!header) return this.readRow(row, passage, getRowText(row));
       this.startTable(header);
       this.rowPeriod = headingPeriod;
       return [];
@@ -73,33 +111,26 @@ export class TableReader {
     this.gridPeriods = [];
   }
 
-  private readParagraphPeriod(paragraph: CellParagraph, cell: Cell): Period | null {
-    const dayOfMonth = LEADING_DAY_OF_MONTH.exec(paragraph.text)?.[1];
-    const isDayOfMonth =
-      dayOfMonth !== undefined &&
-      !hasKind(paragraph.tokens, 'date', 'week') &&
-      (cell.weekday === null
-        ? DATE_LABEL.test(cell.label) && isOnlyPeriod(paragraph)
-        : paragraph === cell.paragraphs[0] && paragraph.text.startsWith(dayOfMonth));
-    return isDayOfMonth
-      ? this.cursor.readDayOfMonth(Number(dayOfMonth), cell.weekday)
-      : this.cursor.readPeriod({ ...paragraph, kind: 'cell', label: cell.label });
+  private readColumns(rows: string[][], passage: Passage): Line[] {
+    return (rows[0] ?? []).flatMap((name, index) => {
+      this.startTable([]);
+      return this.readRow(
+        rows.map((row) => row[index] ?? ''),
+        passage,
+        name,
+      );
+    });
   }
 
-  /** The row's date is in the last of its leading date cells, as in "Week 2 | Tue | Sep 8". */
-  private findDateCell(cells: DatedCell[]): DatedCell | undefined {
-    const isDated = (cell: DatedCell): boolean =>
-      cell.weekday === null && getCellPeriod(cell) !== null;
-    const hasDate = (cell: DatedCell): boolean =>
-      isDated(cell) &&
-      (DATE_LABEL.test(cell.label) ||
-        cell.paragraphs.some(({ tokens }) => hasKind(tokens, 'date')));
-    let dateCell = cells.find(hasDate) ?? cells.find(isDated);
-    for (const cell of dateCell ? cells.slice(cells.indexOf(dateCell) + 1) : []) {
-      if (!isDated(cell) || !cell.paragraphs.every(isOnlyPeriod)) break;
-      dateCell = cell;
-    }
-    return dateCell;
+  private readCellPeriods(cell: Cell, columnIndex: number): DatedCell {
+    const { label, weekday } = cell;
+    const isDateColumn =
+      DATE_LABEL.test(label) || weekday !== null || columnIndex === this.dateColumnIndex;
+    const periods = cell.paragraphs.map((paragraph) => {
+      const isInDateColumn = isDateColumn && isOnlyPeriod(paragraph);
+      return this.cursor.readPeriod({ ...paragraph, kind: 'cell', label, weekday, isInDateColumn });
+    });
+    return { ...cell, periods };
   }
 
   private updateRowPeriod(cells: DatedCell[], dateCell: DatedCell | undefined): void {
@@ -107,39 +138,52 @@ export class TableReader {
       this.rowPeriod = getCellPeriod(dateCell);
       this.dateColumnIndex = cells.indexOf(dateCell);
       this.gridPeriods = [];
-    } else if (
-      cells.slice(0, this.dateColumnIndex + 1).some((cell) => cell.paragraphs.length > 0)
-    ) {
-      // Only an empty date cell is merged with the one above it.
-      this.rowPeriod = null;
+      return;
     }
+    const keyCells = cells.slice(0, this.dateColumnIndex + 1);
+    const isMergedWithRowAbove = keyCells.every((cell) => cell.paragraphs.length === 0);
+    if (!isMergedWithRowAbove) this.rowPeriod = null;
   }
 
-  private getDefaultPeriod(cell: DatedCell, columnIndex: number): Period | null {
+  private readColumnPeriod(cell: DatedCell, columnIndex: number): Period | null {
     if (cell.weekday === null) return this.rowPeriod;
     const periodAbove = this.gridPeriods[columnIndex];
     this.gridPeriods[columnIndex] = getCellPeriod(cell) ?? periodAbove ?? null;
     return periodAbove ?? (this.rowPeriod && selectWeekday(this.rowPeriod, cell.weekday));
   }
 
-  private readRow(row: string[], passage: Passage): Line[] {
-    const cells = parseRow(row, this.columns, this.context).map((cell) => ({
-      ...cell,
-      periods: cell.paragraphs.map((paragraph) => this.readParagraphPeriod(paragraph, cell)),
-    }));
-    const dateCell = this.findDateCell(cells);
+  private readRow(row: string[], passage: Passage, rowText: string): Line[] {
+    const cells = parseRow(row, this.columns, this.context).map((cell, columnIndex) =>
+      this.readCellPeriods(cell, columnIndex),
+    );
+    const dateCell = findDateCell(cells);
     this.updateRowPeriod(cells, dateCell);
     const meetingDays = listMeetingDays(dateCell);
-    const rowText = getRowText(row);
+    const rowFields = {
+      passage,
+      isPeriodInherited: !dateCell,
+      isDatePending: cells.some((cell) => getCellTokens(cell)[0]?.kind === 'undated'),
+    };
+    // In "Due date | Assignment", the first header describes the items too.
+    const dueLabel = dateCell && DUE_LABEL.test(dateCell.label) ? ' due' : '';
 
     return cells.flatMap((cell, columnIndex) => {
-      const { label, paragraphs, periods } = cell;
-      const isPaired = meetingDays.length > 1 && meetingDays.length === paragraphs.length;
-      let period = this.getDefaultPeriod(cell, columnIndex);
-      return paragraphs.map(({ source, text, tokens }, index): Line => {
-        period = periods[index] ?? (isPaired ? meetingDays[index] : null) ?? period;
+      const isPaired = meetingDays.length > 1 && meetingDays.length === cell.paragraphs.length;
+      let period =
+        findSideBySidePeriod(cells.slice(this.dateColumnIndex + 1, columnIndex)) ??
+        this.readColumnPeriod(cell, columnIndex);
+      return cell.paragraphs.map(({ source, text, tokens }, index): Line => {
+        period = cell.periods[index] ?? (isPaired ? meetingDays[index] : null) ?? period;
         const snippet = rowText.length <= MAX_ROW_SNIPPET_LENGTH ? rowText : source;
-        return { kind: 'cell', text, tokens, label, period, passage, snippet };
+        return {
+          ...rowFields,
+          kind: 'cell',
+          text,
+          tokens,
+          label: cell.label + dueLabel,
+          period,
+          snippet,
+        };
       });
     });
   }

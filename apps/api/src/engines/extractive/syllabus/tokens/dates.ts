@@ -45,11 +45,11 @@ export const DATE_FORMATS = [
   `${WEEKDAY_BEFORE}?${DAYS_BEFORE_MONTH}(?: of |[- ])?(?<month>${MONTH})${NO_DAY_FOLLOWS}${YEAR}`,
   // 2026-09-14
   String.raw`${WEEKDAY_BEFORE}?(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<days>\d\d?)\b`,
-  // 9/14; 9/14/26
-  String.raw`${WEEKDAY_BEFORE}?(?<first>\d\d?)/(?<second>\d\d?)(?:/(?<year>(?:20)?\d\d))?${NOT_A_FRACTION}(?<rangeEnd>[-–]${DAY}${NOT_A_QUANTITY}(?!/))?`,
+  // 9/14; 9/14/26; 9/14-16
+  String.raw`${WEEKDAY_BEFORE}?(?<first>\d\d?)/(?<second>\d\d?)(?:/(?<year>(?:20)?\d\d))?${NOT_A_FRACTION}(?<nextDay>(?:[-–]|, ?| ?& ?)${DAY}${NOT_A_QUANTITY}(?![/-]))?`,
   // 14.9.2026; 9-14-26
   String.raw`${WEEKDAY_BEFORE}?(?<first>\d\d?)(?<separator>[-.])(?<second>\d\d?)\k<separator>(?<year>20\d\d|[1-3]\d)\b(?![-.]\d)`,
-  // Mon 14.9; Mon 9-14
+  // Mon 14.9.
   String.raw`(?<weekday>${WEEKDAY_NAME})[.,]{0,2} (?<first>\d\d?)\.(?<second>\d\d?)\.(?!\d)`,
 ].map((format) => format + WEEKDAY_AFTER);
 
@@ -73,8 +73,8 @@ export function parseWeekday(text: string): number {
 }
 
 function parsePrintedDates(groups: DateGroups, isDayFirst: boolean): PrintedDate[] {
-  const { first = '', second = '', rangeEnd = '' } = groups;
-  const { month = isDayFirst ? second : first, days = isDayFirst ? first : second + rangeEnd } =
+  const { first = '', second = '', nextDay = '' } = groups;
+  const { month = isDayFirst ? second : first, days = isDayFirst ? first : second + nextDay } =
     groups;
   const weekday = groups.weekday ?? groups.weekdayInParentheses ?? groups.weekdayAfter;
   const year = groups.year?.length === 2 ? CENTURY + Number(groups.year) : Number(groups.year);
@@ -96,8 +96,8 @@ export function parseDates(groups: DateGroups, { term, isDayFirst }: DateContext
   );
 }
 
-export function isDayRange({ days = '', rangeEnd = '' }: DateGroups): boolean {
-  return /[-–]/.test(days + rangeEnd);
+export function isDayRange({ days = '', nextDay = '' }: DateGroups): boolean {
+  return /[-–]/.test(days + nextDay);
 }
 
 /** Chooses the order in which more numeric dates exist, match their weekday and are in the term. */

@@ -4,16 +4,18 @@ import { isOneOf, omitParentheses, type Token } from './token';
 /** Bounds the work for each sentence, so that text without punctuation is parsed in linear time. */
 const MAX_SENTENCE_TOKEN_COUNT = 150;
 const SEPARATORS = new Set([';', '|', '•', '●']);
+const SENTENCE_START = /^[\p{Lu}"“]/u;
+const INITIAL = /^\p{L}$/u;
 const FULL_STOPS = new Set(['.', '!', '?']);
 
 function isAbbreviation(token: Token, next: Token): boolean {
   if (token.kind === 'time') return next.kind === 'date' || next.kind === 'weekday';
-  return token.kind === 'weekday' || /^\p{L}$/u.test(token.text) || isOneOf(token, ABBREVIATIONS);
+  return token.kind === 'weekday' || INITIAL.test(token.text) || isOneOf(token, ABBREVIATIONS);
 }
 
 function endsSentence(previous: Token | undefined, token: Token, next: Token | undefined): boolean {
   if (!isOneOf(token, FULL_STOPS) || !previous || !next) return false;
-  return /^[\p{Lu}*"“]/u.test(next.text) && !isAbbreviation(previous, next);
+  return SENTENCE_START.test(next.text) && !isAbbreviation(previous, next);
 }
 
 export function splitSentences(tokens: Token[]): Token[][] {
@@ -38,6 +40,6 @@ export function splitSentences(tokens: Token[]): Token[][] {
 export function isProse(tokens: Token[]): boolean {
   return omitParentheses(tokens).some(
     (token, index, mainTokens) =>
-      isOneOf(token, PROSE_WORDS) && token.text !== 'I' && mainTokens[index + 1]?.kind !== 'due',
+      isOneOf(token, PROSE_WORDS) && mainTokens[index + 1]?.kind !== 'due',
   );
 }

@@ -10,6 +10,10 @@ const TIME = String.raw`(?:${CLOCK}${MERIDIEM}|\d\d?:[0-5]\d(?:[ap]\b)?(?!\d)|no
 /** 5pm; 17:00; noon; 7-9 p.m.; 9:00 am until noon */
 export const TIME_FORMAT = String.raw`(?:(?<start>${CLOCK}(?:${MERIDIEM})?|noon)\.? ?(?:[-–—]{1,2}|to|until) ?)?(?<end>${TIME})`;
 
+/** A deadline at 11:55 or 11:59 is at night. */
+const AFTERNOON = /p|noon|^11:5[59]$/i;
+const MORNING = /a|midnight|^0/i;
+
 interface ClockTime {
   hour: number;
   minute: number;
@@ -18,8 +22,8 @@ interface ClockTime {
 
 function parseClockTime(text: string): ClockTime {
   const [hour = 12, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
-  if (/p|noon/i.test(text)) return { hour, minute, meridiem: 'pm' };
-  return { hour, minute, meridiem: /a|midnight|^0/i.test(text) ? 'am' : null };
+  if (AFTERNOON.test(text)) return { hour, minute, meridiem: 'pm' };
+  return { hour, minute, meridiem: MORNING.test(text) ? 'am' : null };
 }
 
 function getHourOfDay({ hour, meridiem }: ClockTime): number {

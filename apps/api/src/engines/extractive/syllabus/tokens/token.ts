@@ -8,7 +8,7 @@ export type TokenValue =
   | { kind: 'weekday'; weekday: number; isPlural: boolean }
   | { kind: 'week'; weekNumber: number }
   | { kind: 'noun'; noun: ItemNoun; singular: string; isPlural: boolean; number: string | null }
-  | { kind: 'due' }
+  | { kind: 'due'; isVerb: boolean }
   | { kind: 'undated' }
   | { kind: 'points' }
   | { kind: 'word' }
@@ -42,12 +42,12 @@ export function hasKind(tokens: Token[], ...kinds: Token['kind'][]): boolean {
   return tokens.some((token) => kinds.includes(token.kind));
 }
 
-export function isOneOf(token: Token | undefined, words: Set<string>): boolean {
-  return token !== undefined && words.has(token.lowerText);
+export function isOneOf(token: Token | undefined, ...wordSets: Set<string>[]): boolean {
+  return token !== undefined && wordSets.some((words) => words.has(token.lowerText));
 }
 
-export function hasOneOf(tokens: Token[], words: Set<string>): boolean {
-  return tokens.some((token) => words.has(token.lowerText));
+export function hasOneOf(tokens: Token[], ...wordSets: Set<string>[]): boolean {
+  return tokens.some((token) => isOneOf(token, ...wordSets));
 }
 
 export function isWordOrNoun(token: Token | undefined): boolean {
@@ -56,6 +56,18 @@ export function isWordOrNoun(token: Token | undefined): boolean {
 
 export function isNumeral(token: Token): boolean {
   return token.kind === 'word' && !/\p{L}/u.test(token.text);
+}
+
+export function getTokensBefore(tokens: Token[], token: Token): Token[] {
+  return tokens.slice(0, Math.max(0, tokens.indexOf(token)));
+}
+
+export function getTokensAfter(tokens: Token[], token: Token): Token[] {
+  return tokens.slice(tokens.indexOf(token) + 1);
+}
+
+export function omitWords(tokens: Token[], ...wordSets: Set<string>[]): Token[] {
+  return tokens.filter((token) => !isOneOf(token, ...wordSets));
 }
 
 export function takeWhile(tokens: Token[], predicate: (token: Token) => boolean): Token[] {

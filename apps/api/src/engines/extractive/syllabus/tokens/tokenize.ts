@@ -1,5 +1,5 @@
 import { ITEM_NOUNS } from '../vocabulary/itemNouns';
-import { DUE_PHRASES, UNDATED_PHRASES } from '../vocabulary/phrases';
+import { DUE_PHRASES, SUBMISSION_VERBS, UNDATED_PHRASES } from '../vocabulary/phrases';
 import { CARDINALS, CONJUNCTIONS, RANGE_CONNECTORS, ROMAN_NUMERALS } from '../vocabulary/words';
 import {
   DATE_FORMATS,
@@ -15,6 +15,8 @@ import { parseNumber } from './numbers';
 import { parseTime, TIME_FORMAT } from './times';
 import { hasOneOf, isOneOf, takeLastWhile, type Token, type TokenValue } from './token';
 
+/** Spaces, and the emphasis marks of plain text. */
+const SKIPPED_CHARACTERS = ' *_`';
 const LETTER_OR_DIGIT = String.raw`[\p{L}\p{N}]`;
 const WORD_END = `(?!${LETTER_OR_DIGIT})`;
 const URL = String.raw`(?:https?://|www\.)\S+`;
@@ -33,7 +35,7 @@ const NOUN_PATTERNS = ITEM_NOUNS.map((noun) => ({
 }));
 
 /** "Th: Quiz 2", "Quiz 2 (Th)", "due Sun", or the whole text. */
-const DELIMITED_WEEKDAY_CODE = String.raw`(?<=^|[(;,] ?|due |by )${WEEKDAY_CODE}(?=\.?(?:$|[:)]| [-–\d]))`;
+const DELIMITED_WEEKDAY_CODE = String.raw`(?<=^|[(;,] ?|due |by )${WEEKDAY_CODE}(?=\.?(?:$|[:)\t]| [-–\d]))`;
 
 interface TokenRule {
   pattern: RegExp;
@@ -86,16 +88,17 @@ const TOKEN_RULES = [
     isPlural: false,
   })),
   defineRule(`(?:${UNDATED_PHRASES.join('|')})${WORD_END}`, () => ({ kind: 'undated' })),
-  defineRule(`(?:${DUE_PHRASES.join('|')})${WORD_END}`, () => ({ kind: 'due' })),
+  defineRule(`(?:${DUE_PHRASES.join('|')})${WORD_END}`, () => ({ kind: 'due', isVerb: false })),
+  defineRule(`(?:${SUBMISSION_VERBS.join('|')})${WORD_END}`, () => ({ kind: 'due', isVerb: true })),
   defineRule(NOUN, parseNounToken),
   defineRule(`take home|in class(?= (?:${NOUN_SPELLINGS}))|make up|${WORD}`, () => ({
     kind: 'word',
   })),
-  defineRule(String.raw`-+|\.+|\S`, () => ({ kind: 'punctuation' })),
+  defineRule(String.raw`-+|\.+|\S|\t`, () => ({ kind: 'punctuation' })),
 ];
 
 function readToken(source: string, start: number, context: DateContext): Token | null {
-  if (source[start] === ' ') return null;
+  if (SKIPPED_CHARACTERS.includes(source.charAt(start))) return null;
   for (const { pattern, parse } of TOKEN_RULES) {
     pattern.lastIndex = start;
     const match = pattern.exec(source);

@@ -25,14 +25,21 @@ function defineAssignments(role: ItemNoun['role'], families: string): ItemNoun[]
 
 /** The first match wins, so a phrase precedes the words in it. */
 export const ITEM_NOUNS: ItemNoun[] = [
-  { family: 'exam', spellings: 'exam(?:ination)?', type: 'exam', role: 'event' },
+  { family: 'exam', spellings: 'examination|test', type: 'exam', role: 'event', isAmbiguous: true },
+  { family: 'exam', spellings: 'exam', type: 'exam', role: 'event' },
   { family: 'midterm', spellings: 'mid[- ]?term|prelim|mid-?sem', type: 'exam', role: 'event' },
-  { family: 'exam', spellings: 'test', type: 'exam', role: 'event', isAmbiguous: true },
+
   { family: 'final', spellings: 'final', type: 'exam', role: 'event', isAmbiguous: true },
   { family: 'practical', spellings: 'lab practical', type: 'exam', role: 'event' },
   { family: 'quiz', spellings: 'quiz', type: 'quiz', role: 'event' },
   { family: 'presentation', spellings: 'presentation', type: 'assignment', role: 'event' },
-  { family: 'homework', spellings: 'home ?work(?: set)?|hm?wk?', type: 'assignment', role: 'work' },
+  { family: 'speech', spellings: 'speech', type: 'assignment', role: 'event', isAmbiguous: true },
+  {
+    family: 'homework',
+    spellings: 'home ?work(?: set)?|hm?wk?|webassign|webwork',
+    type: 'assignment',
+    role: 'work',
+  },
   {
     family: 'problem set',
     spellings: '(?:problem|exercise) (?:set|sheet)|p-?set|ps(?= ?#?\\d\\d?\\b)',
@@ -53,6 +60,7 @@ export const ITEM_NOUNS: ItemNoun[] = [
     type: 'assignment',
     role: 'work',
   },
+  { family: 'brief', spellings: '(?:case|policy) brief', type: 'assignment', role: 'work' },
   { family: 'peer review', spellings: 'peer review', type: 'assignment', role: 'activity' },
   { family: 'case study', spellings: 'case study', type: 'assignment', role: 'activity' },
   ...defineAssignments(
@@ -66,6 +74,6 @@ export const ITEM_NOUNS: ItemNoun[] = [
   ...defineAssignments(
     'activity',
     `lab exercise journal discussion post blog poster abstract summary analysis revision activity
-    assessment task speech`,
+    assessment task`,
   ),
 ];

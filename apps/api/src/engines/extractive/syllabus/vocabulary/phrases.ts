@@ -5,17 +5,19 @@ export const DUE_PHRASES = [
   'deadlines?',
   'closes',
   'no later than',
-  'submit(?:ted)?',
-  'submission',
-  'upload(?:ed)?',
-  '(?:turn|hand)(?:ed)?[- ]in',
+  '(?:submitted|uploaded|(?:turned|handed) in)(?= (?:by|on|before|no later|online|electronically|via|through|in class))',
+  'submission(?! (?!on|by|due|date|deadline)[a-z])',
 ];
+
+/** These precede the item, as in "submit Essay 1". */
+export const SUBMISSION_VERBS = ['submit', 'submission of', 'upload', '(?:turn|hand)[- ]in'];
 
 /** Phrases that stand in for a date that is not known yet. */
 export const UNDATED_PHRASES = [
   String.raw`t\.?b\.?[adc]`,
   'to be (?:announced|determined|confirmed|scheduled|arranged|decided)',
   "finals?['’]? (?:week|period)",
+  '(?<!final )exam(?:ination)?s? (?:week|period)',
   '(?:during|in) (?:the )?(?:[a-z]+ ){0,2}exam(?:ination)?s? (?:week|period)',
   '(?:scheduled|set|determined) by the (?:registrar|university)',
 ];
@@ -38,4 +40,4 @@ export const TOPIC_LABEL =
 
 /** Headings of the sections that follow a schedule. */
 export const POLICY_HEADING =
-  /\b(?:policies|grading|grades|requirements|integrity|honesty|accommodations?|disabilit\w+|attendance|office hours|descriptions?)\b/i;
+  /\b(?:policies|grading|grades|requirements|integrity|honesty|accommodations?|disabilit\w+|attendance|office hours|descriptions?)\b|^(?:course )?(?:assessment|evaluation)$/i;

@@ -19,13 +19,15 @@ export const MODIFIERS = createWordSet(
   individual student class in-class take-home takehome online oral written writing reading
   programming coding computer design capstone comprehensive cumulative unit chapter module weekly
   hour hourly lecture laboratory middle mid-semester midsemester semester end-of-term annotated rough
-  revised full complete preliminary initial formal case policy position reaction map syllabus`,
+  revised full complete preliminary initial formal case policy position reaction map syllabus required optional mandatory regular evening`,
 );
 
 export const DETERMINERS = createWordSet('the this your their a an each every all both any our my');
 export const DEFINITE_DETERMINERS = createWordSet('the this your');
+export const INDEFINITE_DETERMINERS = createWordSet('a an any');
 export const CONJUNCTIONS = createWordSet('and & + / ,');
 export const RANGE_CONNECTORS = createWordSet('- – — -- to through thru until till');
+export const DEADLINE_PREPOSITIONS = createWordSet('by before');
 export const DATE_PREPOSITIONS = createWordSet('on by before (');
 
 /** Prepositions that link the parts of a title, as in "outline for the term paper". */
@@ -33,7 +35,7 @@ export const TITLE_PREPOSITIONS = createWordSet('of for on about');
 
 /** Words that make a line a sentence, as opposed to a schedule entry. */
 export const PROSE_WORDS = createWordSet(
-  `will shall must should may can cannot would is are was were be been has have had do does you we i
+  `will shall must should may can cannot would is are was were be been has have had do does you we
   they it there that which who when if what how why you'll we'll you’ll we’ll please`,
 );
 
@@ -46,7 +48,7 @@ export const FUNCTION_WORDS = createWordSet(
   `and or but as at by in to from with without during after before since until than into via per
   no not also then now today tonight tomorrow these those its his her me us only other another next
   worth count counts counting account accounts contribute contributes constitutes plus take
-  reminder note`,
+  reminder note following last electronically bring`,
 );
 
 /** Before a noun: the item does not exist, or is not the graded one. */
@@ -55,7 +57,8 @@ export const NEGATIONS = createWordSet(
   surprise conflict alternate alternative deferred supplementary placement nothing`,
 );
 
-const SESSION_WORDS = createWordSet(
+/** Class sessions that are about an item. */
+export const SESSION_WORDS = createWordSet(
   `review reviews prep preparation workshop workshops overview intro introduction recap feedback
   debrief help q&a solution solutions work brainstorming planning editing preview`,
 );
@@ -65,14 +68,15 @@ export const REFERRING_PREFIXES = createWordSet(
   SESSION_WORDS,
   `study studying prepare preparing discuss discussing discussion start starting begin continue
   working assign introduce introducing return distribute receive out over since after before until
-  covers covering cover including includes like unlike about regarding through toward towards from
-  except between during grade grading choose plan brainstorm drafting revising revision read see`,
+  covers covering cover including includes like unlike about regarding through towards from
+  except between during grade grading choose plan brainstorm drafting revising revision read see at
+  toward conflict conflicts`,
 );
 
 /** After a noun or before a date: the item is handed out or back, which is not a deadline. */
 export const RELEASE_WORDS = createWordSet(
-  `out assigned distributed posted released available open opens begins starts returned back graded
-  introduced announced discussed issued launched cancelled canceled review updated revised`,
+  `out assigned distributed posted released available open opens begin begins starts returned back graded
+  introduced announced discussed issued launched cancelled canceled updated`,
 );
 
 /** After a noun: the line refers to the item, as in "Exam 1 review". */
@@ -87,13 +91,28 @@ export const REFERRING_SUFFIXES = createWordSet(
 export const ADMINISTRATIVE_WORDS = createWordSet(
   `add drop withdraw withdrawal registration register enrollment tuition fee fees refund payment
   accommodation accommodations absence absences holiday holidays break recess vacation thanksgiving
-  graduation census regrade incomplete none nothing no n/a last`,
+  graduation census regrade incomplete conflict conflicts request requests notify inform contact
+  reschedule appeal appeals petition`,
 );
+
+/** An entry that starts with one of these words is empty or names no item. */
+export const PLACEHOLDER_WORDS = createWordSet('none nothing no n/a last all');
+
+/** Between an event and a date: the date is for something that the student does beforehand. */
+export const INSTRUCTION_WORDS = createWordSet('you me us if please know');
+
+/** Before "TBA": what is unknown is not the date. */
+export const DETAIL_WORDS = createWordSet('location room place time topic topics format details');
+
+/** With a number, these words qualify an item, as in "Unit 2 Exam". */
+export const SECTION_WORDS = createWordSet('chapter chapters ch chap unit module lesson block');
+
+export const SAME_DAY_WORDS = createWordSet('today tonight');
 
 /** Words that name no item on their own. */
 export const GENERIC_WORDS = createWordSet(
   `date dates day days time times item items work important key tentative schedule total course
-  grade grades grading weight class topic topics week official original new what's what’s everything`,
+  grade grades grading weight weighting value overall class topic topics week official original new what's what’s everything`,
 );
 
 /** A percentage in a sentence with one of these words is not a weight. */
@@ -130,3 +149,21 @@ export const SINGLE_ITEM_FAMILIES = createWordSet(
 export const READING_WORDS = createWordSet(
   'read readings chapter chapters ch chs chap section sections pp pages watch listen',
 );
+
+/** After "test" or "final": the phrase is a topic, as in "test of independence". */
+export const TOPIC_LINKS = createWordSet('of for and');
+
+/** After a singular name: several items are dated, as in "exam dates" or "and the second". */
+export const ENUMERATION_WORDS = createWordSet('dates second another other');
+
+/** With a number, these words continue a name, as in "Project Phase 2". */
+export const PART_WORDS = createWordSet('part phase step stage entry');
+
+export const SCHEDULING_WORDS = createWordSet('held given scheduled place tentatively set');
+export const BREAK_WORDS = createWordSet('break holiday recess vacation thanksgiving');
+
+/** Families whose noun can stand for any item of its type, as in "this assignment". */
+export const GENERIC_FAMILIES = createWordSet('assignment exam');
+
+/** Families that a syllabus uses interchangeably. */
+export const ROUTINE_WORK_FAMILIES = new Set(['homework', 'assignment', 'problem set']);

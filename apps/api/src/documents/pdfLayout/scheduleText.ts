@@ -1,0 +1,20 @@
+const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}|m|tu?|w|th|r|f)\b[.,]{0,2}`;
+const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?`;
+const DATE = String.raw`(?:${WEEKDAY} ?)?(?:${MONTH} ?\d\d?|\d\d?[ -]${MONTH}|\d\d?/\d\d?(?:/\d{2,4})?)`;
+
+const ROW_KEY = new RegExp(
+  String.raw`^(?:${DATE}(?: \(?${WEEKDAY}\)?)?|${WEEKDAY}|[\d.]{1,5} ?%)$`,
+  'i',
+);
+const LEADING_DATE = new RegExp(`^${DATE}`, 'i');
+const LEADING_LABEL = /^\p{Lu}[\p{L}-]{1,20}(?:(?: [\p{L}\d#]{1,20}){0,2}:| #?\d\d?\b)/u;
+
+/** True for a date, weekday or percentage on its own: a value that a table row has only one of. */
+export function isRowKey(text: string): boolean {
+  return ROW_KEY.test(text);
+}
+
+/** True if `text` starts with a date, or with a label such as "Reading:" or "Week 3". */
+export function startsWithEntryKey(text: string): boolean {
+  return LEADING_DATE.test(text) || LEADING_LABEL.test(text);
+}

@@ -1,0 +1,103 @@
+import { isSpecificName, type ItemName } from '../mentions/itemName';
+import type { Mention } from '../mentions/mention';
+import { parseNumber } from '../tokens/numbers';
+import {
+  filterTokens,
+  getTokensAfter,
+  getTokensBefore,
+  hasKind,
+  hasOneOf,
+  isOneOf,
+  isWordOrNoun,
+  takeLastWhile,
+  type Token,
+  type TokenOfKind,
+} from '../tokens/token';
+import { PENALTY_WORDS, PER_ITEM_WORDS, SINGLE_ITEM_FAMILIES } from '../vocabulary/words';
+import type { Candidate } from './candidate';
+
+/** Bounds the matching for a document that is not a syllabus. */
+const MAX_COMPONENT_COUNT = 200;
+
+/** A part of the course grade: one item, or a group such as "Quizzes". */
+export interface GradeComponent {
+  mention: Mention;
+  percent: number;
+  /** True if `percent` is the weight of each item of the group. */
+  isPerItem: boolean;
+}
+
+/** True for a sentence in the form "25% midterm, 35% final". */
+function putsPercentagesFirst(sentence: Token[]): boolean {
+  const index = sentence.findIndex((token) => token.kind === 'percent' || token.kind === 'noun');
+  return (
+    sentence[index]?.kind === 'percent' &&
+    (index === 0 || (isWordOrNoun(sentence[index + 1]) && !isWordOrNoun(sentence[index - 1])))
+  );
+}
+
+function findPercentages({ before, after, sentence }: Mention): TokenOfKind<'percent'>[] {
+  const percentages = putsPercentagesFirst(sentence)
+    ? filterTokens(before, 'percent').slice(-1)
+    : filterTokens(after, 'percent');
+  return percentages.filter(({ percent }) => percent > 0 && percent < 100);
+}
+
+/** True for "each essay is 10%", "3 x 10%" and "10% each". */
+function isPerItem(percentage: Token, { before, after }: Mention): boolean {
+  const precedingTokens = [...before.slice(-1), ...getTokensBefore(after, percentage)];
+  const link = takeLastWhile(precedingTokens, (token) => token.kind !== 'percent');
+  return hasOneOf([...link, ...getTokensAfter(after, percentage).slice(0, 1)], PER_ITEM_WORDS);
+}
+
+/** Returns the count in "three essays" or "Essays (3)". */
+function findItemCount({ name, before, after }: Mention): number | null {
+  if (!name.isPlural) return null;
+  const isCountAfter = after[0]?.text === '(' && after[2]?.text === ')';
+  return parseNumber((isCountAfter ? after[1] : before.at(-1))?.text ?? '');
+}
+
+function parseComponent(mention: Mention): GradeComponent | null {
+  const percentages = findPercentages(mention);
+  const [total] = percentages;
+  if (!total) return null;
+  const context = mention.sentence.slice(0, mention.sentence.indexOf(total) + 2);
+  if (hasOneOf(context, PENALTY_WORDS)) return null;
+
+  const perItem = percentages.find((percentage) => isPerItem(percentage, mention));
+  if (perItem) return { mention, percent: perItem.percent, isPerItem: true };
+  const itemCount = findItemCount(mention);
+  if (!itemCount) return { mention, percent: total.percent, isPerItem: false };
+  return { mention, percent: Number((total.percent / itemCount).toFixed(2)), isPerItem: true };
+}
+
+export function findGradeComponents(mentions: Mention[]): GradeComponent[] {
+  return mentions.flatMap((mention) => parseComponent(mention) ?? []).slice(0, MAX_COMPONENT_COUNT);
+}
+
+function isSingleGradedItem(mention: Mention): boolean {
+  const { name, before, after } = mention;
+  const family = name.headNoun?.family ?? '';
+  if (name.isPlural || !SINGLE_ITEM_FAMILIES.has(family)) return false;
+  if (isOneOf(before.at(-1), PER_ITEM_WORDS) || (family === 'exam' && !isSpecificName(name)))
+    return false;
+  if (name.headNoun?.isAmbiguous && isWordOrNoun(after[0])) return false;
+  return parseComponent(mention)?.isPerItem === false || hasKind(after.slice(0, 2), 'points');
+}
+
+/** Returns the graded exams, papers and projects, without a date. Merging removes the dated ones. */
+export function findUnscheduledItems(mentions: Mention[], deadlines: Candidate[]): Candidate[] {
+  const scheduledKeywords = new Set(deadlines.flatMap(({ name }) => name.keywords));
+  // The schedule may call the "term paper" a "policy paper".
+  const mayBeScheduled = ({ type, headNoun }: ItemName): boolean =>
+    type !== 'exam' && scheduledKeywords.has(headNoun?.family ?? '');
+  return mentions
+    .filter((mention) => isSingleGradedItem(mention) && !mayBeScheduled(mention.name))
+    .map((mention) => ({
+      name: mention.name,
+      date: null,
+      dueTime: null,
+      isExplicit: false,
+      mention,
+    }));
+}

@@ -1,0 +1,16 @@
+import type { Line } from '../schedule/line';
+import type { Token } from '../tokens/token';
+import type { ItemName } from './itemName';
+
+/** An item's name in a sentence. */
+export interface Mention {
+  name: ItemName;
+  /** The tokens between the previous name, or the start of the sentence, and this name. */
+  before: Token[];
+  /** The tokens between this name and the next name, or the end of the sentence. */
+  after: Token[];
+  indexInSentence: number;
+  isLastInSentence: boolean;
+  sentence: Token[];
+  line: Line;
+}

@@ -1,0 +1,103 @@
+import { parseNumber } from '../tokens/numbers';
+import {
+  isNumeral,
+  isOneOf,
+  omitWords,
+  takeLastWhile,
+  type Token,
+  type TokenOfKind,
+} from '../tokens/token';
+import {
+  DETERMINERS,
+  FUNCTION_WORDS,
+  MODIFIERS,
+  NEGATIONS,
+  PART_WORDS,
+  REFERRING_PREFIXES,
+  RELEASE_WORDS,
+  SECTION_WORDS,
+  TITLE_PREPOSITIONS,
+} from '../vocabulary/words';
+
+const MAX_QUALIFIER_COUNT = 3;
+const STAGE_SEPARATORS = new Set([':', '-', '–', '—', '(']);
+/** "5-page", "ten-page" or "minute". */
+const LENGTH_WORD = /^\d|^minute|page$/;
+
+type NounToken = TokenOfKind<'noun'>;
+
+/** The tokens of a sentence that name an item. `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+function isQualifier(token: Token): boolean {
+  if (isOneOf(token, MODIFIERS)) return true;
+  return (
+    token.kind === 'word' &&
+    !LENGTH_WORD.test(token.lowerText) &&
+    !isOneOf(token, FUNCTION_WORDS, NEGATIONS, REFERRING_PREFIXES, RELEASE_WORDS)
+  );
+}
+
+function isStage({ noun }: NounToken): boolean {
+  return noun.role === 'stage' || noun.family === 'final';
+}
+
+/** True for "draft of the essay" and "Essay 1: first draft". */
+function areLinkedNouns(previous: NounToken, link: Token, next: NounToken): boolean {
+  if (isOneOf(link, TITLE_PREPOSITIONS)) return previous.noun.role === 'stage';
+  const canHaveStage = previous.noun.role === 'work' && !previous.isPlural;
+  return isOneOf(link, STAGE_SEPARATORS) && canHaveStage && isStage(next);
+}
+
+/** True if `next` extends the name that ends with `previous`, as in "project report". */
+function continuesName(previous: NounToken, gap: Token[], next: NounToken): boolean {
+  const [link, ...otherLinks] = omitWords(gap, MODIFIERS, DETERMINERS);
+  if (link && otherLinks.length === 0 && areLinkedNouns(previous, link, next)) return true;
+  if (previous.number === null) {
+    const maxGapLength = next.number === null ? MAX_QUALIFIER_COUNT - 1 : 0;
+    return !previous.isPlural && gap.length <= maxGapLength && gap.every(isQualifier);
+  }
+  // "Lab 3 report" is one item, and "Quiz 3 Essay 1" is two.
+  const isPart = isStage(next) || (next.number === null && next.noun.type === 'assignment');
+  return !link && previous.noun.role !== 'event' && isPart;
+}
+
+/** Returns the token count of "Unit 2" or "Ch. 3" at the end of `tokens`, or 0. */
+function countSectionTokens(tokens: Token[]): number {
+  const number = tokens.at(-1);
+  const tokenCount = tokens.at(-2)?.text === '.' ? 3 : 2;
+  return number && isNumeral(number) && isOneOf(tokens.at(-tokenCount), SECTION_WORDS)
+    ? tokenCount
+    : 0;
+}
+
+/** A topic can run into a name, so of a long run of words the name takes only known modifiers. */
+function countQualifiers(precedingTokens: Token[], noun: NounToken): number {
+  const qualifiers = takeLastWhile(precedingTokens, isQualifier);
+  const modifierCount = takeLastWhile(qualifiers, (token) => isOneOf(token, MODIFIERS)).length;
+  if (noun.number !== null) return qualifiers.length === 1 ? 1 : modifierCount;
+  if (qualifiers.length === 0) return countSectionTokens(precedingTokens);
+  if (qualifiers.length <= MAX_QUALIFIER_COUNT) return qualifiers.length;
+  return modifierCount > 0 || noun.noun.role === 'event' ? modifierCount : MAX_QUALIFIER_COUNT;
+}
+
+/** Finds the names that are built around the nouns of the vocabulary. */
+export function findNounSpans(tokens: Token[]): Span[] {
+  const spans: Span[] = [];
+  let previousNoun: NounToken | undefined;
+  for (const [index, token] of tokens.entries()) {
+    const span = spans.at(-1);
+    const isPartNumber = isOneOf(tokens[index - 1], PART_WORDS) && parseNumber(token.text) !== null;
+    if (isPartNumber && span?.end === index - 1) span.end = index + 1;
+    if (token.kind !== 'noun') continue;
+
+    const gap = tokens.slice(span?.end ?? 0, index);
+    if (span && previousNoun && continuesName(previousNoun, gap, token)) span.end = index + 1;
+    else spans.push({ start: index - countQualifiers(gap, token), end: index + 1 });
+    previousNoun = token;
+  }
+  return spans;
+}

@@ -1,0 +1,98 @@
+import type { Line } from '../schedule/line';
+import { getEntryPrefix } from '../schedule/periods';
+import { isProse } from '../tokens/sentences';
+import {
+  hasKind,
+  hasOneOf,
+  isOneOf,
+  isWordOrNoun,
+  omitWords,
+  takeLastWhile,
+  type Token,
+} from '../tokens/token';
+import { DUE_LABEL, READING_LABEL, TOPIC_LABEL } from '../vocabulary/phrases';
+import {
+  CONJUNCTIONS,
+  DETERMINERS,
+  FUNCTION_WORDS,
+  INDEFINITE_DETERMINERS,
+  NEGATIONS,
+  REFERRING_PREFIXES,
+  REFERRING_SUFFIXES,
+  TITLE_PREPOSITIONS,
+} from '../vocabulary/words';
+import { createItemName, isSpecificName } from './itemName';
+import type { Mention } from './mention';
+import { findNameSpans, findPhraseAfter } from './nameSpans';
+import type { Span } from './nounSpans';
+
+const MAX_PREFIX_WORD_COUNT = 4;
+
+function createMentions(spans: Span[], sentence: Token[], line: Line): Mention[] {
+  return spans.map(({ start, end }, index) => ({
+    name: createItemName(sentence.slice(start, end)),
+    before: sentence.slice(spans[index - 1]?.end ?? 0, start),
+    after: sentence.slice(end, spans[index + 1]?.start),
+    indexInSentence: index,
+    isLastInSentence: index === spans.length - 1,
+    sentence,
+    line,
+  }));
+}
+
+/** Returns the nearest content word before a name, with the function words that follow it. */
+function getPrefix({ before }: Mention): Token[] {
+  const words = takeLastWhile(before, isWordOrNoun);
+  const linkCount = takeLastWhile(words, (token) => isOneOf(token, FUNCTION_WORDS)).length;
+  const prefix = words.slice(-Math.min(linkCount + 1, MAX_PREFIX_WORD_COUNT));
+  return takeLastWhile(prefix, (token) => !isOneOf(token, CONJUNCTIONS));
+}
+
+/** True for "no quiz", "review for Exam 1" and "Exam 1 solutions". */
+function isReference(mention: Mention): boolean {
+  const { name, after } = mention;
+  const prefix = getPrefix(mention);
+  const hasSuffix = isOneOf(after[0], REFERRING_SUFFIXES);
+  if (hasOneOf(prefix, NEGATIONS) || (hasSuffix && name.type !== 'assignment')) return true;
+  const hasDueDate = hasKind(after, 'due') && hasKind(after, 'date', 'weekday');
+  if (hasDueDate || hasKind(after, 'percent')) return false;
+  return hasOneOf(prefix, REFERRING_PREFIXES) || hasSuffix;
+}
+
+/** True for the second name in "Essay 1: a response to the film, due Oct 5". */
+function isDescription({ name, before }: Mention, { name: previous }: Mention): boolean {
+  if (hasKind(before, 'date', 'percent', 'due', 'undated')) return false;
+  const link = omitWords(before, DETERMINERS).at(-1);
+  if (isOneOf(link, TITLE_PREPOSITIONS)) return true;
+  if (!link || name.number !== null || previous.isPlural) return false;
+
+  const isAppositive = link.text === ',' && isOneOf(before.at(-1), INDEFINITE_DETERMINERS);
+  if (isOneOf(link, CONJUNCTIONS) && !isAppositive) return false;
+  const isVague = name.headNoun === null || name.headNoun.role === 'activity';
+  if (isVague) return previous.headNoun?.role === 'event' || isSpecificName(previous);
+  return isSpecificName(previous) && name.type === previous.type;
+}
+
+/** Every entry under a label such as "Due" names an item, whatever its words. */
+function findLabelledSpans(sentence: Token[], { label }: Line): Span[] {
+  const listsOnlyItems =
+    DUE_LABEL.test(label) && !READING_LABEL.test(label) && !TOPIC_LABEL.test(label);
+  if (!listsOnlyItems || isProse(sentence)) return [];
+  const span = findPhraseAfter(sentence, getEntryPrefix(sentence).length);
+  return span ? [span] : [];
+}
+
+/** Returns the items that a sentence is about, without those that it only refers to. */
+export function findSentenceMentions(sentence: Token[], line: Line): Mention[] {
+  const nameSpans = findNameSpans(sentence);
+  const spans = nameSpans.length > 0 ? nameSpans : findLabelledSpans(sentence, line);
+  const isIndependent = createMentions(spans, sentence, line).map((mention, index, mentions) => {
+    const previous = mentions[index - 1];
+    return !isReference(mention) && !(previous && isDescription(mention, previous));
+  });
+  return createMentions(
+    spans.filter((_, index) => isIndependent[index]),
+    sentence,
+    line,
+  );
+}

@@ -1,0 +1,88 @@
+import type { DateContext } from '../tokens/dates';
+import { findToken, hasKind, type Token } from '../tokens/token';
+import { tokenize } from '../tokens/tokenize';
+import {
+  ASSIGNMENT_LABEL,
+  DATE_LABEL,
+  DUE_LABEL,
+  READING_LABEL,
+  TOPIC_LABEL,
+  WEEK_LABEL,
+  WEIGHT_LABEL,
+} from '../vocabulary/phrases';
+
+const MAX_HEADER_LENGTH = 80;
+const HEADER_LABELS = [
+  ASSIGNMENT_LABEL,
+  DATE_LABEL,
+  DUE_LABEL,
+  READING_LABEL,
+  TOPIC_LABEL,
+  WEEK_LABEL,
+  WEIGHT_LABEL,
+];
+const LEADING_DIGIT = /^\d/;
+const PLAIN_NUMBER = /^\d\d?(?:\.\d\d?)?$/;
+const DATE_WITHOUT_SLASH = /^(\p{L}{1,9}[.,]? )?(\d\d?)[-.](\d\d?)\.?$/u;
+const LEADING_ITEM_NUMBER = /^(?:#\d|(?:\d\d?|[IV]{1,3})(?:$|:| \(| [Dd]ue))/;
+
+export interface Column {
+  label: string;
+  /** Set in a calendar grid, and under a header such as "Due Friday". */
+  weekday: number | null;
+  /** The item that the column's numbers count, as in "Homework". */
+  itemNoun: string | null;
+}
+
+function hasValue(tokens: Token[]): boolean {
+  const hasNumberedItem = tokens.some((token) => token.kind === 'noun' && token.number !== null);
+  return hasNumberedItem || hasKind(tokens, 'date', 'week', 'percent', 'undated');
+}
+
+/** Returns null if `row` is not a header row. */
+export function parseHeader(row: string[], context: DateContext): Column[] | null {
+  if (row.some((text) => text.length > MAX_HEADER_LENGTH || LEADING_DIGIT.test(text))) return null;
+  const cells = row
+    .map((text) => text.replaceAll('\n', ' '))
+    .map((label) => ({ label, tokens: tokenize(label, context) }));
+  if (cells.some((cell) => hasValue(cell.tokens))) return null;
+
+  const columns = cells.map(({ label, tokens }) => ({
+    label,
+    weekday: findToken(tokens, 'weekday')?.weekday ?? null,
+    itemNoun: findToken(tokens, 'noun')?.singular ?? null,
+  }));
+  const isCalendarGrid = columns.filter((column) => column.weekday !== null).length > 1;
+  if (isCalendarGrid) return columns;
+  if (cells[0]?.tokens[0]?.kind === 'weekday') return null;
+  const isLabelled = ({ label }: Column): boolean =>
+    HEADER_LABELS.some((pattern) => pattern.test(label));
+  const knownColumns = columns.filter((column) => isLabelled(column) || column.itemNoun !== null);
+  return knownColumns.length > 1 && columns.some(isLabelled) ? columns : null;
+}
+
+/** Rewrites a bare value as its header explains it: "3" under "Week" becomes "Week 3". */
+export function applyHeader(text: string, { label, itemNoun }: Column): string {
+  if (DATE_LABEL.test(label)) return text.replace(DATE_WITHOUT_SLASH, '$1$2/$3');
+  if (WEEK_LABEL.test(label) && PLAIN_NUMBER.test(text)) return `Week ${text}`;
+  if (WEIGHT_LABEL.test(label) && PLAIN_NUMBER.test(text)) return `${text}%`;
+  const isItemNumber = LEADING_ITEM_NUMBER.test(text) && !READING_LABEL.test(label);
+  return itemNoun !== null && isItemNumber ? `${itemNoun} ${text}` : text;
+}
+
+/** True for a table with one item a column: the names in its first row, and their dates below. */
+export function isTransposed(
+  [names = [], ...otherRows]: string[][],
+  context: DateContext,
+): boolean {
+  const allContain = (row: string[], kind: Token['kind']): boolean =>
+    row.slice(1).every((text) => hasKind(tokenize(text, context), kind));
+  const isDated = names.some((text) => hasKind(tokenize(text, context), 'date', 'weekday'));
+  return (
+    names.length > 2 &&
+    otherRows.length < names.length &&
+    !isDated &&
+    allContain(names, 'noun') &&
+    otherRows.some((row) => allContain(row, 'date'))
+  );
+}

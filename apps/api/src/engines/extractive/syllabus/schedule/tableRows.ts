@@ -1,0 +1,114 @@
+import type { DateContext } from '../tokens/dates';
+import { hasKind, isWordOrNoun, omitWords, type Token } from '../tokens/token';
+import { tokenize } from '../tokens/tokenize';
+import { ASSIGNMENT_LABEL, DUE_LABEL, READING_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
+import { FUNCTION_WORDS, GENERIC_WORDS } from '../vocabulary/words';
+import { getEntryPrefix, omitEntryPrefix } from './periods';
+import { applyHeader, type Column } from './tableHeaders';
+
+const UNLABELLED_COLUMN: Column = { label: '', weekday: null, itemNoun: null };
+/** A date, a time and a room. */
+const MAX_ATTRIBUTE_COUNT = 3;
+const MAX_ATTRIBUTE_LENGTH = 200;
+
+export interface CellParagraph {
+  /** As printed. */
+  source: string;
+  /** With the words that its header and the other cells of its row imply. */
+  text: string;
+  tokens: Token[];
+}
+
+export interface Cell extends Column {
+  paragraphs: CellParagraph[];
+}
+
+export function getCellTokens(cell: Cell): Token[] {
+  return cell.paragraphs.flatMap((paragraph) => paragraph.tokens);
+}
+
+/** True for "due" or "(due Oct 5)", which completes the paragraph above it. */
+function isDueNote(tokens: Token[]): boolean {
+  return (
+    hasKind(tokens, 'due') && !omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS).some(isWordOrNoun)
+  );
+}
+
+function parseCell(cellText: string, column: Column, context: DateContext): Cell {
+  const parseParagraph = (source: string): CellParagraph => {
+    const text = applyHeader(source, column);
+    return { source, text, tokens: tokenize(text, context) };
+  };
+  const paragraphs: CellParagraph[] = [];
+  for (const paragraph of cellText.split('\n').filter(Boolean).map(parseParagraph)) {
+    const previous = paragraphs.at(-1);
+    if (previous && isDueNote(paragraph.tokens) && !hasKind(previous.tokens, 'due')) {
+      paragraphs.splice(-1, 1, parseParagraph(`${previous.source} ${paragraph.source}`));
+    } else {
+      paragraphs.push(paragraph);
+    }
+  }
+  return { ...column, paragraphs };
+}
+
+/** Returns the texts of a cell that only gives the date, time or weight of an item in its row. */
+function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
+  const tokens = getCellTokens(cell).filter((token) => token.kind !== 'punctuation');
+  const texts = cell.paragraphs.map((paragraph) => paragraph.text.slice(0, MAX_ATTRIBUTE_LENGTH));
+  const hasDay = hasKind(tokens, 'date', 'weekday', 'week', 'undated');
+  const [firstToken] = omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS);
+  if (!firstToken || isWordOrNoun(firstToken) || hasKind(tokens, 'noun')) return [];
+  if (firstToken.kind === 'due') return hasDay || isDueNote(tokens) ? texts : [];
+  if (!hasDay) return texts;
+  if (DUE_LABEL.test(cell.label)) return texts.map((text) => `due ${text}`);
+
+  const isRowDated = precedingCells.some((other) =>
+    hasKind(getEntryPrefix(getCellTokens(other)), 'date'),
+  );
+  return isRowDated || cell.weekday !== null || RELEASE_LABEL.test(cell.label) ? [] : texts;
+}
+
+function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined {
+  const namedCells = precedingCells.filter((cell) =>
+    omitEntryPrefix(getCellTokens(cell)).some(isWordOrNoun),
+  );
+  const hasNoun = (cell: Cell): boolean => hasKind(getCellTokens(cell), 'noun');
+  const isItemColumn = ({ label }: Cell): boolean =>
+    ASSIGNMENT_LABEL.test(label) && !READING_LABEL.test(label);
+
+  // In a table of assessments, the first cell names the item and the others describe it.
+  const titleCell = namedCells[0] === precedingCells[0] ? namedCells[0] : undefined;
+  if (titleCell && hasNoun(titleCell)) return titleCell;
+  return (
+    namedCells.find(isItemColumn) ??
+    (isDue ? (titleCell ?? namedCells.at(-1)) : (namedCells.findLast(hasNoun) ?? titleCell))
+  );
+}
+
+/** Pairs the paragraphs of both cells if their counts are equal. */
+function appendAttributes(cell: Cell, attributeTexts: string[], context: DateContext): void {
+  const isPaired = cell.paragraphs.length === attributeTexts.length;
+  for (const [index, paragraph] of cell.paragraphs.entries()) {
+    const texts = isPaired
+      ? attributeTexts.slice(index, index + 1)
+      : attributeTexts.slice(0, MAX_ATTRIBUTE_COUNT);
+    const separator = DUE_LABEL.test(texts[0] ?? '') ? ' ' : ', ';
+    paragraph.text += separator + texts.join(', ');
+    paragraph.tokens = tokenize(paragraph.text, context);
+  }
+}
+
+/** Tokenizes a row, so that "Essay 1 | Oct 5 | 20%" under "Due" reads "Essay 1 due Oct 5, 20%". */
+export function parseRow(row: string[], columns: Column[], context: DateContext): Cell[] {
+  const cells: Cell[] = [];
+  for (const [index, cellText] of row.entries()) {
+    const cell = parseCell(cellText, columns[index] ?? UNLABELLED_COLUMN, context);
+    const attributeTexts = getAttributeTexts(cell, cells);
+    const isDue = attributeTexts.some((text) => DUE_LABEL.test(text));
+    const itemCell = attributeTexts.length > 0 ? findItemCell(cells, isDue) : undefined;
+    if (itemCell) appendAttributes(itemCell, attributeTexts, context);
+    // A due date belongs to its item alone. Any other date also dates the rest of the row.
+    cells.push(itemCell && isDue ? { ...cell, paragraphs: [] } : cell);
+  }
+  return cells;
+}
