@@ -106,15 +106,19 @@ export interface Keyword {
   relatedTerms: string[];
   /** Higher for a word that is rare in the material and in English. */
   weight: number;
-  /** True if the word comes from the earlier question that a follow-up refers to. */
-  isInherited: boolean;
+  /**
+   * An answer needs the question's `own` keywords, and those `inherited` from the question that a
+   * follow-up refers to. An `optional` keyword only affects the ranking.
+   */
+  role: 'own' | 'inherited' | 'optional';
 }
 
 export interface TutorRequest {
   question: string;
   /** The thread's most recent messages, oldest first. */
   history: TutorTurn[];
-  keywords: Keyword[];
+  /** The keywords of what the question is about. A comparison has two subjects. */
+  subjects: Keyword[][];
   /** The retrieved passages, best first. */
   passages: Passage[];
   onDelta: (text: string) => void;

@@ -9,10 +9,16 @@ export const NOT_COVERED_ANSWER: TutorAnswer = {
 
 const MAX_SMALL_TALK_WORDS = 10;
 const PADDING =
-  /\b(there|cat|kitty|syllacat|so|very|much|a lot|again|oh|ah|wow|now|really|for (the|your) help|for that)\b/g;
+  /\b(please|there|cat|kitty|syllacat|so|very|much|a lot|again|oh|ah|wow|now|really|for (the|your) help|for that)\b/g;
 
 /** In order of precedence. */
 const SMALL_TALK = [
+  {
+    pattern:
+      /\b(can (you|u) )?((quiz|test) me|make (me )?(some )?flashcards|summari[sz]e (the |my |this )?(chapter|lecture|week|unit|notes|slides|class)( \d+)?)\b/g,
+    reply:
+      'For a summary, flashcards or a quiz, open your class’s Study tab and tap Generate. Here, ask me about one topic at a time.',
+  },
   {
     pattern:
       /\b(thanks|thank (you|u)|thx|tysm|ty|cheers|(that|this) (helps|helped|was helpful))\b/g,

@@ -1,4 +1,5 @@
-import type { Keyword, Passage } from '../studyEngine';
+import type { Passage } from '../studyEngine';
+import { sumBy } from './matching';
 
 export interface Vocabulary {
   totalPassageCount: number;
@@ -6,11 +7,17 @@ export interface Vocabulary {
   passageCountByTerm: Map<string, number>;
 }
 
+/** A passage that has any of `terms` gains `weight`. */
+export interface WeightedTerms {
+  terms: string[];
+  weight: number;
+}
+
 export interface CandidateQuery {
   /** A candidate has at least one of these terms. */
   selectingTerms: string[];
-  /** Candidates are ordered by the total weight of the keywords that they match. */
-  keywords: Keyword[];
+  /** Candidates are ordered by their total weight. */
+  weightedTerms: WeightedTerms[];
   limit: number;
 }
 
@@ -19,4 +26,17 @@ export interface PassageIndex {
   /** Looks up `terms` and every term that starts with one of `prefixes`. */
   findTerms: (terms: string[], prefixes: string[]) => Promise<Vocabulary>;
   findCandidates: (query: CandidateQuery) => Promise<Passage[]>;
+}
+
+/** Returns an upper bound of the number of passages that have any of `terms`. */
+export function countPassages(vocabulary: Vocabulary, terms: string[]): number {
+  return sumBy(terms, (term) => vocabulary.passageCountByTerm.get(term) ?? 0);
+}
+
+/** Returns the most frequent term first. */
+export function listTermsWithPrefix(vocabulary: Vocabulary, prefix: string): string[] {
+  return [...vocabulary.passageCountByTerm]
+    .filter(([term]) => term.startsWith(prefix))
+    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
+    .map(([term]) => term);
 }

@@ -1,37 +1,94 @@
-import type { Keyword, Passage, TutorTurn } from '../studyEngine';
-import type { PassageIndex } from './passageIndex';
-import { extractTerms } from './terms';
+import type { Keyword, Passage, TutorRequest, TutorTurn } from '../studyEngine';
+import { findCorrections } from './corrections';
+import type { QueryWord } from './expansions';
+import { createQuery, type Query } from './keywords';
+import { isInMaterial, listAllTerms } from './matching';
+import { countPassages, type PassageIndex, type WeightedTerms } from './passageIndex';
+import { markAsEmphasized } from './passageTerms';
+import { rankPassages } from './rankPassages';
+import { listSubjects } from './subjects';
 
-const CANDIDATE_COUNT = 10;
+/** Bounds the passages that the index scores, whatever the size of the account. */
+const MAX_SELECTED_PASSAGES = 1500;
+const CANDIDATE_COUNT = 40;
+const PASSAGE_COUNT = 8;
+/** Shares of a keyword's weight that a candidate gains in addition. */
+const EXACT_MATCH_BONUS = 0.4;
+const EMPHASIS_BONUS = 0.3;
 
-export interface Retrieval {
-  keywords: Keyword[];
-  passages: Passage[];
+export type Retrieval = Pick<TutorRequest, 'subjects' | 'passages'>;
+
+async function createCorrectedQuery(index: PassageIndex, words: QueryWord[]): Promise<Query> {
+  const query = await createQuery(index, words);
+  const missingWords = query.keywords
+    .filter(({ terms }) => terms.length === 0)
+    .map(({ word }) => word);
+  const corrections = await findCorrections(index, missingWords);
+  if (corrections.size === 0) return query;
+
+  const correctedWords = words.flatMap(
+    (queryWord) =>
+      corrections.get(queryWord.word)?.map((word) => ({ word, role: queryWord.role })) ?? queryWord,
+  );
+  return createQuery(index, correctedWords);
 }
 
+/** Returns the terms of the rarest keywords. A passage with only common keywords ranks low anyway. */
+function listSelectingTerms({ keywords, vocabulary }: Query): string[] {
+  const [rarestTerms = [], ...otherTermGroups] = keywords
+    .filter(isInMaterial)
+    .map(listAllTerms)
+    .sort((left, right) => countPassages(vocabulary, left) - countPassages(vocabulary, right));
+  const selectingTerms = [...rarestTerms];
+  for (const terms of otherTermGroups) {
+    if (countPassages(vocabulary, [...selectingTerms, ...terms]) > MAX_SELECTED_PASSAGES) break;
+    selectingTerms.push(...terms);
+  }
+  return selectingTerms;
+}
+
+function listWeightedTerms(keyword: Keyword): WeightedTerms[] {
+  const { terms, weight } = keyword;
+  return [
+    { terms: listAllTerms(keyword), weight },
+    { terms, weight: weight * EXACT_MATCH_BONUS },
+    { terms: terms.map(markAsEmphasized), weight: weight * EMPHASIS_BONUS },
+  ].filter((group) => group.terms.length > 0);
+}
+
+/** Resolves `words` to keywords, and returns the passages that match them, best first. */
+export async function findMatches(
+  index: PassageIndex,
+  words: QueryWord[],
+): Promise<{ keywords: Keyword[]; passages: Passage[] }> {
+  const query = await createCorrectedQuery(index, words);
+  const { keywords } = query;
+  if (!keywords.some(isInMaterial)) return { keywords, passages: [] };
+
+  const candidates = await index.findCandidates({
+    selectingTerms: listSelectingTerms(query),
+    weightedTerms: keywords.flatMap(listWeightedTerms),
+    limit: CANDIDATE_COUNT,
+  });
+  return { keywords, passages: rankPassages(candidates, keywords) };
+}
+
+/** Finds the passages for a question. Each side of a comparison gets an equal share of them. */
 export async function retrievePassages(
   index: PassageIndex,
   question: string,
   history: TutorTurn[],
 ): Promise<Retrieval> {
-  const ownTerms = extractTerms(question);
-  const isInherited = ownTerms.length === 0;
-  const terms = isInherited
-    ? extractTerms(history.findLast((turn) => turn.role === 'user')?.text ?? '')
-    : ownTerms;
-  const { totalPassageCount, passageCountByTerm } = await index.findTerms(terms, []);
-  const keywords = [...new Set(terms)].map((term) => ({
-    word: term,
-    terms: [term],
-    relatedTerms: [],
-    weight: Math.log(2 + totalPassageCount / (passageCountByTerm.get(term) ?? 1)),
-    isInherited,
-  }));
-  if (keywords.length === 0) return { keywords, passages: [] };
-  const passages = await index.findCandidates({
-    selectingTerms: terms,
-    keywords,
-    limit: CANDIDATE_COUNT,
-  });
-  return { keywords, passages };
+  const matches = await Promise.all(
+    listSubjects(question, history).map((words) => findMatches(index, words)),
+  );
+  const rankedPassages = matches
+    .flatMap(({ passages }) => passages.map((passage, rank) => ({ passage, rank })))
+    .filter(({ passage }) => passage.text !== '')
+    .sort((left, right) => left.rank - right.rank);
+  const passagesById = new Map(rankedPassages.map(({ passage }) => [passage.id, passage]));
+  return {
+    subjects: matches.map(({ keywords }) => keywords),
+    passages: [...passagesById.values()].slice(0, PASSAGE_COUNT),
+  };
 }

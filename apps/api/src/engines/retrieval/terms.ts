@@ -3,13 +3,16 @@ import { BASE_FORMS, STOP_WORDS } from './wordLists';
 
 /** The bound keeps a term below PostgreSQL's limit for a lexeme. */
 const WORD = /[\p{L}\p{N}]{1,40}/gu;
-const ACCENTS_AND_APOSTROPHES = /[\p{M}'’]/gu;
+/** Accents, apostrophes and the hyphen of "e-mail". */
+const UNTYPED_CHARACTERS = /[\p{M}'’]|-(?<=\be-)(?=mail)/gu;
 
-/** Returns the words in lower case, as a student types them: without accents or apostrophes. */
+/** Returns the words in lower case, as a student types them. */
 export function splitWords(text: string): string[] {
-  return (
-    text.normalize('NFKD').replace(ACCENTS_AND_APOSTROPHES, '').toLowerCase().match(WORD) ?? []
-  );
+  return text.normalize('NFKD').toLowerCase().replace(UNTYPED_CHARACTERS, '').match(WORD) ?? [];
+}
+
+export function listContentWords(text: string): string[] {
+  return splitWords(text).filter((word) => !STOP_WORDS.has(word));
 }
 
 /** A term is what the inflections of a word share. It has letters and digits only. */
@@ -19,7 +22,5 @@ export function convertToTerm(word: string): string {
 
 /** Returns the terms of the content words of `text`, in order and with repetitions. */
 export function extractTerms(text: string): string[] {
-  return splitWords(text)
-    .filter((word) => !STOP_WORDS.has(word))
-    .map(convertToTerm);
+  return listContentWords(text).map(convertToTerm);
 }

@@ -14,9 +14,12 @@ export const STOP_WORDS = new Set(
   `),
 );
 
-/** Each entry is a base form and the forms that the stemmer does not reduce to it. */
+/** Each entry is a base form and the forms and abbreviations that the stemmer does not reduce to it. */
 const IRREGULAR_FORMS = splitList(`
   1/one 2/two 3/three 4/four 5/five 6/six 7/seven 8/eight 9/nine 10/ten
+  average/avg equation/eqn government/govt homework/hw/hws information/info
+  instructor/professor/professors/prof/profs maximum/max prerequisite/prereq/prereqs
+  reaction/rxn/rxns ta/tas/gsi temperature/temp
   first/1st second/2nd third/3rd fourth/4th fifth/5th
   arise/arose/arisen become/became begin/began/begun break/broke/broken bring/brought build/built
   buy/bought catch/caught choose/chose/chosen come/came draw/drew/drawn drive/drove/driven

@@ -48,22 +48,17 @@ async function findTerms(
 function findCandidates(
   database: Database,
   classIds: string[],
-  { selectingTerms, keywords, limit }: CandidateQuery,
+  { selectingTerms, weightedTerms, limit }: CandidateQuery,
 ): Promise<Passage[]> {
-  const keywordScores = keywords.map(
-    ({ terms, relatedTerms, weight }) =>
-      sql`(${hasAnyTerm([...terms, ...relatedTerms])})::int * ${weight}::real`,
+  const weights = weightedTerms.map(
+    ({ terms, weight }) => sql`(${hasAnyTerm(terms)})::int * ${weight}::real`,
   );
   // The class ids are matched as terms, so that the index skips other accounts' passages.
   return database
     .select(PASSAGE_COLUMNS)
     .from(passages)
     .where(and(hasAnyTerm(classIds), hasAnyTerm(selectingTerms)))
-    .orderBy(
-      sql`${sql.join(keywordScores, sql` + `)} desc`,
-      passages.passageIndex,
-      passages.materialId,
-    )
+    .orderBy(sql`${sql.join(weights, sql` + `)} desc`, passages.passageIndex, passages.materialId)
     .limit(limit);
 }
 

@@ -1,6 +1,6 @@
+import { searchPassages } from '../../engines/extractive/tutor/searchPassages';
 import { defineRoute, type Route } from '../../http/route';
-import { listScopeClassIds } from './passageIndex.service';
-import { searchPassages } from './search.service';
+import { createPassageIndex, listScopeClassIds } from './passageIndex.service';
 import { listStarters } from './starters.service';
 import { streamAnswer } from './tutor.controller';
 import {
@@ -63,7 +63,7 @@ export const tutorRoutes: Route[] = [
     },
     async ({ dependencies: { database }, user, query }) => {
       const classIds = await listScopeClassIds(database, user.id, query.classId ?? null);
-      return { results: await searchPassages(database, classIds, query.text) };
+      return { results: await searchPassages(createPassageIndex(database, classIds), query.text) };
     },
   ),
 ];

@@ -1,0 +1,123 @@
+import { normalizeQuestion } from '../../retrieval/questionWords';
+import { EMAIL_ADDRESS } from '../../retrieval/syllabusPatterns';
+
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const DATE_OR_TIME = new RegExp(
+  [
+    String.raw`\b(1\d|20)\d\d\b`,
+    String.raw`\d ?[ap]\.?m\b|\d[:/]\d`,
+    String.raw`\b(mon|tues|wednes|thurs|fri|satur|sun)day`,
+    String.raw`\b${MONTH}\.? ?\d|\d[ -]${MONTH}`,
+    String.raw`\btb[ad]\b|by appointment`,
+  ].join('|'),
+  'i',
+);
+
+const PROPER_NAME = /\p{Lu}[\p{Ll}.]+ \p{Lu}\p{Ll}|\p{Ll} \(?\p{Lu}\p{Ll}/u;
+const SHARE = /\d ?(%|percent|points|pts)/i;
+
+export interface QuestionType {
+  name: string;
+  /** Matches the normalized question. */
+  questionPattern: RegExp;
+  /** What a sentence that answers such a question tends to contain. */
+  answerPattern: RegExp;
+  /** Set if the answer is at most this many sentences with `answerPattern`, not an explanation. */
+  maxFactCount?: number;
+  /** True if a bold term counts like `answerPattern`. */
+  acceptsBoldTerm?: boolean;
+  /** True if the answer is where the material defines or labels the subject. */
+  prefersDefinition?: boolean;
+}
+
+/** In order of precedence. */
+const QUESTION_TYPES: QuestionType[] = [
+  {
+    name: 'term',
+    acceptsBoldTerm: true,
+    questionPattern: /\b(called|call|known as|(word|term|name) for|which term)\b/,
+    answerPattern: /\b(called|calls?|known as|termed|referred to as|dubbed|named|term)\b/i,
+  },
+  {
+    name: 'reason',
+    questionPattern: /\b(why|how come|caus(e|es|ed)|reasons?|purpose)\b/,
+    answerPattern:
+      /\b(because|since|due to|caus(e|es|ed|ing)|reason|result|so that|therefore|thus|why|in order to|leads? to|led to)\b/i,
+  },
+  {
+    name: 'example',
+    questionPattern: /\bexamples?\b/,
+    answerPattern: /\b(examples?|for instance|such as|e\.g|consider|suppose|imagine)\b/i,
+  },
+  { name: 'grading', questionPattern: /\bgradeshare\b/, answerPattern: SHARE, maxFactCount: 8 },
+  {
+    name: 'share',
+    questionPattern: /\b(what (percent|percentage)|worth|weighted)\b/,
+    answerPattern: SHARE,
+    maxFactCount: 3,
+  },
+  {
+    name: 'quantity',
+    questionPattern:
+      /\bhow (many|much|long|old|far|big|often|fast)\b|\b(what|typical|average|standard) (\w+ )?(value|rate|range|temperature|number|size)\b/,
+    answerPattern:
+      /\d|\b(two|three|four|five|six|seven|eight|nine|ten|twelve|half|twice|hundred|thousand|million)\b/i,
+  },
+  {
+    name: 'time',
+    questionPattern:
+      /^(and |so )?(whens|when (is|are|was|were|did|will))\b|\bwhat (year|time|day|date)\b|\b(date|when|classtime|office hours)$/,
+    answerPattern: DATE_OR_TIME,
+    maxFactCount: 3,
+  },
+  {
+    name: 'email',
+    questionPattern: /\bemail( address)?$/,
+    answerPattern: EMAIL_ADDRESS,
+    prefersDefinition: true,
+    maxFactCount: 3,
+  },
+  {
+    name: 'location',
+    questionPattern: /^(and |so )?wheres?\b/,
+    answerPattern:
+      /\b((takes?|took) place|occurs?|occurred|located|found in|held|comes? from|room|hall)\b/i,
+  },
+  {
+    name: 'staff',
+    questionPattern:
+      /^(whos|who is|who are) (the|my|our) (prof|professor|instructor|teacher|ta)s?$/,
+    answerPattern: PROPER_NAME,
+    maxFactCount: 2,
+    prefersDefinition: true,
+  },
+  {
+    name: 'person',
+    questionPattern: /^(and |so )?whos?\b/,
+    answerPattern: PROPER_NAME,
+  },
+  {
+    name: 'choice',
+    acceptsBoldTerm: true,
+    questionPattern: /\bwhich\b|^what (?!is|are|was|were|do|did|can|happen|about)/,
+    answerPattern: /\b(called|known as)\b|[\p{Ll},] \p{Lu}\p{Ll}/u,
+  },
+  {
+    name: 'comparison',
+    prefersDefinition: true,
+    questionPattern: /\b(differ\w*|vs|compare)\b/,
+    answerPattern: /\b(whereas|unlike|in contrast|difference between)\b/i,
+  },
+  {
+    name: 'definition',
+    prefersDefinition: true,
+    questionPattern:
+      /^(what (is|are|was|were)|whats|explain|describe|tell me)\b|\b(mean|meaning|defined?|definition|stand for)\b|^\S+( \S+){0,2}$/,
+    answerPattern: /\b(refers? to|defined as)\b/i,
+  },
+];
+
+export function getQuestionType(question: string): QuestionType | undefined {
+  const text = normalizeQuestion(question);
+  return QUESTION_TYPES.find(({ questionPattern }) => questionPattern.test(text));
+}

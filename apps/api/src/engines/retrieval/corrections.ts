@@ -1,0 +1,64 @@
+import { expandAcronymTerm, getAcronymPrefix } from './acronyms';
+import { isEnglishWord, isEverydayWord } from './englishFrequency';
+import { listTermsWithPrefix, type PassageIndex, type Vocabulary } from './passageIndex';
+import { convertToTerm } from './terms';
+import { STOP_WORDS } from './wordLists';
+
+const LETTERS = Array.from('abcdefghijklmnopqrstuvwxyz');
+const CORRECTABLE_WORD = /^[a-z]{4,24}$/;
+const MAX_CORRECTED_WORDS = 4;
+
+/**
+ * Returns every string that is one keystroke from `word` and has its first letter. A looser rule
+ * turns one subject into another, such as "meiosis" into "mitosis".
+ */
+function listSpellings(word: string): string[] {
+  if (isEnglishWord(word) || !CORRECTABLE_WORD.test(word)) return [];
+  const spellings: string[] = [];
+  for (let index = 1; index <= word.length; index += 1) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    spellings.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of LETTERS)
+      spellings.push(head + letter + tail, head + letter + tail.slice(1));
+  }
+  // The stemmer would also reduce a non-word such as "beyonde" to the term of an everyday word.
+  return spellings.filter((spelling) => isEnglishWord(spelling) || !isEverydayWord(spelling));
+}
+
+/** Prefers a function word, then the material's most frequent word. */
+function chooseSpelling(spellings: string[], vocabulary: Vocabulary): string | undefined {
+  const countPassages = (spelling: string): number =>
+    vocabulary.passageCountByTerm.get(convertToTerm(spelling)) ?? 0;
+  const [materialWord] = spellings
+    .filter((spelling) => countPassages(spelling) > 0)
+    .sort((left, right) => countPassages(right) - countPassages(left));
+  return spellings.find((spelling) => STOP_WORDS.has(spelling)) ?? materialWord;
+}
+
+function correctWord(word: string, vocabulary: Vocabulary): string[] {
+  const [acronymTerm] = listTermsWithPrefix(vocabulary, getAcronymPrefix(word));
+  if (acronymTerm) return expandAcronymTerm(acronymTerm);
+
+  const numberedName = /^([a-z]{2,})(\d+)$/.exec(word);
+  if (numberedName) return numberedName.slice(1);
+  return [chooseSpelling(listSpellings(word), vocabulary) ?? word];
+}
+
+/** Maps words that the material lacks to their replacements: typos, acronyms, and "hw3". */
+export async function findCorrections(
+  index: PassageIndex,
+  missingWords: string[],
+): Promise<Map<string, string[]>> {
+  const words = missingWords.filter((word) => !isEverydayWord(word)).slice(0, MAX_CORRECTED_WORDS);
+  if (words.length === 0) return new Map();
+
+  const terms = new Set(words.flatMap(listSpellings).map(convertToTerm));
+  const vocabulary = await index.findTerms([...terms], words.map(getAcronymPrefix));
+  return new Map(
+    words.map((word) => [
+      word,
+      correctWord(word, vocabulary).filter((part) => !STOP_WORDS.has(part)),
+    ]),
+  );
+}

@@ -1,0 +1,57 @@
+import type { Keyword } from '../studyEngine';
+
+const RELATED_TERM_STRENGTH = 0.7;
+
+export function sumBy<Item>(
+  items: Item[],
+  getValue: (item: Item, index: number) => number,
+): number {
+  return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
+}
+
+export function listAllTerms({ terms, relatedTerms }: Keyword): string[] {
+  return [...terms, ...relatedTerms];
+}
+
+export function isInMaterial(keyword: Keyword): boolean {
+  return listAllTerms(keyword).length > 0;
+}
+
+/** Returns 1 if `terms` has the keyword, less if it has a related term, and otherwise 0. */
+export function getMatchStrength(keyword: Keyword, terms: string[]): number {
+  if (keyword.terms.some((term) => terms.includes(term))) return 1;
+  return keyword.relatedTerms.some((term) => terms.includes(term)) ? RELATED_TERM_STRENGTH : 0;
+}
+
+/** Returns the mean of `getValue` over the keywords, weighted by their weights. */
+export function getWeightedMean(
+  keywords: Keyword[],
+  getValue: (keyword: Keyword, index: number) => number,
+): number {
+  if (keywords.length === 0) return 0;
+  return (
+    sumBy(keywords, (keyword, index) => keyword.weight * getValue(keyword, index)) /
+    sumBy(keywords, (keyword) => keyword.weight)
+  );
+}
+
+export function areAdjacent(
+  first: Keyword | undefined,
+  second: Keyword | undefined,
+  terms: string[],
+): boolean {
+  if (!first || !second) return false;
+  return terms.some(
+    (term, index) => first.terms.includes(term) && second.terms.includes(terms[index + 1] ?? ''),
+  );
+}
+
+/** Returns the weighted share of keywords that have the same neighbour in `terms` as in the question. */
+export function getPhraseShare(keywords: Keyword[], terms: string[]): number {
+  return getWeightedMean(keywords, (keyword, index) =>
+    Number(
+      areAdjacent(keywords[index - 1], keyword, terms) ||
+        areAdjacent(keyword, keywords[index + 1], terms),
+    ),
+  );
+}

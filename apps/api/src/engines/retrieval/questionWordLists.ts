@@ -1,0 +1,76 @@
+import { splitList } from './wordLists';
+
+/** Text-message spellings, which are replaced in every question. */
+export const SHORTHAND = new Map(
+  Object.entries({
+    abt: 'about',
+    b4: 'before',
+    bc: 'because',
+    btw: 'between',
+    btwn: 'between',
+    cuz: 'because',
+    def: 'definition',
+    defn: 'definition',
+    dif: 'difference',
+    diff: 'difference',
+    diference: 'difference',
+    differnce: 'difference',
+    pls: 'please',
+    plz: 'please',
+    ppl: 'people',
+    u: 'you',
+    ur: 'your',
+    versus: 'vs',
+    wat: 'what',
+    wats: 'whats',
+    waht: 'what',
+    wht: 'what',
+    teh: 'the',
+  }),
+);
+
+/** Phrases that say how a question is asked, not what it is about. */
+export const QUESTION_FRAMES = [
+  /\b(tell me|teach me|remind me|help me( understand| with)?|walk me through|go over|give( me)?(?= an? | some | the | more))\b/,
+  /\b(i )?(still )?(dont|do not) (get|understand|know)\b|\bi (want|need) to know\b|\b(im|i am) confused\b/,
+  /\b(explain|describe|defined?|summari[sz]e|elaborate|clarify|(definition|meaning|summary|overview) (of|for))\b/,
+  /\b(in|from|according to) (the|my|our|this) (notes|slides|lectures?|readings?|textbook|book|syllabus|materials?|class|course)\b/,
+  /\b(the|my|our) (notes|slides|syllabus|textbook|book) says?\b|\bsays? about\b/,
+  /\bin (simple|simpler|plain|other|more) (terms|words|english|detail)\b|\blike im (five|5)\b/,
+  /\b(called|known as|(word|term|name) for|term (describes|means)|do (you|we) call|stands? for|refers? to)\b/,
+  /(?<=\b(what|whats) (does|do|did|is) .+ )(mean|meant)\b(?<!\b(the|a) mean)(?=$| that| by| when| in| to| if)(?<!\bis .+ mean)|(?<=. )(meaning|definition)$/,
+  /\b(differences? between|whats the difference|differ(ent|s)? from|compared? (and contrast|to|with)|vs)\b|^compare\b|\bdiffer(ent)?$/,
+  /(?<=\b(what|which) )(kind|type|sort) of\b|\bexamples?\b|\b(have|has) to do with\b|\btakes? place\b|\bhappen(s|ed)?\b/,
+  /(?<=\bhow )(many|much|come|long|often)\b|(?<=\bhow (does|do) .+ )work$|^(list|name)\b/,
+  /\b(please|actually|even|exactly|basically|really|simply|again|more|else|another|stuff|things?|like|between)\b/,
+  /^(hi|hey|hello|ok|okay|thanks|thank you|wait|um)\b|\b(thanks|thank you|lol)$/,
+];
+
+/** Words that narrow a question little, since a course's documents take them for granted. */
+export const GENERIC_WORDS = splitList(`
+  class course semester policy instructor teacher student mandatory required need
+  according involve make get use put show
+  main primary principal major key important purpose role function kind type way part
+`);
+
+/** The words of a group stand in for each other. */
+export const SYNONYM_GROUPS = splitList(`
+  instructor/teacher/dr/faculty
+  homework/assignment/pset exam/test/midterm/prelim essay/paper
+  worth/weight/percent/percentage/points/count textbook/book/text due/deadline
+  attendance/absence/absent/miss/skip late/extension/overdue/slip
+  cheating/plagiarism/dishonesty/integrity/misconduct room/location/classroom/hall
+  mandatory/required/compulsory/need allowed/permitted/prohibited
+  ai/chatgpt/llm/generative laptop/computer/device
+  eq/equation/equilibrium gov/government intro/introduction min/minimum/minute std/standard
+  advantage/benefit/pros/strength/upside disadvantage/downside/drawback/cons/weakness/limitation
+  big/large/huge little/small/tiny fast/quick/rapid/speed middle/center/centre
+  increase/rise/raise/grow decrease/fall/drop/reduce/decline begin/start end/finish/stop
+  cause/reason/result/lead make/create/produce/form/generate change/alter/modify/shift/vary
+  purpose/goal/aim/function/role/intended kind/type/category/sort part/component/element
+  step/stage/phase main/primary/principal/major problem/issue/difficulty method/technique/approach
+  show/demonstrate/illustrate/indicate discover/find/invent/propose/develop/introduce
+  calculate/compute/formula/estimate same/equal/identical bug/defect/fault error/mistake
+  typical/usual/normal/common buy/purchase kill/die/death block/prevent/hinder/inhibit
+  hole/opening/pore remove/delete/exclude/eliminate check/detect/verify/assess
+`).map((group) => group.split('/'));
