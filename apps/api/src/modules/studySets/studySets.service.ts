@@ -4,6 +4,7 @@ import { cards, questions, studySets, type StudySetRow } from '../../db/schema/s
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
 import { assertClassWritable } from '../account/activeClasses.service';
+import { assertCanEnqueueJob } from '../materials/quota.service';
 import { writeToAccount, type AccountWriter } from '../sync/accountWriter';
 import { assertSourcesReady, findSources } from './sources.service';
 import { assertTypeAllowed, formatDefaultTitle } from './studySets.rules';
@@ -61,11 +62,12 @@ export async function getStudySetDetail(
 }
 
 async function assertCanGenerate(
-  { transaction, user, limits }: AccountWriter,
+  writer: AccountWriter,
   { classId, type }: Pick<StudySetRecord, 'classId' | 'type'>,
 ): Promise<void> {
-  await assertClassWritable(transaction, user.id, limits, classId);
-  assertTypeAllowed(type, limits);
+  await assertClassWritable(writer.transaction, writer.user.id, writer.limits, classId);
+  assertTypeAllowed(type, writer.limits);
+  await assertCanEnqueueJob(writer);
 }
 
 async function insertStudySet(writer: AccountWriter, newStudySet: NewStudySet): Promise<void> {
