@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { createCitationValidator } from '../citations';
+import { removeDuplicates } from '../collections';
 import type {
   Citation,
   ContentSection,
@@ -8,7 +9,7 @@ import type {
   GeneratedStudySet,
   StudySetRequest,
 } from '../studyEngine';
-import { containsPhrase, normalizeText, removeDuplicates } from '../textMatching';
+import { containsPhrase, normalizeText } from '../textMatching';
 
 // The limits of the synced records, which the app pushes back after a review.
 const MAX_FRONT_LENGTH = 1000;
@@ -17,6 +18,7 @@ const MAX_TOPIC_NAME_LENGTH = 120;
 
 const MIN_CHOICE_COUNT = 3;
 const MAX_CHOICE_COUNT = 5;
+const ORDER_DEPENDENT_CHOICE = /^(?:all|none|both|neither) (?:of the above|of these|[a-d] (?:and|nor) [a-d])\b/i;
 /** The phone grades a short answer by near-exact match. */
 export const MAX_SHORT_ANSWER_WORDS = 4;
 
@@ -37,12 +39,16 @@ function isValidCard({ front, back, topicName }: GeneratedCard): boolean {
 }
 
 function hasOneCorrectChoice(choices: string[], answer: string): boolean {
-  const distinctChoices = new Set(choices.map(normalizeText));
+  // Symbols count here, so that "2" and "-2" are different choices.
+  const distinctChoices = new Set(
+    choices.map((choice) => choice.toLowerCase().replace(/^(?:an?|the) |\.$|\s/g, '')),
+  );
   return (
     choices.length >= MIN_CHOICE_COUNT &&
     choices.length <= MAX_CHOICE_COUNT &&
     distinctChoices.size === choices.length &&
     !distinctChoices.has('') &&
+    !choices.some((choice) => ORDER_DEPENDENT_CHOICE.test(choice)) &&
     choices.includes(answer)
   );
 }

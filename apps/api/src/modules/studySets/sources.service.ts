@@ -1,10 +1,11 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/connection';
 import { materials, type MaterialRow } from '../../db/schema/materials';
 import { passages } from '../../db/schema/passages';
 import { topics, type StudySetRow } from '../../db/schema/study';
+import { groupBy } from '../../engines/collections';
 import type { StudySetRequest } from '../../engines/studyEngine';
-import { getMaterialTitle } from '../../engines/titles';
+import { getMaterialTitle, TITLE_PASSAGE_COUNT } from '../../engines/titles';
 import { ApiError } from '../../http/errors';
 import { listPassages } from '../materials/passages.service';
 
@@ -26,14 +27,8 @@ export async function findSources(
   { classId, sourceMaterialIds, topicIds }: SourceIds,
 ): Promise<Sources> {
   const materialRows = await executor
-    .select({
-      id: materials.id,
-      fileName: materials.fileName,
-      status: materials.status,
-      heading: passages.heading,
-    })
+    .select({ id: materials.id, fileName: materials.fileName, status: materials.status })
     .from(materials)
-    .leftJoin(passages, and(eq(passages.materialId, materials.id), eq(passages.passageIndex, 0)))
     .where(
       and(
         inArray(materials.id, sourceMaterialIds),
@@ -41,6 +36,12 @@ export async function findSources(
         isNull(materials.deletedAt),
       ),
     );
+  const openingPassages = await executor
+    .select({ materialId: passages.materialId, heading: passages.heading })
+    .from(passages)
+    .where(and(inArray(passages.materialId, materialRows.map((row) => row.id)), lt(passages.passageIndex, TITLE_PASSAGE_COUNT)))
+    .orderBy(passages.passageIndex);
+  const passagesByMaterial = groupBy(openingPassages, (passage) => passage.materialId);
   const topicRows = await executor
     .select({ name: topics.name })
     .from(topics)
@@ -50,7 +51,7 @@ export async function findSources(
   return {
     materials: sourceMaterialIds
       .flatMap((id) => materialRows.filter((row) => row.id === id))
-      .map(({ heading, ...row }) => ({ ...row, title: getMaterialTitle(row.fileName, heading) })),
+      .map((row) => ({ ...row, title: getMaterialTitle(row.fileName, passagesByMaterial.get(row.id) ?? []) })),
     topicNames: topicRows.map((row) => row.name),
   };
 }

@@ -1,97 +1,64 @@
 import { setImmediate } from 'node:timers/promises';
-import { createCitation } from '../../citations';
-import type {
-  ContentSection,
-  GeneratedCard,
-  GeneratedQuestion,
-  GeneratedStudySet,
-  Passage,
-  StudySetRequest,
-} from '../../studyEngine';
-import { normalizeText, removeDuplicates } from '../../textMatching';
-import { getMaterialTitle } from '../../titles';
-import { nlp } from '../nlp';
+import { flatMapYielding, rankBy, removeDuplicates, restoreOrder } from '../../collections';
+import { getMaxEntryCount, interleaveTopics, isRequestedTopic } from '../../selection';
+import type { GeneratedCard, GeneratedQuestion, GeneratedStudySet, StudySetRequest } from '../../studyEngine';
+import { analyzeMaterial, type MaterialAnalysis } from './analysis/analyzeMaterial';
+import { buildCard } from './cards';
+import { buildGuide, buildSummary } from './content';
+import { buildQuestion } from './questions';
+import { listItemsBySection, type StudyItem } from './studyItems';
+import { getTermKey } from './text/words';
 
-const DEFINITION =
-  /^(?:(?:an?|the) )?(?!(?:it|this|that|these|they|there)\b)([\p{L}-]+(?: [\p{L}-]+){0,3}?)(?::| [-–—]| is(?= an? | the )| are| refers to) (.{15,300})$/iu;
-const DEFAULT_QUESTION_COUNT = 15;
-const DISTRACTOR_COUNT = 3;
+/** Wrong choices come from this many items on each side of the one that is asked. */
+const NEIGHBOR_DISTANCE = 25;
+/** Random variation of importance, so that a second quiz on the same material differs. */
+const IMPORTANCE_JITTER = 2;
 
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+function getItemKey(item: StudyItem): string {
+  return getTermKey(item.kind === 'concept' ? `${item.term} ${item.context ?? ''}` : item.prompt);
 }
 
-function findDefinitions(passage: Passage, fileName: string): GeneratedCard[] {
-  const topicName = getMaterialTitle(fileName, passage.heading);
-  return passage.text
-    .split('\n')
-    .flatMap((line) => nlp.readDoc(line).sentences().out())
-    .flatMap((sentence) => {
-      const [, term, definition] = DEFINITION.exec(sentence) ?? [];
-      if (!term || !definition) return [];
-      const citation = createCitation(passage, sentence);
-      return { front: capitalize(term), back: capitalize(definition), topicName, citation };
-    });
+/** A term that several materials define is kept where it is most important. */
+function listStudyItems(analyses: MaterialAnalysis[]): StudyItem[] {
+  const items = analyses.flatMap((analysis) => listItemsBySection(analysis, analysis.topics).flat());
+  const rankedItems = rankBy(items, (item) => item.importance);
+  return restoreOrder(removeDuplicates(rankedItems, getItemKey), items);
 }
 
-function buildQuestion(
-  { front, back, topicName, citation }: GeneratedCard,
-  index: number,
-  cards: GeneratedCard[],
-): GeneratedQuestion {
-  const distractors = [...cards.slice(index + 1), ...cards.slice(0, index)]
-    .slice(0, DISTRACTOR_COUNT)
-    .map((card) => card.front);
-  return {
-    kind: distractors.length < DISTRACTOR_COUNT || index % 4 === 3 ? 'short' : 'mcq',
-    prompt: `Which term matches this description? ${back}`,
-    choices: [front, ...distractors],
-    answer: front,
-    explanation: citation.snippet,
-    topicName,
-    citation,
-  };
+function buildCards(items: StudyItem[], request: StudySetRequest): Promise<GeneratedCard[]> {
+  const rankedItems = interleaveTopics(rankBy(items, (item) => item.importance));
+  const selectedItems = rankedItems.slice(0, getMaxEntryCount(request));
+  return flatMapYielding(restoreOrder(selectedItems, items), (item) => [buildCard(item)]);
 }
 
-function buildSections(cards: GeneratedCard[], isGuide: boolean): ContentSection[] {
-  return [...new Set(cards.map((card) => card.topicName))].map((heading) => {
-    const topicCards = cards.filter((card) => card.topicName === heading);
-    const guideCards = isGuide ? topicCards : [];
-    return {
-      heading,
-      points: topicCards.map(({ citation }) => ({ text: citation.snippet, citation })),
-      keyTerms: guideCards.map(({ front, back, citation }) => ({
-        term: front,
-        definition: back,
-        citation,
-      })),
-      selfChecks: guideCards.map(({ front, back, citation }) => ({
-        question: `What does “${front}” mean?`,
-        answer: back,
-        citation,
-      })),
-    };
-  });
+async function buildQuestions(items: StudyItem[], request: StudySetRequest): Promise<GeneratedQuestion[]> {
+  const requestedItems = items.filter((item) => isRequestedTopic(item.topicName, request));
+  const rankedItems = rankBy(requestedItems, (item) => item.importance + Math.random() * IMPORTANCE_JITTER);
+  const questions: GeneratedQuestion[] = [];
+  for (const item of interleaveTopics(rankedItems)) {
+    if (questions.length >= getMaxEntryCount(request)) break;
+    const index = items.indexOf(item);
+    const neighbors = items.slice(Math.max(0, index - NEIGHBOR_DISTANCE), index + NEIGHBOR_DISTANCE);
+    const question = buildQuestion(item, neighbors, questions.length);
+    if (question) questions.push(question);
+    await setImmediate();
+  }
+  return questions;
 }
 
 export async function generateStudySet(request: StudySetRequest): Promise<GeneratedStudySet> {
-  const { type, size, topicNames } = request;
-  const definitions: GeneratedCard[] = [];
-  for (const { fileName, passages } of request.materials) {
-    for (const passage of passages) {
-      definitions.push(...findDefinitions(passage, fileName));
-      await setImmediate();
-    }
+  const analyses: MaterialAnalysis[] = [];
+  for (const material of request.materials) analyses.push(await analyzeMaterial(material));
+
+  const studySet: GeneratedStudySet = { cards: [], questions: [], content: null };
+  if (request.type === 'summary' || request.type === 'guide') {
+    const buildContent = request.type === 'guide' ? buildGuide : buildSummary;
+    studySet.content = [];
+    for (const analysis of analyses) studySet.content = studySet.content.concat(await buildContent(analysis));
+  } else if (request.type === 'flashcards') {
+    studySet.cards = await buildCards(listStudyItems(analyses), request);
+  } else {
+    studySet.questions = await buildQuestions(listStudyItems(analyses), request);
   }
-  const cards = removeDuplicates(definitions, (card) => normalizeText(card.front));
-  if (type === 'flashcards')
-    return { cards: cards.slice(0, size ?? undefined), questions: [], content: null };
-  if (type === 'summary' || type === 'guide') {
-    return { cards: [], questions: [], content: buildSections(cards, type === 'guide') };
-  }
-  const questions = cards
-    .map(buildQuestion)
-    .filter((question) => type !== 'drill' || topicNames.includes(question.topicName))
-    .slice(0, size ?? DEFAULT_QUESTION_COUNT);
-  return { cards: [], questions, content: null };
+  return studySet;
 }

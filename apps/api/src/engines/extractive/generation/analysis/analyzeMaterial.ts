@@ -1,0 +1,61 @@
+import { flatMapYielding } from '../../../collections';
+import type { StudySetRequest } from '../../../studyEngine';
+import { getMaterialTitle } from '../../../titles';
+import { findClozes } from './clozes';
+import { selectConcepts, type Concept } from './concepts';
+import type { Definition } from './definition';
+import { findFacts, type Fact } from './facts';
+import { findLayoutDefinitions } from './layoutDefinitions';
+import { isProse, readLines, type Finding, type Line } from './lines';
+import { findTopics, splitIntoSections, type Section } from './outline';
+import { findSentenceDefinitions } from './sentenceDefinitions';
+import { detectStyle, type MaterialStyle } from './style';
+
+/** A material with fewer concepts and facts than this also gets fill-in-the-blank facts. */
+const MIN_FINDING_COUNT = 6;
+
+export interface MaterialAnalysis {
+  style: MaterialStyle;
+  concepts: Concept[];
+  facts: Fact[];
+  /** The parts of a summary. */
+  sections: Section[];
+  topics: Section[];
+}
+
+function findDefinitions(line: Line, style: MaterialStyle): Definition[] {
+  const layoutDefinitions = style.isSpoken ? [] : findLayoutDefinitions(line, style);
+  const isLabelled = layoutDefinitions.some(({ evidence }) => evidence === 'explicit');
+  return isLabelled && !isProse(line) ? layoutDefinitions : [...layoutDefinitions, ...findSentenceDefinitions(line)];
+}
+
+/** A student's notes hold only what matters, so each of their remaining sentences is worth a card. */
+async function findRemainingFacts(lines: Line[], findings: Finding[], style: MaterialStyle): Promise<Fact[]> {
+  if (style.isSpoken || (findings.length >= MIN_FINDING_COUNT && !style.isGlossary)) return [];
+  const usedSources = new Set(findings.map((finding) => finding.source));
+  const clozes = await flatMapYielding(lines, findClozes);
+  return clozes.filter(({ source, line }) => !usedSources.has(source) && !usedSources.has(line.source));
+}
+
+export async function analyzeMaterial({
+  fileName,
+  passages,
+}: StudySetRequest['materials'][number]): Promise<MaterialAnalysis> {
+  const lines = await readLines(passages);
+  const style = detectStyle(lines);
+  const definitions = await flatMapYielding(lines, (line) => findDefinitions(line, style));
+  const concepts = await selectConcepts(definitions, lines, style);
+  const statedFacts = style.isSpoken ? [] : await flatMapYielding(lines, (line) => findFacts(line, lines[line.index + 1]));
+  const remainingFacts = await findRemainingFacts(lines, [...concepts, ...statedFacts], style);
+
+  const title = getMaterialTitle(fileName, passages);
+  const sections = splitIntoSections(lines, title);
+  const topics = await findTopics(sections, concepts, title);
+  return {
+    style,
+    concepts,
+    facts: [...statedFacts, ...remainingFacts],
+    sections: sections.length > 1 ? sections : topics,
+    topics,
+  };
+}

@@ -1,0 +1,26 @@
+import type { Finding } from './lines';
+
+/**
+ * What marks a text as a definition, strongest first:
+ * - explicit: "X is defined as Y", "Y is called X", "X: Y"
+ * - naming: "... in a process called X"
+ * - description: "X is a Y that ...", "X, a Y that ..."
+ * - subject: "X produces Y"
+ * - mention: any sentence that has X in bold
+ */
+export type Evidence = 'explicit' | 'naming' | 'description' | 'subject' | 'mention';
+
+/** A candidate: `selectConcepts` decides whether it is worth a card. */
+export interface Definition extends Finding {
+  term: string;
+  /** A synonym, an abbreviation or a date. */
+  alias?: string;
+  /** The subject that an ambiguous term belongs to: "Erosion" for "Chemical". */
+  context?: string;
+  text: string;
+  /** A phrase can stand in for the term. A statement is one or more sentences that contain it. */
+  form: 'phrase' | 'statement';
+  /** A further sentence about the term. */
+  elaboration?: string;
+  evidence: Evidence;
+}

@@ -1,0 +1,78 @@
+import { capitalize } from '../../../titles';
+import { isAssertion, isBoilerplate, isSelfContained } from '../text/filters';
+import { PROPERTY_LABELS } from '../text/vocabulary';
+import { countWords, getContentStems, getTermKey } from '../text/words';
+import { isListLabel, splitLabel } from './labels';
+import type { Finding, Line } from './lines';
+import { parseLabel } from './terms';
+
+const MAX_ANSWER_LENGTH = 400;
+const MAX_LIST_ITEM_COUNT = 8;
+const MAX_LIST_ITEM_WORDS = 8;
+const QUESTION_MARKER = /^(?:q|question) ?\d*[:.)] ?/i;
+const ANSWER_MARKER = /(?:^| )(?:a|ans|answer) ?\d*[:)] ?/i;
+const OPEN_QUESTION = /^(?<question>(?:what|why|how|who|when|where|which) [^?.]{10,150}\?)[ –—>=-]*(?<answer>.*)$/i;
+const PERSONAL_WORD = /\b(?:[Ii]|we|you|your|it|they|them|this|these|that|those|about)\b/;
+
+/** A prompt and its answer, both taken from the material. */
+export interface Fact extends Finding {
+  kind: 'question' | 'list' | 'property' | 'cloze';
+  prompt: string;
+  /** One entry, or the items of a list. */
+  answers: string[];
+}
+
+type FactContent = Pick<Fact, 'kind' | 'prompt' | 'answers'>;
+
+/** "Q: ..." with "A: ..." on the same or the next line. */
+function readMarkedQuestion(line: Line, nextLine: Line | undefined): FactContent | null {
+  if (!QUESTION_MARKER.test(line.source) && !line.text.endsWith('?')) return null;
+  const isAnsweredBelow = nextLine?.source.search(ANSWER_MARKER) === 0;
+  const text = isAnsweredBelow ? `${line.text} ${nextLine.source}` : line.text;
+  const [prompt, answer] = text.replace(QUESTION_MARKER, '').split(ANSWER_MARKER);
+  return prompt && answer ? { kind: 'question', prompt, answers: [answer] } : null;
+}
+
+/** A question with its answer after it, or in one nested bullet. */
+function readOpenQuestion({ text, type, children }: Line): FactContent | null {
+  const { question, answer: inlineAnswer } = OPEN_QUESTION.exec(text)?.groups ?? {};
+  if (!question || type === 'table' || PERSONAL_WORD.test(question)) return null;
+  if (getContentStems(question).length < 2) return null;
+  const bullets = children.filter((child) => child.type === 'listItem').map((child) => child.text);
+  const answers = inlineAnswer ? [inlineAnswer] : bullets;
+  const isProse = /\. /.test(inlineAnswer ?? '');
+  return !isProse && answers.length <= 3 && answers.every((answer) => isSelfContained(answer.replace(/^because /i, ''))) ? { kind: 'question', prompt: question, answers } : null;
+}
+
+/** "Types of rock", with the items after a colon or in bullets. */
+function readList({ text, children }: Line): FactContent | null {
+  const { label = text, text: inlineItems } = splitLabel(text) ?? {};
+  if (!isListLabel(label) || !isSelfContained(label.replace(/:$|^the /gi, ''))) return null;
+  const items =
+    inlineItems?.replace(/\.$/, '').split(/[,;] (?:and )?(?![^(]*\))/) ??
+    children
+      .filter((child) => child.type === 'listItem')
+      .map((child) => splitLabel(child.text)?.label ?? child.text);
+  const isMemorable =
+    items.length > 1 &&
+    items.length <= MAX_LIST_ITEM_COUNT &&
+    items.every((item) => countWords(item) <= MAX_LIST_ITEM_WORDS && isAssertion(item));
+  return isMemorable ? { kind: 'list', prompt: label.replace(/:$/, ''), answers: items } : null;
+}
+
+/** "Side effects: ..." under "Beta blockers". */
+function readProperty({ text, parent }: Line): FactContent | null {
+  const parts = splitLabel(text);
+  if (!parts || !PROPERTY_LABELS.has(getTermKey(parts.label)) || !isAssertion(parts.text)) return null;
+  const subject = parent && parseLabel(splitLabel(parent.text)?.label ?? parent.text);
+  return subject ? { kind: 'property', prompt: `${subject.term}: ${parts.label.toLowerCase()}`, answers: [parts.text] } : null;
+}
+
+export function findFacts(line: Line, nextLine: Line | undefined): Fact[] {
+  const content =
+    readMarkedQuestion(line, nextLine) ?? readOpenQuestion(line) ?? readList(line) ?? readProperty(line);
+  if (!content || isBoilerplate(content.prompt)) return [];
+  const answerLength = content.answers.join('').length;
+  if (answerLength === 0 || answerLength > MAX_ANSWER_LENGTH) return [];
+  return [{ ...content, prompt: capitalize(content.prompt), source: line.source, line }];
+}

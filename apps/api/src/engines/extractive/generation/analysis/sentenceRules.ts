@@ -1,0 +1,184 @@
+import {
+  ARTICLE,
+  BE,
+  FINITE_VERB,
+  HEAD_NOUN,
+  MODIFIED_NOUN,
+  NOUN_PHRASE,
+  PARENTHESIS,
+  RELATIVE_WORD,
+  TERM,
+} from '../text/phrases';
+import { compilePattern } from '../text/tokenPattern';
+import type { Evidence } from './definition';
+
+/**
+ * A pattern captures `term`, and may capture `alias`. If it captures no `phrase`, the definition is
+ * the whole sentence.
+ */
+export interface SentenceRule {
+  pattern: RegExp;
+  evidence: Evidence;
+  /** Set if the sentence only gives the name, and its neighbor gives the meaning. */
+  definedIn?: 'previousSentence' | 'nextSentence';
+}
+
+const CALLED = '(called|termed|dubbed|(known|referred to) ADV? as)';
+const IS_CALLED = `((${BE}|became|can be|(has|have)? (come|came) to be) ADV{0,2} (${CALLED}|what (we|NOUN) call))`;
+const NON_VERB = `((?! ${FINITE_VERB}|COMMA) ANY)`;
+const NON_COMMA = '((?! COMMA|DASH) ANY)';
+const DEMONSTRATIVE = '(this|these|that|those|it|they|them|such)';
+
+const OPENING_PHRASE = `((ADP|ADV|GERUND|PAST|like|unlike) ${NON_VERB}{0,9} COMMA (for (example|instance) COMMA)?)`;
+const CLAUSE_START = `(^ ${OPENING_PHRASE}? | COMMA (and|but|while|whereas) | SEMICOLON | OPEN because)`;
+const CLAUSE_END = `(?= $ | SEMICOLON | COMMA (while|whereas|but|so (?! that)|just as) | COMMA and (PRON|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST))`;
+const PHRASE = `(?<phrase> ANY{2,70}?) ${CLAUSE_END}`;
+
+/** ", also called X," or "or X" or "(ABC)" */
+const ALIAS = `(
+  (COMMA|OPEN)? (or ADV? | ADV{1,2} ${CALLED} | (?<= OPEN) ((?= PROPN CLOSE) | (singular|plural) (SYM|COLON|COMMA)?))
+  ${ARTICLE}? (?<alias> ${TERM}) (CLOSE|COMMA)?
+)`;
+const NAMED_TERM = `(?<term> ${TERM}) ${ALIAS}? ${PARENTHESIS}?`;
+const SUBJECT = `${CLAUSE_START} (${ARTICLE}|his|her)? (term|word)? ${NAMED_TERM}`;
+/** After "called", any last word is the name, even one that the tagger takes for a verb. */
+const NAME = `(
+  (${ARTICLE}|its|their|your)? ((?<= the) POSSESSIVE)?
+  (?<term> ${TERM} (PAST $)? | ADJ? (ADJ|VERB|PAST) (?= $|COMMA|OPEN)) ${ALIAS}?
+)`;
+const NAMING_SUBJECT = `^ ${OPENING_PHRASE}? (we|i|${NOUN_PHRASE}) (AUX|ADV){0,2}`;
+
+/** A noun phrase in which any verb is a participle or belongs to a relative clause. */
+const APPOSITIVE = `(
+  (that is COMMA | which ${BE} | or (?= the))? (?= ${MODIFIED_NOUN}) (?= ${ARTICLE} | ANY{2,3} (PAST by|who))
+  (?<phrase>
+    ((?! ${FINITE_VERB}|PAST|DASH|COMMA CCONJ) ANY | to VERB | PAST (?= ADV? (ADP|to)) | (?<= DET) PAST){2,30}?
+    ((${RELATIVE_WORD}|it) ((?! DASH|COMMA (has|have|is|are)) ANY){2,50}?)?
+  )
+)`;
+/** The fallback definition, for a sentence that cannot stand alone. */
+const PREDICATE = `((COMMA|OPEN) (which (?! ${BE}) | (?= GERUND)) (?<predicate> ANY{4,70}?) ${CLAUSE_END})`;
+const TOOL = '((?! ADJ) ANY (function|method|command|keyword|operator))';
+const DESCRIBING_VERB = `(
+  (occurs|occur|happens|happen|arises|exists|results) (when|if|where)
+  | (?<= NOUN|PROPN|BOLD) that? (states|says|holds|posits|asserts|proposes|predicts) that
+  | describes|describe|involves|involve|measures|indicate|expresses|comprises|(consists|consist) of|(focuses|focus) on
+  | ${BE} (used (for|to) | (made up|composed) of | concerned with|focused on|characterized by|equal to|given by)
+)`;
+
+function defineRules(
+  evidence: Evidence,
+  sources: string[],
+  definedIn?: SentenceRule['definedIn'],
+): SentenceRule[] {
+  return sources.map((source) => ({ pattern: compilePattern(source), evidence, definedIn }));
+}
+
+const EXPLICIT_RULES = defineRules('explicit', [
+  // Inertia is defined as resistance to a change in motion.
+  `${SUBJECT} (${BE}|can be) ADV? (defined as | ${ARTICLE} ADJ? (term|name|word) (used|given)? (for|to describe|to)) ${PHRASE}`,
+  // Inertia refers to resistance to a change in motion.
+  `${SUBJECT} ADV? (refers to | refer to (?! ANY{1,15} as) | denotes | stands for) ${PHRASE}`,
+  // The word inert means unable to move.
+  `^ the (term|word) (?<term> ADJ|${TERM}) ADV? means ${PHRASE}`,
+  // The density of the sample is its mass divided by its volume.
+  `^ the (?<term> ADJ? NOUN{1,2}) of ${ARTICLE} ADJ? NOUN is (?= ANY{2,8} divided by | the (ratio|product) of) ${PHRASE}`,
+  // Physicists use the term inertia to describe resistance to a change in motion.
+  `(use|uses|used|coined) the (term|word) ${NAME} to (describe|mean|refer to) ${PHRASE}`,
+  // We define inertia as resistance to a change in motion.
+  `(define|defines|defined|defining) ${NAME} (as | COMMA (?= ${ARTICLE})) ${PHRASE}`,
+  // By inertia, we mean resistance to a change in motion.
+  `(^ by|about|say) ${NAME} COMMA? (we|they|i) mean ${PHRASE}`,
+  // Resistance to a change in motion is called inertia.
+  `${CLAUSE_START} (?= ${MODIFIED_NOUN}|what|${NOUN_PHRASE} VERB ADP)
+    (?<phrase> ((?! COMMA (and|but) DET|SEMICOLON|COLON) ANY){3,60}?) (?<! that|which|this|it|and) COMMA?
+    (${IS_CALLED} | ${BE} defined as (?= ${ARTICLE}? BOLD)) ${NAME}`,
+  // Physicists call a push that acts on a body a force.
+  `${NAMING_SUBJECT} (call|refer to) (?= ${ARTICLE}) (?= ${MODIFIED_NOUN}) (?<phrase> ANY{3,40}) (as|(?<! as) (?= ${ARTICLE})) ${NAME} $`,
+]);
+
+const NAMING_RULES = [
+  ...defineRules(
+    'naming',
+    [
+      // This tendency is called inertia.
+      `^ ((${NOUN_PHRASE} of)? ${DEMONSTRATIVE}|the resulting) ${NON_VERB}{0,6} (?! ${BE} also) ${IS_CALLED} ${NAME}`,
+      // Physicists call this tendency inertia.
+      `${NAMING_SUBJECT} (call|calls|called|refer to) ${DEMONSTRATIVE}
+        (${NON_COMMA}{0,9}? (as|(?= ${ARTICLE}|BOLD)) | NOUN (?= ADJ))? ${NAME} ($|COMMA)`,
+    ],
+    'previousSentence',
+  ),
+  ...defineRules(
+    'naming',
+    [
+      // The next idea is called inertia. That's the tendency of a body to keep moving.
+      `(${CALLED}|define|talk about|(idea|concept|term|one|type|kind) is) ${NAME} ($|COMMA)`,
+      // What is inertia? It's the tendency of a body to keep moving.
+      `what (ADV? ${BE} | do (i|we) mean by) ${NAME} ($|COMMA|SCONJ|ADV)`,
+      // That gives us the first law. It says that bodies keep moving.
+      `(?<term> (ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} (law|principle|theorem|rule|theory))`,
+    ],
+    'nextSentence',
+  ),
+  ...defineRules('naming', [
+    // Bodies keep moving because of a property called inertia.
+    `((NOUN|BOLD|CLOSE|COMMA|DASH) (?! also) ADV? ${CALLED} | (?! ${BE} also) ${IS_CALLED} | what (we|NOUN) call) ${NAME} ${PREDICATE}?`,
+    // This is called an inert gas because it forms no compounds.
+    `${DEMONSTRATIVE} ${IS_CALLED} ${NAME} because ${PHRASE}`,
+    // We need the impulse, and that's the force multiplied by the time.
+    `the (?<term> ${TERM}) COMMA? and that 's (?= how|${MODIFIED_NOUN}) ${PHRASE}`,
+  ]),
+];
+
+const DESCRIPTION_RULES = defineRules('description', [
+  // Inertia is the tendency of a body to keep moving.
+  `${SUBJECT} ((?<= BOLD) of ${NON_VERB}{1,5})? ${BE} ADV? (?! PAST|(?! how|when|where) ADV|GERUND|much|NUM (?! in|that|where|whose))
+    (?= one|what|how|when|where|something|someone|anything|those|${MODIFIED_NOUN}) ${PHRASE}`,
+  // The period of a pendulum is the time that one swing takes.
+  `^ the (?<term> ADJ? NOUN{1,2}) of (a|an) ${NON_VERB}{1,3} is (?= the) ${MODIFIED_NOUN}`,
+  // In an **elastic** collision, no kinetic energy is lost.
+  `^ in (a|an) (?<term> BOLD) NOUN (COMMA|OPEN)`,
+  // Equilibrium means that the forces on a body cancel.
+  `${SUBJECT} ADV? means that? ${PHRASE}`,
+  // The idea behind inertia is that bodies keep moving.
+  `the ADJ? (idea|concept|principle) (behind|of) ${NAME} (is that|COLON) ${PHRASE}`,
+  // Use the sort function to order a list.
+  `use the (?<term> ${TOOL}) (?= to VERB) ${PHRASE}`,
+  // Inertia, the tendency of a body to keep moving, depends on mass.
+  `${SUBJECT} (COMMA|DASH) ${APPOSITIVE} (COMMA|DASH|(?= is about)) ADV? (${FINITE_VERB}|PAST)`,
+  // Mass determines inertia, the tendency of a body to keep moving.
+  `(?<= ${FINITE_VERB}|PAST) (?<! ^ (SCONJ|ADP|GERUND|PAST|to|even) ${NON_COMMA}*) ${NON_COMMA}{0,20}?
+    (?<term> (?! NOUN of) ${TERM}) ${ALIAS}? (COMMA|DASH) ${APPOSITIVE} (${CLAUSE_END} | DASH | (?= COMMA (and (VERB|PAST)|ADP ANY{1,3} $)))`,
+  // Inertia (the tendency of a body to keep moving) depends on mass.
+  `(?<term> ${TERM}) OPEN ${APPOSITIVE} CLOSE`,
+  // Resonance occurs when a force matches a natural frequency.
+  `${SUBJECT} (COMMA ${NON_VERB}{1,9} COMMA)? ADV? ${DESCRIBING_VERB}`,
+  // Cells have a **membrane** made up of lipids.
+  `${ARTICLE} (ADJ COMMA?)? (?<term> BOLD) (?= that VERB | (made up|composed|consisting) of)`,
+  // Newton proposed the first law, which states that bodies keep moving.
+  `(?<term> ${TERM}) COMMA which ${DESCRIBING_VERB}`,
+  // The tendency of a body to keep moving is its **inertia**.
+  `^ (?= ${MODIFIED_NOUN}) (?<phrase> ANY{4,40}?) (${BE}|COLON) (${ARTICLE}|its|their)? (?<term> BOLD) ${ALIAS}? ($|or)`,
+  // Collisions can be **elastic**: no kinetic energy is lost.
+  `(?<! ^|^ ANY) (?<term> BOLD) COLON (?= ANY{0,5} ${FINITE_VERB}) ${PHRASE}`,
+]);
+
+const SUBJECT_RULES = defineRules('subject', [
+  // Friction is a contact force.
+  `${SUBJECT} ${BE} (?= ${ARTICLE}) ${PHRASE}`,
+  // Friction slows a sliding body.
+  `(?! COMMA and) ${SUBJECT} (ADP ${NOUN_PHRASE})? (?! also) ADV? (${FINITE_VERB}|PAST) (?! also)`,
+  // In free fall, only gravity acts on a body.
+  `^ (in|under|during|with|according to) ${ARTICLE}? ${NAMED_TERM} (COMMA|(?<= COMMA))`,
+  // The city passed the Zoning Act, which limited the height of buildings.
+  `${NAMED_TERM} (in PROPN? NUM)? (?= (COMMA|OPEN) (which|stating)) ${PREDICATE}`,
+]);
+
+export const SENTENCE_RULES: SentenceRule[] = [
+  ...EXPLICIT_RULES,
+  ...NAMING_RULES,
+  ...DESCRIPTION_RULES,
+  ...SUBJECT_RULES,
+  ...defineRules('mention', [`(?<term> BOLD) ${ALIAS}?`]),
+];

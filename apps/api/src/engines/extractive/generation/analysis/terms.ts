@@ -1,0 +1,65 @@
+import { isBoilerplate } from '../text/filters';
+import { TERM } from '../text/phrases';
+import { compilePattern, matchesPattern } from '../text/tokenPattern';
+import {
+  DISCOURSE_NOUNS,
+  FUNCTION_WORDS,
+  GENERIC_NOUNS,
+  INSTRUCTION_VERBS,
+  NON_TERM_MODIFIERS,
+} from '../text/vocabulary';
+import { countWords, getFirstWord, getHeadStem, getTermKey } from '../text/words';
+
+const MAX_TERM_WORDS = 6;
+const TERM_SPELLING = /^[\p{L}\p{N}](?:[\p{L}\p{M}\p{N} '’./&–-]|(?<! )[+#]){1,59}$/u;
+/** "Step 2", "Case B" or "March 3": a position in the material or in the calendar. */
+const POSITION_LABEL =
+  /\b(?:step|case|example|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area) (?:\d+|[a-z])$|^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$|^[a-z]\d$|^\d+\/\d+$/i;
+const LABEL_WITH_ALIAS = /^(?<name>.+?) ?\((?<alias>[^()]{1,30})\)$/;
+const LABEL_DECORATION = /^(?:what (?:is|are) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]?$/gi;
+const CLAUSE = compilePattern('(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | ADP $ | (VERB|PAST) DET');
+const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|vs) ${TERM})? | ANY) $`);
+
+function isGeneric(term: string): boolean {
+  return (
+    GENERIC_NOUNS.has(getTermKey(term.replace(/^(?:basic|fundamental|general|simple) /i, ''))) ||
+    FUNCTION_WORDS.has(term.toLowerCase()) ||
+    DISCOURSE_NOUNS.has(getHeadStem(term))
+  );
+}
+
+/** "The valley is a ..." is about one valley. "A valley is a ..." is about the word. */
+export function isGeneralReference(term: string, sentence: string): boolean {
+  if (/ of the \p{Ll}/u.test(term)) return false;
+  return countWords(term) > 1 || !sentence.replaceAll('The ', 'the ').includes(`the ${term.toLowerCase()}`);
+}
+
+/** True if `term` could name a concept: "sunk cost", but not "main reason" or "other costs". */
+export function isPlausibleTerm(term: string): boolean {
+  const isProperName = /^(?:New|Great|Big|Little) \p{Lu}/u.test(term);
+  return (
+    TERM_SPELLING.test(term) &&
+    countWords(term) <= MAX_TERM_WORDS &&
+    (isProperName || !NON_TERM_MODIFIERS.has(getFirstWord(term))) &&
+    !isGeneric(term) &&
+    !POSITION_LABEL.test(term) &&
+    !isBoilerplate(term)
+  );
+}
+
+/** True for one word or a plain noun phrase. */
+export function isNounTerm(term: string): boolean {
+  return matchesPattern(`the ${term.toLowerCase()}`, NOUN_TERM);
+}
+
+/**
+ * Reads a heading, a table cell or the text before a colon as a term. It rejects only what is
+ * recognizably an English clause, so that labels in other languages pass.
+ */
+export function parseLabel(label: string): { term: string; alias?: string } | null {
+  const { name = label, alias } = LABEL_WITH_ALIAS.exec(label)?.groups ?? {};
+  const term = name.replace(LABEL_DECORATION, '');
+  if (!isPlausibleTerm(term) || isBoilerplate(`${label}:`)) return null;
+  const isInstruction = countWords(term) > 2 && INSTRUCTION_VERBS.has(getFirstWord(term));
+  return isInstruction || matchesPattern(term.toLowerCase(), CLAUSE) ? null : { term, alias };
+}

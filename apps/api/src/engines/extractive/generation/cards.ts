@@ -1,0 +1,31 @@
+import type { GeneratedCard } from '../../studyEngine';
+import { capitalize } from '../../titles';
+import type { Concept } from './analysis/concepts';
+import type { Fact } from './analysis/facts';
+import { citeFinding } from './analysis/lines';
+import type { StudyItem } from './studyItems';
+import { formatSentence } from './text/sentences';
+
+/** "Endoplasmic reticulum (ER)" */
+export function formatTerm({ term, alias, context, source }: Concept): string {
+  const isAlternative = alias !== undefined && source.includes(` or `) && !source.includes(`${alias})`);
+  const note = isAlternative ? `or ${alias}` : (alias ?? context);
+  return note ? `${capitalize(term)} (${note})` : capitalize(term);
+}
+
+export function formatDefinition({ text, elaboration }: Concept): string {
+  return elaboration ? `${formatSentence(text, 1)}\n\n${formatSentence(elaboration, 1)}` : formatSentence(text);
+}
+
+export function formatAnswers({ answers }: Fact): string {
+  const bullet = answers.length > 1 ? '• ' : '';
+  return answers.map((answer) => bullet + capitalize(answer)).join('\n');
+}
+
+export function buildCard(item: StudyItem): GeneratedCard {
+  const sides =
+    item.kind === 'concept'
+      ? { front: formatTerm(item), back: formatDefinition(item) }
+      : { front: item.prompt, back: formatAnswers(item) };
+  return { ...sides, topicName: item.topicName, citation: citeFinding(item) };
+}

@@ -1,0 +1,28 @@
+import { groupBy } from '../../collections';
+import type { MaterialAnalysis } from './analysis/analyzeMaterial';
+import type { Concept } from './analysis/concepts';
+import type { Fact } from './analysis/facts';
+import type { Section } from './analysis/outline';
+
+const FACT_IMPORTANCE: Record<Fact['kind'], number> = { question: 4, list: 3.5, property: 3, cloze: 1 };
+
+/** One thing to learn. It becomes a card, a question or an entry of a guide. */
+export type StudyItem = (({ kind: 'concept' } & Concept) | Fact) & {
+  topicName: string;
+  importance: number;
+};
+export type ConceptItem = StudyItem & { kind: 'concept' };
+
+/** Returns the items of each of `sections`, in reading order. */
+export function listItemsBySection({ concepts, facts }: MaterialAnalysis, sections: Section[]): StudyItem[][] {
+  const findingsByLine = groupBy(
+    [
+      ...concepts.map((concept) => ({ ...concept, kind: 'concept' as const })),
+      ...facts.map((fact) => ({ ...fact, importance: FACT_IMPORTANCE[fact.kind] })),
+    ],
+    (finding) => finding.line,
+  );
+  return sections.map(({ name, lines }) =>
+    lines.flatMap((line) => findingsByLine.get(line) ?? []).map((finding) => ({ ...finding, topicName: name })),
+  );
+}

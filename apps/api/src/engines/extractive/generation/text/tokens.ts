@@ -1,0 +1,108 @@
+import { nlp } from '../../nlp';
+
+/**
+ * `tag` is a Universal Dependencies part of speech, with these additions: PAST and GERUND for verb
+ * forms, POSSESSIVE, BOLD for a whole bold term, and the values of PUNCTUATION_TAGS.
+ */
+export interface Token {
+  text: string;
+  tag: string;
+  start: number;
+  end: number;
+}
+
+const PUNCTUATION_TAGS = new Map(
+  Object.entries({
+    ',': 'COMMA',
+    ':': 'COLON',
+    ';': 'SEMICOLON',
+    '(': 'OPEN',
+    ')': 'CLOSE',
+    '—': 'DASH',
+    '–': 'DASH',
+    '-': 'DASH',
+    '--': 'DASH',
+  }),
+);
+const IGNORED_PUNCTUATION = /^[.!“”"‘’']$/;
+const PAST_FORM = /(?:[^e]ed|[^p]en|ught|own|made|held|found|built|sent|kept|lost|paid|sold|bound)$/;
+const WORD_OR_COMPOUND = /[\p{L}\p{N}]+(?:[-/][\p{L}\p{N}]+)*\+?(?:['’]s\b|(?<=s)['’](?= ))?/gu;
+const OPEN_CLASS_TAGS = new Set(['NOUN', 'VERB', 'ADJ', 'X', 'INTJ']);
+
+/** The tagger's frequent errors. `previous` and `next` match a neighbor written as "word TAG". */
+const TAG_CORRECTIONS = [
+  // The government sets a limit.
+  { from: 'NOUN', to: 'VERB', previous: / (?:NOUN|PROPN|BOLD)$/, next: /^(?:an?|the|its|their|how|what) / },
+  // The solar constant is ...
+  { from: 'ADJ', to: 'NOUN', previous: /^(?:an?|the) | ADJ$/, next: / (?:AUX|OPEN)$/ },
+  // Lists are sets of ...
+  { from: 'VERB', to: 'NOUN', previous: /^(?:is|are) | ADJ$/, next: /^of / },
+  // The mean value ...
+  { from: 'VERB', to: 'NOUN', previous: /^(?:an?|the) DET$/, next: /^/ },
+];
+
+function refineTag(text: string, tag: string, index: number): string {
+  if (index > 0 && OPEN_CLASS_TAGS.has(tag) && /^\p{Lu}/u.test(text)) return 'PROPN';
+  if (index === 0 && /^(?:when|where|while|once)$/i.test(text)) return 'SCONJ';
+  if (tag === 'VERB' && text.endsWith('ing')) return 'GERUND';
+  if (tag === 'VERB' && PAST_FORM.test(text)) return 'PAST';
+  return PUNCTUATION_TAGS.get(text) ?? tag;
+}
+
+function runTagger(text: string): Token[] {
+  const taggedTokens = nlp.readDoc(text).tokens();
+  const tags = taggedTokens.out(nlp.its.pos);
+  let end = 0;
+  return taggedTokens.out().map((tokenText, index) => {
+    const start = Math.max(text.indexOf(tokenText, end), end);
+    end = start + tokenText.length;
+    return { text: tokenText, tag: refineTag(tokenText, tags[index] ?? 'X', index), start, end };
+  });
+}
+
+/** Replaces the tokens that span exactly `text` at offset `start`, if any do, with one token. */
+function mergeTokens(
+  tokens: Token[],
+  { text, start }: Pick<Token, 'text' | 'start'>,
+  getTag: (parts: Token[]) => string | null,
+): void {
+  const end = start + text.length;
+  const firstIndex = tokens.findIndex((token) => token.start === start);
+  const lastIndex = tokens.findIndex((token) => token.end === end);
+  if (firstIndex < 0 || lastIndex < 0) return;
+  const tag = getTag(tokens.slice(firstIndex, lastIndex + 1));
+  if (tag) tokens.splice(firstIndex, lastIndex - firstIndex + 1, { text, tag, start, end });
+}
+
+/** Returns null for a contraction such as "it's", whose parts stay separate. */
+function getCompoundTag(parts: Token[]): string | null {
+  const { text = '', tag = '' } = parts.at(-1) ?? {};
+  if (parts.length === 1) return null;
+  if (/^['’]/.test(text)) return /NOUN|PROPN/.test(parts[0]?.tag ?? '') ? 'POSSESSIVE' : null;
+  return tag === 'ADJ' || tag === 'PAST' || text === 'like' ? 'ADJ' : 'NOUN';
+}
+
+function correctTag(token: Token, index: number, tokens: Token[]): Token {
+  const describeNeighbor = (offset: number): string =>
+    [tokens[index + offset]?.text.toLowerCase(), tokens[index + offset]?.tag].join(' ');
+  const correction = TAG_CORRECTIONS.find(
+    ({ from, previous, next }) =>
+      token.tag === from && previous.test(describeNeighbor(-1)) && next.test(describeNeighbor(1)),
+  );
+  return correction ? { ...token, tag: correction.to } : token;
+}
+
+export function tokenize(text: string, boldTerms: string[] = []): Token[] {
+  // The tagger takes a final "in." or "I." for an abbreviation.
+  const tokens = runTagger(text.replace(/\.$/, ''));
+  for (const { 0: word, index } of text.matchAll(WORD_OR_COMPOUND)) {
+    if (/[-/+'’]/.test(word)) mergeTokens(tokens, { text: word, start: index }, getCompoundTag);
+  }
+  for (const term of boldTerms) {
+    // A plural ending is often left outside the bold type.
+    const start = text.indexOf(term);
+    const inflectedTerm = text.startsWith(`${term}s`, start) ? `${term}s` : term;
+    mergeTokens(tokens, { text: inflectedTerm, start }, () => 'BOLD');
+  }
+  return tokens.filter((token) => !IGNORED_PUNCTUATION.test(token.text)).map(correctTag);
+}

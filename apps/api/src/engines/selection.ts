@@ -1,0 +1,32 @@
+import { groupBy } from './collections';
+import type { StudySetRequest, StudySetType } from './studyEngine';
+import { normalizeText } from './textMatching';
+
+const DEFAULT_SIZES: Record<StudySetType, number> = {
+  flashcards: Infinity,
+  questions: 15,
+  practice_exam: 30,
+  drill: 10,
+  summary: Infinity,
+  guide: Infinity,
+};
+
+export function getMaxEntryCount({ type, size }: StudySetRequest): number {
+  return size ?? DEFAULT_SIZES[type];
+}
+
+/**
+ * Reorders `entries` so that every prefix gives each topic its proportional share. The entries of
+ * one topic keep their order.
+ */
+export function interleaveTopics<Entry extends { topicName: string }>(entries: Entry[]): Entry[] {
+  return [...groupBy(entries, (entry) => entry.topicName).values()]
+    .flatMap((group) => group.map((entry, index) => ({ entry, quantile: (index + 0.5) / group.length })))
+    .toSorted((left, right) => left.quantile - right.quantile)
+    .map(({ entry }) => entry);
+}
+
+/** True for every topic unless the request is a drill. */
+export function isRequestedTopic(topicName: string, { topicNames }: StudySetRequest): boolean {
+  return topicNames.length === 0 || topicNames.map(normalizeText).includes(normalizeText(topicName));
+}
