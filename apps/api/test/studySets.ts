@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
+import type { Block } from '../src/documents/blocks';
+import type { StudySetRequest } from '../src/engines/studyEngine';
 import type { TestAccount } from './accounts';
-import { buildHeading, buildListItem } from './blocks';
+import { buildHeading, buildListItem, buildPassages } from './blocks';
 
 export const GEOLOGY_NOTES = [
   buildHeading('Rocks and Rivers'),
@@ -16,6 +18,12 @@ export const GEOLOGY_NOTES = [
   buildListItem('Levee: a ridge of sediment along the bank of a river'),
   buildListItem('Gorge: a narrow valley that a river cuts through hard ground'),
 ];
+
+export function buildStudySetRequest(blocks: Block[], fields = {}): StudySetRequest {
+  const id = randomUUID();
+  const materials = [{ id, fileName: 'Geology notes.txt', passages: buildPassages(blocks, id) }];
+  return { type: 'flashcards', materials, size: null, topicNames: [], ...fields };
+}
 
 export function postStudySet(account: TestAccount, materialId: string, fields = {}) {
   return account.request.post('/study-sets').send({

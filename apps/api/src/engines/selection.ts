@@ -1,18 +1,17 @@
 import { groupBy } from './collections';
-import type { StudySetRequest, StudySetType } from './studyEngine';
+import type { StudySetRequest } from './studyEngine';
 import { normalizeText } from './textMatching';
 
-const DEFAULT_SIZES: Record<StudySetType, number> = {
+const DEFAULT_SIZES = {
   flashcards: Infinity,
   questions: 15,
   practice_exam: 30,
   drill: 10,
-  summary: Infinity,
-  guide: Infinity,
 };
 
+/** The length of a summary or a guide follows its material. */
 export function getMaxEntryCount({ type, size }: StudySetRequest): number {
-  return size ?? DEFAULT_SIZES[type];
+  return type === 'summary' || type === 'guide' ? Infinity : (size ?? DEFAULT_SIZES[type]);
 }
 
 /**
@@ -21,12 +20,16 @@ export function getMaxEntryCount({ type, size }: StudySetRequest): number {
  */
 export function interleaveTopics<Entry extends { topicName: string }>(entries: Entry[]): Entry[] {
   return [...groupBy(entries, (entry) => entry.topicName).values()]
-    .flatMap((group) => group.map((entry, index) => ({ entry, quantile: (index + 0.5) / group.length })))
+    .flatMap((group) =>
+      group.map((entry, index) => ({ entry, quantile: (index + 0.5) / group.length })),
+    )
     .toSorted((left, right) => left.quantile - right.quantile)
     .map(({ entry }) => entry);
 }
 
 /** True for every topic unless the request is a drill. */
 export function isRequestedTopic(topicName: string, { topicNames }: StudySetRequest): boolean {
-  return topicNames.length === 0 || topicNames.map(normalizeText).includes(normalizeText(topicName));
+  return (
+    topicNames.length === 0 || topicNames.map(normalizeText).includes(normalizeText(topicName))
+  );
 }

@@ -10,7 +10,8 @@ const COPY_SUFFIX = /(?: \(\d+\)| copy)+$/i;
 const UNIT_NUMBER =
   /^(?:[a-z]{2,4} ?\d{3,4}[a-z]?\W+)?(?:chapter|ch|lecture|lec|lesson|module|part|section|session|topic|unit|week|wk)\.? ?(?:\d+(?:\.\d+)*|[IVX]+\b)\W*/i;
 const SECTION_NUMBER = /^(?:\d+(?:\.\d+)+\.?|\d{1,2}[.:)]|[IVX]+\.) /;
-const CONTINUATION_SUFFIX = /[ ,–-]*(?:\((?:\d+(?: ?(?:\/|of) ?\d)?|cont[^)]*|again)\)|\bcont(?:inued|['’]?d)?\.?)$/i;
+const CONTINUATION_SUFFIX =
+  /[ ,–-]*(?:\((?:\d+(?: ?(?:\/|of) ?\d)?|cont[^)]*|again)\)|\bcont(?:inued|['’]?d)?\.?)$/i;
 /** Headings that could open a part of any material. */
 const GENERIC_HEADING =
   /^(?:(?:an? |the |some |more |key |quick )?(?:intro(?:duction)?|overview|background|summary|conclusions?|review|recap|notes?|examples?|general|basics|definitions?|terms|vocab(?:ulary)?|glossary|discussion|motivation|misc|why|takeaways|untitled)|(?:figure|table|slide|page) [\d ]+|)$/;
@@ -41,7 +42,9 @@ export function getHeadingSubject(heading: string): string | null {
     .replace(SECTION_NUMBER, '')
     .replace(CONTINUATION_SUFFIX, '')
     .replace(/:$/, '');
-  return GENERIC_HEADING.test(normalizeText(subject)) ? null : capitalize(convertUpperCase(subject));
+  return GENERIC_HEADING.test(normalizeText(subject))
+    ? null
+    : capitalize(convertUpperCase(subject));
 }
 
 function formatFileName(fileName: string): string {

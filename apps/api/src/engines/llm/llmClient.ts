@@ -43,6 +43,11 @@ export class LlmError extends Error {
   }
 }
 
+/** A JSON reviver. An escape can produce NUL or an unpaired surrogate, which PostgreSQL rejects. */
+function removeUnstorableCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(/[\0\p{Surrogate}]/gu, '') : value;
+}
+
 export function createLlmClient({
   baseUrl,
   model,
@@ -105,7 +110,7 @@ export function createLlmClient({
         zodResponseFormat(schema, schemaName),
       );
       try {
-        return schema.parse(JSON.parse(text));
+        return schema.parse(JSON.parse(text, removeUnstorableCharacters));
       } catch {
         throw new LlmError('invalid_output', `The completion does not match schema ${schemaName}`);
       }

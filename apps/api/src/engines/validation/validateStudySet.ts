@@ -18,7 +18,8 @@ const MAX_TOPIC_NAME_LENGTH = 120;
 
 const MIN_CHOICE_COUNT = 3;
 const MAX_CHOICE_COUNT = 5;
-const ORDER_DEPENDENT_CHOICE = /^(?:all|none|both|neither) (?:of the above|of these|[a-d] (?:and|nor) [a-d])\b/i;
+const ORDER_DEPENDENT_CHOICE =
+  /^(?:all|none|both|neither) (?:of the above|of these|[a-d] (?:and|nor) [a-d])\b/i;
 /** The phone grades a short answer by near-exact match. */
 export const MAX_SHORT_ANSWER_WORDS = 4;
 
@@ -79,6 +80,10 @@ function shuffleChoices(question: GeneratedQuestion): GeneratedQuestion {
 
 function hasEntries({ points, keyTerms, selfChecks }: ContentSection): boolean {
   return points.length + keyTerms.length + selfChecks.length > 0;
+}
+
+export function isEmptyStudySet({ cards, questions, content }: GeneratedStudySet): boolean {
+  return cards.length === 0 && questions.length === 0 && !content?.some(hasEntries);
 }
 
 /** Drops every entry that is uncited, ungradable, a duplicate, or gives away its answer. */

@@ -39,7 +39,15 @@ export async function findSources(
   const openingPassages = await executor
     .select({ materialId: passages.materialId, heading: passages.heading })
     .from(passages)
-    .where(and(inArray(passages.materialId, materialRows.map((row) => row.id)), lt(passages.passageIndex, TITLE_PASSAGE_COUNT)))
+    .where(
+      and(
+        inArray(
+          passages.materialId,
+          materialRows.map((row) => row.id),
+        ),
+        lt(passages.passageIndex, TITLE_PASSAGE_COUNT),
+      ),
+    )
     .orderBy(passages.passageIndex);
   const passagesByMaterial = groupBy(openingPassages, (passage) => passage.materialId);
   const topicRows = await executor
@@ -51,7 +59,10 @@ export async function findSources(
   return {
     materials: sourceMaterialIds
       .flatMap((id) => materialRows.filter((row) => row.id === id))
-      .map((row) => ({ ...row, title: getMaterialTitle(row.fileName, passagesByMaterial.get(row.id) ?? []) })),
+      .map((row) => ({
+        ...row,
+        title: getMaterialTitle(row.fileName, passagesByMaterial.get(row.id) ?? []),
+      })),
     topicNames: topicRows.map((row) => row.name),
   };
 }

@@ -104,9 +104,13 @@ test('two overlapping attempts save the cards once', async () => {
 test('a rename during the job is kept', async () => {
   const { account, studySet, runJob } = await createPendingJob();
 
-  await runJob(() => pushChanges(account, { studySets: [editRecord(studySet, { title: 'Quiz 2' })] }));
+  await runJob(() =>
+    pushChanges(account, { studySets: [editRecord(studySet, { title: 'Quiz 2' })] }),
+  );
 
-  expect(await pullRecords(account, 'studySets')).toMatchObject([{ title: 'Quiz 2', status: 'ready' }]);
+  expect(await pullRecords(account, 'studySets')).toMatchObject([
+    { title: 'Quiz 2', status: 'ready' },
+  ]);
 });
 
 test('a set that is deleted during its job gets no cards', async () => {
@@ -138,5 +142,7 @@ test('a set whose only material is deleted before its job has insufficient mater
 
   await runJob();
 
-  expect(await pullRecords(account, 'studySets')).toMatchObject([{ error: 'insufficient_material' }]);
+  expect(await pullRecords(account, 'studySets')).toMatchObject([
+    { error: 'insufficient_material' },
+  ]);
 });

@@ -1,11 +1,11 @@
 import type { QueryExecutor } from '../../db/connection';
 import type { StudySetRow } from '../../db/schema/study';
 import type { Dependencies } from '../../dependencies';
+import { isEmptyStudySet } from '../../engines/validation/validateStudySet';
 import type { JobHandlers, JobPayloads } from '../../jobs/jobTypes';
 import { writeToAccount, type AccountWriter } from '../sync/accountWriter';
 import { saveFailure, saveResult } from './results.service';
 import { loadStudySetRequest } from './sources.service';
-import { isEmptyStudySet } from './studySets.rules';
 import { findStudySet } from './studySets.service';
 
 const CONCURRENCY = 4;

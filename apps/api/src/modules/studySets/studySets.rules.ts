@@ -1,4 +1,4 @@
-import type { GeneratedStudySet, StudySetType } from '../../engines/studyEngine';
+import type { StudySetType } from '../../engines/studyEngine';
 import { truncateTitle } from '../../engines/titles';
 import { ApiError } from '../../http/errors';
 import type { Limits } from '../account/account.schemas';
@@ -19,8 +19,4 @@ export function formatDefaultTitle(subjects: string[]): string {
   return joinedTitle.length <= MAX_JOINED_TITLE_LENGTH
     ? joinedTitle
     : `${truncateTitle(firstSubject)} + ${otherSubjects.length} more`;
-}
-
-export function isEmptyStudySet({ cards, questions, content }: GeneratedStudySet): boolean {
-  return cards.length === 0 && questions.length === 0 && (content ?? []).length === 0;
 }

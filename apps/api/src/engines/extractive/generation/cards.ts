@@ -8,16 +8,32 @@ import { formatSentence } from './text/sentences';
 
 /** "Endoplasmic reticulum (ER)" */
 export function formatTerm({ term, alias, context, source }: Concept): string {
-  const isAlternative = alias !== undefined && source.includes(` or `) && !source.includes(`${alias})`);
+  const isAlternative =
+    alias !== undefined && source.includes(` or `) && !source.includes(`${alias})`);
   const note = isAlternative ? `or ${alias}` : (alias ?? context);
   return note ? `${capitalize(term)} (${note})` : capitalize(term);
 }
 
-export function formatDefinition({ text, elaboration }: Concept): string {
-  return elaboration ? `${formatSentence(text, 1)}\n\n${formatSentence(elaboration, 1)}` : formatSentence(text);
+function formatDefinition({ text, elaboration }: Concept): string {
+  return elaboration
+    ? `${formatSentence(text, 1)}\n\n${formatSentence(elaboration, 1)}`
+    : formatSentence(text);
 }
 
-export function formatAnswers({ answers }: Fact): string {
+/** Restates an item in one line, with its prompt and its answer. */
+export function formatStatement(item: StudyItem): string {
+  if (item.kind === 'cloze') return formatSentence(item.source);
+  if (item.kind === 'concept') {
+    return formatSentence(
+      item.form === 'statement' ? item.text : `${formatTerm(item)}: ${item.text}`,
+    );
+  }
+  const separator = item.prompt.endsWith('?') ? ' ' : ': ';
+  const answers = item.answers.map((answer) => answer.replace(/\.$/, ''));
+  return formatSentence(item.prompt + separator + capitalize(answers.join('; ')));
+}
+
+function formatAnswers({ answers }: Fact): string {
   const bullet = answers.length > 1 ? '• ' : '';
   return answers.map((answer) => bullet + capitalize(answer)).join('\n');
 }

@@ -18,7 +18,9 @@ const TERM_FORMS = [
 /** A year is never offered against a name, nor a name against a common noun. */
 function getTermCategory({ term, source }: ConceptItem): 'number' | 'event' | 'name' | 'common' {
   if (/^\d+s?$/.test(term)) return 'number';
-  const isCapitalized = /^\p{Lu}.* \p{Lu}\p{Ll}/u.test(term) || (/^\p{Lu}\p{Ll}/u.test(term) && source.includes(` ${term}`));
+  const isCapitalized =
+    /^\p{Lu}.* \p{Lu}\p{Ll}/u.test(term) ||
+    (/^\p{Lu}\p{Ll}/u.test(term) && source.includes(` ${term}`));
   if (!isCapitalized || TERM_FORMS[0]?.test(term)) return 'common';
   return getStems(term).some((stem) => EVENT_NOUNS.has(stem)) ? 'event' : 'name';
 }
@@ -31,10 +33,20 @@ function getTermForm({ term }: ConceptItem): number {
 function couldAlsoBeCorrect(answer: ConceptItem, candidate: ConceptItem): boolean {
   const getNames = ({ term, alias }: ConceptItem): string[] => (alias ? [term, alias] : [term]);
   const namesOverlap = getNames(answer).some((name) =>
-    getNames(candidate).some((otherName) => mentionsTerm(name, otherName) || mentionsTerm(otherName, name)),
+    getNames(candidate).some(
+      (otherName) => mentionsTerm(name, otherName) || mentionsTerm(otherName, name),
+    ),
   );
-  const isSubtype = getContentStems(candidate.text).slice(0, 4).join(' ').includes(getTermKey(answer.term));
-  return namesOverlap || isSubtype || answer.text === candidate.text || mentionsTerm(answer.text, candidate.term);
+  const isSubtype = getContentStems(candidate.text)
+    .slice(0, 4)
+    .join(' ')
+    .includes(getTermKey(answer.term));
+  return (
+    namesOverlap ||
+    isSubtype ||
+    answer.text === candidate.text ||
+    mentionsTerm(answer.text, candidate.term)
+  );
 }
 
 function getPlausibility(answer: ConceptItem, candidate: ConceptItem): number {
@@ -52,8 +64,14 @@ function getPlausibility(answer: ConceptItem, candidate: ConceptItem): number {
 export function selectDistractors(answer: ConceptItem, candidates: ConceptItem[]): ConceptItem[] {
   const isNumber = (concept: ConceptItem): boolean => getTermCategory(concept) === 'number';
   const wrongCandidates = candidates.filter(
-    (candidate) => isNumber(candidate) === isNumber(answer) && !couldAlsoBeCorrect(answer, candidate),
+    (candidate) =>
+      isNumber(candidate) === isNumber(answer) && !couldAlsoBeCorrect(answer, candidate),
   );
-  const rankedCandidates = rankBy(wrongCandidates, (candidate) => getPlausibility(answer, candidate));
-  return removeDuplicates(rankedCandidates, ({ term }) => getTermKey(term)).slice(0, DISTRACTOR_COUNT);
+  const rankedCandidates = rankBy(wrongCandidates, (candidate) =>
+    getPlausibility(answer, candidate),
+  );
+  return removeDuplicates(rankedCandidates, ({ term }) => getTermKey(term)).slice(
+    0,
+    DISTRACTOR_COUNT,
+  );
 }

@@ -1,7 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { flatMapYielding, rankBy, removeDuplicates, restoreOrder } from '../../collections';
 import { getMaxEntryCount, interleaveTopics, isRequestedTopic } from '../../selection';
-import type { GeneratedCard, GeneratedQuestion, GeneratedStudySet, StudySetRequest } from '../../studyEngine';
+import type {
+  GeneratedCard,
+  GeneratedQuestion,
+  GeneratedStudySet,
+  StudySetRequest,
+} from '../../studyEngine';
 import { analyzeMaterial, type MaterialAnalysis } from './analysis/analyzeMaterial';
 import { buildCard } from './cards';
 import { buildGuide, buildSummary } from './content';
@@ -20,7 +25,9 @@ function getItemKey(item: StudyItem): string {
 
 /** A term that several materials define is kept where it is most important. */
 function listStudyItems(analyses: MaterialAnalysis[]): StudyItem[] {
-  const items = analyses.flatMap((analysis) => listItemsBySection(analysis, analysis.topics).flat());
+  const items = analyses
+    .flatMap((analysis) => listItemsBySection(analysis, analysis.topics))
+    .flatMap((topic) => topic.items);
   const rankedItems = rankBy(items, (item) => item.importance);
   return restoreOrder(removeDuplicates(rankedItems, getItemKey), items);
 }
@@ -31,14 +38,23 @@ function buildCards(items: StudyItem[], request: StudySetRequest): Promise<Gener
   return flatMapYielding(restoreOrder(selectedItems, items), (item) => [buildCard(item)]);
 }
 
-async function buildQuestions(items: StudyItem[], request: StudySetRequest): Promise<GeneratedQuestion[]> {
+async function buildQuestions(
+  items: StudyItem[],
+  request: StudySetRequest,
+): Promise<GeneratedQuestion[]> {
   const requestedItems = items.filter((item) => isRequestedTopic(item.topicName, request));
-  const rankedItems = rankBy(requestedItems, (item) => item.importance + Math.random() * IMPORTANCE_JITTER);
+  const rankedItems = rankBy(
+    requestedItems,
+    (item) => item.importance + Math.random() * IMPORTANCE_JITTER,
+  );
   const questions: GeneratedQuestion[] = [];
   for (const item of interleaveTopics(rankedItems)) {
     if (questions.length >= getMaxEntryCount(request)) break;
     const index = items.indexOf(item);
-    const neighbors = items.slice(Math.max(0, index - NEIGHBOR_DISTANCE), index + NEIGHBOR_DISTANCE);
+    const neighbors = items.slice(
+      Math.max(0, index - NEIGHBOR_DISTANCE),
+      index + NEIGHBOR_DISTANCE,
+    );
     const question = buildQuestion(item, neighbors, questions.length);
     if (question) questions.push(question);
     await setImmediate();
@@ -54,7 +70,8 @@ export async function generateStudySet(request: StudySetRequest): Promise<Genera
   if (request.type === 'summary' || request.type === 'guide') {
     const buildContent = request.type === 'guide' ? buildGuide : buildSummary;
     studySet.content = [];
-    for (const analysis of analyses) studySet.content = studySet.content.concat(await buildContent(analysis));
+    for (const analysis of analyses)
+      studySet.content = studySet.content.concat(await buildContent(analysis));
   } else if (request.type === 'flashcards') {
     studySet.cards = await buildCards(listStudyItems(analyses), request);
   } else {

@@ -1,8 +1,8 @@
 import type { GeneratedQuestion } from '../../studyEngine';
 import { capitalize } from '../../titles';
 import { MAX_SHORT_ANSWER_WORDS } from '../../validation/validateStudySet';
-import { citeFinding, isProse } from './analysis/lines';
-import { formatDefinition, formatTerm } from './cards';
+import { citeFinding } from './analysis/lines';
+import { formatStatement, formatTerm } from './cards';
 import { DISTRACTOR_COUNT, selectDistractors } from './distractors';
 import type { ConceptItem, StudyItem } from './studyItems';
 import { BLANK, maskTerm } from './text/blanks';
@@ -16,30 +16,41 @@ type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | '
 type QuestionFormat = (concept: ConceptItem, neighbors: ConceptItem[]) => QuestionContent | null;
 type FactItem = Exclude<StudyItem, ConceptItem>;
 
-function buildMultipleChoice(prompt: string, answer: string, distractors: string[]): QuestionContent | null {
+function buildMultipleChoice(
+  prompt: string,
+  answer: string,
+  distractors: string[],
+): QuestionContent | null {
   if (distractors.length < MIN_DISTRACTOR_COUNT) return null;
   const choices = [answer, ...distractors].map(capitalize);
   return { kind: 'mcq', prompt, choices, answer: capitalize(answer) };
 }
 
 function buildShortAnswer(prompt: string, answer: string): QuestionContent | null {
-  const isTypable = countWords(answer) <= MAX_SHORT_ANSWER_WORDS && !/[/,;(]| (?:vs|and|or)\b/.test(answer);
+  const isTypable =
+    countWords(answer) <= MAX_SHORT_ANSWER_WORDS && !/[/,;(]| (?:vs|and|or)\b/.test(answer);
   return isTypable ? { kind: 'short', prompt, choices: null, answer: capitalize(answer) } : null;
 }
 
 /** True if every word of the term, or a word with the same root, is in `text`. */
 function revealsTerm(text: string, term: string): boolean {
-  const getRoots = (words: string): string[] => getContentStems(words).map((stem) => stem.slice(0, 6));
+  const getRoots = (words: string): string[] =>
+    getContentStems(words).map((stem) => stem.slice(0, 6));
   const textRoots = new Set(getRoots(text));
   return getRoots(term).every((root) => textRoots.has(root));
 }
 
 /** Returns a prompt whose answer is the term, or null if the definition gives the term away. */
 function writeTermPrompt({ term, alias, text, form }: ConceptItem): string | null {
-  const clue = maskTerm(maskTerm(text, term), alias ?? term).replaceAll(new RegExp(`${BLANK} \\([^)]*\\)`, 'g'), BLANK);
+  const clue = maskTerm(maskTerm(text, term), alias ?? term).replaceAll(
+    new RegExp(`${BLANK} \\([^)]*\\)`, 'g'),
+    BLANK,
+  );
   if (revealsTerm(clue, term)) return null;
   if (form === 'statement') return `Fill in the blank: ${formatSentence(clue)}`;
-  const question = /^\d{4}$/.test(term) ? 'In which year did this happen?' : 'Which term matches this description?';
+  const question = /^\d{4}$/.test(term)
+    ? 'In which year did this happen?'
+    : 'Which term matches this description?';
   return `${question}\n${formatSentence(clue)}`;
 }
 
@@ -52,7 +63,8 @@ const askToChooseTerm: QuestionFormat = (concept, neighbors) => {
 
 const askToTypeTerm: QuestionFormat = (concept) => {
   // A synonym would be graded as wrong, and a loose description fits many answers.
-  const hasOneAnswer = !concept.alias && concept.evidence !== 'subject' && concept.evidence !== 'mention';
+  const hasOneAnswer =
+    !concept.alias && concept.evidence !== 'subject' && concept.evidence !== 'mention';
   const prompt = hasOneAnswer ? writeTermPrompt(concept) : null;
   return prompt ? buildShortAnswer(prompt, concept.term) : null;
 };
@@ -70,7 +82,11 @@ const askToChooseDefinition: QuestionFormat = (concept, neighbors) => {
 /** Questions take these formats in turn. */
 const FORMAT_CYCLE = [askToChooseTerm, askToChooseDefinition, askToChooseTerm, askToTypeTerm];
 
-function askAboutConcept(concept: ConceptItem, neighbors: StudyItem[], questionIndex: number): QuestionContent | null {
+function askAboutConcept(
+  concept: ConceptItem,
+  neighbors: StudyItem[],
+  questionIndex: number,
+): QuestionContent | null {
   const neighborConcepts = neighbors.filter((neighbor) => neighbor.kind === 'concept');
   const preferredFormat = FORMAT_CYCLE[questionIndex % FORMAT_CYCLE.length] ?? askToChooseTerm;
   for (const askQuestion of new Set([preferredFormat, askToChooseTerm, askToTypeTerm])) {
@@ -80,16 +96,29 @@ function askAboutConcept(concept: ConceptItem, neighbors: StudyItem[], questionI
   return null;
 }
 
-function askAboutFact(fact: FactItem, neighbors: StudyItem[], questionIndex: number): QuestionContent | null {
+function askAboutFact(
+  fact: FactItem,
+  neighbors: StudyItem[],
+  questionIndex: number,
+): QuestionContent | null {
   const { kind, prompt, answers } = fact;
   const answer = answers[questionIndex % answers.length] ?? '';
   if (answers.length > 1) {
     const items = answers.map((item) => (item === answer ? BLANK : item)).join(', ');
-    return kind === 'list' ? buildShortAnswer(`Complete the list. ${prompt}: ${items}`, answer) : null;
+    return kind === 'list'
+      ? buildShortAnswer(`Complete the list. ${prompt}: ${items}`, answer)
+      : null;
   }
-  const question = { cloze: `Fill in the blank: ${prompt}`, property: `Which of these matches “${prompt}”?`, question: prompt, list: prompt }[kind];
+  const question = {
+    cloze: `Fill in the blank: ${prompt}`,
+    property: `Which of these matches “${prompt}”?`,
+    question: prompt,
+    list: prompt,
+  }[kind];
   const distractors = neighbors
-    .flatMap((neighbor) => (neighbor.kind === kind && neighbor.answers.length === 1 ? neighbor.answers : []))
+    .flatMap((neighbor) =>
+      neighbor.kind === kind && neighbor.answers.length === 1 ? neighbor.answers : [],
+    )
     .filter((choice) => !revealsTerm(`${prompt} ${answer}`, choice));
   return (
     (kind === 'property' ? null : buildShortAnswer(question, answer)) ??
@@ -98,19 +127,30 @@ function askAboutFact(fact: FactItem, neighbors: StudyItem[], questionIndex: num
 }
 
 function writeExplanation(item: StudyItem): string {
-  if (item.kind === 'cloze') return formatSentence(item.source);
-  if (item.kind !== 'concept') return `${item.prompt.replace(/[^?]$/, '$&:')} ${formatSentence(item.answers.join(', '), 1)}`;
-  if (item.form === 'statement') return formatDefinition(item);
-  return `${formatTerm(item)}: ${formatDefinition(item)}`;
+  const elaboration = item.kind === 'concept' ? item.elaboration : undefined;
+  return elaboration
+    ? `${formatStatement(item)} ${formatSentence(elaboration)}`
+    : formatStatement(item);
 }
 
 /**
  * Returns null if `item` allows no fair question. Wrong choices come from `neighbors`, and the
  * correct choice is first until the validator shuffles them.
  */
-export function buildQuestion(item: StudyItem, neighbors: StudyItem[], questionIndex: number): GeneratedQuestion | null {
+export function buildQuestion(
+  item: StudyItem,
+  neighbors: StudyItem[],
+  questionIndex: number,
+): GeneratedQuestion | null {
   const content =
-    item.kind === 'concept' ? askAboutConcept(item, neighbors, questionIndex) : askAboutFact(item, neighbors, questionIndex);
+    item.kind === 'concept'
+      ? askAboutConcept(item, neighbors, questionIndex)
+      : askAboutFact(item, neighbors, questionIndex);
   if (!content) return null;
-  return { ...content, explanation: writeExplanation(item), topicName: item.topicName, citation: citeFinding(item) };
+  return {
+    ...content,
+    explanation: writeExplanation(item),
+    topicName: item.topicName,
+    citation: citeFinding(item),
+  };
 }

@@ -4,7 +4,12 @@ import type { Concept } from './analysis/concepts';
 import type { Fact } from './analysis/facts';
 import type { Section } from './analysis/outline';
 
-const FACT_IMPORTANCE: Record<Fact['kind'], number> = { question: 4, list: 3.5, property: 3, cloze: 1 };
+const FACT_IMPORTANCE: Record<Fact['kind'], number> = {
+  question: 4,
+  list: 3.5,
+  property: 3,
+  cloze: 1,
+};
 
 /** One thing to learn. It becomes a card, a question or an entry of a guide. */
 export type StudyItem = (({ kind: 'concept' } & Concept) | Fact) & {
@@ -13,8 +18,15 @@ export type StudyItem = (({ kind: 'concept' } & Concept) | Fact) & {
 };
 export type ConceptItem = StudyItem & { kind: 'concept' };
 
-/** Returns the items of each of `sections`, in reading order. */
-export function listItemsBySection({ concepts, facts }: MaterialAnalysis, sections: Section[]): StudyItem[][] {
+export interface StudySection extends Section {
+  /** In reading order. */
+  items: StudyItem[];
+}
+
+export function listItemsBySection(
+  { concepts, facts }: MaterialAnalysis,
+  sections: Section[],
+): StudySection[] {
   const findingsByLine = groupBy(
     [
       ...concepts.map((concept) => ({ ...concept, kind: 'concept' as const })),
@@ -22,7 +34,8 @@ export function listItemsBySection({ concepts, facts }: MaterialAnalysis, sectio
     ],
     (finding) => finding.line,
   );
-  return sections.map(({ name, lines }) =>
-    lines.flatMap((line) => findingsByLine.get(line) ?? []).map((finding) => ({ ...finding, topicName: name })),
-  );
+  return sections.map(({ name, lines }) => {
+    const findings = lines.flatMap((line) => findingsByLine.get(line) ?? []);
+    return { name, lines, items: findings.map((finding) => ({ ...finding, topicName: name })) };
+  });
 }

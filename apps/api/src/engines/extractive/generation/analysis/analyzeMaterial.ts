@@ -26,15 +26,23 @@ export interface MaterialAnalysis {
 function findDefinitions(line: Line, style: MaterialStyle): Definition[] {
   const layoutDefinitions = style.isSpoken ? [] : findLayoutDefinitions(line, style);
   const isLabelled = layoutDefinitions.some(({ evidence }) => evidence === 'explicit');
-  return isLabelled && !isProse(line) ? layoutDefinitions : [...layoutDefinitions, ...findSentenceDefinitions(line)];
+  return isLabelled && !isProse(line)
+    ? layoutDefinitions
+    : [...layoutDefinitions, ...findSentenceDefinitions(line)];
 }
 
 /** A student's notes hold only what matters, so each of their remaining sentences is worth a card. */
-async function findRemainingFacts(lines: Line[], findings: Finding[], style: MaterialStyle): Promise<Fact[]> {
+async function findRemainingFacts(
+  lines: Line[],
+  findings: Finding[],
+  style: MaterialStyle,
+): Promise<Fact[]> {
   if (style.isSpoken || (findings.length >= MIN_FINDING_COUNT && !style.isGlossary)) return [];
   const usedSources = new Set(findings.map((finding) => finding.source));
   const clozes = await flatMapYielding(lines, findClozes);
-  return clozes.filter(({ source, line }) => !usedSources.has(source) && !usedSources.has(line.source));
+  return clozes.filter(
+    ({ source, line }) => !usedSources.has(source) && !usedSources.has(line.source),
+  );
 }
 
 export async function analyzeMaterial({
@@ -45,7 +53,9 @@ export async function analyzeMaterial({
   const style = detectStyle(lines);
   const definitions = await flatMapYielding(lines, (line) => findDefinitions(line, style));
   const concepts = await selectConcepts(definitions, lines, style);
-  const statedFacts = style.isSpoken ? [] : await flatMapYielding(lines, (line) => findFacts(line, lines[line.index + 1]));
+  const statedFacts = style.isSpoken
+    ? []
+    : await flatMapYielding(lines, (line) => findFacts(line, lines[line.index + 1]));
   const remainingFacts = await findRemainingFacts(lines, [...concepts, ...statedFacts], style);
 
   const title = getMaterialTitle(fileName, passages);

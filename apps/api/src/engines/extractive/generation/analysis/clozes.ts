@@ -19,9 +19,18 @@ const SUBJECT_TERM = compilePattern(
 export function findClozes(line: Line): Fact[] {
   return line.sentences.flatMap(({ text, source }): Fact[] => {
     const isPlainFact =
-      text.length <= MAX_SENTENCE_LENGTH && isSelfContained(text) && !PERSONAL_PRONOUN.test(text) && !splitLabel(text);
+      text.length <= MAX_SENTENCE_LENGTH &&
+      isSelfContained(text) &&
+      !PERSONAL_PRONOUN.test(text) &&
+      !splitLabel(text);
     const term = isPlainFact ? findMatches(tagText(text), SUBJECT_TERM)[0]?.term : undefined;
-    if (!term || !isPlausibleTerm(term) || !isGeneralReference(term, source) || countInformativeWords({ term, text }) < MIN_CLUE_WORDS) return [];
+    if (
+      !term ||
+      !isPlausibleTerm(term) ||
+      !isGeneralReference(term, source) ||
+      countInformativeWords({ term, text }) < MIN_CLUE_WORDS
+    )
+      return [];
     return [{ kind: 'cloze', prompt: maskTerm(text, term), answers: [term], source, line }];
   });
 }

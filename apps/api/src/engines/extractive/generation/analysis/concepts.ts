@@ -40,12 +40,18 @@ function getConceptKey({ term }: Definition): string {
 
 function scoreDefinition(definition: Definition): number {
   const { evidence, form } = definition;
-  const completeness = evidence === 'explicit' ? 1 : Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
+  const completeness =
+    evidence === 'explicit'
+      ? 1
+      : Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
   const boldScore = isBoldIntroduction(definition) ? BOLD_SCORE : 0;
   return EVIDENCE_SCORES[evidence] + Number(form === 'phrase') + boldScore + completeness;
 }
 
-function scoreImportance({ evidence }: Definition, { isBold, headings, mentionLines }: Salience): number {
+function scoreImportance(
+  { evidence }: Definition,
+  { isBold, headings, mentionLines }: Salience,
+): number {
   const emphasis = (isBold ? BOLD_SCORE : 0) + Math.min(headings.length, 1);
   return EVIDENCE_SCORES[evidence] + emphasis + Math.log10(1 + mentionLines.length);
 }
@@ -64,14 +70,19 @@ function canElaborate(best: Definition, candidate: Definition): boolean {
 
 /** A short or indirect definition is completed by the best nearby sentence about its term. */
 function findElaboration(best: Definition, candidates: Definition[]): string | undefined {
-  if (best.form === 'phrase' && countInformativeWords(best) >= COMPLETE_WORD_COUNT) return undefined;
+  if (best.form === 'phrase' && countInformativeWords(best) >= COMPLETE_WORD_COUNT)
+    return undefined;
   const additions = candidates.filter((candidate) => canElaborate(best, candidate));
   const texts = [best.elaboration, ...rankBy(additions, scoreDefinition).map(({ text }) => text)];
   return texts.find((text) => text && best.text.length + text.length <= MAX_ELABORATED_LENGTH);
 }
 
 /** Returns one concept for each context in which the term is defined. Most terms have one. */
-function selectBestDefinitions(candidates: Definition[], salience: Salience, style: MaterialStyle): Concept[] {
+function selectBestDefinitions(
+  candidates: Definition[],
+  salience: Salience,
+  style: MaterialStyle,
+): Concept[] {
   const informative = candidates.filter((candidate) => isInformative(candidate, style));
   const salient = informative.filter((candidate) => isSalient(candidate, salience, style));
   return [...groupBy(salient, ({ context }) => context).values()]
@@ -91,16 +102,24 @@ function removeRedundantConcepts(sentenceConcepts: Concept[]): Concept[] {
   const concepts = sentenceConcepts.filter(({ term }) => !aliasKeys.includes(getTermKey(term)));
   return concepts.filter(
     ({ evidence, text, importance }) =>
-      evidence !== 'subject' || !concepts.some((other) => other.text === text && other.importance > importance),
+      evidence !== 'subject' ||
+      !concepts.some((other) => other.text === text && other.importance > importance),
   );
 }
 
 /** Keeps the best definition of each term that is worth a card. */
-export async function selectConcepts(definitions: Definition[], lines: Line[], style: MaterialStyle): Promise<Concept[]> {
+export async function selectConcepts(
+  definitions: Definition[],
+  lines: Line[],
+  style: MaterialStyle,
+): Promise<Concept[]> {
   const definitionsByKey = groupBy(definitions, getConceptKey);
   const getSalience = await measureSalience(lines, [...definitionsByKey.keys()]);
   const concepts = await flatMapYielding([...definitionsByKey], ([key, candidates]) =>
     selectBestDefinitions(candidates, getSalience(key), style),
   );
-  return flatMapYielding([...groupBy(concepts, ({ source }) => source).values()], removeRedundantConcepts);
+  return flatMapYielding(
+    [...groupBy(concepts, ({ source }) => source).values()],
+    removeRedundantConcepts,
+  );
 }

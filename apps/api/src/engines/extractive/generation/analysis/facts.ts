@@ -11,7 +11,8 @@ const MAX_LIST_ITEM_COUNT = 8;
 const MAX_LIST_ITEM_WORDS = 8;
 const QUESTION_MARKER = /^(?:q|question) ?\d*[:.)] ?/i;
 const ANSWER_MARKER = /(?:^| )(?:a|ans|answer) ?\d*[:)] ?/i;
-const OPEN_QUESTION = /^(?<question>(?:what|why|how|who|when|where|which) [^?.]{10,150}\?)[ –—>=-]*(?<answer>.*)$/i;
+const OPEN_QUESTION =
+  /^(?<question>(?:what|why|how|who|when|where|which) [^?.]{10,150}\?)[ –—>=-]*(?<answer>.*)$/i;
 const PERSONAL_WORD = /\b(?:[Ii]|we|you|your|it|they|them|this|these|that|those|about)\b/;
 
 /** A prompt and its answer, both taken from the material. */
@@ -41,7 +42,11 @@ function readOpenQuestion({ text, type, children }: Line): FactContent | null {
   const bullets = children.filter((child) => child.type === 'listItem').map((child) => child.text);
   const answers = inlineAnswer ? [inlineAnswer] : bullets;
   const isProse = /\. /.test(inlineAnswer ?? '');
-  return !isProse && answers.length <= 3 && answers.every((answer) => isSelfContained(answer.replace(/^because /i, ''))) ? { kind: 'question', prompt: question, answers } : null;
+  return !isProse &&
+    answers.length <= 3 &&
+    answers.every((answer) => isSelfContained(answer.replace(/^because /i, '')))
+    ? { kind: 'question', prompt: question, answers }
+    : null;
 }
 
 /** "Types of rock", with the items after a colon or in bullets. */
@@ -63,14 +68,24 @@ function readList({ text, children }: Line): FactContent | null {
 /** "Side effects: ..." under "Beta blockers". */
 function readProperty({ text, parent }: Line): FactContent | null {
   const parts = splitLabel(text);
-  if (!parts || !PROPERTY_LABELS.has(getTermKey(parts.label)) || !isAssertion(parts.text)) return null;
+  if (!parts || !PROPERTY_LABELS.has(getTermKey(parts.label)) || !isAssertion(parts.text))
+    return null;
   const subject = parent && parseLabel(splitLabel(parent.text)?.label ?? parent.text);
-  return subject ? { kind: 'property', prompt: `${subject.term}: ${parts.label.toLowerCase()}`, answers: [parts.text] } : null;
+  return subject
+    ? {
+        kind: 'property',
+        prompt: `${subject.term}: ${parts.label.toLowerCase()}`,
+        answers: [parts.text],
+      }
+    : null;
 }
 
 export function findFacts(line: Line, nextLine: Line | undefined): Fact[] {
   const content =
-    readMarkedQuestion(line, nextLine) ?? readOpenQuestion(line) ?? readList(line) ?? readProperty(line);
+    readMarkedQuestion(line, nextLine) ??
+    readOpenQuestion(line) ??
+    readList(line) ??
+    readProperty(line);
   if (!content || isBoilerplate(content.prompt)) return [];
   const answerLength = content.answers.join('').length;
   if (answerLength === 0 || answerLength > MAX_ANSWER_LENGTH) return [];

@@ -7,7 +7,8 @@ import type { MaterialStyle } from './style';
 const MIN_WORD_COUNTS = { explicit: 1, phrase: 2, spoken: 2, statement: 4 };
 const OPENING_WORD_COUNT = 3;
 /** In speech these point at the board or at an example. */
-const SPOKEN_REFERENCE = /\b(?:this|these|those|(?<!^)there)\b|\b(?:in|of|at|to|for|from|on|by) that\b/i;
+const SPOKEN_REFERENCE =
+  /\b(?:this|these|those|(?<!^)there)\b|\b(?:in|of|at|to|for|from|on|by) that\b/i;
 const NAMING_SENTENCE = /(?<=\. )[^.]*\b(?:call(?:ed)?|known as|refer(?:red)? to)\b[^.]*\.?$/;
 /** "..., a move that angered voters" is about a whole clause, not about its last noun. */
 const COMMENT_ON_CLAUSE =
@@ -30,6 +31,7 @@ export function isInformative(definition: Definition, { isSpoken }: MaterialStyl
   const { text, form, evidence, line } = definition;
   if (isSpoken && SPOKEN_REFERENCE.test(text.replace(NAMING_SENTENCE, ''))) return false;
   const wordCount = countInformativeWords(definition);
-  if (evidence === 'explicit') return isSpoken ? wordCount > MIN_WORD_COUNTS.spoken : wordCount >= MIN_WORD_COUNTS.explicit;
+  if (evidence === 'explicit')
+    return isSpoken ? wordCount > MIN_WORD_COUNTS.spoken : wordCount >= MIN_WORD_COUNTS.explicit;
   return wordCount >= MIN_WORD_COUNTS[isProse(line) ? form : 'phrase'] && !isOpinion(definition);
 }

@@ -3,7 +3,8 @@ import { LIST_NOUNS } from '../text/vocabulary';
 /** A separator inside parentheses does not count. */
 const LABELLED_TEXT =
   /^(?<label>(?:[^():=]|\([^()]{1,40}\)){1,70}?)(?: ?::? | ?= ?| ?(?:-+>|→|—) ?| ?[-–]{1,2} )(?<text>.+)$/;
-const LIST_LABEL = /^(?:the )?(?:[\w-]+ ){0,2}?(?<noun>\w+s|criteria) (?:of|for|in|that) [^.?!:]{3,50}:?$/i;
+const LIST_LABEL =
+  /^(?:the )?(?:[\w-]+ ){0,2}?(?<noun>\w+s|criteria) (?:of|for|in|that) [^.?!:]{3,50}:?$/i;
 
 /** Splits "label: text" at its first colon, dash, equals sign or arrow. */
 export function splitLabel(line: string): { label: string; text: string } | null {

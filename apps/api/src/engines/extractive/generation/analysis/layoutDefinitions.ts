@@ -24,7 +24,8 @@ const REST_OF_SENTENCE = compilePattern(
 );
 const COMMAND = compilePattern('^ VERB');
 const DEFINING_OPENING = compilePattern(`^ (${MODIFIED_NOUN} | when | how | whether)`);
-const REMARK_OPENING = /^(?:(?:we|you|if|so|now|also|and|but|is|does(?:n['’]t)?) |[^\p{L}\p{N}#$])/iu;
+const REMARK_OPENING =
+  /^(?:(?:we|you|if|so|now|also|and|but|is|does(?:n['’]t)?) |[^\p{L}\p{N}#$])/iu;
 const CHECK_MARK_OR_NUMBER = /^(?:yes|no|\P{L}+)$/iu;
 const GLOSSED_TERM = /^(?<label>[^()]{3,40}) \((?<text>\p{Ll}[\p{L} -]+)\)$/u;
 
@@ -39,7 +40,8 @@ interface LabelledText {
 /** "Inertia: resistance to a change in motion", or "Definition: ..." under "Inertia". */
 function readLabelledLine(line: Line): LabelledText | null {
   // In "m = slope = rise over run", the term follows its symbol.
-  const parts = line.type === 'heading' ? null : splitLabel(line.text.replace(/^\p{L} = (?=.* = )/u, ''));
+  const parts =
+    line.type === 'heading' ? null : splitLabel(line.text.replace(/^\p{L} = (?=.* = )/u, ''));
   if (!parts || (isProse(line) && line.text.startsWith(`${parts.label}—`))) return null;
   const label = DEFINITION_LABELS.has(getTermKey(parts.label)) ? line.parent?.text : parts.label;
   return label ? { label, text: parts.text, evidence: 'explicit', line } : null;
@@ -57,7 +59,9 @@ function readBoldOpening(line: Line): LabelledText | null {
 /** "inertia (resistance to a change in motion)" */
 function readGlossedTerm(line: Line): LabelledText | null {
   const { label, text } = GLOSSED_TERM.exec(line.text)?.groups ?? {};
-  return label && text && line.type === 'listItem' ? { label, text, evidence: 'description', line } : null;
+  return label && text && line.type === 'listItem'
+    ? { label, text, evidence: 'description', line }
+    : null;
 }
 
 /** The first cell is the term. In a wider table, each other cell is named by its column. */
@@ -71,7 +75,9 @@ function readTableRow(line: Line): LabelledText | null {
   if (hasHeader && cells === firstRowCells) return null;
   if (values.length === 1) return { label, text: values.join(''), evidence: 'explicit', line };
   const text = values
-    .flatMap((value, index) => (CHECK_MARK_OR_NUMBER.test(value) ? [] : `${firstRowCells[index + 1] ?? ''}: ${value}`))
+    .flatMap((value, index) =>
+      CHECK_MARK_OR_NUMBER.test(value) ? [] : `${firstRowCells[index + 1] ?? ''}: ${value}`,
+    )
     .join('; ');
   return hasHeader ? { label, text, evidence: 'description', line } : null;
 }
@@ -100,14 +106,25 @@ function joinDescriptions(lines: Line[]): string {
 function readNestedDescription({ text: label, type, children }: Line): LabelledText | null {
   const line = children.find((child) => !child.row);
   if (!line || !isDescription(line) || mentionsTerm(line.text, label)) return null;
-  if (type !== 'heading') return { label, text: joinDescriptions(children), evidence: 'naming', line };
-  const isDefining = line.type === 'listItem' ? !matchesPattern(line.text.toLowerCase(), COMMAND) : matchesPattern(line.text.toLowerCase(), DEFINING_OPENING);
-  return isDefining && isNounTerm(parseLabel(label)?.term ?? '') ? { label, text: line.text, evidence: 'subject', line } : null;
+  if (type !== 'heading')
+    return { label, text: joinDescriptions(children), evidence: 'naming', line };
+  const isDefining =
+    line.type === 'listItem'
+      ? !matchesPattern(line.text.toLowerCase(), COMMAND)
+      : matchesPattern(line.text.toLowerCase(), DEFINING_OPENING);
+  return isDefining && isNounTerm(parseLabel(label)?.term ?? '')
+    ? { label, text: line.text, evidence: 'subject', line }
+    : null;
 }
 
 function readLabelledText(line: Line): LabelledText | null {
   if (line.row) return readTableRow(line);
-  return readLabelledLine(line) ?? readBoldOpening(line) ?? readNestedDescription(line) ?? readGlossedTerm(line);
+  return (
+    readLabelledLine(line) ??
+    readBoldOpening(line) ??
+    readNestedDescription(line) ??
+    readGlossedTerm(line)
+  );
 }
 
 /** Outside a glossary, a colon or a dash also introduces subtitles, examples and formulas. */
@@ -117,7 +134,8 @@ function isWordedDefinition(term: string, text: string, line: Line): boolean {
   if (REMARK_OPENING.test(text) && !line.boldTerms.includes(term)) return false;
   const isSubtitle = /\p{Ll}/u.test(term) && !/(?:^| )\p{Ll}{4}/u.test(text);
   return (
-    (isFormula || (plainWords.length >= Math.max(3, countWords(text) * MIN_PLAIN_WORD_SHARE) && !isSubtitle)) &&
+    (isFormula ||
+      (plainWords.length >= Math.max(3, countWords(text) * MIN_PLAIN_WORD_SHARE) && !isSubtitle)) &&
     (line.boldTerms.includes(term) || isNounTerm(term))
   );
 }
@@ -131,7 +149,10 @@ function findContext(term: string, line: Line): string | undefined {
 }
 
 /** Finds the definition that the layout of a line marks. */
-export function findLayoutDefinitions(labelLine: Line, { isGlossary }: MaterialStyle): Definition[] {
+export function findLayoutDefinitions(
+  labelLine: Line,
+  { isGlossary }: MaterialStyle,
+): Definition[] {
   const labelledText = readLabelledText(labelLine);
   if (!labelledText) return [];
   const { label, text: fullText, evidence, line } = labelledText;
@@ -140,9 +161,12 @@ export function findLayoutDefinitions(labelLine: Line, { isGlossary }: MaterialS
 
   const isTooLong = fullText.length > MAX_DEFINITION_LENGTH;
   const text = isTooLong ? (splitSentences(fullText)[0]?.text ?? '') : removeAsides(fullText);
-  if (!isAssertion(text) || !(isGlossary || isWordedDefinition(name.term, text, labelLine))) return [];
+  if (!isAssertion(text) || !(isGlossary || isWordedDefinition(name.term, text, labelLine)))
+    return [];
 
   const elaboration = (evidence === 'explicit' && joinDescriptions(line.children)) || undefined;
   const context = findContext(name.term, labelLine);
-  return [{ ...name, context, text, form: 'phrase', elaboration, evidence, source: line.source, line }];
+  return [
+    { ...name, context, text, form: 'phrase', elaboration, evidence, source: line.source, line },
+  ];
 }

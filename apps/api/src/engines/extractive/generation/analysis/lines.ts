@@ -5,7 +5,8 @@ import type { Citation, Passage } from '../../../studyEngine';
 import { getHeadingSubject } from '../../../titles';
 import { splitSentences, type Sentence } from '../text/sentences';
 
-const OBJECTIVES_HEADING = /^(?:(?:learning|chapter|lesson|course) (?:objective|outcome|goal)|objectives$)/i;
+const OBJECTIVES_HEADING =
+  /^(?:(?:learning|chapter|lesson|course) (?:objective|outcome|goal)|objectives$)/i;
 const NON_CONTENT_HEADING =
   /^(?:agenda|outline|(?:table of )?contents|announcements?|logistics|administrivia|housekeeping|reminders|(?:acknowledge?ments|image credits)\b.*|references|bibliography|works cited|further reading|homework|exercises|next (?:time|week|class)|(?:any )?questions\?|thank you!?)$/i;
 const CAPTION = /^(?:Figure|Fig\.|Table|Exhibit) \d+(?:\.\d+)?[.:]?(?: [\p{Lu}(“]|$)/u;
@@ -54,6 +55,10 @@ export function isProse({ type, text }: LineContent): boolean {
   return type === 'paragraph' && text.length >= MIN_PROSE_LENGTH;
 }
 
+export function getTextLength(lines: Line[]): number {
+  return lines.reduce((length, line) => length + line.text.length, 0);
+}
+
 export function findHeading({ parent }: Line): Line | undefined {
   return !parent || parent.type === 'heading' ? parent : findHeading(parent);
 }
@@ -87,7 +92,11 @@ function readBlock(block: Block): LineContent[] {
 function isStudyContent(content: LineContent, heading: string): boolean {
   // A textbook's prose resumes after its list of objectives, without a new heading.
   if (OBJECTIVES_HEADING.test(heading) && !isProse(content)) return false;
-  return !NON_CONTENT_HEADING.test(heading) && !CAPTION.test(content.source) && !PAGE_FOOTER.test(content.source);
+  return (
+    !NON_CONTENT_HEADING.test(heading) &&
+    !CAPTION.test(content.source) &&
+    !PAGE_FOOTER.test(content.source)
+  );
 }
 
 function createLine(content: LineContent, passage: Passage, previousLine: Line | undefined): Line {

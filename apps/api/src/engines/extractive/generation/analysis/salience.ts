@@ -28,15 +28,22 @@ function getHeadingKeys(heading: Line): string[] {
 }
 
 /** Returns a lookup of the salience of each of `termKeys`. */
-export async function measureSalience(lines: Line[], termKeys: string[]): Promise<(key: string) => Salience> {
+export async function measureSalience(
+  lines: Line[],
+  termKeys: string[],
+): Promise<(key: string) => Salience> {
   const mentionIndex = await indexMentions(lines, new Set(termKeys));
   const boldKeys = new Set([...new Set(lines.flatMap((line) => line.boldTerms))].map(getTermKey));
-  const headings = removeDuplicates(lines.filter((line) => line.type === 'heading'), (line) => line.text);
+  const headings = removeDuplicates(
+    lines.filter((line) => line.type === 'heading'),
+    (line) => line.text,
+  );
   const headingIndex = groupBy(
     headings.flatMap((line) => getHeadingKeys(line).map((key) => ({ key, line }))),
     (mention) => mention.key,
   );
-  const getLines = (index: MentionIndex, key: string): Line[] => index.get(key)?.map(({ line }) => line) ?? [];
+  const getLines = (index: MentionIndex, key: string): Line[] =>
+    index.get(key)?.map(({ line }) => line) ?? [];
   return (key) => ({
     isBold: boldKeys.has(key),
     headings: getLines(headingIndex, key),
@@ -48,7 +55,10 @@ export async function measureSalience(lines: Line[], termKeys: string[]): Promis
 export function isBoldIntroduction({ term, source, line }: Definition): boolean {
   const boldTerm = line.boldTerms.find((candidate) => getTermKey(candidate) === getTermKey(term));
   if (!boldTerm) return false;
-  return source === line.source || line.sentences.find(({ text }) => text.includes(boldTerm))?.source === source;
+  return (
+    source === line.source ||
+    line.sentences.find(({ text }) => text.includes(boldTerm))?.source === source
+  );
 }
 
 /** "Stamp Act", "Treaty of Paris", "law of supply" */
@@ -63,7 +73,11 @@ function isAside({ term, source }: Definition): boolean {
 }
 
 /** The weaker the evidence in the sentence, the more the rest of the material must stress the term. */
-export function isSalient(definition: Definition, salience: Salience, style: MaterialStyle): boolean {
+export function isSalient(
+  definition: Definition,
+  salience: Salience,
+  style: MaterialStyle,
+): boolean {
   const { term, source, evidence, line } = definition;
   const { isBold, headings, mentionLines } = salience;
   const isSelective = style.isSpoken || style.hasBoldKeyTerms;
@@ -81,8 +95,15 @@ export function isSalient(definition: Definition, salience: Salience, style: Mat
       return isRecurring && isGeneralReference(term, source) && (isNew || !isAside(definition));
     case 'subject':
       if (isBold || namesEventOrTheory(term)) return true;
-      if (headings.some((heading) => heading.children.find((child) => !child.row) === line)) return true;
-      return isNew && isRecurring && mentionLines.length > 1 && /^\p{Ll}+ \p{Ll}+$/u.test(term) && source.includes(`${term}, which`);
+      if (headings.some((heading) => heading.children.find((child) => !child.row) === line))
+        return true;
+      return (
+        isNew &&
+        isRecurring &&
+        mentionLines.length > 1 &&
+        /^\p{Ll}+ \p{Ll}+$/u.test(term) &&
+        source.includes(`${term}, which`)
+      );
     case 'mention':
       return style.hasBoldKeyTerms && isBoldIntroduction(definition);
   }

@@ -23,7 +23,10 @@ interface SentenceContext {
 type Meaning = Pick<Definition, 'text' | 'form'>;
 
 /** Returns the sentence with the earlier sentences that it depends on, if they fit a card. */
-function readStatement({ earlierTexts, text }: SentenceContext, rule: SentenceRule): Meaning | null {
+function readStatement(
+  { earlierTexts, text }: SentenceContext,
+  rule: SentenceRule,
+): Meaning | null {
   const texts = [...earlierTexts, text];
   const openingTexts = rule.definedIn === 'previousSentence' ? earlierTexts : texts;
   const startIndex = openingTexts.findLastIndex(isSelfContained);
@@ -61,15 +64,25 @@ function readMeaning(
     const [nextText = ''] = context.laterTexts;
     return readPhrase(phrases[0] ?? (/^It\b/.test(nextText) ? phrases[1] : undefined));
   }
-  return phrase ? readPhrase(phrase) : (readStatement(context, rule) ?? readPredicate(term, predicate));
+  return phrase
+    ? readPhrase(phrase)
+    : (readStatement(context, rule) ?? readPredicate(term, predicate));
 }
 
 /** A pronoun that opens the next sentence refers to the term if the term opens or ends this one. */
-function findContinuation(term: string, { text, laterTexts }: SentenceContext, line: Line): string | undefined {
+function findContinuation(
+  term: string,
+  { text, laterTexts }: SentenceContext,
+  line: Line,
+): string | undefined {
   const [nextText = ''] = laterTexts;
   const isAntecedent =
-    text.replace(/^(?:an?|the) /i, '').startsWith(term) || text.endsWith(`${term}.`) || line.boldTerms.includes(term);
-  return isAntecedent && CONTINUATION.test(nextText) && isAssertion(nextText) ? nextText : undefined;
+    text.replace(/^(?:an?|the) /i, '').startsWith(term) ||
+    text.endsWith(`${term}.`) ||
+    line.boldTerms.includes(term);
+  return isAntecedent && CONTINUATION.test(nextText) && isAssertion(nextText)
+    ? nextText
+    : undefined;
 }
 
 /** Finds the definitions that the wording of a paragraph or list item marks. */
@@ -91,7 +104,15 @@ export function findSentenceDefinitions(line: Line): Definition[] {
         const meaning = isPlausibleTerm(term) && readMeaning(context, rule, groups);
         if (!meaning) continue;
         const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
-        definitions.push({ term, alias, ...meaning, elaboration, evidence: rule.evidence, source, line });
+        definitions.push({
+          term,
+          alias,
+          ...meaning,
+          elaboration,
+          evidence: rule.evidence,
+          source,
+          line,
+        });
       }
     }
   }

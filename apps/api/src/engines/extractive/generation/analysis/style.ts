@@ -6,7 +6,8 @@ const MIN_CONVERSATIONAL_SHARE = 0.2;
 const MIN_BOLD_TERM_COUNT = 5;
 /** The opening lines are enough to tell the style. */
 const SAMPLE_LINE_COUNT = 1000;
-const CONVERSATIONAL_SENTENCE = /^(?:so|and|now|well|ok(?:ay)?|all ?right)\b|\b(?:i['’]m|going to|gonna|um|uh|let['’]s)\b/i;
+const CONVERSATIONAL_SENTENCE =
+  /^(?:so|and|now|well|ok(?:ay)?|all ?right)\b|\b(?:i['’]m|going to|gonna|um|uh|let['’]s)\b/i;
 
 /** How a material is written, which decides how far each kind of evidence can be trusted. */
 export interface MaterialStyle {
@@ -31,7 +32,9 @@ export function detectStyle(lines: Line[]): MaterialStyle {
   return {
     isGlossary: getShare(sample, isLabelled) >= MIN_LABELLED_SHARE,
     isSpoken:
-      getShare(sentences, ({ source }) => CONVERSATIONAL_SENTENCE.test(source)) >= MIN_CONVERSATIONAL_SHARE,
-    hasBoldKeyTerms: sample.filter(isProse).flatMap((line) => line.boldTerms).length >= MIN_BOLD_TERM_COUNT,
+      getShare(sentences, ({ source }) => CONVERSATIONAL_SENTENCE.test(source)) >=
+      MIN_CONVERSATIONAL_SHARE,
+    hasBoldKeyTerms:
+      sample.filter(isProse).flatMap((line) => line.boldTerms).length >= MIN_BOLD_TERM_COUNT,
   };
 }

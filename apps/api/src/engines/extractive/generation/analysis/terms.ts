@@ -16,8 +16,11 @@ const TERM_SPELLING = /^[\p{L}\p{N}](?:[\p{L}\p{M}\p{N} '’./&–-]|(?<! )[+#])
 const POSITION_LABEL =
   /\b(?:step|case|example|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area) (?:\d+|[a-z])$|^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$|^[a-z]\d$|^\d+\/\d+$/i;
 const LABEL_WITH_ALIAS = /^(?<name>.+?) ?\((?<alias>[^()]{1,30})\)$/;
-const LABEL_DECORATION = /^(?:what (?:is|are) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]?$/gi;
-const CLAUSE = compilePattern('(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | ADP $ | (VERB|PAST) DET');
+const LABEL_DECORATION =
+  /^(?:what (?:is|are) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]?$/gi;
+const CLAUSE = compilePattern(
+  '(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | ADP $ | (VERB|PAST) DET',
+);
 const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|vs) ${TERM})? | ANY) $`);
 
 function isGeneric(term: string): boolean {
@@ -31,7 +34,10 @@ function isGeneric(term: string): boolean {
 /** "The valley is a ..." is about one valley. "A valley is a ..." is about the word. */
 export function isGeneralReference(term: string, sentence: string): boolean {
   if (/ of the \p{Ll}/u.test(term)) return false;
-  return countWords(term) > 1 || !sentence.replaceAll('The ', 'the ').includes(`the ${term.toLowerCase()}`);
+  return (
+    countWords(term) > 1 ||
+    !sentence.replaceAll('The ', 'the ').includes(`the ${term.toLowerCase()}`)
+  );
 }
 
 /** True if `term` could name a concept: "sunk cost", but not "main reason" or "other costs". */

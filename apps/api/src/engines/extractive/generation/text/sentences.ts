@@ -6,15 +6,25 @@ const MAX_SENTENCE_LENGTH = 600;
 const SENTENCE_BOUNDARY =
   /(?<=[.!?]["”’)]? )(?<!\b(?:\p{Lu}|Dr|Mrs?|Ms|Prof|St|Jr|Fig|vs?|e\.g|i\.e|cf|al)\. )(?=["“(]?\p{Lu})|(?<=\p{Ll}{2}[.!?]|OK\.)(?=\p{Lu})|(?<=\p{Ll}{5}\. )/u;
 /** Where a speaker starts a new thought, for captions that have no punctuation. */
-const SPOKEN_BOUNDARY = / (?=(?:okay|alright|all right|and then|and so|so|now|but|next|for example) )/;
+const SPOKEN_BOUNDARY =
+  / (?=(?:okay|alright|all right|and then|and so|so|now|but|next|for example) )/;
 
 const FIGURE = String.raw`(?:Figure|Fig\.|Table|Exhibit|Chapter|Section|Equation)s? \d+(?:\.\d+)?[a-z]?`;
 const REMOVED_PHRASES = [
   // "(see Figure 2)", "(credit: ...)", "(Lee & Park, 2009)" and "[12]"
-  new RegExp(String.raw` ?\([^()]*(?:${FIGURE}|credit|see |\p{L}\.?, (?:19|20)\d\d)[^()]*\)| ?\[\d+\]`, 'gu'),
+  new RegExp(
+    String.raw` ?\([^()]*(?:${FIGURE}|credit|see |\p{L}\.?, (?:19|20)\d\d)[^()]*\)| ?\[\d+\]`,
+    'gu',
+  ),
   // ", as Figure 2 shows," and "As shown in Table 1, "
-  new RegExp(String.raw`(?:, (?:as|like|such as|\w+ed|shown)|^(?:As|In|From))\b[^,]{0,30}${FIGURE}[^,]{0,15},`, 'gu'),
-  new RegExp(String.raw`,? (?:like|(?:as )?(?:shown|seen|illustrated) in|as in) ${FIGURE}(?=[,.])`, 'gu'),
+  new RegExp(
+    String.raw`(?:, (?:as|like|such as|\w+ed|shown)|^(?:As|In|From))\b[^,]{0,30}${FIGURE}[^,]{0,15},`,
+    'gu',
+  ),
+  new RegExp(
+    String.raw`,? (?:like|(?:as )?(?:shown|seen|illustrated) in|as in) ${FIGURE}(?=[,.])`,
+    'gu',
+  ),
   /,? \b(?:um+|uh+)\b,?|, (?:you know|I mean|like|of course|by the way|you recall|remember|then|however|therefore|in contrast|on the other hand|in turn|if you like),/g,
   /(?<=\b(?:is|are|was|means|['’]s)) (?:basically|essentially|just|really|actually|simply|kind of|sort of)\b(?! as)/g,
 ];
@@ -33,7 +43,9 @@ export function removeAsides(text: string): string {
 }
 
 function cleanSentence(source: string): string {
-  const text = removeAsides(source).replace(LEADING_CONNECTIVES, '').replace(/\b(is|are) going to be\b/, '$1');
+  const text = removeAsides(source)
+    .replace(LEADING_CONNECTIVES, '')
+    .replace(/\b(is|are) going to be\b/, '$1');
   return /^\p{Lu}/u.test(source) ? capitalize(text) : text;
 }
 

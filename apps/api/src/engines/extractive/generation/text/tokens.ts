@@ -25,14 +25,20 @@ const PUNCTUATION_TAGS = new Map(
   }),
 );
 const IGNORED_PUNCTUATION = /^[.!“”"‘’']$/;
-const PAST_FORM = /(?:[^e]ed|[^p]en|ught|own|made|held|found|built|sent|kept|lost|paid|sold|bound)$/;
+const PAST_FORM =
+  /(?:[^e]ed|[^p]en|ught|own|made|held|found|built|sent|kept|lost|paid|sold|bound)$/;
 const WORD_OR_COMPOUND = /[\p{L}\p{N}]+(?:[-/][\p{L}\p{N}]+)*\+?(?:['’]s\b|(?<=s)['’](?= ))?/gu;
 const OPEN_CLASS_TAGS = new Set(['NOUN', 'VERB', 'ADJ', 'X', 'INTJ']);
 
 /** The tagger's frequent errors. `previous` and `next` match a neighbor written as "word TAG". */
 const TAG_CORRECTIONS = [
   // The government sets a limit.
-  { from: 'NOUN', to: 'VERB', previous: / (?:NOUN|PROPN|BOLD)$/, next: /^(?:an?|the|its|their|how|what) / },
+  {
+    from: 'NOUN',
+    to: 'VERB',
+    previous: / (?:NOUN|PROPN|BOLD)$/,
+    next: /^(?:an?|the|its|their|how|what) /,
+  },
   // The solar constant is ...
   { from: 'ADJ', to: 'NOUN', previous: /^(?:an?|the) | ADJ$/, next: / (?:AUX|OPEN)$/ },
   // Lists are sets of ...

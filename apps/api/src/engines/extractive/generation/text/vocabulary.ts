@@ -67,7 +67,9 @@ export const EVENT_NOUNS = createWordSet(`
 `);
 
 /** Nouns that make a phrase the name of an idea: "central limit theorem". */
-export const THEORY_NOUNS = createWordSet('fallacy hypothesis law paradox principle syndrome theorem theory');
+export const THEORY_NOUNS = createWordSet(
+  'fallacy hypothesis law paradox principle syndrome theorem theory',
+);
 
 export const DEFINITION_LABELS = createWordSet('def defn definition description meaning');
 
