@@ -8,6 +8,8 @@ import { LlmError, type LlmClient } from './llmClient';
 import { splitIntoSections } from './passagePrompt';
 import { STUDY_SET_TASKS, type PromptSection, type StudySetTask } from './studySetTasks';
 
+/** The instructions and the JSON schema. */
+const INSTRUCTION_TOKENS = 600;
 const MIN_ENTRY_COUNT = 3;
 /** More entries are requested than are needed, because validation drops some. */
 const SURPLUS_FACTOR = 1.5;
@@ -36,7 +38,7 @@ async function planSections(
         ({ text }) => text !== '',
       );
       const itemsByPassageId = groupBy(items, (item) => item.line.passage.id);
-      for (const passages of splitIntoSections(topicPassages, contextTokens)) {
+      for (const passages of splitIntoSections(topicPassages, contextTokens - INSTRUCTION_TOKENS)) {
         // Dense notes define more terms than their length suggests.
         const termCount = passages.flatMap(({ id }) => itemsByPassageId.get(id) ?? []).length;
         const countByLength = Math.ceil(getTextLength(passages) / charactersPerEntry);
@@ -53,8 +55,8 @@ async function planSections(
 
 /** A small set from a long material needs only a few sections, evenly spaced. */
 function limitSections(sections: PromptSection[], maxEntryCount: number): PromptSection[] {
-  const stride = Math.max(1, Math.floor(sections.length / maxEntryCount));
-  const sampledSections = sections.filter((_, index) => index % stride === 0);
+  const stride = Math.max(1, sections.length / maxEntryCount);
+  const sampledSections = sections.filter((_, index) => index % stride < 1);
   const capacity = sampledSections.reduce((count, section) => count + section.entryCount, 0);
   const share = Math.min(1, (maxEntryCount * SURPLUS_FACTOR) / capacity);
   return sampledSections.map((section) => ({

@@ -3,7 +3,7 @@ import { createCitation } from '../citations';
 import type { Citation, Passage } from '../studyEngine';
 
 /** In UTF-8. Below the usual 4 for English, so that tables, formulas and Chinese fit too. */
-const BYTES_PER_TOKEN = 3;
+export const BYTES_PER_TOKEN = 3;
 /** The rest of the context holds the instructions and the completion. */
 const MATERIAL_SHARE_OF_CONTEXT = 0.4;
 const JSON_OVERHEAD_PER_PASSAGE = 40;

@@ -57,6 +57,7 @@ function refineTag(text: string, tag: string, index: number): string {
 
 function runTagger(text: string): Token[] {
   const taggedTokens = nlp.readDoc(text).tokens();
+  // eslint-disable-next-line @typescript-eslint/unbound-method -- wink-nlp identifies it by reference.
   const tags = taggedTokens.out(nlp.its.pos);
   let end = 0;
   return taggedTokens.out().map((tokenText, index) => {
