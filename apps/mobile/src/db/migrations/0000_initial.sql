@@ -135,7 +135,10 @@ CREATE TABLE `cards` (
 	`firstReviewedAt` text
 );
 --> statement-breakpoint
-CREATE INDEX `cardsByStudySet` ON `cards` (`studySetId`);--> statement-breakpoint
+CREATE INDEX `cardsByStudySet` ON `cards` (`studySetId`,`firstReviewedAt`,`dueAt`);--> statement-breakpoint
+CREATE INDEX `cardsByDueAt` ON `cards` (`classId`,`dueAt`,`firstReviewedAt`) WHERE "cards"."firstReviewedAt" is not null;--> statement-breakpoint
+CREATE INDEX `cardsByFirstReview` ON `cards` (`classId`,`firstReviewedAt`);--> statement-breakpoint
+CREATE INDEX `cardsByTopic` ON `cards` (`topicId`);--> statement-breakpoint
 CREATE TABLE `questions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -152,6 +155,7 @@ CREATE TABLE `questions` (
 );
 --> statement-breakpoint
 CREATE INDEX `questionsByStudySet` ON `questions` (`studySetId`);--> statement-breakpoint
+CREATE INDEX `questionsByTopic` ON `questions` (`topicId`);--> statement-breakpoint
 CREATE TABLE `studySessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -182,6 +186,7 @@ CREATE TABLE `topicMastery` (
 	`attemptCount` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `topicMasteryByMastery` ON `topicMastery` (`mastery`);--> statement-breakpoint
 CREATE TABLE `topics` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type {
   CardGrade,
@@ -12,11 +13,15 @@ import type { Question, StudySet } from '../records';
 export const topics = sqliteTable('topics', { ...classChildColumns, name: text().notNull() });
 
 /** Device-only. A row is removed when its topic's attempts change, and then computed again. */
-export const topicMastery = sqliteTable('topicMastery', {
-  topicId: text().primaryKey(),
-  mastery: real().notNull(),
-  attemptCount: integer().notNull(),
-});
+export const topicMastery = sqliteTable(
+  'topicMastery',
+  {
+    topicId: text().primaryKey(),
+    mastery: real().notNull(),
+    attemptCount: integer().notNull(),
+  },
+  (table) => [index('topicMasteryByMastery').on(table.mastery)],
+);
 
 export const studySets = sqliteTable('studySets', {
   ...classChildColumns,
@@ -48,7 +53,14 @@ export const cards = sqliteTable(
     dueAt: text().notNull(),
     firstReviewedAt: text(),
   },
-  (table) => [index('cardsByStudySet').on(table.studySetId)],
+  (table) => [
+    index('cardsByStudySet').on(table.studySetId, table.firstReviewedAt, table.dueAt),
+    index('cardsByDueAt')
+      .on(table.classId, table.dueAt, table.firstReviewedAt)
+      .where(isNotNull(table.firstReviewedAt)),
+    index('cardsByFirstReview').on(table.classId, table.firstReviewedAt),
+    index('cardsByTopic').on(table.topicId),
+  ],
 );
 
 export const questions = sqliteTable(
@@ -61,7 +73,10 @@ export const questions = sqliteTable(
     answer: text().notNull(),
     explanation: text().notNull(),
   },
-  (table) => [index('questionsByStudySet').on(table.studySetId)],
+  (table) => [
+    index('questionsByStudySet').on(table.studySetId),
+    index('questionsByTopic').on(table.topicId),
+  ],
 );
 
 export const attempts = sqliteTable(
