@@ -1,1 +1,28 @@
-export const reminders = {};
+export const reminders = {
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  weeks_one: '{{count}} week',
+  weeks_other: '{{count}} weeks',
+  none: 'No reminders',
+  oneOffset: '{{last}} before',
+  severalOffsets: '{{others}} and {{last}} before',
+  useDefault: 'Use the default',
+  chooseOffsets: 'Or choose how long before the deadline',
+  premiumHint: 'Choose your own times with Premium.',
+  channelName: 'Deadline reminders',
+  notification: {
+    due: 'Due {{day}} at {{time}}',
+    exam: 'Exam {{day}} at {{time}}',
+    today: 'today',
+    tomorrow: 'tomorrow',
+  },
+  banner: {
+    title: 'Reminders are off',
+    message: 'Get a nudge before each deadline.',
+    enable: 'Turn on',
+  },
+};
