@@ -24,6 +24,11 @@ CREATE TABLE `deviceValues` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `materialContents` (
+	`materialId` text PRIMARY KEY NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `materials` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -207,4 +212,22 @@ CREATE TABLE `syncState` (
 	`cursor` integer NOT NULL,
 	`clockOffsetMs` integer NOT NULL,
 	`hasCompletedPull` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`classId` text NOT NULL,
+	`kind` text NOT NULL,
+	`fileName` text NOT NULL,
+	`mimeType` text NOT NULL,
+	`sizeBytes` integer NOT NULL,
+	`partCount` integer NOT NULL,
+	`durationSec` real,
+	`createdAt` text NOT NULL,
+	`status` text NOT NULL,
+	`capturePath` text,
+	`sentPartCount` integer DEFAULT 0 NOT NULL,
+	`failureCount` integer DEFAULT 0 NOT NULL,
+	`retryAt` text,
+	`error` text
 );

@@ -1,5 +1,10 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { MaterialError, MaterialKind, MaterialStage } from '../../api/generatedApi';
+import type {
+  MaterialContent,
+  MaterialError,
+  MaterialKind,
+  MaterialStage,
+} from '../../api/generatedApi';
 import { classChildColumns } from '../columns';
 import type { Material } from '../records';
 
@@ -18,4 +23,10 @@ export const materials = sqliteTable('materials', {
   deadlineCount: integer(),
   reviewedAt: text(),
   createdAt: text().notNull(),
+});
+
+/** Device-only: the text of each ready material that has been opened, for reading offline. */
+export const materialContents = sqliteTable('materialContents', {
+  materialId: text().primaryKey(),
+  content: text({ mode: 'json' }).$type<MaterialContent>().notNull(),
 });

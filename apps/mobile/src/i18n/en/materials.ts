@@ -1,1 +1,4 @@
-export const materials = {};
+export const materials = {
+  location: { page: 'page {{value}}', slide: 'slide {{value}}' },
+  deleted: { chip: 'Deleted material' },
+};
