@@ -7,11 +7,12 @@ import { buildLines, type Line } from './lines';
 import { joinColumns } from './pageBreaks';
 import { readPages, type PageContent } from './readPages';
 import { extractRuledTables } from './ruledTables';
-import { findRunningLines } from './runningText';
+import { findRunningText } from './runningText';
 import { splitSequence } from './sequences';
 import { getTableRows, type Table } from './tableCells';
 import { buildTextBlocks } from './textBlocks';
 import { splitIntoColumns } from './textColumns';
+import type { TextRun } from './textRuns';
 
 const MIN_FULL_LINE_COUNT = 3;
 
@@ -55,10 +56,10 @@ function findColumnRight(lines: Line[], columnCount: number, pageWidth: number):
   return fullLineEdge === right ? right : Math.max(right, pageWidth - left);
 }
 
-function arrangeColumns(page: PageLayout, runningLines: Set<Line>): Column[] {
+function arrangeColumns(page: PageLayout, runningText: Set<TextRun>): Column[] {
   const bodyRuns = page.lines
-    .filter((line) => !runningLines.has(line))
     .flatMap((line) => line.runs)
+    .filter((run) => !runningText.has(run))
     .sort((first, second) => first.streamIndex - second.streamIndex);
   if (bodyRuns.length === 0) return [{ elements: page.ruledTables, right: page.width }];
 
@@ -92,9 +93,9 @@ export function layOutPages(pageContents: PageContent[]): Block[] {
     pages.flatMap((page) => page.lines),
     pages.flatMap((page) => page.runs),
   );
-  const runningLines = findRunningLines(pages, style.bodyFontSize);
+  const runningText = findRunningText(pages, style.bodyFontSize);
   const blocksByColumn = pages.flatMap((page) =>
-    arrangeColumns(page, runningLines).map((column) =>
+    arrangeColumns(page, runningText).map((column) =>
       buildBlocks(column, { kind: 'page', value: page.pageNumber }, style),
     ),
   );

@@ -1,5 +1,6 @@
 import type { Line } from './lines';
 import { splitSequence } from './sequences';
+import type { TextRun } from './textRuns';
 
 const MARGIN_SHARE_OF_PAGE = 0.2;
 const MIN_GAP_TO_BODY_EM = 0.6;
@@ -39,8 +40,7 @@ function getRepeatKeys(text: string, line: Line, pageNumber: number): string[] {
   return [text, ...variants].map((variant) => `${Math.round(line.bottom)} ${variant}`);
 }
 
-/** Returns the lines that are running headers, running footers or page numbers. */
-export function findRunningLines(pages: PageLines[], bodyFontSize: number): Set<Line> {
+function findRunningLines(pages: PageLines[], bodyFontSize: number): Line[] {
   const candidates = pages.flatMap((page) =>
     getMarginLines(page).map((line) => ({
       line,
@@ -61,5 +61,20 @@ export function findRunningLines(pages: PageLines[], bodyFontSize: number): Set<
     const isRepeated = (key: string): boolean => (repeatCounts.get(key) ?? 0) >= minCount;
     return keysBySegment.every((keys) => keys.some(isRepeated));
   });
-  return new Set(runningLines.map(({ line }) => line));
+  return runningLines.map(({ line }) => line);
+}
+
+/** Returns the runs of the running headers, the running footers and the page numbers. */
+export function findRunningText(pages: PageLines[], bodyFontSize: number): Set<TextRun> {
+  const runningLines = findRunningLines(pages, bodyFontSize);
+  // On a full slide, the page number shares its line with the body.
+  const baselines = new Set(runningLines.map((line) => Math.round(line.bottom)));
+  const sharedNumbers = pages.flatMap(({ lines, pageNumber }) =>
+    lines
+      .flatMap((line) => line.segments.slice(-1))
+      .filter(
+        ({ text, bottom }) => text === String(pageNumber) && baselines.has(Math.round(bottom)),
+      ),
+  );
+  return new Set([...runningLines, ...sharedNumbers].flatMap((span) => span.runs));
 }

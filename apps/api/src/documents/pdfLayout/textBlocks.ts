@@ -38,6 +38,8 @@ function startsParagraph(line: Line, paragraph: Paragraph, context: TextContext)
   const changesIndent =
     paragraph.length > 1 && Math.abs(line.left - previous.left) > MIN_INDENT_EM * line.fontSize;
   const startsWithBoldTerm = line.runs[0]?.isBold && !previous.runs.at(-1)?.isBold;
+  // In a glossary, every entry starts with its term in bold.
+  if (startsWithBoldTerm && paragraph.length === 1 && firstLine.runs[0]?.isBold) return true;
   if (followsSentence && (changesIndent || startsWithBoldTerm)) return true;
   if (isListItem(line) && (followsSentence || isListItem(firstLine))) return true;
   const areEntries = startsWithEntryKey(line.text) && startsWithEntryKey(firstLine.text);

@@ -32,9 +32,9 @@ export function parseSyllabus(request: SyllabusRequest): Promise<SyllabusItem[]>
   const weights = assignWeights(candidates, gradeComponents);
 
   const items = candidates.map((candidate): SyllabusItem => {
-    const { name, date, dueTime, mention } = candidate;
+    const { name, subtitle, date, dueTime, mention } = candidate;
     return {
-      title: name.title,
+      title: subtitle ? `${name.title}: ${subtitle}` : name.title,
       type: name.type,
       dueDate: date && formatDay(date.day),
       dueTime: dueTime ?? findUsualTime(name, standingRules),

@@ -9,6 +9,7 @@ const MAX_LINE_SNIPPET_LENGTH = 120;
 /** One statement of a deadline. Several candidates can describe the same item. */
 export interface Candidate {
   name: ItemName;
+  subtitle?: string | null;
   date: ResolvedDate | null;
   dueTime: string | null;
   /** True if the text says "due" or gives the item its own date, and does not only list it. */

@@ -1,4 +1,4 @@
-import { isSpecificName } from '../mentions/itemName';
+import { isSpecificName, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { omitEntryPrefix } from '../schedule/periods';
 import { isProse } from '../tokens/sentences';
@@ -31,6 +31,7 @@ import {
   READING_WORDS,
   RELEASE_WORDS,
   SAME_DAY_WORDS,
+  SESSION_FAMILIES,
   TITLE_PREPOSITIONS,
   TOPIC_LINKS,
 } from '../vocabulary/words';
@@ -117,9 +118,15 @@ function isGraded({ after, line: { label } }: Mention): boolean {
   return isInAssignmentColumn || hasKind(after, 'percent', 'points');
 }
 
-/** True for "Requests to move the midterm are due Sep 15". */
-export function isAdministrative({ sentence }: Mention, dateToken: Token): boolean {
+/** True for "Requests to move the midterm are due Sep 15" and "If an essay is due Sep 15". */
+export function isAdministrative({ before, sentence }: Mention, dateToken: Token): boolean {
+  if (before.at(-2)?.lowerText === 'if') return true;
   return isProse(sentence) && hasOneOf(getTokensBefore(sentence, dateToken), ADMINISTRATIVE_WORDS);
+}
+
+function mayBeClassActivity({ headNoun, number }: ItemName): boolean {
+  if (!headNoun) return true;
+  return headNoun.role === 'activity' && (number === null || SESSION_FAMILIES.has(headNoun.family));
 }
 
 /** True if a sentence without "due" gives the item `dateToken`: a date, a week or "TBA". */
@@ -131,8 +138,7 @@ export function isDatedBy(mention: Mention, dateToken: Token): boolean {
   );
   if (name.headNoun?.role === 'event') return !hasOneOf(link, INSTRUCTION_WORDS);
   if (isOneOf(link.at(-1), DEADLINE_PREPOSITIONS)) return true;
-  if (!name.headNoun || name.headNoun.role === 'activity')
-    return isGraded(mention) && !isProse(sentence);
+  if (mayBeClassActivity(name)) return isGraded(mention) && !isProse(sentence);
 
   const isAdjacent = !omitWords(link, DATE_PREPOSITIONS).some(isWordOrNoun);
   if (isProse(sentence)) return isAdjacent && after.includes(dateToken);

@@ -40,6 +40,7 @@ import {
 } from './deadlineRules';
 import { findUsualWeekdays, isRecurring, type StandingRule } from './standingRules';
 import { findStatedDate, findStatedTime } from './statedDates';
+import { findSubtitle } from './subtitles';
 
 /** A longer range beside a final exam is the university's exam period. */
 const MAX_EXAM_WINDOW_DAYS = 4;
@@ -74,7 +75,8 @@ function createCandidate(
   const { isPlural, number, type } = mention.name;
   const isOneItem = isPlural && number === null && (type !== 'assignment' || isStatedDue(mention));
   const name = isOneItem ? createMemberName(mention.name, null) : mention.name;
-  return { name, date, dueTime: findStatedTime(mention), isExplicit, mention };
+  const subtitle = findSubtitle(mention);
+  return { name, subtitle, date, dueTime: findStatedTime(mention), isExplicit, mention };
 }
 
 /** Returns null if `period` has several days and nothing says which one applies. */
@@ -175,7 +177,8 @@ function findBySchedule(mention: Mention, facts: ScheduleFacts): Candidate | nul
   if (!isExplicit && !isListedDeadline(mention)) return null;
   if (!line.period) {
     const isUndatedExamRow = line.kind === 'cell' && isFinalExam(name);
-    return line.isDatePending || isUndatedExamRow ? createCandidate(mention, null, false) : null;
+    const isPending = line.isDatePending && (name.headNoun !== null || isStatedDue(mention));
+    return isPending || isUndatedExamRow ? createCandidate(mention, null, false) : null;
   }
   const candidate = createCandidate(mention, selectDate(mention, line.period, facts), isExplicit);
   return { ...candidate, dueTime: candidate.dueTime ?? line.period.time };

@@ -1,6 +1,7 @@
 import { isSpecificName, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { parseNumber } from '../tokens/numbers';
+import { isProse } from '../tokens/sentences';
 import {
   filterTokens,
   getTokensAfter,
@@ -13,7 +14,14 @@ import {
   type Token,
   type TokenOfKind,
 } from '../tokens/token';
-import { PENALTY_WORDS, PER_ITEM_WORDS, SINGLE_ITEM_FAMILIES } from '../vocabulary/words';
+import {
+  FUNCTION_WORDS,
+  GENERIC_WORDS,
+  MAJOR_WORK_FAMILIES,
+  PENALTY_WORDS,
+  PER_ITEM_WORDS,
+  SINGLE_ITEM_FAMILIES,
+} from '../vocabulary/words';
 import type { Candidate } from './candidate';
 
 /** Bounds the matching for a document that is not a syllabus. */
@@ -29,11 +37,13 @@ export interface GradeComponent {
 
 /** True for a sentence in the form "25% midterm, 35% final". */
 function putsPercentagesFirst(sentence: Token[]): boolean {
-  const index = sentence.findIndex((token) => token.kind === 'percent' || token.kind === 'noun');
-  return (
-    sentence[index]?.kind === 'percent' &&
-    (index === 0 || (isWordOrNoun(sentence[index + 1]) && !isWordOrNoun(sentence[index - 1])))
-  );
+  return filterTokens(sentence, 'percent').every((percentage) => {
+    const [next] = getTokensAfter(sentence, percentage);
+    return (
+      percentage === sentence[0] ||
+      (isWordOrNoun(next) && !isOneOf(next, FUNCTION_WORDS, GENERIC_WORDS))
+    );
+  });
 }
 
 function findPercentages({ before, after, sentence }: Mention): TokenOfKind<'percent'>[] {
@@ -82,15 +92,17 @@ function isSingleGradedItem(mention: Mention): boolean {
   if (isOneOf(before.at(-1), PER_ITEM_WORDS) || (family === 'exam' && !isSpecificName(name)))
     return false;
   if (name.headNoun?.isAmbiguous && isWordOrNoun(after[0])) return false;
-  return parseComponent(mention)?.isPerItem === false || hasKind(after.slice(0, 2), 'points');
+  const hasPoints = hasKind(after.slice(0, 2), 'points') && !isProse(mention.sentence);
+  return hasPoints || parseComponent(mention)?.isPerItem === false;
 }
 
 /** Returns the graded exams, papers and projects, without a date. Merging removes the dated ones. */
 export function findUnscheduledItems(mentions: Mention[], deadlines: Candidate[]): Candidate[] {
   const scheduledKeywords = new Set(deadlines.flatMap(({ name }) => name.keywords));
-  // The schedule may call the "term paper" a "policy paper".
+  // The schedule may call the "term project" a "policy paper".
+  const hasMajorWork = [...MAJOR_WORK_FAMILIES].some((family) => scheduledKeywords.has(family));
   const mayBeScheduled = ({ type, headNoun }: ItemName): boolean =>
-    type !== 'exam' && scheduledKeywords.has(headNoun?.family ?? '');
+    type !== 'exam' && (hasMajorWork || scheduledKeywords.has(headNoun?.family ?? ''));
   return mentions
     .filter((mention) => isSingleGradedItem(mention) && !mayBeScheduled(mention.name))
     .map((mention) => ({

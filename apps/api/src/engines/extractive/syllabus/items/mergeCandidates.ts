@@ -90,6 +90,7 @@ export function mergeCandidates(candidates: Candidate[], term: Term): Candidate[
       merged.push({ ...candidate });
     } else if (original.date?.day === candidate.date?.day || isFinalExam(candidate.name)) {
       if (compareBy(NAME_CRITERIA, original, candidate) > 0) original.name = candidate.name;
+      original.subtitle ??= candidate.subtitle;
       original.dueTime ??= candidate.dueTime;
     }
   }

@@ -1,5 +1,6 @@
 import type { Line } from '../schedule/line';
 import { getEntryPrefix } from '../schedule/periods';
+import { parseNumber } from '../tokens/numbers';
 import { isProse, splitSentences } from '../tokens/sentences';
 import {
   hasKind,
@@ -13,6 +14,7 @@ import {
 import {
   ADMINISTRATIVE_WORDS,
   DEFINITE_DETERMINERS,
+  ENUMERATION_WORDS,
   FUNCTION_WORDS,
   GENERIC_FAMILIES,
   GENERIC_WORDS,
@@ -39,10 +41,17 @@ interface Subject {
   line: Line;
   /** True once it has a date, so that a date on the next line starts a new schedule entry. */
   isDated: boolean;
+  /** True for "Quizzes" and "Quiz dates". */
+  hasSeveralDates: boolean;
 }
 
 function createSubject(name: ItemName, line: Line): Subject {
-  return { name, line, isDated: line.period !== null || hasKind(line.tokens, 'date') };
+  return {
+    name,
+    line,
+    isDated: line.period !== null || hasKind(line.tokens, 'date'),
+    hasSeveralDates: name.isPlural || hasOneOf(line.tokens, ENUMERATION_WORDS),
+  };
 }
 
 /** In the section on Essay 1, "the essay" and "final" are Essay 1, and "draft" is its draft. */
@@ -72,7 +81,10 @@ function resolveName(
 /** Returns the subject that `line` introduces as a heading or a label, or else `current`. */
 function readSubject(line: Line, current: Subject | null): Subject | null {
   const { kind, tokens } = line;
-  const title = takeWhile(tokens.slice(0, MAX_TITLE_TOKEN_COUNT), (token) => token.text !== ':');
+  const title = takeWhile(
+    tokens.slice(0, getEntryPrefix(tokens).length + MAX_TITLE_TOKEN_COUNT),
+    (token) => token.text !== ':',
+  );
   const [mention] = findSentenceMentions(title, line);
   if (mention && !isProse(mention.before)) {
     const isListEntry = hasKind(tokens, 'percent', 'points') && !isProse(tokens);
@@ -110,7 +122,9 @@ function describesSubject(
   line: Line,
   previousLine: Line | undefined,
 ): boolean {
-  if (hasKind(sentence, 'noun') || hasOneOf(sentence, ADMINISTRATIVE_WORDS)) return false;
+  const introduction = takeWhile(sentence, (token) => token.kind !== 'date');
+  const namesOtherItem = hasKind(hasKind(introduction, 'due') ? introduction : sentence, 'noun');
+  if (namesOtherItem || hasOneOf(sentence, ADMINISTRATIVE_WORDS)) return false;
   if (hasKind(sentence, 'due'))
     return hasKind(sentence, 'date', 'weekday', 'time', 'undated', 'week');
   if (hasKind(sentence, 'percent') && !hasKind(sentence, 'date'))
@@ -129,6 +143,12 @@ function describesSubject(
     canHaveDate &&
     isOnlyAboutDate(sentence)
   );
+}
+
+/** Under "Papers", a sentence that starts with "#2" is about Paper 2. */
+function getImpliedName(subjectName: ItemName, [first, second]: Token[]): ItemName {
+  const number = first?.text === '#' ? parseNumber(second?.text ?? '') : null;
+  return number === null ? subjectName : createMemberName(subjectName, number);
 }
 
 /** Finds the items that each sentence names or, under an item's heading, implies. */
@@ -155,9 +175,14 @@ export function findMentions(lines: Line[]): Mention[] {
           indexInSentence: 0,
           isLastInSentence: true,
         };
-        mentions.push({ name: subject.name, sentence, line, ...position });
+        mentions.push({
+          name: getImpliedName(subject.name, sentence),
+          sentence,
+          line,
+          ...position,
+        });
         subject.line = line;
-        subject.isDated ||= !subject.name.isPlural && hasKind(sentence, 'date');
+        subject.isDated ||= !subject.hasSeveralDates && hasKind(sentence, 'date');
       }
     }
   }

@@ -14,6 +14,7 @@ import { FUNCTION_WORDS, MODIFIERS, PART_WORDS, TITLE_PREPOSITIONS } from '../vo
 /** Acronyms and Roman numerals, which keep their capitals. */
 const ACRONYM = /^(?:[^AEIOU]+|[IVX]+|PA)$/;
 const WORD_IN_CAPITALS = /\d{0,2}\p{Lu}{2,}/gu;
+const PLURAL_ENDING = /s$/;
 const LOWERCASE_LETTER = /\p{Ll}/u;
 const LOWERCASE_INITIAL = /^\p{Ll}/u;
 
@@ -67,12 +68,15 @@ function findNumber(tokens: Token[]): string | null {
   return numbers.length > 0 ? numbers.join('.') : null;
 }
 
+function splitIntoStems(word: Token): string[] {
+  const stem = word.lowerText.replace(PLURAL_ENDING, '');
+  return isOneOf(word, MODIFIERS) ? [stem] : stem.split('-');
+}
+
 function getKeywords(tokens: Token[]): string[] {
   const keywords = tokens
     .filter((token) => !isOneOf(token, FUNCTION_WORDS) && parseNumber(token.text) === null)
-    .map((token) =>
-      token.kind === 'noun' ? token.noun.family : token.lowerText.replace(/s$/, ''),
-    );
+    .flatMap((token) => (token.kind === 'noun' ? token.noun.family : splitIntoStems(token)));
   return [...new Set(keywords)];
 }
 

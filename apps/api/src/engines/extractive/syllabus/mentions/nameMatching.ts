@@ -21,7 +21,7 @@ export function isFinalExam(name: ItemName): boolean {
 export function isInstanceOf(name: ItemName, general: ItemName): boolean {
   if (name.type !== general.type) return false;
   if (general.number !== null && general.number !== name.number) return false;
-  const keywords = getDistinctiveKeywords(name);
+  const keywords = name.type === 'exam' ? [getExamKind(name)] : name.keywords;
   return getDistinctiveKeywords(general).every((keyword) => keywords.includes(keyword));
 }
 

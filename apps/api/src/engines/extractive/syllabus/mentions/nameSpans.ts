@@ -32,13 +32,15 @@ function isContentWord(token: Token): boolean {
 }
 
 function canBeTitle(phrase: Token[]): boolean {
+  const isAboutWork = phrase[0]?.kind === 'noun' && phrase[0].noun.role === 'work';
   return (
     phrase.length <= MAX_TITLE_WORD_COUNT &&
     omitWords(phrase, GENERIC_WORDS, READING_WORDS, RELEASE_WORDS).some(
       (token) => isContentWord(token) && token.text.length > 1,
     ) &&
     !isOneOf(phrase[0], READING_WORDS, PLACEHOLDER_WORDS) &&
-    !hasOneOf(phrase, PROSE_WORDS, ADMINISTRATIVE_WORDS, NEGATIONS)
+    !hasOneOf(phrase, PROSE_WORDS, NEGATIONS) &&
+    (isAboutWork || !hasOneOf(phrase, ADMINISTRATIVE_WORDS))
   );
 }
 

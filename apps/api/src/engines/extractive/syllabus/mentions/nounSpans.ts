@@ -16,6 +16,7 @@ import {
   REFERRING_PREFIXES,
   RELEASE_WORDS,
   SECTION_WORDS,
+  STAGE_WORDS,
   TITLE_PREPOSITIONS,
 } from '../vocabulary/words';
 
@@ -92,6 +93,12 @@ export function findNounSpans(tokens: Token[]): Span[] {
     const span = spans.at(-1);
     const isPartNumber = isOneOf(tokens[index - 1], PART_WORDS) && parseNumber(token.text) !== null;
     if (isPartNumber && span?.end === index - 1) span.end = index + 1;
+    if (
+      span?.end === index &&
+      previousNoun?.noun.type === 'assignment' &&
+      isOneOf(token, STAGE_WORDS)
+    )
+      span.end = index + 1;
     if (token.kind !== 'noun') continue;
 
     const gap = tokens.slice(span?.end ?? 0, index);

@@ -53,9 +53,10 @@ function isReference(mention: Mention): boolean {
   const { name, after } = mention;
   const prefix = getPrefix(mention);
   const hasSuffix = isOneOf(after[0], REFERRING_SUFFIXES);
-  if (hasOneOf(prefix, NEGATIONS) || (hasSuffix && name.type !== 'assignment')) return true;
-  const hasDueDate = hasKind(after, 'due') && hasKind(after, 'date', 'weekday');
-  if (hasDueDate || hasKind(after, 'percent')) return false;
+  if (hasOneOf(prefix, NEGATIONS)) return true;
+  if (hasKind(after, 'percent')) return false;
+  if (hasSuffix && name.type !== 'assignment') return true;
+  if (hasKind(after, 'due') && hasKind(after, 'date', 'weekday')) return false;
   return hasOneOf(prefix, REFERRING_PREFIXES) || hasSuffix;
 }
 
@@ -73,6 +74,12 @@ function isDescription({ name, before }: Mention, { name: previous }: Mention): 
   return isSpecificName(previous) && name.type === previous.type;
 }
 
+/** True for the second name in "review of the homework and quiz". */
+function isBareConjunct({ name, before, after }: Mention): boolean {
+  const links = omitWords(before, DETERMINERS).map((token) => token.lowerText);
+  return links.join() === 'and' && !isSpecificName(name) && after.length === 0;
+}
+
 /** Every entry under a label such as "Due" names an item, whatever its words. */
 function findLabelledSpans(sentence: Token[], { label }: Line): Span[] {
   const listsOnlyItems =
@@ -86,10 +93,16 @@ function findLabelledSpans(sentence: Token[], { label }: Line): Span[] {
 export function findSentenceMentions(sentence: Token[], line: Line): Mention[] {
   const nameSpans = findNameSpans(sentence);
   const spans = nameSpans.length > 0 ? nameSpans : findLabelledSpans(sentence, line);
-  const isIndependent = createMentions(spans, sentence, line).map((mention, index, mentions) => {
-    const previous = mentions[index - 1];
-    return !isReference(mention) && !(previous && isDescription(mention, previous));
-  });
+  const isIndependent: boolean[] = [];
+  let previous: Mention | undefined;
+  for (const mention of createMentions(spans, sentence, line)) {
+    const isDependent =
+      isReference(mention) ||
+      (previous !== undefined && isDescription(mention, previous)) ||
+      (isIndependent.at(-1) === false && isBareConjunct(mention));
+    isIndependent.push(!isDependent);
+    previous = mention;
+  }
   return createMentions(
     spans.filter((_, index) => isIndependent[index]),
     sentence,

@@ -25,6 +25,9 @@ const LEADING_DIGIT = /^\d/;
 const PLAIN_NUMBER = /^\d\d?(?:\.\d\d?)?$/;
 const DATE_WITHOUT_SLASH = /^(\p{L}{1,9}[.,]? )?(\d\d?)[-.](\d\d?)\.?$/u;
 const LEADING_ITEM_NUMBER = /^(?:#\d|(?:\d\d?|[IV]{1,3})(?:$|:| \(| [Dd]ue))/;
+/** "Ch. 2: #4, 9" or "2.1: 4, 9". */
+const PROBLEM_LIST =
+  /^(?:(?:ch|chapter|sec|section|pp?|page|§)\.? ?\d{1,3}|\d\d?\.\d\d?)[\d.]{0,3}(?::|,? #)[ #]{0,3}\d/i;
 
 export interface Column {
   label: string;
@@ -32,6 +35,8 @@ export interface Column {
   weekday: number | null;
   /** The item that the column's numbers count, as in "Homework". */
   itemNoun: string | null;
+  /** True if the table gives due dates, in this column or in another. */
+  hasDueDates: boolean;
 }
 
 function hasValue(tokens: Token[]): boolean {
@@ -47,8 +52,10 @@ export function parseHeader(row: string[], context: DateContext): Column[] | nul
     .map((label) => ({ label, tokens: tokenize(label, context) }));
   if (cells.some((cell) => hasValue(cell.tokens))) return null;
 
+  const hasDueDates = cells.some(({ label }) => DUE_LABEL.test(label));
   const columns = cells.map(({ label, tokens }) => ({
     label,
+    hasDueDates,
     weekday: findToken(tokens, 'weekday')?.weekday ?? null,
     itemNoun: findToken(tokens, 'noun')?.singular ?? null,
   }));
@@ -62,12 +69,13 @@ export function parseHeader(row: string[], context: DateContext): Column[] | nul
 }
 
 /** Rewrites a bare value as its header explains it: "3" under "Week" becomes "Week 3". */
-export function applyHeader(text: string, { label, itemNoun }: Column): string {
+export function applyHeader(text: string, { label, itemNoun, hasDueDates }: Column): string {
   if (DATE_LABEL.test(label)) return text.replace(DATE_WITHOUT_SLASH, '$1$2/$3');
   if (WEEK_LABEL.test(label) && PLAIN_NUMBER.test(text)) return `Week ${text}`;
   if (WEIGHT_LABEL.test(label) && PLAIN_NUMBER.test(text)) return `${text}%`;
-  const isItemNumber = LEADING_ITEM_NUMBER.test(text) && !READING_LABEL.test(label);
-  return itemNoun !== null && isItemNumber ? `${itemNoun} ${text}` : text;
+  if (itemNoun === null || READING_LABEL.test(label)) return text;
+  if (hasDueDates && PROBLEM_LIST.test(text)) return itemNoun;
+  return LEADING_ITEM_NUMBER.test(text) ? `${itemNoun} ${text}` : text;
 }
 
 /** True for a table with one item a column: the names in its first row, and their dates below. */

@@ -53,6 +53,18 @@ function findDateCell(cells: DatedCell[]): DatedCell | undefined {
   return dateCell;
 }
 
+/** True for a row whose dates apply to the cells below them, as in a calendar grid. */
+function isGridDateRow(cells: DatedCell[]): boolean {
+  const dayCells = cells.filter((cell) =>
+    cell.periods.some((period) => period && countDays(period) === 1),
+  );
+  if (dayCells.filter((cell) => cell.weekday !== null).length > 1) return true;
+  const dateCells = dayCells.filter(
+    (cell) => cell.label === '' && hasKind(getCellTokens(cell), 'date'),
+  );
+  return dateCells.length > 1 && cells.every((cell) => cell.paragraphs.every(isOnlyPeriod));
+}
+
 /** In "Date | Topic | Date | Topic", the second date applies to the cells after it. */
 function findSideBySidePeriod(cellsAfterRowDate: DatedCell[]): Period | null {
   const dateCell = cellsAfterRowDate.findLast(
@@ -137,7 +149,6 @@ export class TableReader {
     if (dateCell) {
       this.rowPeriod = getCellPeriod(dateCell);
       this.dateColumnIndex = cells.indexOf(dateCell);
-      this.gridPeriods = [];
       return;
     }
     const keyCells = cells.slice(0, this.dateColumnIndex + 1);
@@ -145,11 +156,22 @@ export class TableReader {
     if (!isMergedWithRowAbove) this.rowPeriod = null;
   }
 
-  private readColumnPeriod(cell: DatedCell, columnIndex: number): Period | null {
-    if (cell.weekday === null) return this.rowPeriod;
-    const periodAbove = this.gridPeriods[columnIndex];
-    this.gridPeriods[columnIndex] = getCellPeriod(cell) ?? periodAbove ?? null;
-    return periodAbove ?? (this.rowPeriod && selectWeekday(this.rowPeriod, cell.weekday));
+  private updateGridPeriods(cells: DatedCell[], dateCell: DatedCell | undefined): void {
+    if (isGridDateRow(cells)) this.gridPeriods = cells.map(getCellPeriod);
+    else if (dateCell && hasKind(getCellTokens(dateCell), 'date')) this.gridPeriods = [];
+  }
+
+  private getColumnPeriod(
+    cells: DatedCell[],
+    { weekday }: Cell,
+    columnIndex: number,
+  ): Period | null {
+    const { rowPeriod } = this;
+    return (
+      this.gridPeriods[columnIndex] ??
+      findSideBySidePeriod(cells.slice(this.dateColumnIndex + 1, columnIndex)) ??
+      (rowPeriod && weekday !== null ? selectWeekday(rowPeriod, weekday) : rowPeriod)
+    );
   }
 
   private readRow(row: string[], passage: Passage, rowText: string): Line[] {
@@ -158,6 +180,7 @@ export class TableReader {
     );
     const dateCell = findDateCell(cells);
     this.updateRowPeriod(cells, dateCell);
+    this.updateGridPeriods(cells, dateCell);
     const meetingDays = listMeetingDays(dateCell);
     const rowFields = {
       passage,
@@ -169,9 +192,7 @@ export class TableReader {
 
     return cells.flatMap((cell, columnIndex) => {
       const isPaired = meetingDays.length > 1 && meetingDays.length === cell.paragraphs.length;
-      let period =
-        findSideBySidePeriod(cells.slice(this.dateColumnIndex + 1, columnIndex)) ??
-        this.readColumnPeriod(cell, columnIndex);
+      let period = this.getColumnPeriod(cells, cell, columnIndex);
       return cell.paragraphs.map(({ source, text, tokens }, index): Line => {
         period = cell.periods[index] ?? (isPaired ? meetingDays[index] : null) ?? period;
         const snippet = rowText.length <= MAX_ROW_SNIPPET_LENGTH ? rowText : source;

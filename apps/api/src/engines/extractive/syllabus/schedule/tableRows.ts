@@ -1,4 +1,5 @@
 import type { DateContext } from '../tokens/dates';
+import { splitSentences } from '../tokens/sentences';
 import { hasKind, isWordOrNoun, omitWords, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { ASSIGNMENT_LABEL, DUE_LABEL, READING_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
@@ -6,10 +7,9 @@ import { FUNCTION_WORDS, GENERIC_WORDS } from '../vocabulary/words';
 import { getEntryPrefix, omitEntryPrefix } from './periods';
 import { applyHeader, type Column } from './tableHeaders';
 
-const UNLABELLED_COLUMN: Column = { label: '', weekday: null, itemNoun: null };
-/** A date, a time and a room. */
-const MAX_ATTRIBUTE_COUNT = 3;
-const MAX_ATTRIBUTE_LENGTH = 200;
+const UNLABELLED_COLUMN: Column = { label: '', weekday: null, itemNoun: null, hasDueDates: false };
+const MAX_ATTRIBUTE_COUNT = 20;
+const MAX_ATTRIBUTES_LENGTH = 300;
 
 export interface CellParagraph {
   /** As printed. */
@@ -54,7 +54,7 @@ function parseCell(cellText: string, column: Column, context: DateContext): Cell
 /** Returns the texts of a cell that only gives the date, time or weight of an item in its row. */
 function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
   const tokens = getCellTokens(cell).filter((token) => token.kind !== 'punctuation');
-  const texts = cell.paragraphs.map((paragraph) => paragraph.text.slice(0, MAX_ATTRIBUTE_LENGTH));
+  const texts = cell.paragraphs.slice(0, MAX_ATTRIBUTE_COUNT).map((paragraph) => paragraph.text);
   const hasDay = hasKind(tokens, 'date', 'weekday', 'week', 'undated');
   const [firstToken] = omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS);
   if (!firstToken || isWordOrNoun(firstToken) || hasKind(tokens, 'noun')) return [];
@@ -65,7 +65,15 @@ function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
   const isRowDated = precedingCells.some((other) =>
     hasKind(getEntryPrefix(getCellTokens(other)), 'date'),
   );
-  return isRowDated || cell.weekday !== null || RELEASE_LABEL.test(cell.label) ? [] : texts;
+  const isWeekdayCell = tokens.every((token) => token.kind === 'weekday');
+  return isRowDated || isWeekdayCell || cell.weekday !== null || RELEASE_LABEL.test(cell.label)
+    ? []
+    : texts;
+}
+
+function startsWithNumberedWork(cell: Cell): boolean {
+  const [token] = getCellTokens(cell);
+  return token?.kind === 'noun' && token.noun.role === 'work' && token.number !== null;
 }
 
 function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined {
@@ -78,6 +86,10 @@ function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined 
 
   // In a table of assessments, the first cell names the item and the others describe it.
   const titleCell = namedCells[0] === precedingCells[0] ? namedCells[0] : undefined;
+  const numberedCell = isDue
+    ? namedCells.filter(startsWithNumberedWork).at(titleCell ? 0 : -1)
+    : undefined;
+  if (numberedCell) return numberedCell;
   if (titleCell && hasNoun(titleCell)) return titleCell;
   return (
     namedCells.find(isItemColumn) ??
@@ -85,15 +97,23 @@ function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined 
   );
 }
 
+/** Omits the instructions after an item's name, which would separate it from its due date. */
+function omitInstructions({ text, tokens }: CellParagraph): string {
+  const [sentence = []] = splitSentences(tokens);
+  return hasKind(tokens.slice(sentence.length), 'noun', 'date')
+    ? text
+    : text.slice(0, sentence.at(-1)?.end);
+}
+
 /** Pairs the paragraphs of both cells if their counts are equal. */
 function appendAttributes(cell: Cell, attributeTexts: string[], context: DateContext): void {
   const isPaired = cell.paragraphs.length === attributeTexts.length;
   for (const [index, paragraph] of cell.paragraphs.entries()) {
-    const texts = isPaired
-      ? attributeTexts.slice(index, index + 1)
-      : attributeTexts.slice(0, MAX_ATTRIBUTE_COUNT);
-    const separator = DUE_LABEL.test(texts[0] ?? '') ? ' ' : ', ';
-    paragraph.text += separator + texts.join(', ');
+    const texts = isPaired ? attributeTexts.slice(index, index + 1) : attributeTexts;
+    const attributes = texts.join(', ').slice(0, MAX_ATTRIBUTES_LENGTH);
+    paragraph.text = DUE_LABEL.test(texts[0] ?? '')
+      ? `${omitInstructions(paragraph)} ${attributes}`
+      : `${paragraph.text}, ${attributes}`;
     paragraph.tokens = tokenize(paragraph.text, context);
   }
 }

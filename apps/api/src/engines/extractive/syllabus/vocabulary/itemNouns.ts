@@ -27,7 +27,12 @@ function defineAssignments(role: ItemNoun['role'], families: string): ItemNoun[]
 export const ITEM_NOUNS: ItemNoun[] = [
   { family: 'exam', spellings: 'examination|test', type: 'exam', role: 'event', isAmbiguous: true },
   { family: 'exam', spellings: 'exam', type: 'exam', role: 'event' },
-  { family: 'midterm', spellings: 'mid[- ]?term|prelim|mid-?sem', type: 'exam', role: 'event' },
+  {
+    family: 'midterm',
+    spellings: 'mid[- ]?term|prelim|mid-?sem|mt(?= ?#?[1-4]\\b)',
+    type: 'exam',
+    role: 'event',
+  },
 
   { family: 'final', spellings: 'final', type: 'exam', role: 'event', isAmbiguous: true },
   { family: 'practical', spellings: 'lab practical', type: 'exam', role: 'event' },
@@ -52,6 +57,7 @@ export const ITEM_NOUNS: ItemNoun[] = [
     type: 'assignment',
     role: 'work',
   },
+  { family: 'project', spellings: 'project|proj\\.?(?= ?#?\\d)', type: 'assignment', role: 'work' },
   { family: 'write-up', spellings: 'write-?up', type: 'assignment', role: 'work' },
   { family: 'précis', spellings: 'pr[eé]cis', type: 'assignment', role: 'work' },
   {
@@ -65,7 +71,7 @@ export const ITEM_NOUNS: ItemNoun[] = [
   { family: 'case study', spellings: 'case study', type: 'assignment', role: 'activity' },
   ...defineAssignments(
     'work',
-    'paper essay project report portfolio reflection response memo critique worksheet coursework',
+    'paper essay report portfolio reflection response memo critique worksheet coursework',
   ),
   ...defineAssignments(
     'stage',

@@ -4,6 +4,7 @@ export const DUE_PHRASES = [
   'due(?! (?:process|diligence|course))(?! to (?!me|us|canvas|blackboard|moodle|gradescope))(?: dates?)?',
   'deadlines?',
   'closes',
+  '(?<=^)deliverables?(?=:)',
   'no later than',
   '(?:submitted|uploaded|(?:turned|handed) in)(?= (?:by|on|before|no later|online|electronically|via|through|in class))',
   'submission(?! (?!on|by|due|date|deadline)[a-z])',

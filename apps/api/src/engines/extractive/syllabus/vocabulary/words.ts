@@ -19,7 +19,7 @@ export const MODIFIERS = createWordSet(
   individual student class in-class take-home takehome online oral written writing reading
   programming coding computer design capstone comprehensive cumulative unit chapter module weekly
   hour hourly lecture laboratory middle mid-semester midsemester semester end-of-term annotated rough
-  revised full complete preliminary initial formal case policy position reaction map syllabus required optional mandatory regular evening`,
+  revised full preliminary initial formal case policy position reaction map syllabus required optional mandatory regular evening`,
 );
 
 export const DETERMINERS = createWordSet('the this your their a an each every all both any our my');
@@ -48,7 +48,7 @@ export const FUNCTION_WORDS = createWordSet(
   `and or but as at by in to from with without during after before since until than into via per
   no not also then now today tonight tomorrow these those its his her me us only other another next
   worth count counts counting account accounts contribute contributes constitutes plus take
-  reminder note following last electronically bring`,
+  reminder note following last electronically bring complete finish write through throughout either`,
 );
 
 /** Before a noun: the item does not exist, or is not the graded one. */
@@ -75,7 +75,7 @@ export const REFERRING_PREFIXES = createWordSet(
 
 /** After a noun or before a date: the item is handed out or back, which is not a deadline. */
 export const RELEASE_WORDS = createWordSet(
-  `out assigned distributed posted released available open opens begin begins starts returned back graded
+  `out assigned distributed posted release released available open opens begin begins starts returned back graded
   introduced announced discussed issued launched cancelled canceled updated`,
 );
 
@@ -112,7 +112,8 @@ export const SAME_DAY_WORDS = createWordSet('today tonight');
 /** Words that name no item on their own. */
 export const GENERIC_WORDS = createWordSet(
   `date dates day days time times item items work important key tentative schedule total course
-  grade grades grading weight weighting value overall class topic topics week official original new what's what’s everything`,
+  grade grades grading weight weighting value overall class topic topics week official original new what's what’s everything
+  points varies various ongoing location canvas blackboard moodle gradescope brightspace email`,
 );
 
 /** A percentage in a sentence with one of these words is not a weight. */
@@ -147,7 +148,7 @@ export const SINGLE_ITEM_FAMILIES = createWordSet(
 );
 
 export const READING_WORDS = createWordSet(
-  'read readings chapter chapters ch chs chap section sections pp pages watch listen',
+  'read readings chapter chapters ch chs chap section sections sec p pp page pages problems watch listen',
 );
 
 /** After "test" or "final": the phrase is a topic, as in "test of independence". */
@@ -159,6 +160,9 @@ export const ENUMERATION_WORDS = createWordSet('dates second another other');
 /** With a number, these words continue a name, as in "Project Phase 2". */
 export const PART_WORDS = createWordSet('part phase step stage entry');
 
+/** These words continue a name, as in "paper topic". */
+export const STAGE_WORDS = createWordSet('topic plan pitch thesis signup sign-up');
+
 export const SCHEDULING_WORDS = createWordSet('held given scheduled place tentatively set');
 export const BREAK_WORDS = createWordSet('break holiday recess vacation thanksgiving');
 
@@ -167,3 +171,8 @@ export const GENERIC_FAMILIES = createWordSet('assignment exam');
 
 /** Families that a syllabus uses interchangeably. */
 export const ROUTINE_WORK_FAMILIES = new Set(['homework', 'assignment', 'problem set']);
+
+export const MAJOR_WORK_FAMILIES = createWordSet('paper essay project');
+
+/** Families whose numbered entries are class sessions, as in "Lab 3 (Sep 14)". */
+export const SESSION_FAMILIES = createWordSet('lab discussion activity');
