@@ -81,6 +81,7 @@ CREATE TABLE `items` (
 --> statement-breakpoint
 CREATE INDEX `itemsByClass` ON `items` (`classId`,`status`,`dueAt`);--> statement-breakpoint
 CREATE INDEX `itemsByDueAt` ON `items` (`dueAt`);--> statement-breakpoint
+CREATE INDEX `openItemsByDueAt` ON `items` (`dueAt`,`classId`) WHERE status <> 'done';--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

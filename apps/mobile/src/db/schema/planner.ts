@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { ItemStatus, ItemType, Meeting } from '../../api/generatedApi';
 import { classChildColumns, syncedColumns } from '../columns';
@@ -50,6 +51,9 @@ export const items = sqliteTable(
   (table) => [
     index('itemsByClass').on(table.classId, table.status, table.dueAt),
     index('itemsByDueAt').on(table.dueAt),
+    index('openItemsByDueAt')
+      .on(table.dueAt, table.classId)
+      .where(sql`status <> 'done'`),
   ],
 );
 

@@ -1,0 +1,90 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import School from 'lucide-react-native/icons/school';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { layout } from '../../components/layout';
+import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
+import { TextButton } from '../../components/TextButton';
+import type { ClassRecord } from '../../db/records';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useClock } from '../../store/ClockContext';
+import { SPACING } from '../../theme/tokens';
+import { getClassLabel } from '../classes/classes.rules';
+import { getAdjacentDate } from './calendar.rules';
+import type { CalendarViewProps } from './useCalendarSelection';
+
+/** The class filter, and the buttons that page through the calendar. */
+export function CalendarToolbar({
+  classRecords,
+  selection: { view, date, classId },
+  onSelect,
+}: CalendarViewProps & { classRecords: ClassRecord[] }): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useClock();
+  const [isFilterVisible, setIsFilterVisible] = useState(false);
+  const selectedClass = classRecords.find(({ id }) => id === classId);
+  const period = view === 'month' ? 'month' : 'week';
+  const selectDate = (newDate: string): void => onSelect({ date: newDate, backlogGroup: null });
+
+  const filterOptions: SheetOption[] = [
+    {
+      title: t('calendar.filter.allClasses'),
+      leading: <IconTile icon={LibraryBig} />,
+      isChecked: classId === null,
+      onSelect: () => onSelect({ classId: null }),
+    },
+    ...classRecords.map(({ id, name, code, color, isActive }) => ({
+      title: name,
+      subtitle: joinDetails(code, !isActive && t('classes.readOnly.title')) || undefined,
+      leading: <IconTile icon={School} color={color} />,
+      isChecked: id === classId,
+      onSelect: () => onSelect({ classId: id }),
+    })),
+  ];
+
+  return (
+    <>
+      <View style={[layout.rowBetween, styles.toolbar]}>
+        <Chip
+          label={selectedClass ? getClassLabel(selectedClass) : t('calendar.filter.allClasses')}
+          color={selectedClass?.color}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsFilterVisible(true)}
+        />
+        <View style={styles.pager}>
+          <IconButton
+            icon={ChevronLeft}
+            variant="plain"
+            label={t(`calendar.previous.${period}`)}
+            onPress={() => selectDate(getAdjacentDate(view, date, -1, today))}
+          />
+          <TextButton label={t('common.today')} onPress={() => selectDate(today)} />
+          <IconButton
+            icon={ChevronRight}
+            variant="plain"
+            label={t(`calendar.next.${period}`)}
+            onPress={() => selectDate(getAdjacentDate(view, date, 1, today))}
+          />
+        </View>
+      </View>
+      <OptionSheet
+        isVisible={isFilterVisible}
+        title={t('calendar.filter.title')}
+        options={filterOptions}
+        onClose={() => setIsFilterVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingVertical: SPACING.xs },
+  pager: { flexDirection: 'row' },
+});

@@ -1,0 +1,109 @@
+import { DAY_MINUTES, getMinuteOfDay } from '../../lib/time';
+import type { CalendarEntry } from './calendar.rules';
+
+/** The length of a deadline's tile, and the least that can be read and pressed. */
+const MIN_TILE_MINUTES = 45;
+/** A day's column is too narrow for more tiles side by side. */
+const MAX_COLUMN_COUNT = 2;
+
+interface Interval {
+  startMinute: number;
+  endMinute: number;
+}
+
+interface EntryInterval extends Interval {
+  entry: CalendarEntry;
+}
+
+export interface GridTile extends Interval {
+  /** More than one if they did not fit side by side. */
+  entries: CalendarEntry[];
+  columnIndex: number;
+  columnCount: number;
+}
+
+export interface DayLayout {
+  /** Deadlines at the end of the day, which are shown above the grid. */
+  endOfDayEntries: CalendarEntry[];
+  tiles: GridTile[];
+}
+
+function isDueAtEndOfDay({ kind, time }: CalendarEntry): boolean {
+  return kind === 'item' && getMinuteOfDay(time) + MIN_TILE_MINUTES > DAY_MINUTES;
+}
+
+/** An exam or quiz at the start of its class's meeting replaces that meeting's tile. */
+function replacesMeeting(entry: CalendarEntry, meeting: CalendarEntry): boolean {
+  return (
+    entry.kind === 'item' &&
+    (entry.item.type === 'exam' || entry.item.type === 'quiz') &&
+    meeting.kind === 'meeting' &&
+    meeting.classRecord.id === entry.classRecord.id &&
+    meeting.time === entry.time
+  );
+}
+
+function getInterval(entry: CalendarEntry): Interval {
+  const startMinute = Math.min(getMinuteOfDay(entry.time), DAY_MINUTES - MIN_TILE_MINUTES);
+  const endMinute = entry.kind === 'item' ? startMinute : getMinuteOfDay(entry.endTime);
+  return { startMinute, endMinute: Math.max(endMinute, startMinute + MIN_TILE_MINUTES) };
+}
+
+function getLatestEnd(intervals: Interval[]): number {
+  return Math.max(...intervals.map(({ endMinute }) => endMinute));
+}
+
+/** Splits `intervals`, which are sorted by start, into groups that are connected by overlaps. */
+function groupOverlaps(intervals: EntryInterval[]): EntryInterval[][] {
+  const groups: EntryInterval[][] = [];
+  for (const interval of intervals) {
+    const group = groups.at(-1);
+    if (group && interval.startMinute < getLatestEnd(group)) group.push(interval);
+    else groups.push([interval]);
+  }
+  return groups;
+}
+
+function createTile(
+  intervals: EntryInterval[],
+  columnIndex: number,
+  columnCount: number,
+): GridTile {
+  return {
+    entries: intervals.map(({ entry }) => entry),
+    startMinute: Math.min(...intervals.map(({ startMinute }) => startMinute)),
+    endMinute: getLatestEnd(intervals),
+    columnIndex,
+    columnCount,
+  };
+}
+
+function layOutGroup(group: EntryInterval[]): GridTile[] {
+  const columns: EntryInterval[][] = [];
+  for (const interval of group) {
+    const freeColumn = columns.find((column) => getLatestEnd(column) <= interval.startMinute);
+    if (freeColumn) freeColumn.push(interval);
+    else columns.push([interval]);
+  }
+  const columnCount = Math.min(columns.length, MAX_COLUMN_COUNT);
+  const overflow = columns.length > columnCount ? columns.splice(columnCount - 1).flat() : null;
+  const tiles = columns.flatMap((column, columnIndex) =>
+    column.map((interval) => createTile([interval], columnIndex, columnCount)),
+  );
+  return overflow ? [...tiles, createTile(overflow, columnCount - 1, columnCount)] : tiles;
+}
+
+/** `entries` are one day's, in chronological order. */
+export function layOutDay(entries: CalendarEntry[]): DayLayout {
+  const timedEntries = entries.filter((entry) => !isDueAtEndOfDay(entry));
+  const intervals = timedEntries
+    .filter((entry) => !timedEntries.some((other) => replacesMeeting(other, entry)))
+    .map((entry) => ({
+      entry,
+      ...getInterval(timedEntries.find((other) => replacesMeeting(entry, other)) ?? entry),
+    }));
+  return {
+    endOfDayEntries: entries.filter(isDueAtEndOfDay),
+    tiles: groupOverlaps(intervals).flatMap(layOutGroup),
+  };
+}
