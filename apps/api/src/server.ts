@@ -9,7 +9,8 @@ import { createWorkerPools } from './documents/workers/workerPools';
 import { startJobQueue } from './jobs/jobQueue';
 import { healthRoutes } from './modules/health/health.routes';
 import { createJobHandlers, ROUTES } from './modules/registry';
-import { createFileStore } from './storage/fileStore';
+import { createDiskStore } from './storage/diskStore';
+import { createS3Store } from './storage/s3Store';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 /** Long enough for a 50 MB upload at 250 kbit/s. Node's default is 5 minutes. */
@@ -30,7 +31,9 @@ export async function startServer(
   const { logger } = adapters;
   const database = connectDatabase(config.DATABASE_URL, logger);
   const jobQueue = await startJobQueue(config.DATABASE_URL, adapters);
-  const fileStore = await createFileStore(config);
+  const fileStore = config.S3_BUCKET
+    ? await createS3Store(config.S3_BUCKET, config)
+    : createDiskStore(config.STORAGE_DIRECTORY);
   const workerPools = createWorkerPools(config);
   const dependencies = { ...adapters, config, database, jobQueue, fileStore, workerPools };
 

@@ -18,7 +18,7 @@ async function parseDocument(bytes: Uint8Array, format: FileFormat): Promise<Ext
     case 'pptx':
       return { blocks: await parsePptx(bytes), scannedPageNumbers: [] };
     case 'txt':
-      return { blocks: parseText(decodeText(bytes)), scannedPageNumbers: [] };
+      return { blocks: parseText(decodeText(bytes) ?? ''), scannedPageNumbers: [] };
     default:
       throw new DocumentError('file_unsupported', `Format ${format} has no text layer`);
   }

@@ -60,13 +60,17 @@ export async function rotatePage(image: PageImage, degrees: number): Promise<Pag
   return convertToPageImage(openPageImage(image).rotate(degrees, { background: 'white' }));
 }
 
+function getThumbnailLength(length: number): number {
+  return Math.max(BACKGROUND_WINDOW_PIXELS, Math.ceil(length / BACKGROUND_REDUCTION));
+}
+
 /** Returns dark text on white: dividing by the local background level removes shadows and fills. */
 export async function flattenLighting({ pixels, width, height }: PageImage): Promise<PageImage> {
   const darkTextPixels = hasLightText(pixels) ? pixels.map((level) => 255 - level) : pixels;
   const thumbnail = await convertToPageImage(
     openPageImage({ pixels: darkTextPixels, width, height }).resize(
-      Math.ceil(width / BACKGROUND_REDUCTION),
-      Math.ceil(height / BACKGROUND_REDUCTION),
+      getThumbnailLength(width),
+      getThumbnailLength(height),
       { fit: 'fill', kernel: 'nearest' },
     ),
   );

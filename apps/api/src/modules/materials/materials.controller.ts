@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import type { Request, Response } from 'express';
 import type { MaterialPartRow } from '../../db/schema/materials';
 import { FILE_FORMATS } from '../../documents/fileFormats';
@@ -5,6 +6,12 @@ import { ApiError } from '../../http/errors';
 import { sendStream } from '../../http/sendStream';
 import type { FileStore } from '../../storage/fileStore';
 import { assertNotTooLarge } from './materials.rules';
+
+/** A response on a connection without keep-alive closes it, which a client still sending misses. */
+async function discardBody(request: Request): Promise<void> {
+  request.resume();
+  if (request.get('Connection') === 'close') await Promise.allSettled([finished(request)]);
+}
 
 /** Yields the request body, and throws as soon as it is known to be over the size limit. */
 export async function* readUpload(request: Request): AsyncGenerator<Uint8Array> {
@@ -23,7 +30,7 @@ export async function* readUpload(request: Request): AsyncGenerator<Uint8Array> 
     if (error instanceof ApiError) throw error;
     throw new ApiError('invalid_request', `The connection closed after ${sizeBytes} bytes`);
   } finally {
-    request.resume();
+    await discardBody(request);
   }
 }
 

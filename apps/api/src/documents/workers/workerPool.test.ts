@@ -1,0 +1,46 @@
+import { truncate, writeFile } from 'node:fs/promises';
+import { expect, onTestFinished, test } from 'vitest';
+import { createEndlessFile, createTemporaryPath } from '../../../test/temporaryPaths';
+import { createWorkerPool } from './workerPool';
+
+function createPool(options = {}) {
+  const pool = createWorkerPool({
+    processCount: 1,
+    timeoutMs: 45_000,
+    maxMemoryBytes: 400 * 1024 ** 2,
+    priority: 0,
+    ...options,
+  });
+  onTestFinished(() => pool.stop());
+  return pool;
+}
+
+async function createTextFile(sizeBytes = 5) {
+  const filePath = createTemporaryPath();
+  await writeFile(filePath, 'Tides');
+  await truncate(filePath, sizeBytes);
+  return filePath;
+}
+
+test('fails a task that exceeds its timeout with too_complex', async () => {
+  const task = createPool({ timeoutMs: 500 }).runTask('inspectFile', createEndlessFile());
+
+  await expect(task).rejects.toMatchObject({
+    code: 'too_complex',
+    message: expect.stringContaining('timeoutMs 500'),
+  });
+});
+
+test('fails a task that exceeds its memory limit, and runs the task behind it', async () => {
+  const pool = createPool();
+  const filePaths = [await createTextFile(1900 * 1024 ** 2), await createTextFile()];
+
+  const results = await Promise.allSettled(
+    filePaths.map((filePath) => pool.runTask('inspectFile', filePath)),
+  );
+
+  expect(results).toMatchObject([
+    { reason: { code: 'too_complex', message: expect.stringContaining('maxMemoryBytes') } },
+    { value: 'txt' },
+  ]);
+});
