@@ -1,0 +1,96 @@
+import { addDays, getInstant, getStartOfDay, getWeekday } from '../../../lib/time';
+import {
+  getLength,
+  intersectIntervals,
+  parseEpochMinute,
+  subtractInterval,
+  type Interval,
+} from './intervals';
+import { listClassMeetings } from './meetings';
+import type { PlannerInput, StoredBlock } from './plannerTypes';
+
+/** Start times and lengths are multiples of this wherever the need and the capacity allow. */
+export const STEP_MINUTES = 15;
+const BREAK_MINUTES = 15;
+
+export function roundUpToStep(minutes: number): number {
+  return Math.ceil(minutes / STEP_MINUTES) * STEP_MINUTES;
+}
+
+function parseInterval({ start, end }: { start: string; end: string }): Interval {
+  return { start: parseEpochMinute(start), end: parseEpochMinute(end) };
+}
+
+/** Tracks one local day's free time and remaining capacity while the planner fills it. */
+export class DaySchedule {
+  /** The part of the weekday's available minutes that no block uses. */
+  capacityMinutes: number;
+  /** The minutes of the items that have been planned so far. */
+  loadMinutes = 0;
+  private freeIntervals: Interval[];
+  private usableRange: Interval;
+
+  constructor(
+    readonly date: string,
+    blocksByDate: Map<string, StoredBlock[]>,
+    { now, timeZone, preferences, classes }: PlannerInput,
+  ) {
+    const preferredStart = getInstant({ date, time: preferences.preferredStartTime }, timeZone);
+    const start = parseEpochMinute(getStartOfDay(date, timeZone));
+    const end = parseEpochMinute(getStartOfDay(addDays(date, 1), timeZone));
+    this.capacityMinutes = preferences.availableMinutes[getWeekday(date)] ?? 0;
+    this.usableRange = { start: parseEpochMinute(preferredStart), end };
+    // A block of the previous day can run past midnight.
+    const previousBlocks = blocksByDate.get(addDays(date, -1)) ?? [];
+    this.freeIntervals = [...listClassMeetings(classes, date, timeZone), ...previousBlocks]
+      .map(parseInterval)
+      .reduce(subtractInterval, [
+        { start: Math.max(start, roundUpToStep(parseEpochMinute(now) + 1)), end },
+      ]);
+    for (const block of blocksByDate.get(date) ?? []) this.reserveInterval(parseInterval(block));
+  }
+
+  /** The length of the longest block that still fits. */
+  getMaxLength(): number {
+    if (this.capacityMinutes <= 0) return 0;
+    const { start, end } = this.usableRange;
+    const longestGap = this.freeIntervals.reduce(
+      (length, gap) => Math.max(length, Math.min(gap.end, end) - Math.max(gap.start, start)),
+      0,
+    );
+    return Math.min(this.capacityMinutes, longestGap);
+  }
+
+  /** Reserves the earliest free interval of `minutes`, which must not exceed `getMaxLength()`. */
+  reserveBlock(minutes: number): Interval {
+    const gap = intersectIntervals(this.freeIntervals, this.usableRange).find(
+      (interval) => getLength(interval) >= minutes,
+    );
+    if (!gap) throw new RangeError(`minutes ${minutes} exceeds every gap on ${this.date}`);
+    const interval = { start: gap.start, end: gap.start + minutes };
+    this.reserveInterval(interval);
+    this.loadMinutes += minutes;
+    return interval;
+  }
+
+  /**
+   * Calls `planBlocks` with the usable time ending at `deadline`: first from the preferred start
+   * time, and then from now, for what did not fit.
+   */
+  planBeforeDeadline(deadline: number, planBlocks: () => void): void {
+    const defaultRange = this.usableRange;
+    for (const start of [defaultRange.start, -Infinity]) {
+      this.usableRange = { start, end: deadline };
+      planBlocks();
+    }
+    this.usableRange = defaultRange;
+  }
+
+  private reserveInterval(interval: Interval): void {
+    this.capacityMinutes -= getLength(interval);
+    this.freeIntervals = subtractInterval(this.freeIntervals, {
+      start: interval.start - BREAK_MINUTES,
+      end: interval.end + BREAK_MINUTES,
+    });
+  }
+}

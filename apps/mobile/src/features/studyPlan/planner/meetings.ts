@@ -1,0 +1,27 @@
+import { getInstant, getWeekday } from '../../../lib/time';
+import type { PlannerClass } from './plannerTypes';
+
+export interface ClassMeeting<ClassInput> {
+  classRecord: ClassInput;
+  start: string;
+  end: string;
+}
+
+export function listClassMeetings<ClassInput extends PlannerClass>(
+  classes: ClassInput[],
+  date: string,
+  timeZone: string,
+): ClassMeeting<ClassInput>[] {
+  const weekday = getWeekday(date);
+  return classes
+    .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
+    .flatMap((classRecord) =>
+      classRecord.meetings
+        .filter((meeting) => meeting.weekday === weekday)
+        .map(({ start, end }) => ({
+          classRecord,
+          start: getInstant({ date, time: start }, timeZone),
+          end: getInstant({ date, time: end }, timeZone),
+        })),
+    );
+}
