@@ -145,6 +145,7 @@ CREATE INDEX `cardsByStudySet` ON `cards` (`studySetId`,`firstReviewedAt`,`dueAt
 CREATE INDEX `cardsByDueAt` ON `cards` (`classId`,`dueAt`,`firstReviewedAt`) WHERE "cards"."firstReviewedAt" is not null;--> statement-breakpoint
 CREATE INDEX `cardsByFirstReview` ON `cards` (`classId`,`firstReviewedAt`);--> statement-breakpoint
 CREATE INDEX `cardsByTopic` ON `cards` (`topicId`);--> statement-breakpoint
+CREATE INDEX `cardsByMaterial` ON `cards` (`classId`,citation ->> 'materialId',`topicId`);--> statement-breakpoint
 CREATE TABLE `questions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -162,6 +163,7 @@ CREATE TABLE `questions` (
 --> statement-breakpoint
 CREATE INDEX `questionsByStudySet` ON `questions` (`studySetId`);--> statement-breakpoint
 CREATE INDEX `questionsByTopic` ON `questions` (`topicId`);--> statement-breakpoint
+CREATE INDEX `questionsByMaterial` ON `questions` (`classId`,citation ->> 'materialId',`topicId`);--> statement-breakpoint
 CREATE TABLE `studySessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -173,6 +175,7 @@ CREATE TABLE `studySessions` (
 );
 --> statement-breakpoint
 CREATE INDEX `studySessionsByStart` ON `studySessions` (`startedAt`);--> statement-breakpoint
+CREATE INDEX `studySessionsByStudySet` ON `studySessions` (`studySetId`,`scorePct`);--> statement-breakpoint
 CREATE TABLE `studySets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

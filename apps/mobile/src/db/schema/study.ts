@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type {
   CardGrade,
@@ -60,6 +60,7 @@ export const cards = sqliteTable(
       .where(isNotNull(table.firstReviewedAt)),
     index('cardsByFirstReview').on(table.classId, table.firstReviewedAt),
     index('cardsByTopic').on(table.topicId),
+    index('cardsByMaterial').on(table.classId, sql`citation ->> 'materialId'`, table.topicId),
   ],
 );
 
@@ -76,6 +77,7 @@ export const questions = sqliteTable(
   (table) => [
     index('questionsByStudySet').on(table.studySetId),
     index('questionsByTopic').on(table.topicId),
+    index('questionsByMaterial').on(table.classId, sql`citation ->> 'materialId'`, table.topicId),
   ],
 );
 
@@ -102,5 +104,8 @@ export const studySessions = sqliteTable(
     durationSec: integer().notNull(),
     scorePct: real(),
   },
-  (table) => [index('studySessionsByStart').on(table.startedAt)],
+  (table) => [
+    index('studySessionsByStart').on(table.startedAt),
+    index('studySessionsByStudySet').on(table.studySetId, table.scorePct),
+  ],
 );

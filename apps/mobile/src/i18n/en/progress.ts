@@ -5,7 +5,7 @@ export const progress = {
   practiceTopics: 'Practice these',
   streak: '{{count}}-day streak',
   mastery: 'Mastery',
-  classMastery: '{{name}} mastery',
+  topicScore: '{{correctCount}} of {{totalCount}}',
   drill: 'Drill weak topics',
   minutes: {
     title: 'Study minutes by week',

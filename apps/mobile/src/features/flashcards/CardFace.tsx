@@ -1,0 +1,129 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
+import { Typography } from '../../components/Typography';
+import type { ClassRecord } from '../../db/records';
+import { createThemedStyles } from '../../theme/theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { getClassLabel } from '../classes/classes.rules';
+import { CitationChip } from '../materials/CitationChip';
+import { PromptText } from '../studySets/PromptText';
+import type { StudyCard } from './round.rules';
+
+interface CardFaceProps {
+  side: 'front' | 'back';
+  card: StudyCard;
+  classRecord: ClassRecord | undefined;
+  /** False while the face is turned away, which removes its controls from the focus order. */
+  isInteractive: boolean;
+  onFlip: () => void;
+  onAdd: () => void;
+  onEdit: () => void;
+}
+
+export function CardFace({
+  side,
+  card,
+  classRecord,
+  isInteractive,
+  onFlip,
+  onAdd,
+  onEdit,
+}: CardFaceProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.topic}>
+          {card.topicName ? <Badge label={card.topicName} tone="primary" /> : null}
+        </View>
+        {isInteractive && (
+          <>
+            <IconButton
+              icon={Plus}
+              variant="plain"
+              label={t('flashcards.editor.add')}
+              onPress={onAdd}
+            />
+            <IconButton
+              icon={Pencil}
+              variant="plain"
+              label={t('flashcards.editor.edit')}
+              onPress={onEdit}
+            />
+          </>
+        )}
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        contentContainerStyle={styles.scrollContent}
+      >
+        <Pressable
+          role="button"
+          aria-label={card[side]}
+          accessibilityHint={t('flashcards.flipHint')}
+          disabled={!isInteractive}
+          onPress={onFlip}
+          style={styles.body}
+        >
+          {side === 'back' && (
+            <>
+              <Typography color="textSecondary" isCentered numberOfLines={4}>
+                {card.front}
+              </Typography>
+              <View style={styles.divider} />
+            </>
+          )}
+          <PromptText text={card[side]} isCentered />
+        </Pressable>
+      </ScrollView>
+      <View style={[layout.center, styles.footer]}>
+        {side === 'front' && classRecord && (
+          <Badge label={getClassLabel(classRecord)} color={classRecord.color} />
+        )}
+        {side === 'back' && isInteractive && card.citation && (
+          <CitationChip citation={card.citation} tone="neutral" />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    marginTop: SPACING.md,
+    paddingLeft: SPACING.screen,
+    paddingRight: SPACING.sm,
+  },
+  topic: { flex: 1, alignItems: 'flex-start' },
+  scrollContent: { flexGrow: 1 },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: SPACING.sm,
+  },
+  divider: {
+    alignSelf: 'center',
+    width: 44,
+    height: 2,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.border,
+  },
+  footer: {
+    minHeight: TOUCH_TARGET_SIZE,
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.screen,
+  },
+}));

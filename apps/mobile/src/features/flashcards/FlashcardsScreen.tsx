@@ -1,0 +1,41 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useId, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { QueryFallbackScreen } from '../../components/QueryFallback';
+import { useClock } from '../../store/ClockContext';
+import { CardPlayer } from './CardPlayer';
+import { useCardScope } from './flashcardRoutes';
+import { useListRoundCardsQuery } from './flashcards.endpoints';
+import type { StudyCard, Turn } from './round.rules';
+import { RoundSummary } from './RoundSummary';
+import { useRound } from './useRound';
+
+function RoundView({ cards, mode }: { cards: StudyCard[]; mode: Turn['mode'] }): ReactNode {
+  const { t } = useTranslation();
+  const controller = useRound(cards, mode);
+  const { round, undoReview } = controller;
+  const [turn] = round.queue;
+  const undoButton = (
+    <IconButton
+      icon={Undo2}
+      label={t('flashcards.undo')}
+      isDisabled={round.reviews.length === 0}
+      onPress={undoReview}
+    />
+  );
+  if (!turn) return <RoundSummary round={round} undoButton={undoButton} />;
+  return (
+    <CardPlayer controller={controller} turn={turn} roundMode={mode} undoButton={undoButton} />
+  );
+}
+
+export function FlashcardsScreen(): ReactNode {
+  const scope = useCardScope();
+  const { today, timeZone } = useClock();
+  // roundId gives each round its own cache entry. The day is fixed, so midnight does not restart it.
+  const [snapshot] = useState({ today, timeZone, roundId: useId() });
+  const query = useListRoundCardsQuery({ ...scope, ...snapshot });
+  if (!query.currentData) return <QueryFallbackScreen query={query} />;
+  return <RoundView cards={query.currentData} mode={scope.isPractice ? 'practice' : 'scheduled'} />;
+}

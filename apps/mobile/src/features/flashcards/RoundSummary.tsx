@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScrollScreen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { goBack } from '../../lib/navigation';
+import { calculateScore } from '../mastery/scores.rules';
+import { ScoreSummary } from '../mastery/ScoreSummary';
+import { getFlashcardsHref } from './flashcardRoutes';
+import { listFirstOutcomes, type Round } from './round.rules';
+import { useDueCount } from './useDueCount';
+
+interface RoundSummaryProps {
+  round: Round;
+  undoButton: ReactNode;
+}
+
+export function RoundSummary({ round, undoButton }: RoundSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { cardCount } = useDueCount();
+  const outcomes = listFirstOutcomes(round);
+  const { correctCount, totalCount } = calculateScore(outcomes);
+  // The round's last card counts as due until its review is written.
+  const hasMoreDueCards = cardCount > 1;
+  const footer = (
+    <>
+      {hasMoreDueCards && (
+        <Button
+          label={t('flashcards.due.action', { count: cardCount })}
+          variant="secondary"
+          onPress={() => router.replace(getFlashcardsHref({}))}
+        />
+      )}
+      <Button label={t('common.done')} onPress={goBack} />
+    </>
+  );
+  return (
+    <ScrollScreen header={<ScreenHeader closeIcon={X}>{undoButton}</ScreenHeader>} footer={footer}>
+      {totalCount === 0 ? (
+        <EmptyState
+          title={t('flashcards.caughtUp.title')}
+          message={t('flashcards.caughtUp.message')}
+        />
+      ) : (
+        <ScoreSummary
+          title={t('flashcards.summary.title')}
+          scoreText={t('flashcards.summary.score', { correctCount, totalCount })}
+          caption={t('flashcards.summary.caption')}
+          outcomes={outcomes}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

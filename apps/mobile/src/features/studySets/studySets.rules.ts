@@ -1,0 +1,44 @@
+import type { ContentSection, StudySetType } from '../../api/generatedApi';
+import type { Material } from '../../db/records';
+import { sumBy } from '../../lib/collections';
+import { isWeakTopic, sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
+
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_SOURCE_COUNT = 100;
+export const MAX_TOPIC_COUNT = 50;
+const DEFAULT_DRILL_TOPIC_COUNT = 3;
+const WORDS_PER_MINUTE = 200;
+
+/** A syllabus describes the course instead of teaching it, so it is a source only if nothing else is. */
+export function omitSyllabi<Source extends Pick<Material, 'kind'>>(materials: Source[]): Source[] {
+  const courseMaterials = materials.filter(({ kind }) => kind !== 'syllabus');
+  return courseMaterials.length > 0 ? courseMaterials : materials;
+}
+
+/** An exam or a guide covers the whole class, and other types the newest material, which is first in `materials`. */
+export function selectDefaultSourceIds(
+  type: StudySetType,
+  materials: Pick<Material, 'id' | 'kind'>[],
+): string[] {
+  const sourceCount = type === 'practice_exam' || type === 'guide' ? MAX_SOURCE_COUNT : 1;
+  return omitSyllabi(materials)
+    .slice(0, sourceCount)
+    .map(({ id }) => id);
+}
+
+/** The lowest weak topics or, if no topic is weak, the lowest of all. */
+export function selectDrillTopicIds(topics: TopicMastery[]): string[] {
+  const weakTopics = topics.filter(isWeakTopic);
+  return sortByMastery(weakTopics.length > 0 ? weakTopics : topics)
+    .slice(0, DEFAULT_DRILL_TOPIC_COUNT)
+    .map(({ id }) => id);
+}
+
+export function estimateReadingMinutes(sections: ContentSection[]): number {
+  const texts = sections.flatMap(({ points, keyTerms, selfChecks }) => [
+    ...points.map(({ text }) => text),
+    ...keyTerms.flatMap(({ term, definition }) => [term, definition]),
+    ...selfChecks.flatMap(({ question, answer }) => [question, answer]),
+  ]);
+  return Math.ceil(sumBy(texts, (text) => text.split(' ').length) / WORDS_PER_MINUTE);
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { questions } from '../../db/schema/study';
+import { useSession } from '../../store/SessionContext';
+import { openFlashcards } from '../flashcards/flashcardRoutes';
+import { countCards } from '../flashcards/flashcards.endpoints';
+import { getQuizHref } from '../quiz/getQuizHref';
+import { findSetWithSources } from './sources.endpoints';
+import { isInScope } from './studyScope';
+import { MAX_TOPIC_COUNT } from './studySets.rules';
+import { useGenerateStudySet } from './useGenerateStudySet';
+
+interface TopicSelection {
+  classId: string;
+  /** If empty, `openTopics` opens whatever cites `sourceMaterialIds`. */
+  topicIds: string[];
+  sourceMaterialIds?: string[];
+}
+
+interface TopicActions {
+  /** Opens the topics' cards as practice, or else their questions, or else generates a first flashcard set. */
+  openTopics: (selection: TopicSelection) => Promise<void>;
+  /** Generates a drill, or opens the upgrade sheet on the free tier. */
+  startDrill: (selection: TopicSelection) => Promise<void>;
+  isPending: boolean;
+}
+
+export function useStudyTopics(): TopicActions {
+  const { database } = useSession();
+  const { generateStudySet, isPending } = useGenerateStudySet();
+
+  async function openFirstSet(classId: string, sourceMaterialIds: string[]): Promise<void> {
+    if (sourceMaterialIds.length === 0) return router.navigate(`/class/${classId}?tab=study`);
+    const request = { classId, sourceMaterialIds, type: 'flashcards' as const };
+    const studySet = await database.read((executor) => findSetWithSources(executor, request));
+    if (studySet) router.navigate(`/study-set/${studySet.id}`);
+    else await generateStudySet(request);
+  }
+
+  async function openTopics({
+    classId,
+    topicIds,
+    sourceMaterialIds = [],
+  }: TopicSelection): Promise<void> {
+    const scope = topicIds.length > 0 ? { topicIds } : { classId, materialIds: sourceMaterialIds };
+    const { cardCount, questionCount } = await database.read(async (executor) => ({
+      cardCount: await countCards(executor, scope),
+      questionCount: await executor.$count(questions, isInScope(questions, scope)),
+    }));
+    if (cardCount > 0) openFlashcards({ ...scope, isPractice: true });
+    else if (questionCount > 0) router.navigate(getQuizHref(scope));
+    else if (!isPending) await openFirstSet(classId, sourceMaterialIds);
+  }
+
+  async function startDrill({ topicIds, ...selection }: TopicSelection): Promise<void> {
+    if (isPending) return;
+    await generateStudySet({
+      ...selection,
+      type: 'drill',
+      topicIds: topicIds.slice(0, MAX_TOPIC_COUNT),
+    });
+  }
+
+  return { openTopics, startDrill, isPending };
+}
