@@ -1,4 +1,5 @@
-import type { Notifications } from '../src/services/notifications';
+import { createEmitter } from '../src/lib/observable';
+import type { Notifications, Reminder } from '../src/services/notifications';
 import { createFakeState, type FakeState, type FakeStorage } from './fakeState';
 import {
   createFakePermission,
@@ -6,11 +7,59 @@ import {
   type FakePermissionState,
 } from './permission.fake';
 
+interface FakeNotificationsState extends FakePermissionState {
+  /** Soonest first. */
+  scheduled: Reminder[];
+  /** The item of the reminder whose tap launches the app next. */
+  launchItemId: string | null;
+}
+
 export interface FakeNotifications extends Notifications {
-  state: FakeState<FakePermissionState>;
+  state: FakeState<FakeNotificationsState>;
+  tapReminder: (itemId: string) => void;
 }
 
 export function createFakeNotifications(storage: FakeStorage): FakeNotifications {
-  const state = createFakeState(storage, 'notifications', INITIAL_PERMISSION_STATE);
-  return { state, ...createFakePermission(state) };
+  const taps = createEmitter<string>();
+  const state = createFakeState<FakeNotificationsState>(storage, 'notifications', {
+    ...INITIAL_PERMISSION_STATE,
+    scheduled: [],
+    launchItemId: null,
+  });
+
+  function listOtherReminders(id: string): Reminder[] {
+    return state.get().scheduled.filter((reminder) => reminder.id !== id);
+  }
+
+  function storeReminders(reminders: Reminder[]): Promise<void> {
+    reminders.sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt));
+    state.update({ scheduled: reminders });
+    return Promise.resolve();
+  }
+
+  return {
+    state,
+    ...createFakePermission(state),
+    subscribeToPermission(listener) {
+      let previousPermission = state.get().permission;
+      return state.subscribe(({ permission }) => {
+        if (permission === previousPermission) return;
+        previousPermission = permission;
+        listener();
+      });
+    },
+    listScheduledReminders: () => Promise.resolve(state.get().scheduled),
+    scheduleReminder: (reminder) => storeReminders([...listOtherReminders(reminder.id), reminder]),
+    cancelReminder: (id) => storeReminders(listOtherReminders(id)),
+    clearReminders: () => storeReminders([]),
+    subscribeToTaps(listener) {
+      const { launchItemId } = state.get();
+      if (launchItemId) {
+        state.update({ launchItemId: null });
+        listener(launchItemId);
+      }
+      return taps.subscribe(listener);
+    },
+    tapReminder: taps.emit,
+  };
 }

@@ -1,7 +1,7 @@
 import type { SessionCleanup } from '../features/auth/sessionManager';
 import { removeExportedCalendar } from '../features/calendarSync/removeExportedCalendar';
 import { removeCalendarLinks } from '../features/courseCalendar/calendarLinks';
-import { cancelAllReminders } from '../features/reminders/cancelAllReminders';
+import { cancelAllReminders } from '../features/reminders/reconcileReminders';
 import { removeAccountFiles } from '../features/uploads/accountFiles';
 
 export const SESSION_CLEANUP: SessionCleanup = {

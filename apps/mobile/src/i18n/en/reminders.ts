@@ -16,9 +16,7 @@ export const reminders = {
   channelName: 'Deadline reminders',
   notification: {
     due: 'Due {{day}} at {{time}}',
-    exam: 'Exam {{day}} at {{time}}',
-    today: 'today',
-    tomorrow: 'tomorrow',
+    exam: 'Exam on {{day}} at {{time}}',
   },
   banner: {
     title: 'Reminders are off',

@@ -1,0 +1,64 @@
+import { Mutex } from 'async-mutex';
+import { and, eq, gt } from 'drizzle-orm';
+import type { QueryExecutor } from '../../db/database';
+import { classes, items } from '../../db/schema/planner';
+import type { Reminder } from '../../services/notifications';
+import { getAccount } from '../../store/account';
+import type { Session } from '../../store/session';
+import { IS_OPEN } from '../items/items.endpoints';
+import { readPreferences } from '../settings/preferences';
+import { diffReminders, listExpectedReminders, type ReminderItem } from './reminders.rules';
+
+/** Makes a sign-out wait for a running reconciliation, which could otherwise schedule after it. */
+const schedulerMutex = new Mutex();
+
+/** After a force stop, Android lists reminders whose alarms it has dropped, so a session's first run schedules all. */
+const reconciledSessions = new WeakSet<Session>();
+
+function listUpcomingItems(executor: QueryExecutor, now: string): Promise<ReminderItem[]> {
+  return executor
+    .select({
+      id: items.id,
+      title: items.title,
+      type: items.type,
+      dueAt: items.dueAt,
+      reminderOffsetsMin: items.reminderOffsetsMin,
+      classRecord: { name: classes.name, code: classes.code },
+    })
+    .from(items)
+    .innerJoin(classes, eq(classes.id, items.classId))
+    .where(and(IS_OPEN, gt(items.dueAt, now)));
+}
+
+async function loadExpectedReminders(session: Session): Promise<Reminder[]> {
+  const { database, services } = session;
+  if ((await services.notifications.getPermission()) !== 'granted') return [];
+  const { limits, timeZone } = getAccount(session);
+  const { uses24HourClock } = services.getDeviceLocale();
+  const now = services.getCurrentTime().toISOString();
+  const preferences = await database.read(readPreferences);
+  const openItems = await database.read((executor) => listUpcomingItems(executor, now));
+  return listExpectedReminders(openItems, { now, timeZone, uses24HourClock, limits, preferences });
+}
+
+/** Makes the system's scheduled reminders equal to the expected ones. The system's list is the only record of them. */
+export function reconcileReminders(session: Session): Promise<void> {
+  const { notifications, getCurrentTime } = session.services;
+  return schedulerMutex.runExclusive(async () => {
+    if (session.hasEnded) return;
+    const expected = await loadExpectedReminders(session);
+    const scheduled = await notifications.listScheduledReminders();
+    const { obsoleteIds, changedReminders } = diffReminders(expected, scheduled);
+    for (const id of obsoleteIds) await notifications.cancelReminder(id);
+    for (const reminder of reconciledSessions.has(session) ? changedReminders : expected) {
+      // iOS rejects a time that has passed while the earlier reminders were being scheduled.
+      if (new Date(reminder.fireAt) > getCurrentTime())
+        await notifications.scheduleReminder(reminder);
+    }
+    reconciledSessions.add(session);
+  });
+}
+
+export function cancelAllReminders({ services }: Session): Promise<void> {
+  return schedulerMutex.runExclusive(() => services.notifications.clearReminders());
+}
