@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Meeting } from '../../../api/generatedApi';
+import { QueryFallbackScreen } from '../../../components/QueryFallback';
+import { ScrollScreen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useShowToast } from '../../../components/ToastProvider';
+import { useWriteRecords } from '../../../components/useWriteRecords';
+import { useServices } from '../../../services/ServicesContext';
+import { useClock } from '../../../store/ClockContext';
+import { useListClassesQuery } from '../../classes/classes.endpoints';
+import { NoClassesState } from '../../classes/NoClassesState';
+import { createItem } from '../itemDefaults';
+import { ItemForm } from './ItemForm';
+import { getBlankFormValues, listNewItemFields, type ParsedItemForm } from './itemForm.rules';
+
+export function AddItemScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const { timeZone } = useClock();
+  const showToast = useShowToast();
+  const writeRecords = useWriteRecords();
+  const params = useLocalSearchParams<{ classId?: string; date?: string }>();
+  const query = useListClassesQuery();
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+
+  const activeClasses = query.data.filter(({ isActive }) => isActive);
+  if (activeClasses.length === 0)
+    return (
+      <ScrollScreen header={<ScreenHeader title={t('items.new')} />}>
+        <NoClassesState title={t('items.noClasses.title')} message={t('items.noClasses.message')} />
+      </ScrollScreen>
+    );
+  const initialClass = activeClasses.find(
+    ({ id }) => id === params.classId || activeClasses.length === 1,
+  );
+  const initialDate = z.iso.date().safeParse(params.date).data;
+
+  async function addItems(values: ParsedItemForm, meetings: Meeting[]): Promise<boolean> {
+    const newItems = listNewItemFields(values, meetings, timeZone).map((fields) =>
+      createItem({ ...fields, id: createId() }),
+    );
+    const isSaved = await writeRecords((writer) => writer.saveRecords('items', newItems));
+    if (isSaved)
+      showToast({ message: t('items.added', { count: newItems.length, title: values.title }) });
+    return isSaved;
+  }
+
+  return (
+    <ItemForm
+      initialValues={getBlankFormValues(initialClass?.id ?? '', initialDate ?? null)}
+      classRecords={query.data}
+      onSave={addItems}
+    />
+  );
+}
