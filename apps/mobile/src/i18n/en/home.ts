@@ -1,1 +1,25 @@
-export const home = {};
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  personalGreetings: {
+    morning: 'Morning, {{firstName}}',
+    afternoon: 'Afternoon, {{firstName}}',
+    evening: 'Evening, {{firstName}}',
+  },
+  settings: 'Settings',
+  dueToday: 'Due today',
+  nextSevenDays: 'Next 7 days',
+  seeAll: 'See all',
+  seeAllCount: 'See all {{totalCount}}',
+  emptyClasses: 'Finish setting up',
+  hero: {
+    upNext: 'Up next',
+    open: 'Open',
+    nextStep: 'Next step',
+    nothingDue: 'Nothing due for 7 days',
+    caughtUp: { title: 'All caught up', action: 'Look ahead' },
+    behind: { title: 'Time to catch up', action: 'See overdue' },
+    upload: { title: 'Add your syllabus', action: 'Upload' },
+    processing: { title: 'Reading your syllabus', action: 'See progress' },
+    review: { title: 'Your syllabus is ready', action: 'Review' },
+  },
+};

@@ -1,0 +1,46 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoClassesState } from '../classes/NoClassesState';
+import { DeadlineHero } from './DeadlineHero';
+import { DueSection } from './DueSection';
+import { EmptyClassesSection } from './EmptyClassesSection';
+import type { HomeSummary } from './home.endpoints';
+
+interface HomeSectionsProps {
+  summary: HomeSummary;
+  onToggle: () => void;
+}
+
+export const HomeSections = memo(function HomeSections({
+  summary,
+  onToggle,
+}: HomeSectionsProps): ReactNode {
+  const { t } = useTranslation();
+  if (summary.activeClasses.length === 0) return <NoClassesState />;
+  const sectionProps = { classRecords: summary.activeClasses, onToggle };
+
+  return (
+    <>
+      <DeadlineHero summary={summary} />
+      <DueSection
+        {...sectionProps}
+        title={t('items.groups.overdue')}
+        preview={summary.overdue}
+        listPath="/calendar?view=agenda&group=overdue"
+      />
+      <DueSection
+        {...sectionProps}
+        title={t('home.dueToday')}
+        preview={summary.dueToday}
+        listPath="/calendar?view=agenda"
+      />
+      <DueSection
+        {...sectionProps}
+        title={t('home.nextSevenDays')}
+        preview={summary.dueInSevenDays}
+        listPath="/calendar?view=agenda"
+      />
+      <EmptyClassesSection classRecords={summary.classesWithoutItems} />
+    </>
+  );
+});
