@@ -11,15 +11,14 @@ import { assignWeights } from './items/weights';
 import { findMentions } from './mentions/findMentions';
 import { readLines } from './schedule/readLines';
 import { ScheduleCursor } from './schedule/scheduleCursor';
-import { detectDateContext } from './tokens/dates';
 
 /** Runs the stages: blocks to dated lines, lines to mentions of items, and mentions to items. */
 export function parseSyllabus(request: SyllabusRequest): Promise<SyllabusItem[]> {
   const { passages, meetingWeekdays } = request;
   const term = parseTerm(request.term);
-  const fullText = passages.map(({ heading, text }) => `${heading ?? ''}\n${text}`).join('\n');
+
   const cursor = new ScheduleCursor(term);
-  const lines = readLines(passages, cursor, detectDateContext(fullText, term));
+  const lines = readLines(passages, cursor);
 
   const mentions = findMentions(lines);
   const standingRules = findStandingRules(mentions);

@@ -10,7 +10,7 @@ import type { Candidate } from './candidate';
 import { isWholePhrase } from './deadlineRules';
 
 /** Bounds the pairwise comparison for a document that is not a syllabus. */
-const MAX_CANDIDATE_COUNT = 2000;
+const MAX_CANDIDATE_COUNT = 1000;
 const MAX_DAYS_FROM_TERM = 400;
 const EXAM_PERIOD_DAY_COUNT = 10;
 

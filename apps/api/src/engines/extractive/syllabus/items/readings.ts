@@ -1,3 +1,4 @@
+import { truncateAtWord } from '../../../citations';
 import type { SyllabusItem } from '../../../studyEngine';
 import { formatDay } from '../../../syllabusDates';
 import type { Line } from '../schedule/line';
@@ -43,9 +44,8 @@ function findReadingText(line: Line): string {
 }
 
 function shortenTitle(title: string): string {
-  if (title.length <= MAX_TITLE_LENGTH) return title.replace(TRAILING_PUNCTUATION, '');
-  const wordEnd = title.lastIndexOf(' ', MAX_TITLE_LENGTH);
-  return `${shortenTitle(title.slice(0, wordEnd > 0 ? wordEnd : MAX_TITLE_LENGTH))}…`;
+  const shortTitle = truncateAtWord(title, MAX_TITLE_LENGTH).replace(TRAILING_PUNCTUATION, '');
+  return title.length > MAX_TITLE_LENGTH ? `${shortTitle}…` : shortTitle;
 }
 
 /** A long citation is reduced to the title in its quotation marks. */

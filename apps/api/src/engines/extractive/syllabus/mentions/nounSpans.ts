@@ -2,6 +2,7 @@ import { parseNumber } from '../tokens/numbers';
 import {
   isNumeral,
   isOneOf,
+  isWordOrNoun,
   omitWords,
   takeLastWhile,
   type Token,
@@ -79,7 +80,10 @@ function countSectionTokens(tokens: Token[]): number {
 function countQualifiers(precedingTokens: Token[], noun: NounToken): number {
   const qualifiers = takeLastWhile(precedingTokens, isQualifier);
   const modifierCount = takeLastWhile(qualifiers, (token) => isOneOf(token, MODIFIERS)).length;
-  if (noun.number !== null) return qualifiers.length === 1 ? 1 : modifierCount;
+  if (noun.number !== null) {
+    const isOnlyQualifier = qualifiers.length === 1 && !isWordOrNoun(precedingTokens.at(-2));
+    return isOnlyQualifier ? 1 : modifierCount;
+  }
   if (qualifiers.length === 0) return countSectionTokens(precedingTokens);
   if (qualifiers.length <= MAX_QUALIFIER_COUNT) return qualifiers.length;
   return modifierCount > 0 || noun.noun.role === 'event' ? modifierCount : MAX_QUALIFIER_COUNT;

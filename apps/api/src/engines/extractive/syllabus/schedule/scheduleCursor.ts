@@ -61,7 +61,7 @@ export class ScheduleCursor {
   private undatedWeekNumber: number | null = null;
   private readonly mondaysByWeekNumber = new Map<number, EpochDay>();
 
-  constructor(private readonly term: Term) {}
+  constructor(readonly term: Term) {}
 
   /** Weeks are counted from the start of the term, unless the schedule has dated them. */
   getWeek(weekNumber: number): Period {

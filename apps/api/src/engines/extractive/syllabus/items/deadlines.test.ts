@@ -1,0 +1,103 @@
+import { expect, test } from 'vitest';
+import { buildSchedule, listDeadlines, parseItems } from '../../../../../test/syllabi';
+
+test.each([
+  ['Quiz 4', ['09-15 Quiz 4']],
+  ['HW 3 out, HW 2 due', ['09-15 HW 2']],
+  ['Out: HW3 Due: HW2', ['09-15 HW 2']],
+  ['Quiz 1; Essay 1 due', ['09-15 Essay 1', '09-15 Quiz 1']],
+  ['Homework 2 (due 9/22)', ['09-22 Homework 2']],
+  ['Essay 1 due Friday', ['09-18 Essay 1']],
+  ['Essay 1: Campus Map due', ['09-15 Essay 1: Campus Map']],
+  ['Quiz: Chapter 2', ['09-15 Quiz: Chapter 2']],
+  ['Quiz 2 - Enzyme Kinetics', ['09-15 Quiz 2']],
+])('finds the deadlines in the row "%s"', async (cell, expected) => {
+  expect(await listDeadlines([buildSchedule(`Sep 15 | ${cell}`)])).toEqual(expected);
+});
+
+test.each([
+  'Photosynthesis',
+  'Fall break',
+  'HW 3 out',
+  'Exam 1 returned',
+  'The ratio test',
+  'Final thoughts',
+  'Immune Response II',
+  'Project management',
+  'Lab 3',
+])('finds no deadline in the row "%s"', async (cell) => {
+  expect(await listDeadlines([buildSchedule(`Sep 15 | ${cell}`)])).toEqual([]);
+});
+
+test.each([
+  ['On October 8 there will be a midterm.', ['10-08 Midterm']],
+  ['The midterm is on Oct 8 and covers everything through Oct 1.', ['10-08 Midterm']],
+  ['Essay 1 is posted on Oct 1 and due on Oct 8.', ['10-08 Essay 1']],
+  ['Essay 1 and Quiz 2 are due Oct 8.', ['10-08 Essay 1', '10-08 Quiz 2']],
+  ['Exam 1: Oct 6 (9 am) to Oct 8', ['10-08 Exam 1']],
+  ['We have quizzes on Sep 4 and 18.', ['09-04 Quiz 1', '09-18 Quiz 2']],
+  ['9/4 Quiz 1, 9/18 Quiz 2', ['09-04 Quiz 1', '09-18 Quiz 2']],
+  ['Quiz 1 9/4 Quiz 2 9/18', ['09-04 Quiz 1', '09-18 Quiz 2']],
+  ['Quiz 1 and Quiz 2 are on 9/4 and 9/18, respectively.', ['09-04 Quiz 1', '09-18 Quiz 2']],
+  [
+    'There are two quizzes. The first is on 9/4 and the second on 9/18.',
+    ['09-04 Quiz 1', '09-18 Quiz 2'],
+  ],
+])('finds the deadlines in "%s"', async (text, expected) => {
+  expect(await listDeadlines([text])).toEqual(expected);
+});
+
+test.each([
+  'If you need extra time for the midterm, let me know by Sep 15.',
+  'If an essay is due Oct 8, expect comments a week later.',
+  'Homework 1 will be posted on Sep 1.',
+  'Final exams begin Dec 9.',
+])('finds no deadline in "%s"', async (text) => {
+  expect(await listDeadlines([text])).toEqual([]);
+});
+
+test.each([
+  ['a due column', ['Assignment | Assigned | Due', 'Shell | 9/1 | 9/15'], '09-15 Shell'],
+  ['a due column that comes first', ['Due date | Assignment', '9/15 | Resume'], '09-15 Resume'],
+  [
+    'a numbered name after its topic',
+    ['Assignment | Kind | Due', 'Sampling | Essay 2 | 9/15'],
+    '09-15 Essay 2',
+  ],
+  [
+    'a list of problems',
+    ['Topic | Homework | Due', 'Limits | Ch. 2: #4, 9 | 9/15'],
+    '09-15 Homework',
+  ],
+  ['columns for out and due', ['Date | Out | Due', '9/15 | HW 2 | HW 1'], '09-15 HW 1'],
+])('reads a table with %s', async (_, rows, expected) => {
+  expect(await listDeadlines([buildSchedule(...rows)])).toEqual([expected]);
+});
+
+test('reads a table with one item a column', async () => {
+  const table = buildSchedule('Exam 1 | Exam 2 | Final', '9/25 | 10/30 | 12/11');
+
+  expect(await listDeadlines([table])).toEqual(['09-25 Exam 1', '10-30 Exam 2', '12-11 Final']);
+});
+
+test.each([
+  [['Final exam: TBA']],
+  [['The final exam is during finals week (Dec 9-15).']],
+  [['Dec 3: Last lecture', 'Final exam: date to be announced']],
+  [['Final exam 30%', 'Final exam: TBA']],
+  [['Week of Dec 7: Final exam']],
+])('gives one item that needs a date for %j', async (content) => {
+  expect(await parseItems(content)).toMatchObject([
+    { title: 'Final exam', dueDate: null, flags: ['needs_date'] },
+  ]);
+});
+
+test('keeps the date when only the room is to be announced', async () => {
+  expect(await listDeadlines(['Dec 10', 'Final exam, room TBA'])).toEqual(['12-10 Final exam']);
+});
+
+test('takes the time at which an exam closes', async () => {
+  const items = await parseItems(['Exam 1 opens Oct 6 at 8 am and closes Oct 8 at 5 pm.']);
+
+  expect(items).toMatchObject([{ dueDate: '2026-10-08', dueTime: '17:00' }]);
+});

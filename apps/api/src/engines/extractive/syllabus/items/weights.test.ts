@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import { buildSchedule, parseItems } from '../../../../../test/syllabi';
+
+const SCHEDULE = ['Sep 18: Essay 1 due', 'Oct 16: Essay 2 due', 'Dec 10: Final Exam'];
+
+test.each([
+  ['First essay: 10%, second essay: 15%, final: 40%', [10, 15, 40]],
+  ['10% Essay 1, 15% Essay 2, 40% final exam', [10, 15, 40]],
+  ['Each essay is worth 10% of your grade.', [10, 10, null]],
+  ['Essays: 20% (10% each)', [10, 10, null]],
+  ['Two essays: 30%', [15, 15, null]],
+  ['Essays: 30%', [null, null, null]],
+  ['Essay 1 will be penalized 10% a day.', [null, null, null]],
+])('assigns the weights in "%s"', async (text, expected) => {
+  const items = await parseItems([text, ...SCHEDULE]);
+
+  expect(items.map((item) => item.weightPct)).toEqual(expected);
+});
+
+test('reads a bare number under a weight header', async () => {
+  const items = await parseItems([
+    buildSchedule('Component | Weight', 'Final exam | 40'),
+    ...SCHEDULE,
+  ]);
+
+  expect(items.at(-1).weightPct).toBe(40);
+});
+
+test('lists a graded paper that the schedule omits', async () => {
+  expect(await parseItems(['Term paper: 30%', 'Participation: 10%'])).toMatchObject([
+    { title: 'Term paper', weightPct: 30, flags: ['needs_date'] },
+  ]);
+});
