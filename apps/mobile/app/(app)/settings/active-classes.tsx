@@ -1,0 +1,1 @@
+export { ActiveClassesScreen as default } from '../../../src/features/upgrade/ActiveClassesScreen';

@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryFallbackScreen } from '../../components/QueryFallback';
+import { ScrollScreen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Typography } from '../../components/Typography';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { toggleValue } from '../../lib/collections';
+import { goBack } from '../../lib/navigation';
+import { useAsyncAction } from '../../lib/useAsyncAction';
+import { useAccount } from '../../store/account';
+import { useIsOnline, useSession } from '../../store/SessionContext';
+import { NoClassesState } from '../classes/NoClassesState';
+import { useListTermsQuery } from '../terms/terms.endpoints';
+import { saveActiveClasses } from './activeClasses';
+import { ClassChecklist } from './ClassChecklist';
+import { useListAcceptedClassesQuery } from './upgrade.endpoints';
+
+export function ActiveClassesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const maxClassCount = useAccount().limits.maxActiveClasses;
+  const query = useListAcceptedClassesQuery();
+  const { data: terms = [] } = useListTermsQuery();
+  const [toggledIds, setToggledIds] = useState<string[]>([]);
+  const allowLeaving = useDiscardGuard(toggledIds.length > 0);
+  const { runAction, isRunning, error } = useAsyncAction(async (classIds: string[]) => {
+    await saveActiveClasses(session, classIds);
+    setToggledIds([]);
+    allowLeaving();
+    goBack();
+  });
+  const classRecords = query.data;
+  if (!classRecords) return <QueryFallbackScreen query={query} />;
+
+  const header = <ScreenHeader title={t('upgrade.activeClasses.title')} />;
+  if (classRecords.length === 0)
+    return (
+      <ScrollScreen header={header}>
+        <NoClassesState />
+      </ScrollScreen>
+    );
+
+  const selectedIds = classRecords
+    .filter(({ id, isActive }) => isActive !== toggledIds.includes(id))
+    .map(({ id }) => id);
+  const excessCount = selectedIds.length - maxClassCount;
+  const footer = (
+    <>
+      <OfflineBanner message={t('upgrade.activeClasses.offline')} />
+      {isOnline && <ErrorBanner error={error} />}
+      <Typography
+        variant="caption"
+        color={excessCount > 0 ? 'dangerText' : 'textSecondary'}
+        isCentered
+      >
+        {excessCount > 0
+          ? t('upgrade.activeClasses.excess', { maxClassCount, excessCount })
+          : t('classes.usage', { classCount: selectedIds.length, maxClassCount })}
+      </Typography>
+      <Button
+        label={t('common.save')}
+        isDisabled={toggledIds.length === 0 || excessCount > 0 || !isOnline}
+        isLoading={isRunning}
+        onPress={() => runAction(selectedIds)}
+      />
+    </>
+  );
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <Typography color="textSecondary">{t('upgrade.activeClasses.message')}</Typography>
+      {terms
+        .filter((term) => classRecords.some(({ termId }) => termId === term.id))
+        .map((term) => (
+          <View key={term.id}>
+            <SectionHeader title={term.name} />
+            <ClassChecklist
+              classRecords={classRecords.filter(({ termId }) => termId === term.id)}
+              selectedIds={selectedIds}
+              onToggle={(classId) => setToggledIds(toggleValue(toggledIds, classId))}
+            />
+          </View>
+        ))}
+    </ScrollScreen>
+  );
+}

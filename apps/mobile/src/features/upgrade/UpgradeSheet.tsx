@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { TextButton } from '../../components/TextButton';
+import { Typography } from '../../components/Typography';
+import { useAccount } from '../../store/account';
+import { useSession } from '../../store/SessionContext';
+import { upgradeSlice, type UpgradeReason } from '../../store/upgradeSlice';
+import { PremiumBenefits } from './PremiumBenefits';
+import { PurchasePanel } from './PurchasePanel';
+
+interface UpgradeSheetProps {
+  /** Null hides the sheet. */
+  reason: UpgradeReason | null;
+  activeClassCount: number;
+}
+
+export function UpgradeSheet({ reason, activeClassCount }: UpgradeSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const { tier, limits } = useAccount();
+  const isAtClassLimit = reason === 'classes' && activeClassCount >= limits.maxActiveClasses;
+  const premiumHeadline = isAtClassLimit ? 'classLimit' : 'purchased';
+  const headline = tier === 'premium' ? premiumHeadline : (reason ?? 'general');
+  const values = { classCount: limits.maxActiveClasses, messageCount: limits.tutorMessagesPerDay };
+  const closeSheet = (): void => void store.dispatch(upgradeSlice.actions.closeUpgradeSheet());
+
+  function openActiveClasses(): void {
+    closeSheet();
+    router.navigate('/settings/active-classes');
+  }
+
+  function renderFooter(): ReactNode {
+    if (tier === 'free') return <PurchasePanel onClose={closeSheet} />;
+    if (!isAtClassLimit) return <Button label={t('common.continue')} onPress={closeSheet} />;
+    return (
+      <>
+        <Button label={t('upgrade.activeClasses.manage')} onPress={openActiveClasses} />
+        <TextButton label={t('common.notNow')} onPress={closeSheet} />
+      </>
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible={reason !== null}
+      mascot={headline === 'classLimit' ? 'reading' : 'celebrating'}
+      title={t(`upgrade.headlines.${headline}.title`)}
+      onClose={closeSheet}
+      footer={renderFooter()}
+    >
+      <Typography color="textSecondary" isCentered>
+        {t(`upgrade.headlines.${headline}.message`, values)}
+      </Typography>
+      {headline !== 'classLimit' && <PremiumBenefits reason={reason ?? 'general'} />}
+    </Sheet>
+  );
+}
