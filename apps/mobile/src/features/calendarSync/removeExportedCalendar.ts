@@ -1,1 +1,1 @@
-export async function removeExportedCalendar(): Promise<void> {}
+export { disableCalendarSync as removeExportedCalendar } from './calendarExport';

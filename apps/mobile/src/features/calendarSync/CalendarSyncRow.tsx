@@ -1,0 +1,77 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { TextButton } from '../../components/TextButton';
+import { Toggle } from '../../components/Toggle';
+import { useAsyncAction } from '../../lib/useAsyncAction';
+import { useAccount } from '../../store/account';
+import { useSession } from '../../store/SessionContext';
+import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
+import { disableCalendarSync, enableCalendarSync } from './calendarExport';
+import { isSyncEnabled, useGetCalendarSyncStatusQuery } from './calendarSync.endpoints';
+
+export function CalendarSyncRow(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { hasCalendarSync } = useAccount().limits;
+  const openUpgradeSheet = useOpenUpgradeSheet();
+  const { data: storedStatus = 'off' } = useGetCalendarSyncStatusQuery();
+  const {
+    runAction: setIsOn,
+    isRunning,
+    error,
+  } = useAsyncAction((isEnabled: boolean) =>
+    isEnabled ? enableCalendarSync(session) : disableCalendarSync(session),
+  );
+  const status = hasCalendarSync ? storedStatus : 'off';
+  const isOn = isSyncEnabled(status);
+
+  function describeStatus(): string {
+    if (!hasCalendarSync) return t('calendarSync.locked');
+    if (isRunning) return t('calendarSync.running');
+    return t(isOn ? 'calendarSync.on' : 'calendarSync.off');
+  }
+
+  return (
+    <View>
+      <ListRow
+        title={t('calendarSync.title')}
+        subtitle={describeStatus()}
+        leading={<IconTile icon={CalendarSync} />}
+        trailingControl={
+          <Toggle
+            label={t('calendarSync.title')}
+            isOn={isOn}
+            onChange={hasCalendarSync ? setIsOn : () => openUpgradeSheet('calendarSync')}
+          />
+        }
+      />
+      {status === 'denied' && (
+        <>
+          <Banner
+            tone="warning"
+            icon={CalendarOff}
+            title={t('calendarSync.denied.title')}
+            message={t('calendarSync.denied.message')}
+          />
+          <TextButton
+            label={t('common.openSettings')}
+            onPress={session.services.openSystemSettings}
+          />
+        </>
+      )}
+      {(status === 'failed' || Boolean(error)) && (
+        <>
+          <Banner tone="danger" icon={CircleAlert} message={t('calendarSync.failed')} />
+          <TextButton label={t('common.retry')} onPress={() => setIsOn(isOn)} />
+        </>
+      )}
+    </View>
+  );
+}
