@@ -1,1 +1,92 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: {
+    semester: 'Semester',
+    reminders: 'Default reminders',
+    appearance: 'Appearance',
+    account: 'Account',
+    data: 'Your data',
+  },
+  plan: {
+    tiers: { free: 'Free plan', premium: 'Premium' },
+    activeUntil: 'Active until {{date}}',
+    freeLimits: '{{classCount}} classes · {{messageCount}} messages a day',
+    upgrade: 'See Premium',
+  },
+  name: {
+    title: 'Name',
+    label: 'What should we call you?',
+    empty: 'Not set',
+  },
+  password: {
+    title: 'Password',
+    isSet: 'Change your password',
+    isNotSet: 'Not set. You sign in with a code.',
+    label: 'New password',
+    hint: 'At least {{minLength}} characters. Saving signs you out on other devices.',
+    tooShort: 'Use at least {{minLength}} characters.',
+    saved: 'Your password is saved.',
+  },
+  timeZone: {
+    saved: 'Times now show in {{city}} time.',
+    bannerTitle: 'New time zone?',
+    bannerMessage: 'Your phone is on {{deviceCity}} time.',
+    review: 'Review',
+    question: 'Switch to {{deviceCity}} time?',
+    explanation:
+      'Syllacat shows {{accountCity}} time now. Your deadlines stay at the same moment either way.',
+    switch: 'Use {{deviceCity}} time',
+    keep: 'Keep {{accountCity}} time',
+  },
+  term: {
+    edit: 'Edit term',
+    startNew: 'Start a new term',
+    newTitle: 'New term',
+    start: 'Start term',
+    started: '{{name}} is ready for its classes.',
+    tooEarly: 'Pick a day after {{name}} starts.',
+    previous: {
+      title: 'Done with your current classes?',
+      message:
+        'Read-only classes keep their notes and cards, and don’t count toward your class limit.',
+      deactivate: 'Make them read-only',
+      keep: 'Keep them active',
+    },
+  },
+  courseCalendars: {
+    title: 'Course calendars',
+    subtitle: 'Import from Canvas, Moodle and more',
+  },
+  reminders: { deadlines: 'Assignments, quizzes and readings', exams: 'Exams' },
+  themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  export: {
+    title: 'Export everything',
+    subtitle: 'Your files, calendar and flashcards in one zip',
+    running: 'Packing your zip…',
+    fileName: 'Syllacat export.zip',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Everything is saved to your account, and will be here when you sign back in.',
+    unsyncedTitle: 'Some work isn’t saved yet',
+    unsyncedMessage:
+      'Signing out deletes what’s only on this phone: {{work}}. Reconnect and let it sync to keep it.',
+    changes_one: '{{count}} change',
+    changes_other: '{{count}} changes',
+    uploads_one: '{{count}} upload',
+    uploads_other: '{{count}} uploads',
+    changesAndUploads: '{{changes}} and {{uploads}}',
+    confirmUnsynced: 'Sign out anyway',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'This permanently deletes {{email}}, with every class, file and study set. It can’t be undone, so export first if you want a copy.',
+    subscription: 'A store subscription doesn’t end by itself. Cancel it in the store.',
+    confirm: 'Delete everything',
+    running: 'Deleting…',
+    done: 'Your account is deleted.',
+  },
+};

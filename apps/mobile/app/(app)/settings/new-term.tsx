@@ -1,0 +1,1 @@
+export { NewTermScreen as default } from '../../../src/features/settings/NewTermScreen';

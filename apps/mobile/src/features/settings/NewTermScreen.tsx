@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { QueryFallbackScreen } from '../../components/QueryFallback';
+import { ScrollScreen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Sheet } from '../../components/Sheet';
+import { useShowToast } from '../../components/ToastProvider';
+import { Typography } from '../../components/Typography';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useWriteRecords } from '../../components/useWriteRecords';
+import type { Term } from '../../db/records';
+import { useAsyncAction } from '../../lib/useAsyncAction';
+import { useClock } from '../../store/ClockContext';
+import { useSession } from '../../store/SessionContext';
+import { useListClassesQuery } from '../classes/classes.endpoints';
+import { TermFields } from '../terms/TermFields';
+import { useGetCurrentTermQuery } from '../terms/terms.endpoints';
+import { suggestTerm, termFormSchema, type TermFormValues } from '../terms/terms.rules';
+import { saveActiveClasses } from '../upgrade/activeClasses';
+
+function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { today } = useClock();
+  const writeRecords = useWriteRecords();
+  const showToast = useShowToast();
+  const { data: classRecords = [] } = useListClassesQuery();
+  const [id] = useState(session.services.createId);
+  /** Set while the question about the current classes is open. */
+  const [pendingFields, setPendingFields] = useState<TermFormValues | null>(null);
+  // The term that starts last is the current one, so an earlier term could never be used.
+  const schema = termFormSchema.refine(({ startDate }) => startDate > currentTerm.startDate, {
+    path: ['startDate'],
+    error: t('settings.term.tooEarly', { name: currentTerm.name }),
+  });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    mode: 'onChange',
+    defaultValues: suggestTerm(today > currentTerm.endDate ? today : currentTerm.endDate),
+  });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+
+  async function startTerm(fields: TermFormValues): Promise<void> {
+    setPendingFields(null);
+    if (!(await writeRecords((writer) => writer.saveRecords('terms', [{ ...fields, id }])))) return;
+    showToast({ message: t('settings.term.started', { name: fields.name }) });
+    allowLeaving();
+    router.dismissTo('/classes');
+  }
+
+  const deactivation = useAsyncAction(async (fields: TermFormValues) => {
+    await saveActiveClasses(session, []);
+    await startTerm(fields);
+  });
+  const submitForm = handleSubmit((fields) =>
+    classRecords.some(({ isActive }) => isActive) ? setPendingFields(fields) : startTerm(fields),
+  );
+
+  const answerButtons = pendingFields && (
+    <>
+      <ErrorBanner error={deactivation.error} />
+      <Button
+        label={t('settings.term.previous.deactivate')}
+        isLoading={deactivation.isRunning}
+        onPress={() => deactivation.runAction(pendingFields)}
+      />
+      <Button
+        variant="secondary"
+        label={t('settings.term.previous.keep')}
+        isDisabled={deactivation.isRunning}
+        onPress={() => startTerm(pendingFields)}
+      />
+    </>
+  );
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t('settings.term.newTitle')} />}
+      footer={<Button label={t('settings.term.start')} onPress={submitForm} />}
+    >
+      <TermFields control={control} />
+      <Sheet
+        isVisible={pendingFields !== null}
+        title={t('settings.term.previous.title')}
+        onClose={() => setPendingFields(null)}
+        footer={answerButtons}
+      >
+        <Typography color="textSecondary">{t('settings.term.previous.message')}</Typography>
+      </Sheet>
+    </ScrollScreen>
+  );
+}
+
+export function NewTermScreen(): ReactNode {
+  const query = useGetCurrentTermQuery();
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+  return <NewTermForm currentTerm={query.data} />;
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { layout } from '../../components/layout';
+import { useWriteRecords } from '../../components/useWriteRecords';
+import { useAccount } from '../../store/account';
+import { ReminderOffsetsField } from '../reminders/ReminderOffsetsField';
+import { savePreferences, useGetPreferencesQuery } from './preferences';
+
+const FIELDS = [
+  { name: 'reminderOffsetsMin', labelKey: 'settings.reminders.deadlines' },
+  { name: 'examReminderOffsetsMin', labelKey: 'settings.reminders.exams' },
+] as const;
+
+export function ReminderSettings(): ReactNode {
+  const { t } = useTranslation();
+  const { id: userId, limits } = useAccount();
+  const { data: preferences } = useGetPreferencesQuery();
+  const writeRecords = useWriteRecords();
+  return (
+    <View style={layout.stack}>
+      {FIELDS.map(({ name, labelKey }) => (
+        <ReminderOffsetsField
+          key={name}
+          label={t(labelKey)}
+          value={preferences?.[name] ?? null}
+          defaultOffsets={limits[name]}
+          onChange={(offsets) =>
+            writeRecords((writer) => savePreferences(writer, userId, { [name]: offsets }))
+          }
+        />
+      ))}
+    </View>
+  );
+}

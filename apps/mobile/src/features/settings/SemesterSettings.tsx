@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { formatDate } from '../../i18n/dateFormat';
+import { useAccount } from '../../store/account';
+import { CalendarSyncRow } from '../calendarSync/CalendarSyncRow';
+import { useListClassesQuery } from '../classes/classes.endpoints';
+import { useGetCurrentTermQuery } from '../terms/terms.endpoints';
+
+export function SemesterSettings(): ReactNode {
+  const { t } = useTranslation();
+  const maxClassCount = useAccount().limits.maxActiveClasses;
+  const { data: term } = useGetCurrentTermQuery();
+  const { data: classRecords = [] } = useListClassesQuery();
+  const classCount = classRecords.filter(({ isActive }) => isActive).length;
+  return (
+    <ListGroup>
+      {term && (
+        <ListRow
+          title={term.name}
+          subtitle={`${formatDate(term.startDate, 'MMM d')} – ${formatDate(term.endDate, 'MMM d, yyyy')}`}
+          leading={<IconTile icon={CalendarRange} />}
+          hasChevron
+          onPress={() => router.navigate('/settings/term')}
+        />
+      )}
+      <ListRow
+        title={t('upgrade.activeClasses.title')}
+        subtitle={t('classes.usage', { classCount, maxClassCount })}
+        leading={<IconTile icon={LibraryBig} />}
+        hasChevron
+        onPress={() => router.navigate('/settings/active-classes')}
+      />
+      <ListRow
+        title={t('settings.courseCalendars.title')}
+        subtitle={t('settings.courseCalendars.subtitle')}
+        leading={<IconTile icon={Link} />}
+        hasChevron
+        onPress={() => router.navigate('/course-calendar')}
+      />
+      <CalendarSyncRow />
+      <ListRow
+        title={t('settings.term.startNew')}
+        leading={<IconTile icon={CalendarPlus} />}
+        hasChevron
+        onPress={() => router.navigate('/settings/new-term')}
+      />
+    </ListGroup>
+  );
+}
