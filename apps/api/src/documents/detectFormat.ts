@@ -9,7 +9,7 @@ const FORMAT_ALIASES: Record<string, FileFormat> = { mp4: 'm4a', apng: 'png', pp
 const ENCRYPTED_STREAM_NAME = Buffer.from('EncryptedPackage', 'utf16le');
 
 /** Text formats that would be read as their source code. */
-const MARKUP_START = /^\s*(?:\{\\rtf|<!doctype html|<html|<\?xml|%PDF-)/i;
+const MARKUP_START = /^\s*(?:\{\\rtf|<!doctype html|<html|%PDF-)/i;
 const SAMPLE_LENGTH = 1000;
 const MAX_CONTROL_CHARACTER_SHARE = 0.05;
 

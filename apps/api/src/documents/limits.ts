@@ -5,6 +5,7 @@ export const DOCUMENT_LIMITS = {
   // These two are the page limit of formats without pages: 2,000 dense pages.
   characterCount: { max: 12_000_000, code: 'too_many_pages' },
   blockCount: { max: 200_000, code: 'too_many_pages' },
+  tableCellCount: { max: 500_000, code: 'too_complex' },
   scannedPageCount: { max: 200, code: 'too_many_scanned_pages' },
   pixelCount: { max: 100_000_000, code: 'image_too_large' },
   // Twice the recorder's limit. It bounds the work that audio at a very low bit rate can cause.

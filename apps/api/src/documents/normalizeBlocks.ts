@@ -19,6 +19,7 @@ function normalizeCell(cell = ''): string {
 
 function normalizeTable(table: TableBlock): TableBlock {
   const columnCount = table.rows.reduce((count, row) => Math.max(count, row.length), 0);
+  assertWithinLimit('tableCellCount', columnCount * table.rows.length);
   const rows = table.rows
     .map((row) => Array.from({ length: columnCount }, (_, index) => normalizeCell(row[index])))
     .filter((row) => row.some((cell) => cell !== ''));

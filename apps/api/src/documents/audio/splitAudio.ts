@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import {
   ADTS,
   BufferSource,
@@ -70,10 +70,9 @@ function createOutputFormat(format: FileFormat): OutputFormat {
 export async function cutAudioClip(
   filePath: string,
   sourceFormat: FileFormat,
-  { startSec, endSec }: AudioSource,
+  { startSec, endSec }: Omit<AudioSource, 'job'>,
 ): Promise<AudioClip> {
   const { track, codec } = await openAudioFile(filePath);
-  // The transcription protocol lists .m4a among its formats, but not .aac.
   const format = sourceFormat === 'aac' ? 'm4a' : sourceFormat;
   const output = new Output({ format: createOutputFormat(format), target: new BufferTarget() });
   const packetSource = new EncodedAudioPacketSource(codec);
@@ -91,4 +90,9 @@ export async function cutAudioClip(
   await output.finalize();
   const bytes = new Uint8Array(output.target.buffer ?? new ArrayBuffer(0));
   return { bytes, format, durationSec: endSec - startSec };
+}
+
+export async function convertAacToM4a(filePath: string, outputPath: string): Promise<void> {
+  const { bytes } = await cutAudioClip(filePath, 'aac', { startSec: 0, endSec: Infinity });
+  await writeFile(outputPath, bytes);
 }

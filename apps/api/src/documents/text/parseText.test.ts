@@ -122,6 +122,9 @@ test.each([
   'MZ twins share all genes.',
   'ID3 builds a decision tree.',
   'GIF is lossless.',
+  'solid ice floats.',
+  '<?xml starts the prolog.',
+  'WEBVTT holds captions.',
   'The free market sets prices.',
   'x',
 ])('reads %j as text, though it starts like another format', async (text) => {

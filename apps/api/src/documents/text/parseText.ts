@@ -25,6 +25,10 @@ function splitIntoLineGroups(text: string): string[][] {
     if (line.trim() !== '') groups.at(-1)?.push(line.replace(/[^\S\t]/g, ' '));
     else if (groups.at(-1)?.length) groups.push([]);
   }
+  assertWithinLimit(
+    'blockCount',
+    groups.reduce((count, lines) => count + lines.length, 0),
+  );
   return groups;
 }
 

@@ -6,6 +6,7 @@ export const TASK_LOADERS = {
   planSegments: async () => (await import('../planSegments')).planSegments,
   recognizePage: async () => (await import('../recognition/recognizePage')).recognizePage,
   cutAudioClip: async () => (await import('../audio/splitAudio')).cutAudioClip,
+  convertAacToM4a: async () => (await import('../audio/splitAudio')).convertAacToM4a,
 };
 
 export type TaskName = keyof typeof TASK_LOADERS;

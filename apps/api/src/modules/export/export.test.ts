@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { createAccount, pullRecords, pushChanges, type TestAccount } from '../../../test/accounts';
-import { buildAac } from '../../../test/audioFiles';
+import { buildM4a } from '../../../test/audioFiles';
 import { buildItem, buildRecord, buildTombstone } from '../../../test/records';
 import { startTestServer, TEST_TIME } from '../../../test/testServer';
 import { listStoredFiles, uploadMaterial } from '../../../test/uploads';
@@ -91,13 +91,13 @@ test("omits deleted records and other accounts' content", async () => {
 test('holds each uploaded file and its extracted text', async () => {
   const account = await createAccount(server);
   await uploadMaterial(account, ['# Tides'], { fileName: 'Week 1.txt' });
-  await uploadMaterial(account, [buildAac(1), buildAac(2)], { fileName: 'Lecture' });
+  await uploadMaterial(account, [await buildM4a(1), await buildM4a(2)], { fileName: 'Lecture' });
 
   expect(await exportAccount(account)).toMatchObject({
     'files/Cell Biology/Week 1.txt': '# Tides',
     'text/Cell Biology/Week 1.txt': 'Tides',
-    'files/Cell Biology/Lecture/1.aac': strFromU8(buildAac(1)),
-    'files/Cell Biology/Lecture/2.aac': strFromU8(buildAac(2)),
+    'files/Cell Biology/Lecture/1.m4a': strFromU8(await buildM4a(1)),
+    'files/Cell Biology/Lecture/2.m4a': strFromU8(await buildM4a(2)),
   });
 });
 

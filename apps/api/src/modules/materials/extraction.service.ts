@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { insertInBulk } from '../../db/insertInBulk';
 import {
   materialParts,
@@ -10,6 +10,7 @@ import type { Dependencies } from '../../dependencies';
 import type { SegmentPlan } from '../../documents/segments';
 import type { AccountWriter } from '../sync/accountWriter';
 import { listParts, updateMaterial } from './materials.service';
+import { convertAacPart } from './partFiles.service';
 import {
   advanceMaterial,
   completeMaterial,
@@ -17,7 +18,7 @@ import {
   type MaterialJob,
 } from './processing.service';
 
-type PlannedPart = MaterialPartRow & SegmentPlan;
+type PlannedPart = Pick<MaterialPartRow, 'partIndex'> & SegmentPlan;
 
 async function storeDurations(
   writer: AccountWriter,
@@ -26,11 +27,13 @@ async function storeDurations(
 ): Promise<void> {
   const totalSec = parts.reduce((total, part) => total + (part.durationSec ?? 0), 0);
   if (totalSec === 0) return;
-  for (const { storageKey, durationSec } of parts) {
+  for (const { partIndex, durationSec } of parts) {
     await writer.transaction
       .update(materialParts)
       .set({ durationSec })
-      .where(eq(materialParts.storageKey, storageKey));
+      .where(
+        and(eq(materialParts.materialId, material.id), eq(materialParts.partIndex, partIndex)),
+      );
   }
   await updateMaterial(writer, material, { durationSec: Math.round(totalSec) });
 }
@@ -44,7 +47,8 @@ export async function extractMaterial(dependencies: Dependencies, job: MaterialJ
     const plan = await fileStore.withLocalFile(part.storageKey, (filePath) =>
       workerPools.extraction.runTask('planSegments', filePath, part.format, part.partIndex),
     );
-    parts.push({ ...part, ...plan });
+    if (part.format === 'aac') await convertAacPart(dependencies, part);
+    parts.push({ partIndex: part.partIndex, ...plan });
   }
   const segments = parts
     .flatMap(({ partIndex, segments }) => segments.map((segment) => ({ ...segment, partIndex })))

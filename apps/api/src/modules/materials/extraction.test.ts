@@ -67,6 +67,7 @@ test.each([
   ['2,001 slides', 'too_many_pages', buildOversizedPptx],
   ['text longer than 2,000 pages', 'too_many_pages', () => NOTES.repeat(600_000)],
   ['201 scanned pages', 'too_many_scanned_pages', () => buildPdf(Array(201).fill(buildPhoto([])))],
+  ['a table of a million cells', 'too_complex', () => 'a\t'.repeat(1000) + '\na\tb'.repeat(1000)],
   ['over 100 megapixels', 'image_too_large', buildOversizedPhoto],
   ['over 500 MB unpacked', 'unpacked_too_large', buildOversizedDocx],
 ])('fails %s with %s, without a retry', async (_name, error, buildFile) => {

@@ -70,7 +70,7 @@ export const materialRoutes: Route[] = [
   defineRoute(
     {
       operationId: 'downloadMaterialFile',
-      summary: 'Download one part of a material as it was uploaded',
+      summary: 'Download one part of a material. An .aac upload is served as .m4a once processed',
       method: 'get',
       path: '/materials/:id/file',
       params: idParamsSchema,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { materialParts, type MaterialPartRow, type MaterialRow } from '../../db/schema/materials';
 import type { Dependencies } from '../../dependencies';
@@ -10,6 +9,7 @@ import { assertClassWritable } from '../account/activeClasses.service';
 import { writeToAccount } from '../sync/accountWriter';
 import { assertFormatsCombine, assertNotEmpty, assertNotTooLarge } from './materials.rules';
 import { getMaterial, listParts, startProcessing, updateMaterial } from './materials.service';
+import { stageFile } from './partFiles.service';
 import { assertCanStoreBytes } from './quota.service';
 
 const REJECTION_CODES = [
@@ -38,10 +38,7 @@ function commitPart(dependencies: Dependencies, part: MaterialPartRow): Promise<
     const { transaction } = writer;
     const material = await getMaterial(transaction, userId, materialId);
     const storedParts = await listParts(transaction, materialId);
-    if (storedParts.some(({ partIndex }) => partIndex === part.partIndex)) {
-      await writer.enqueueJob('delete_files', { keyPrefix: part.storageKey });
-      return material;
-    }
+    if (storedParts.some(({ partIndex }) => partIndex === part.partIndex)) return material;
 
     const parts = [...storedParts, part];
     const sizeBytes = parts.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
@@ -68,31 +65,16 @@ function commitPart(dependencies: Dependencies, part: MaterialPartRow): Promise<
   });
 }
 
-/** Each attempt has its own key, so that a repeated or failed one never overwrites a stored part. */
 async function storePart(
   dependencies: Dependencies,
   address: PartAddress,
   filePath: string,
 ): Promise<MaterialRow> {
-  const { database, fileStore, logger } = dependencies;
-  const { size: sizeBytes } = await stat(filePath);
-  assertNotEmpty(sizeBytes);
+  assertNotEmpty((await stat(filePath)).size);
   const format = await inspectUpload(dependencies, filePath);
-  const storageKey = `${address.userId}/${address.materialId}/${randomUUID()}`;
-  try {
-    await fileStore.saveFile(storageKey, filePath, sizeBytes);
-    const part = { ...address, storageKey, format, sizeBytes, durationSec: null };
-    return await commitPart(dependencies, part);
-  } catch (error) {
-    // A lost connection can hide a successful commit, so the row decides whether the file stays.
-    const parts = await listParts(database, address.materialId);
-    if (!parts.some((part) => part.storageKey === storageKey)) {
-      await fileStore.deleteFiles(storageKey).catch((deleteError: unknown) => {
-        logger.warn({ error: deleteError, storageKey }, 'Deleting an uncommitted file failed');
-      });
-    }
-    throw error;
-  }
+  return stageFile(dependencies, address, filePath, (file) =>
+    commitPart(dependencies, { ...address, ...file, format, durationSec: null }),
+  );
 }
 
 async function recordRejection(

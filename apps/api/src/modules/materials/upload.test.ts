@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
@@ -199,10 +200,10 @@ describe('account limits', () => {
 
   test('counts the stored bytes toward the storage limit, whatever was declared', async () => {
     const account = await createAccount(server);
-    const recording = buildAac(3600);
-    await uploadPart(account, await createMaterial(account), recording).expect(200);
+    const notes = NOTES.repeat(30_000);
+    await uploadPart(account, await createMaterial(account), notes).expect(200);
 
-    const response = await uploadPart(account, await createMaterial(account), recording);
+    const response = await uploadPart(account, await createMaterial(account), notes);
 
     expect(response.body.error.code).toBe('storage_limit_reached');
   });
@@ -259,6 +260,16 @@ describe('downloading', () => {
       'content-type': 'application/pdf',
       'content-disposition': 'attachment',
     });
+  });
+
+  test('returns a file of many chunks unchanged', async () => {
+    const account = await createAccount(server);
+    const content = Buffer.concat([await buildPdf([NOTES]), randomBytes(900_000)]);
+    const material = await uploadMaterial(account, [content]);
+
+    const response = await downloadPart(account, material.id);
+
+    expect(content.equals(response.body)).toBe(true);
   });
 
   test('returns a byte range', async () => {
