@@ -1,3 +1,4 @@
+import { countOccurrences } from '../src/engines/collections';
 import { sumBy } from '../src/engines/retrieval/matching';
 import type { PassageIndex } from '../src/engines/retrieval/passageIndex';
 import { listPassageTerms } from '../src/engines/retrieval/passageTerms';
@@ -9,9 +10,7 @@ export function createMemoryIndex(passages: Passage[]): PassageIndex {
     passage,
     terms: new Set(listPassageTerms(passage)),
   }));
-  const passageCountByTerm = new Map<string, number>();
-  for (const term of entries.flatMap(({ terms }) => [...terms]))
-    passageCountByTerm.set(term, (passageCountByTerm.get(term) ?? 0) + 1);
+  const passageCountByTerm = countOccurrences(entries.flatMap(({ terms }) => [...terms]));
 
   return {
     findTerms(terms, prefixes) {

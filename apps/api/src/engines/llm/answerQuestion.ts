@@ -1,15 +1,17 @@
 import { createCitationValidator, truncateAtWord } from '../citations';
+import { removeDuplicates } from '../collections';
 import type { Citation, Passage, TutorAnswer, TutorRequest, TutorTurn } from '../studyEngine';
 import { NOT_COVERED_ANSWER } from '../tutorReplies';
 import { LlmError, type LlmClient, type LlmPrompt } from './llmClient';
 import {
+  BYTES_PER_TOKEN,
   formatPassages,
   MATERIAL_IS_DATA,
   resolveQuotation,
   splitIntoSections,
 } from './passagePrompt';
 
-const CHARACTERS_PER_TOKEN = 3;
+const MAX_QUESTION_SHARE_OF_CONTEXT = 0.4;
 const HISTORY_SHARE_OF_CONTEXT = 0.15;
 const HISTORY_TURN_COUNT = 4;
 
@@ -28,17 +30,21 @@ const QUOTATION_LINE = /\[(?:passage )?(\d+)\]:? *["“]?(.+?)["”]? *$/gim;
 const ANSWER_MARKER = /^[#* ]*ANSWER\**:\**\s+(?=\S)/im;
 const NOT_COVERED_MARKER = /NOT\\?[_ ]COVERED/;
 
+function truncateToTokens(text: string, tokenCount: number): string {
+  const { read } = new TextEncoder().encodeInto(text, new Uint8Array(tokenCount * BYTES_PER_TOKEN));
+  return truncateAtWord(text, read);
+}
+
 function createPrompt(
   question: string,
   history: TutorTurn[],
   passages: Passage[],
   contextTokens: number,
 ): LlmPrompt {
-  const maxTurnLength =
-    (contextTokens * CHARACTERS_PER_TOKEN * HISTORY_SHARE_OF_CONTEXT) / HISTORY_TURN_COUNT;
+  const tokensPerTurn = (contextTokens * HISTORY_SHARE_OF_CONTEXT) / HISTORY_TURN_COUNT;
   const turns = history
     .slice(-HISTORY_TURN_COUNT)
-    .map(({ role, text }) => ({ role, text: truncateAtWord(text, maxTurnLength) }));
+    .map(({ role, text }) => ({ role, text: truncateToTokens(text, tokensPerTurn) }));
   // Earlier answers have no quotations, so as assistant messages they would teach the wrong format.
   const content = [
     `Course material:\n${formatPassages(passages)}`,
@@ -56,9 +62,7 @@ function listVerifiedCitations(quotationText: string, passages: Passage[]): Cita
         resolveQuotation(passages, { passage: Number(number), quote }) ?? [],
     )
     .filter(createCitationValidator(passages));
-  return citations.filter(
-    (citation) => citation === citations.find(({ passageId }) => passageId === citation.passageId),
-  );
+  return removeDuplicates(citations, ({ passageId }) => passageId);
 }
 
 /** Reads a whole or partial completion. Returns null until the explanation starts. */
@@ -75,9 +79,13 @@ export async function answerQuestionWithLlm(
   client: LlmClient,
   request: TutorRequest,
 ): Promise<TutorAnswer> {
-  const { question, history, onDelta } = request;
+  const { history, onDelta } = request;
+  const question = truncateToTokens(
+    request.question,
+    client.contextTokens * MAX_QUESTION_SHARE_OF_CONTEXT,
+  );
   const freeTokens =
-    client.contextTokens - (INSTRUCTIONS.length + question.length) / CHARACTERS_PER_TOKEN;
+    client.contextTokens - Buffer.byteLength(INSTRUCTIONS + question) / BYTES_PER_TOKEN;
   const [passages = []] = splitIntoSections(request.passages, freeTokens);
 
   let completion = '';

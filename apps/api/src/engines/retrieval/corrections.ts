@@ -1,6 +1,12 @@
+import { rankBy } from '../collections';
 import { expandAcronymTerm, getAcronymPrefix } from './acronyms';
 import { isEnglishWord, isEverydayWord } from './englishFrequency';
-import { listTermsWithPrefix, type PassageIndex, type Vocabulary } from './passageIndex';
+import {
+  countPassages,
+  listTermsWithPrefix,
+  type PassageIndex,
+  type Vocabulary,
+} from './passageIndex';
 import { convertToTerm } from './terms';
 import { STOP_WORDS } from './wordLists';
 
@@ -26,14 +32,18 @@ function listSpellings(word: string): string[] {
   return spellings.filter((spelling) => isEnglishWord(spelling) || !isEverydayWord(spelling));
 }
 
-/** Prefers a function word, then the material's most frequent word. */
+/** Prefers a function word, then the material's most frequent word, then an everyday word. */
 function chooseSpelling(spellings: string[], vocabulary: Vocabulary): string | undefined {
-  const countPassages = (spelling: string): number =>
-    vocabulary.passageCountByTerm.get(convertToTerm(spelling)) ?? 0;
-  const [materialWord] = spellings
-    .filter((spelling) => countPassages(spelling) > 0)
-    .sort((left, right) => countPassages(right) - countPassages(left));
-  return spellings.find((spelling) => STOP_WORDS.has(spelling)) ?? materialWord;
+  const getFrequency = (spelling: string): number =>
+    countPassages(vocabulary, [convertToTerm(spelling)]);
+  const materialWord = rankBy(spellings, getFrequency).find(
+    (spelling) => getFrequency(spelling) > 0,
+  );
+  return (
+    spellings.find((spelling) => STOP_WORDS.has(spelling)) ??
+    materialWord ??
+    spellings.find(isEverydayWord)
+  );
 }
 
 function correctWord(word: string, vocabulary: Vocabulary): string[] {
@@ -45,7 +55,7 @@ function correctWord(word: string, vocabulary: Vocabulary): string[] {
   return [chooseSpelling(listSpellings(word), vocabulary) ?? word];
 }
 
-/** Maps words that the material lacks to their replacements: typos, acronyms, and "hw3". */
+/** Maps words that the material lacks to their replacements: typos, acronyms, and "essay2". */
 export async function findCorrections(
   index: PassageIndex,
   missingWords: string[],

@@ -19,7 +19,8 @@ for (const entry of wordFrequencies) {
 }
 
 function getTermCount(word: string): number {
-  return countByTerm.get(convertToTerm(word)) ?? 1;
+  // A numeral identifies something, although it shares its term with a common word.
+  return /^\d/.test(word) ? 1 : (countByTerm.get(convertToTerm(word)) ?? 1);
 }
 
 export function isEnglishWord(word: string): boolean {

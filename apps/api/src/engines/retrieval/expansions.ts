@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../collections';
 import type { Keyword } from '../studyEngine';
 import { isEnglishWord } from './englishFrequency';
 import { SYNONYM_GROUPS } from './questionWordLists';
@@ -58,12 +59,11 @@ function matchRelatedWords(word: string): TermPattern {
 
 /** Returns the terms that could stand for each distinct word, whatever the material contains. */
 export function expandWords(words: QueryWord[]): Expansion[] {
-  const terms = words.map(({ word }) => convertToTerm(word));
-  return words.flatMap(({ word, role, isIncomplete }, index) => {
-    if (terms.indexOf(convertToTerm(word)) < index) return [];
+  const expansions = words.map(({ word, role, isIncomplete }, index) => {
     const exact = isIncomplete
       ? matchIncompleteWord(word)
       : matchCompleteWord(word, words[index - 1]?.word, words[index + 1]?.word);
     return { word, role, exact, related: matchRelatedWords(word) };
   });
+  return removeDuplicates(expansions, ({ word }) => convertToTerm(word));
 }

@@ -35,23 +35,27 @@ export function getWeightedMean(
   );
 }
 
-export function areAdjacent(
+function areAdjacent(
   first: Keyword | undefined,
   second: Keyword | undefined,
   terms: string[],
 ): boolean {
   if (!first || !second) return false;
+  const firstTerms = listAllTerms(first);
+  const secondTerms = listAllTerms(second);
   return terms.some(
-    (term, index) => first.terms.includes(term) && second.terms.includes(terms[index + 1] ?? ''),
+    (term, index) => firstTerms.includes(term) && secondTerms.includes(terms[index + 1] ?? ''),
   );
 }
 
-/** Returns the weighted share of keywords that have the same neighbour in `terms` as in the question. */
-export function getPhraseShare(keywords: Keyword[], terms: string[]): number {
-  return getWeightedMean(keywords, (keyword, index) =>
-    Number(
-      areAdjacent(keywords[index - 1], keyword, terms) ||
-        areAdjacent(keyword, keywords[index + 1], terms),
-    ),
+/** True if the keyword at `index` has the same neighbour in `terms` as in the question. */
+export function isInPhrase(keywords: Keyword[], index: number, terms: string[]): boolean {
+  return (
+    areAdjacent(keywords[index - 1], keywords[index], terms) ||
+    areAdjacent(keywords[index], keywords[index + 1], terms)
   );
+}
+
+export function getPhraseShare(keywords: Keyword[], terms: string[]): number {
+  return getWeightedMean(keywords, (_keyword, index) => Number(isInPhrase(keywords, index, terms)));
 }

@@ -1,3 +1,4 @@
+import { rankBy } from '../collections';
 import type { Passage } from '../studyEngine';
 import { sumBy } from './matching';
 
@@ -35,8 +36,6 @@ export function countPassages(vocabulary: Vocabulary, terms: string[]): number {
 
 /** Returns the most frequent term first. */
 export function listTermsWithPrefix(vocabulary: Vocabulary, prefix: string): string[] {
-  return [...vocabulary.passageCountByTerm]
-    .filter(([term]) => term.startsWith(prefix))
-    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
-    .map(([term]) => term);
+  const terms = [...vocabulary.passageCountByTerm.keys()].filter((term) => term.startsWith(prefix));
+  return rankBy(terms.sort(), (term) => countPassages(vocabulary, [term]));
 }

@@ -35,9 +35,9 @@ export const QUESTION_FRAMES = [
   /\b(i )?(still )?(dont|do not) (get|understand|know)\b|\bi (want|need) to know\b|\b(im|i am) confused\b/,
   /\b(explain|describe|defined?|summari[sz]e|elaborate|clarify|(definition|meaning|summary|overview) (of|for))\b/,
   /\b(in|from|according to) (the|my|our|this) (notes|slides|lectures?|readings?|textbook|book|syllabus|materials?|class|course)\b/,
-  /\b(the|my|our) (notes|slides|syllabus|textbook|book) says?\b|\bsays? about\b/,
+  /\b(the|my|our) (notes|slides|syllabus|textbook|book|lecture) (says?|uses?|gives?|lists?)\b|\bsays? about\b/,
   /\bin (simple|simpler|plain|other|more) (terms|words|english|detail)\b|\blike im (five|5)\b/,
-  /\b(called|known as|(word|term|name) for|term (describes|means)|do (you|we) call|stands? for|refers? to)\b/,
+  /\b(called|known as|(word|term|name) for|term (describes|means)|do \w+ call|stands? for|refers? to)\b/,
   /(?<=\b(what|whats) (does|do|did|is) .+ )(mean|meant)\b(?<!\b(the|a) mean)(?=$| that| by| when| in| to| if)(?<!\bis .+ mean)|(?<=. )(meaning|definition)$/,
   /\b(differences? between|whats the difference|differ(ent|s)? from|compared? (and contrast|to|with)|vs)\b|^compare\b|\bdiffer(ent)?$/,
   /(?<=\b(what|which) )(kind|type|sort) of\b|\bexamples?\b|\b(have|has) to do with\b|\btakes? place\b|\bhappen(s|ed)?\b/,
@@ -70,7 +70,7 @@ export const SYNONYM_GROUPS = splitList(`
   purpose/goal/aim/function/role/intended kind/type/category/sort part/component/element
   step/stage/phase main/primary/principal/major problem/issue/difficulty method/technique/approach
   show/demonstrate/illustrate/indicate discover/find/invent/propose/develop/introduce
-  calculate/compute/formula/estimate same/equal/identical bug/defect/fault error/mistake
+  calculate/compute/formula/equation/estimate same/equal/identical bug/defect/fault error/mistake
   typical/usual/normal/common buy/purchase kill/die/death block/prevent/hinder/inhibit
   hole/opening/pore remove/delete/exclude/eliminate check/detect/verify/assess
 `).map((group) => group.split('/'));

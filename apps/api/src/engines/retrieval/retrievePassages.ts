@@ -1,3 +1,4 @@
+import { rankBy, removeDuplicates } from '../collections';
 import type { Keyword, Passage, TutorRequest, TutorTurn } from '../studyEngine';
 import { findCorrections } from './corrections';
 import type { QueryWord } from './expansions';
@@ -5,7 +6,7 @@ import { createQuery, type Query } from './keywords';
 import { isInMaterial, listAllTerms } from './matching';
 import { countPassages, type PassageIndex, type WeightedTerms } from './passageIndex';
 import { markAsEmphasized } from './passageTerms';
-import { rankPassages } from './rankPassages';
+import { scorePassage } from './scorePassage';
 import { listSubjects } from './subjects';
 
 /** Bounds the passages that the index scores, whatever the size of the account. */
@@ -18,11 +19,14 @@ const EMPHASIS_BONUS = 0.3;
 
 export type Retrieval = Pick<TutorRequest, 'subjects' | 'passages'>;
 
+/** False for a word that the material has, in full or as the start of a longer one. */
+function isUnrecognized({ word, terms, relatedTerms }: Keyword): boolean {
+  return terms.length === 0 && !relatedTerms.some((term) => term.startsWith(word));
+}
+
 async function createCorrectedQuery(index: PassageIndex, words: QueryWord[]): Promise<Query> {
   const query = await createQuery(index, words);
-  const missingWords = query.keywords
-    .filter(({ terms }) => terms.length === 0)
-    .map(({ word }) => word);
+  const missingWords = query.keywords.filter(isUnrecognized).map(({ word }) => word);
   const corrections = await findCorrections(index, missingWords);
   if (corrections.size === 0) return query;
 
@@ -70,7 +74,7 @@ export async function findMatches(
     weightedTerms: keywords.flatMap(listWeightedTerms),
     limit: CANDIDATE_COUNT,
   });
-  return { keywords, passages: rankPassages(candidates, keywords) };
+  return { keywords, passages: rankBy(candidates, (passage) => scorePassage(passage, keywords)) };
 }
 
 /** Finds the passages for a question. Each side of a comparison gets an equal share of them. */
@@ -82,13 +86,13 @@ export async function retrievePassages(
   const matches = await Promise.all(
     listSubjects(question, history).map((words) => findMatches(index, words)),
   );
-  const rankedPassages = matches
+  const interleavedPassages = matches
     .flatMap(({ passages }) => passages.map((passage, rank) => ({ passage, rank })))
-    .filter(({ passage }) => passage.text !== '')
-    .sort((left, right) => left.rank - right.rank);
-  const passagesById = new Map(rankedPassages.map(({ passage }) => [passage.id, passage]));
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ passage }) => passage)
+    .filter(({ text }) => text !== '');
   return {
     subjects: matches.map(({ keywords }) => keywords),
-    passages: [...passagesById.values()].slice(0, PASSAGE_COUNT),
+    passages: removeDuplicates(interleavedPassages, ({ id }) => id).slice(0, PASSAGE_COUNT),
   };
 }

@@ -1,8 +1,8 @@
 import { stem } from 'porter2';
 import { BASE_FORMS, STOP_WORDS } from './wordLists';
 
-/** The bound keeps a term below PostgreSQL's limit for a lexeme. */
-const WORD = /[\p{L}\p{N}]{1,40}/gu;
+/** "HW3" is two words and "CO2" is one. The bound keeps a term within PostgreSQL's limit. */
+const WORD = /\b(?:hw|ps|quiz|exam|lab|test|week)(?=\d)|[\p{L}\p{N}]{1,40}/gu;
 /** Accents, apostrophes and the hyphen of "e-mail". */
 const UNTYPED_CHARACTERS = /[\p{M}'’]|-(?<=\be-)(?=mail)/gu;
 

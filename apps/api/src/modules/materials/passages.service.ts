@@ -6,6 +6,7 @@ import type { MaterialRow } from '../../db/schema/materials';
 import { classTerms, passages } from '../../db/schema/passages';
 import type { Block } from '../../documents/blocks';
 import { splitIntoPassages } from '../../documents/passages';
+import { flatMapYielding } from '../../engines/collections';
 import { listPassageTerms } from '../../engines/retrieval/passageTerms';
 import type { Passage } from '../../engines/studyEngine';
 
@@ -65,15 +66,12 @@ export async function replacePassages(
   { id: materialId, userId, classId }: Pick<MaterialRow, 'id' | 'userId' | 'classId'>,
   blocks: Block[],
 ): Promise<void> {
-  const rows = splitIntoPassages(blocks).map((passage, passageIndex) => ({
-    ...passage,
-    id: randomUUID(),
-    userId,
-    classId,
-    materialId,
-    passageIndex,
-    searchVector: [classId, ...listPassageTerms(passage)].join(' '),
-  }));
+  const rows = await flatMapYielding(splitIntoPassages(blocks), (passage, passageIndex) => {
+    const searchVector = [classId, ...listPassageTerms(passage)].join(' ');
+    return [
+      { ...passage, id: randomUUID(), userId, classId, materialId, passageIndex, searchVector },
+    ];
+  });
   await deletePassages(transaction, [materialId]);
   await insertInBulk(transaction, passages, rows);
   await updateVocabulary(transaction, [materialId], 1);

@@ -2,14 +2,14 @@ import { createCitation } from '../../citations';
 import type { TutorAnswer, TutorRequest } from '../../studyEngine';
 import { NOT_COVERED_ANSWER } from '../../tutorReplies';
 import { findExcerpts, type Findings } from './findExcerpts';
-import { formatExcerpt } from './formatExcerpt';
+import { formatExcerpts } from './formatExcerpts';
 
 const INDIRECT_ANSWER_NOTICE = 'This is the closest I found:';
 
 function composeAnswer({ excerpts, isDirectAnswer }: Findings): TutorAnswer {
-  const paragraphs = excerpts.map(formatExcerpt);
+  const text = formatExcerpts(excerpts);
   return {
-    text: (isDirectAnswer ? paragraphs : [INDIRECT_ANSWER_NOTICE, ...paragraphs]).join('\n\n'),
+    text: isDirectAnswer ? text : `${INDIRECT_ANSWER_NOTICE}\n\n${text}`,
     isCovered: true,
     citations: excerpts.map(({ passage, bestSentence }) =>
       createCitation(passage, bestSentence.text),

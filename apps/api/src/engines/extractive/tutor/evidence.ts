@@ -1,22 +1,34 @@
+import { isEverydayWord } from '../../retrieval/englishFrequency';
 import { getMatchStrength, getWeightedMean, isInMaterial } from '../../retrieval/matching';
 import { normalizeQuestion } from '../../retrieval/questionWords';
 import type { Keyword } from '../../studyEngine';
 import { getCoverage } from './coverage';
+import type { QuestionType } from './questionTypes';
+import { hasAnswerType } from './rankSentences';
 import type { Sentence } from './sentences';
 
 /** By keyword count, from 1. A longer question has more words that only paraphrase the material. */
 const MIN_COVERAGES = [0.5, 0.62, 0.56, 0.5, 0.42];
 const MIN_LONG_QUESTION_COVERAGE = 0.33;
 const MAX_MISSING_SHARE = 0.4;
+const MAX_MISSING_TECHNICAL_SHARE = 0.28;
+const MIN_DIRECT_ANSWER_COVERAGE = 0.5;
 const MAX_NAME_SPAN = 3;
 
 const NAME_QUESTION =
   /^(?:what (?:is|are|was|were)|whats|define|explain) (?:the |an? )?(\S+ \S+(?: \S+)?)$/;
 
+/** True if much of the question is nowhere in the material. A technical word is rarely a paraphrase. */
+function isOffTopic(keywords: Keyword[]): boolean {
+  const missingShare = getWeightedMean(keywords, (keyword) => Number(!isInMaterial(keyword)));
+  const missingTechnicalShare = getWeightedMean(keywords, (keyword) =>
+    Number(!isInMaterial(keyword) && !isEverydayWord(keyword.word)),
+  );
+  return missingShare > MAX_MISSING_SHARE || missingTechnicalShare > MAX_MISSING_TECHNICAL_SHARE;
+}
+
 function coversKeywords(sentence: Sentence, keywords: Keyword[]): boolean {
   if (keywords.length === 0) return true;
-  if (getWeightedMean(keywords, (keyword) => Number(!isInMaterial(keyword))) > MAX_MISSING_SHARE)
-    return false;
 
   // With the full weights, one rare word would prove a question whose other words are absent.
   const leveledKeywords = keywords.map((keyword) => ({
@@ -41,6 +53,8 @@ function hasName({ terms, headingTerms }: Sentence, keywords: Keyword[]): boolea
 export function hasEvidence(sentences: Sentence[], keywords: Keyword[], question: string): boolean {
   const ownKeywords = keywords.filter(({ role }) => role === 'own');
   const inheritedKeywords = keywords.filter(({ role }) => role === 'inherited');
+  if (isOffTopic(ownKeywords) || isOffTopic(inheritedKeywords)) return false;
+
   // "What is the cell cycle" is not covered by a sentence about some other cycle in a cell.
   const asksForName =
     NAME_QUESTION.exec(normalizeQuestion(question))?.[1] ===
@@ -51,4 +65,21 @@ export function hasEvidence(sentences: Sentence[], keywords: Keyword[], question
       coversKeywords(sentence, inheritedKeywords) &&
       (!asksForName || hasName(sentence, ownKeywords)),
   );
+}
+
+/** False if the sentence matches in part, through synonyms only, or without the requested fact. */
+export function isDirectAnswer(
+  sentence: Sentence,
+  keywords: Keyword[],
+  type?: QuestionType,
+): boolean {
+  if (type?.maxFactCount && !hasAnswerType(sentence, keywords, type)) return false;
+
+  const exactKeywords = keywords
+    .filter(({ role }) => role === 'own')
+    .map((keyword) => ({ ...keyword, relatedTerms: [] }));
+  if (exactKeywords.length > 0 && getCoverage(sentence, exactKeywords) === 0) return false;
+
+  const requiredKeywords = keywords.filter(({ role }) => role !== 'optional');
+  return getCoverage(sentence, requiredKeywords) >= MIN_DIRECT_ANSWER_COVERAGE;
 }

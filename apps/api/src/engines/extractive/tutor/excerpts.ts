@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../collections';
 import type { Passage } from '../../studyEngine';
 import type { Sentence } from './sentences';
 
@@ -11,12 +12,9 @@ export interface Excerpt {
 
 /** Keeps the order in which the passages were selected. */
 export function groupIntoExcerpts(selection: Sentence[]): Excerpt[] {
-  const excerpts = new Map<Passage, Excerpt>();
-  for (const sentence of selection) {
-    const { passage, siblings } = sentence;
-    if (excerpts.has(passage)) continue;
-    const sentences = siblings.filter((sibling) => selection.includes(sibling));
-    excerpts.set(passage, { passage, sentences, bestSentence: sentence });
-  }
-  return [...excerpts.values()];
+  return removeDuplicates(selection, ({ passage }) => passage.id).map((bestSentence) => ({
+    passage: bestSentence.passage,
+    sentences: bestSentence.siblings.filter((sibling) => selection.includes(sibling)),
+    bestSentence,
+  }));
 }

@@ -1,17 +1,15 @@
 import { changesSubject, findEarlierQuestion } from '../../retrieval/followUp';
 import type { Keyword, TutorRequest, TutorTurn } from '../../studyEngine';
-import { getCoverage } from './coverage';
-import { hasEvidence } from './evidence';
+import { hasEvidence, isDirectAnswer } from './evidence';
 import { groupIntoExcerpts, type Excerpt } from './excerpts';
-import { isQuotedIn } from './formatExcerpt';
+import { isQuotedIn } from './formatExcerpts';
 import { getQuestionType, type QuestionType } from './questionTypes';
-import { hasAnswerType, rankSentences } from './rankSentences';
+import { rankSentences } from './rankSentences';
 import { selectExplanation, selectFacts } from './selectSentences';
 import { splitIntoSentences, type Sentence } from './sentences';
 
-const MAX_ANSWER_LENGTH = 740;
+const MAX_ANSWER_LENGTH = 780;
 const FOLLOW_UP_FACT_COUNT = 2;
-const MIN_DIRECT_ANSWER_COVERAGE = 0.5;
 
 type ExcerptRequest = Omit<TutorRequest, 'onDelta'>;
 
@@ -41,19 +39,6 @@ function removeQuotedSentences(sentences: Sentence[], history: TutorTurn[]): Sen
     .join('\n');
   const newSentences = sentences.filter((sentence) => !isQuotedIn(answers, sentence));
   return newSentences.length > 0 ? newSentences : sentences;
-}
-
-function isDirectAnswer(sentence: Sentence, keywords: Keyword[], type?: QuestionType): boolean {
-  const requiredKeywords = keywords.filter(({ role }) => role !== 'optional');
-  if (type?.maxFactCount && !hasAnswerType(sentence, keywords, type)) return false;
-
-  const ownKeywords = keywords.filter(({ role }) => role === 'own');
-  const hasRelatedTermsOnly =
-    ownKeywords.length > 0 &&
-    ownKeywords.every((keyword) => getCoverage(sentence, [{ ...keyword, relatedTerms: [] }]) === 0);
-  return (
-    !hasRelatedTermsOnly && getCoverage(sentence, requiredKeywords) >= MIN_DIRECT_ANSWER_COVERAGE
-  );
 }
 
 function selectSentences(

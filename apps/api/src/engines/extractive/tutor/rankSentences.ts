@@ -1,5 +1,5 @@
 import { getPhraseShare } from '../../retrieval/matching';
-import { scorePassage } from '../../retrieval/rankPassages';
+import { scorePassage } from '../../retrieval/scorePassage';
 import { convertToTerm } from '../../retrieval/terms';
 import type { Keyword } from '../../studyEngine';
 import { getCoverage } from './coverage';

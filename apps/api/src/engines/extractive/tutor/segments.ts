@@ -26,13 +26,15 @@ export interface Segment {
 }
 
 function splitSentences(text: string): string[] {
-  // The tagger also ends a sentence inside "9 a.m.-10 a.m.", where no space follows.
+  // The tagger also ends a sentence at each period of "9 am.-10 am. daily".
+  const sentenceStart = /^\p{Ll}/u.test(text) ? /^ / : /^ \P{Ll}/u;
   const startIndexes = [0];
   let endIndex = 0;
   for (const sentence of nlp.readDoc(text).sentences().out()) {
     const startIndex = text.indexOf(sentence, endIndex);
     if (startIndex < 0) continue;
-    if (text[startIndex - 1] === ' ') startIndexes.push(startIndex);
+    if (sentenceStart.test(text.substring(startIndex - 1, startIndex + 1)))
+      startIndexes.push(startIndex);
     endIndex = startIndex + sentence.length;
   }
   return startIndexes.map((startIndex, position) =>

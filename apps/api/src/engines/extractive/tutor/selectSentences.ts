@@ -4,8 +4,9 @@ import { continuesPrevious, listContext, listShortOutline } from './context';
 import type { RankedSentence } from './rankSentences';
 import type { Sentence } from './sentences';
 
-const MAX_PICK_COUNT = 5;
+const MAX_PICK_COUNT = 6;
 const MAX_PASSAGE_COUNT = 3;
+const MIN_REPEATED_TERM_COUNT = 5;
 const MIN_SUBJECT_SHARE = 0.2;
 /** The characters that Markdown adds to a sentence, on average. */
 const FORMATTING_LENGTH = 12;
@@ -17,16 +18,29 @@ const SAME_PASSAGE_BONUS = 0.1;
 const NEXT_SENTENCE_BONUS = 0.15;
 const PREVIOUS_SENTENCE_BONUS = 0.08;
 
-/** Appends those of `sentences` that are new and fit. The first sentence of a selection always fits. */
+/** A caption or a review slide often repeats a sentence almost word for word. */
+function isRepetition({ terms, text }: Sentence, other: Sentence): boolean {
+  const repeatedCount = terms.filter((term) => other.terms.includes(term)).length;
+  return (
+    text === other.text ||
+    (repeatedCount >= MIN_REPEATED_TERM_COUNT && repeatedCount === terms.length)
+  );
+}
+
+/** The first sentence of a selection always fits. */
+function canAppend(selection: Sentence[], sentence: Sentence, maxLength: number): boolean {
+  if (selection.length === 0) return true;
+  const extended = [...selection, sentence];
+  return (
+    sumBy(extended, ({ text }) => text.length + FORMATTING_LENGTH) <= maxLength &&
+    new Set(extended.map(({ passage }) => passage)).size <= MAX_PASSAGE_COUNT &&
+    !selection.some((other) => isRepetition(sentence, other))
+  );
+}
+
 function extendSelection(selection: Sentence[], sentences: Sentence[], maxLength: number): void {
-  for (const sentence of sentences) {
-    const extended = [...selection, sentence];
-    const fits =
-      sumBy(extended, ({ text }) => text.length + FORMATTING_LENGTH) <= maxLength &&
-      new Set(extended.map(({ passage }) => passage)).size <= MAX_PASSAGE_COUNT;
-    const isNew = selection.every(({ text }) => text !== sentence.text);
-    if (selection.length === 0 || (fits && isNew)) selection.push(sentence);
-  }
+  for (const sentence of sentences)
+    if (canAppend(selection, sentence, maxLength)) selection.push(sentence);
 }
 
 /** Returns the weighted share of `keywords` that the sentence has and the selection lacks. */
@@ -74,10 +88,9 @@ export function selectExplanation(
     maxLength,
   );
 
-  const picks = [best.sentence];
-  while (picks.length < MAX_PICK_COUNT) {
+  for (let pickCount = 1; pickCount < MAX_PICK_COUNT; pickCount += 1) {
     const [pick] = ranking
-      .filter(({ sentence }) => !picks.includes(sentence) && !selection.includes(sentence))
+      .filter(({ sentence }) => canAppend(selection, sentence, maxLength))
       .map(({ sentence, score }) => ({
         sentence,
         priority:
@@ -87,11 +100,7 @@ export function selectExplanation(
       }))
       .sort((left, right) => right.priority - left.priority);
     if (!pick || pick.priority < MIN_PRIORITY) break;
-
-    picks.push(pick.sentence);
-    extendSelection(selection, [pick.sentence], maxLength);
-    if (selection.includes(pick.sentence))
-      extendSelection(selection, listContext(pick.sentence), maxLength);
+    extendSelection(selection, [pick.sentence, ...listContext(pick.sentence)], maxLength);
   }
   return selection;
 }

@@ -6,8 +6,9 @@ import { splitBlock, type Segment } from './segments';
 /** Excludes the single letters and marks of a diagram. */
 const HAS_CONTENT = /[\p{L}\p{N}].*[\p{L}\p{N}]/u;
 /** A task repeats a question's words without answering it. */
-const LEARNING_OBJECTIVE =
+const TASK =
   /^(Analyze|Compare and contrast|Define|Describe|Differentiate|Discuss|Distinguish|Explain|Summarize)\b|\b[Yy]ou (will|should)( now)? be able to:/;
+const OBJECTIVES_HEADING = /^learning objectives/i;
 const LABEL = /^(\D.{1,40}?)(?::| [-–—=|]) /;
 
 /** A segment in its passage: the unit of an answer. */
@@ -24,15 +25,18 @@ export interface Sentence extends Segment {
   label: string | null;
 }
 
-function canAnswer({ text }: Segment): boolean {
-  return HAS_CONTENT.test(text) && !LEARNING_OBJECTIVE.test(text);
+function canAnswer({ text }: Segment, { heading }: Passage): boolean {
+  // A section's first paragraphs often follow its objectives without a heading of their own.
+  const isObjective =
+    TASK.test(text) || (OBJECTIVES_HEADING.test(heading ?? '') && /[\p{L};]$/u.test(text));
+  return HAS_CONTENT.test(text) && !isObjective;
 }
 
 export function splitIntoSentences(passage: Passage): Sentence[] {
   const headingTerms = extractSearchTerms(passage.heading ?? '');
   const siblings: Sentence[] = [];
   for (const block of passage.blocks) {
-    const segments = splitBlock(block).filter(canAnswer);
+    const segments = splitBlock(block).filter((segment) => canAnswer(segment, passage));
     for (const segment of segments) {
       const headers = segment.cells?.map(({ header }) => header) ?? [];
       siblings.push({

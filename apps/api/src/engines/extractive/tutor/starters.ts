@@ -4,7 +4,7 @@ import { listBoldTerms } from '../../retrieval/passageTerms';
 import { retrievePassages } from '../../retrieval/retrievePassages';
 import type { Passage } from '../../studyEngine';
 import { findExcerpts } from './findExcerpts';
-import { removeSectionNumber } from './formatExcerpt';
+import { removeSectionNumber } from './formatExcerpts';
 
 const STARTER_COUNT = 4;
 const MAX_CANDIDATE_COUNT = 8;

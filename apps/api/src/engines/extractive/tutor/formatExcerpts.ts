@@ -89,14 +89,23 @@ function formatHeading({ passage, bestSentence }: Excerpt): string {
   return `**${escapeMarkdown(removeSectionNumber(firstBlock.text))}**`;
 }
 
-/** Returns Markdown in which the material's own characters are escaped. */
-export function formatExcerpt(excerpt: Excerpt): string {
+function formatLines(excerpt: Excerpt): string[] {
   const indexes = excerpt.sentences.map(({ index }) => index);
-  const lines = groupIntoLines(excerpt.sentences).map((line) => {
+  return groupIntoLines(excerpt.sentences).map((line) => {
     const texts = line.map((sentence) =>
       formatSentence(sentence, indexes.includes(sentence.index - 1)),
     );
     return getLinePrefix(line[0], excerpt) + texts.join(' ');
   });
-  return [formatHeading(excerpt), ...lines].join('').trim();
+}
+
+/** Returns Markdown in which the material's own characters are escaped. */
+export function formatExcerpts(excerpts: Excerpt[]): string {
+  const headings = excerpts.map(formatHeading);
+  return excerpts
+    .map((excerpt, index) => {
+      const heading = headings[index] === headings[index - 1] ? '' : headings[index];
+      return [heading, ...formatLines(excerpt)].join('').trim();
+    })
+    .join('\n\n');
 }

@@ -23,10 +23,3 @@ export function scorePassage(passage: Passage, keywords: Keyword[]): number {
   });
   return keywordScore + PHRASE_WEIGHT * getPhraseShare(keywords, terms);
 }
-
-export function rankPassages(passages: Passage[], keywords: Keyword[]): Passage[] {
-  return passages
-    .map((passage) => ({ passage, score: scorePassage(passage, keywords) }))
-    .sort((left, right) => right.score - left.score)
-    .map(({ passage }) => passage);
-}
