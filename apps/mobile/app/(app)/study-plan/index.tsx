@@ -1,0 +1,1 @@
+export { StudyPlanScreen as default } from '../../../src/features/studyPlan/StudyPlanScreen';

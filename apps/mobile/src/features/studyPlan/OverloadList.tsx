@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useClock } from '../../store/ClockContext';
+import { formatShortDuration } from './formatPlan';
+import { useStudyPlan } from './StudyPlanProvider';
+
+const MAX_ROW_COUNT = 20;
+
+/** Renders nothing unless several items do not fit, since OverloadBanner names the first. */
+export function OverloadList(): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useClock();
+  const { overloads } = useStudyPlan();
+  if (overloads.length < 2) return null;
+  const otherCount = overloads.length - MAX_ROW_COUNT;
+  return (
+    <View>
+      <SectionHeader title={t('studyPlan.overload.listTitle')} />
+      <ListGroup>
+        {overloads.slice(0, MAX_ROW_COUNT).map(({ item, minutes }) => (
+          <ListRow
+            key={item.id}
+            title={item.title}
+            subtitle={t('studyPlan.due', { time: formatInstant(item.dueAt) })}
+            trailing={<Badge tone="warning" label={formatShortDuration(minutes)} />}
+          />
+        ))}
+        {otherCount > 0 && (
+          <ListRow
+            title={t('studyPlan.overload.more', { otherCount })}
+            titleColor="textSecondary"
+          />
+        )}
+      </ListGroup>
+    </View>
+  );
+}
