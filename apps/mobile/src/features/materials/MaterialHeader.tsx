@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MaterialPart } from '../../api/generatedApi';
+import { useAskConfirmation } from '../../components/ConfirmProvider';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { RenameSheet } from '../../components/RenameSheet';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Sheet } from '../../components/Sheet';
+import { useWriteRecords } from '../../components/useWriteRecords';
+import { goBack } from '../../lib/navigation';
+import { MAX_FILE_NAME_LENGTH } from '../uploads/drafts.rules';
+import type { MaterialEntry } from './materials.endpoints';
+import { isReviewable } from './materialStatus.rules';
+import { OriginalFileRow } from './OriginalFileRow';
+import { useMaterialActions } from './useMaterialActions';
+
+interface MaterialHeaderProps {
+  entry: MaterialEntry;
+  /** The files that the menu offers to open. */
+  parts?: MaterialPart[];
+  /** Buttons before the menu's. */
+  children?: ReactNode;
+}
+
+/** A material's name, with the menu of its actions. */
+export function MaterialHeader({ entry, parts = [], children }: MaterialHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const askConfirmation = useAskConfirmation();
+  const writeRecords = useWriteRecords();
+  const { deleteMaterial } = useMaterialActions(entry);
+  const [sheet, setSheet] = useState<'menu' | 'rename' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+
+  function openReview(): void {
+    closeSheet();
+    router.navigate(`/material/${entry.id}/review`);
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    closeSheet();
+    const isConfirmed = await askConfirmation({
+      title: t('materials.delete.title', { name: entry.fileName }),
+      message: t(
+        entry.source === 'upload' ? 'materials.delete.uploadMessage' : 'materials.delete.message',
+      ),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await deleteMaterial())) goBack();
+  }
+
+  return (
+    <>
+      <ScreenHeader title={entry.fileName}>
+        {children}
+        <IconButton
+          icon={Ellipsis}
+          label={t('materials.menu.open')}
+          onPress={() => setSheet('menu')}
+        />
+      </ScreenHeader>
+      <Sheet isVisible={sheet === 'menu'} title={entry.fileName} onClose={closeSheet}>
+        <ListGroup>
+          {isReviewable(entry) && (
+            <ListRow
+              title={t('materials.menu.review')}
+              leading={<IconTile icon={CalendarCheck} />}
+              onPress={openReview}
+            />
+          )}
+          {parts.map((part) => (
+            <OriginalFileRow key={part.partIndex} entry={entry} part={part} />
+          ))}
+          {entry.source === 'server' && entry.classRecord.isActive && (
+            <ListRow
+              title={t('common.rename')}
+              leading={<IconTile icon={Pencil} />}
+              onPress={() => setSheet('rename')}
+            />
+          )}
+          <ListRow
+            title={t('materials.delete.action')}
+            titleColor="dangerText"
+            leading={<IconTile icon={Trash} tone="danger" />}
+            onPress={confirmDeletion}
+          />
+        </ListGroup>
+      </Sheet>
+      <RenameSheet
+        isVisible={sheet === 'rename'}
+        title={t('common.rename')}
+        label={t('materials.menu.name')}
+        initialName={entry.fileName}
+        maxLength={MAX_FILE_NAME_LENGTH}
+        onSave={(fileName) =>
+          writeRecords((writer) => writer.updateRecord('materials', entry.id, { fileName }))
+        }
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
