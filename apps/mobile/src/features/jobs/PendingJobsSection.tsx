@@ -16,7 +16,7 @@ import { useListUnfinishedStudySetsQuery, type UnfinishedStudySet } from './jobs
 
 const COLLAPSED_ROW_COUNT = 3;
 
-function StudySetJobRow({ title, status, classRecord }: UnfinishedStudySet): ReactNode {
+function StudySetJobRow({ id, title, status, classRecord }: UnfinishedStudySet): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isFailed = status === 'failed';
@@ -31,7 +31,7 @@ function StudySetJobRow({ title, status, classRecord }: UnfinishedStudySet): Rea
       leading={<IconTile icon={Sparkles} color={classRecord.color} />}
       trailing={!isFailed && <ActivityIndicator aria-hidden color={colors.primaryText} />}
       hasChevron={isFailed}
-      onPress={() => router.navigate(`/class/${classRecord.id}?tab=study`)}
+      onPress={() => router.navigate(`/study-set/${id}`)}
     >
       <Typography variant="caption" color={isFailed ? 'dangerText' : 'textSecondary'}>
         {subtitle}
