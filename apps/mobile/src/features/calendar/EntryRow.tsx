@@ -6,12 +6,14 @@ import { ListRow } from '../../components/ListRow';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
 import { ItemRow } from '../items/ItemRow';
+import { StudyBlockRow } from '../studyPlan/StudyBlockRow';
 import type { CalendarEntry } from './calendar.rules';
 
 /** A row under its day's heading. */
 export const EntryRow = memo(function EntryRow({ entry }: { entry: CalendarEntry }): ReactNode {
   const { formatTimeRange } = useClock();
   const { classRecord } = entry;
+  if (entry.kind === 'block') return <StudyBlockRow block={entry.block} />;
   if (entry.kind === 'item')
     return <ItemRow item={entry.item} classRecord={classRecord} omittedDetail="date" />;
 

@@ -26,11 +26,16 @@ interface WeekGridProps {
   onOpenDay: (date: string) => void;
 }
 
-function getTileFrame({ startMinute, endMinute, columnIndex, columnCount }: GridTile): ViewStyle {
+function getTileHeight({ startMinute, endMinute }: GridTile): number {
+  return (endMinute - startMinute) * POINTS_PER_MINUTE;
+}
+
+function getTileFrame(tile: GridTile): ViewStyle {
+  const { startMinute, columnIndex, columnCount } = tile;
   return {
     position: 'absolute',
     top: startMinute * POINTS_PER_MINUTE,
-    height: (endMinute - startMinute) * POINTS_PER_MINUTE,
+    height: getTileHeight(tile),
     left: `${(columnIndex / columnCount) * 100}%`,
     width: `${100 / columnCount}%`,
   };
@@ -80,6 +85,7 @@ export function WeekGrid({ days, onOpenDay }: WeekGridProps): ReactNode {
             <View key={`${tile.startMinute} ${tile.columnIndex}`} style={getTileFrame(tile)}>
               <WeekTile
                 entries={tile.entries}
+                height={getTileHeight(tile)}
                 isNarrow={tile.columnCount > 1}
                 onOpenDay={onOpenDay}
               />

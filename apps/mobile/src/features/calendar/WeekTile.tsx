@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import School from 'lucide-react-native/icons/school';
+import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewStyle } from 'react-native';
@@ -14,7 +15,8 @@ import { getClassLabel } from '../classes/classes.rules';
 import { ITEM_TYPE_ICONS } from '../items/itemTypes';
 import type { CalendarEntry } from './calendar.rules';
 
-const MAX_WORD_COUNT = 3;
+const LINE_HEIGHT = 13;
+const VERTICAL_INSETS = 4;
 /** The alpha channel that turns a class's color into a tint. */
 const TINT_ALPHA = '33';
 
@@ -38,6 +40,15 @@ function getTileContent(entry: CalendarEntry, colors: Colors): TileContent {
       textColor: 'text',
       style: { backgroundColor: classRecord.color + TINT_ALPHA },
     };
+  if (entry.kind === 'block')
+    return {
+      title: entry.block.title,
+      icon: Timer,
+      path: `/study-plan?date=${entry.date}&blockId=${encodeURIComponent(entry.block.id)}`,
+      isCompleted: entry.block.status === 'done',
+      textColor: 'text',
+      style: { borderWidth: 1.5, borderColor: classRecord.color, backgroundColor: colors.surface },
+    };
   const isCompleted = entry.item.status === 'done';
   return {
     title: entry.item.title,
@@ -51,14 +62,16 @@ function getTileContent(entry: CalendarEntry, colors: Colors): TileContent {
 
 interface EntryTileProps {
   entry: CalendarEntry;
+  height: number;
   /** Shows an icon in place of the title. */
   isNarrow?: boolean;
 }
 
-const EntryTile = memo(function EntryTile({ entry, isNarrow }: EntryTileProps): ReactNode {
+const EntryTile = memo(function EntryTile({ entry, height, isNarrow }: EntryTileProps): ReactNode {
   const colors = useColors();
   const { formatDay, formatTime } = useClock();
   const { title, icon: Icon, path, isCompleted, textColor, style } = getTileContent(entry, colors);
+  const lineCount = Math.floor((height - VERTICAL_INSETS) / LINE_HEIGHT);
 
   // Each word is its own text, so a long one is truncated instead of broken across lines.
   function renderWord(word: string, index: number): ReactNode {
@@ -89,25 +102,25 @@ const EntryTile = memo(function EntryTile({ entry, isNarrow }: EntryTileProps): 
       {isNarrow ? (
         <Icon size={13} color={colors[textColor]} />
       ) : (
-        title.split(/\s+/, MAX_WORD_COUNT).map(renderWord)
+        title.split(/\s+/, lineCount).map(renderWord)
       )}
     </Tappable>
   );
 });
 
-interface WeekTileProps extends Pick<EntryTileProps, 'isNarrow'> {
+interface WeekTileProps extends Omit<EntryTileProps, 'entry'> {
   entries: CalendarEntry[];
   onOpenDay: (date: string) => void;
 }
 
 /** Fills its parent with one entry, or with the count of several, which opens their day. */
-export function WeekTile({ entries, isNarrow, onOpenDay }: WeekTileProps): ReactNode {
+export function WeekTile({ entries, onOpenDay, ...sizeProps }: WeekTileProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDay } = useClock();
   const [entry] = entries;
   if (!entry) return null;
-  if (entries.length === 1) return <EntryTile entry={entry} isNarrow={isNarrow} />;
+  if (entries.length === 1) return <EntryTile entry={entry} {...sizeProps} />;
 
   return (
     <Tappable

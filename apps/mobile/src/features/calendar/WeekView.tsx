@@ -41,6 +41,7 @@ export function WeekView({ selection, onSelect }: CalendarViewProps): ReactNode 
       <View key={entry.id} style={styles.dueTile}>
         <WeekTile
           entries={index === maxDueRowCount - 1 ? entries.slice(index) : [entry]}
+          height={TOUCH_TARGET_SIZE}
           onOpenDay={openDay}
         />
       </View>

@@ -8,6 +8,7 @@ import {
   getWeekday,
   WEEK_DAYS,
 } from '../../lib/time';
+import type { PlanBlock } from '../studyPlan/studyPlan.rules';
 
 export const CALENDAR_VIEWS = ['month', 'week', 'agenda'] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
@@ -32,7 +33,11 @@ export type CalendarEntry = {
   classRecord: ClassRecord;
   date: string;
   time: string;
-} & ({ kind: 'item'; item: Item } | { kind: 'meeting'; endTime: string });
+} & (
+  | { kind: 'item'; item: Item }
+  | { kind: 'meeting'; endTime: string }
+  | { kind: 'block'; block: PlanBlock }
+);
 
 export function listDates({ startDate, endDate }: DateRange): string[] {
   return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) =>
@@ -97,6 +102,7 @@ function compareEntries(first: CalendarEntry, second: CalendarEntry): number {
 /** Returns the entries of `records.classes` by local date. Dates and entries are in chronological order. */
 export function groupEntriesByDate(
   records: CalendarRecords,
+  blocks: PlanBlock[],
   timeZone: string,
 ): Map<string, CalendarEntry[]> {
   const classesById = new Map(records.classes.map((classRecord) => [classRecord.id, classRecord]));
@@ -110,5 +116,20 @@ export function groupEntriesByDate(
       { kind: 'item', id: item.id, classRecord, item, ...getLocalDateTime(item.dueAt, timeZone) },
     ];
   });
-  return groupBy([...meetingEntries, ...itemEntries].sort(compareEntries), ({ date }) => date);
+  const blockEntries = blocks.flatMap((block): CalendarEntry[] => {
+    const classRecord = classesById.get(block.classId);
+    const isInRange = block.date >= records.startDate && block.date <= records.endDate;
+    if (!classRecord || !isInRange || block.status === 'skipped') return [];
+    return [
+      {
+        kind: 'block',
+        id: block.id,
+        classRecord,
+        block,
+        ...getLocalDateTime(block.start, timeZone),
+      },
+    ];
+  });
+  const entries = [...meetingEntries, ...itemEntries, ...blockEntries].sort(compareEntries);
+  return groupBy(entries, ({ date }) => date);
 }

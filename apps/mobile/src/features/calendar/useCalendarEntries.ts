@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useClock } from '../../store/ClockContext';
+import { useStudyPlan } from '../studyPlan/StudyPlanProvider';
 import { useGetCalendarRecordsQuery, type CalendarRequest } from './calendar.endpoints';
 import { groupEntriesByDate, type CalendarEntry, type CalendarRecords } from './calendar.rules';
 
@@ -12,11 +13,13 @@ interface CalendarEntries {
 
 export function useCalendarEntries(request: CalendarRequest): CalendarEntries {
   const { timeZone } = useClock();
+  const { blocks } = useStudyPlan();
   const query = useGetCalendarRecordsQuery({ ...request, timeZone });
   const records = query.data;
   const entriesByDate = useMemo(
-    () => (records ? groupEntriesByDate(records, timeZone) : new Map<string, CalendarEntry[]>()),
-    [records, timeZone],
+    () =>
+      records ? groupEntriesByDate(records, blocks, timeZone) : new Map<string, CalendarEntry[]>(),
+    [blocks, records, timeZone],
   );
   return { entriesByDate, isLoading: query.currentData === undefined, query };
 }

@@ -1,8 +1,10 @@
-import { DAY_MINUTES, getMinuteOfDay } from '../../lib/time';
+import { countMinutesBetween, DAY_MINUTES, getMinuteOfDay } from '../../lib/time';
 import type { CalendarEntry } from './calendar.rules';
 
-/** The length of a deadline's tile, and the least that can be read and pressed. */
-const MIN_TILE_MINUTES = 45;
+/** A deadline has no length, so its tile has the height of a touch target. */
+const DEADLINE_MINUTES = 45;
+/** A shorter tile has no room for a line of text. */
+const MIN_TILE_MINUTES = 20;
 /** A day's column is too narrow for more tiles side by side. */
 const MAX_COLUMN_COUNT = 2;
 
@@ -29,7 +31,7 @@ export interface DayLayout {
 }
 
 function isDueAtEndOfDay({ kind, time }: CalendarEntry): boolean {
-  return kind === 'item' && getMinuteOfDay(time) + MIN_TILE_MINUTES > DAY_MINUTES;
+  return kind === 'item' && getMinuteOfDay(time) + DEADLINE_MINUTES > DAY_MINUTES;
 }
 
 /** An exam or quiz at the start of its class's meeting replaces that meeting's tile. */
@@ -43,10 +45,16 @@ function replacesMeeting(entry: CalendarEntry, meeting: CalendarEntry): boolean 
   );
 }
 
+function getLengthMinutes(entry: CalendarEntry): number {
+  if (entry.kind === 'item') return DEADLINE_MINUTES;
+  if (entry.kind === 'block') return countMinutesBetween(entry.block.start, entry.block.end);
+  return getMinuteOfDay(entry.endTime) - getMinuteOfDay(entry.time);
+}
+
 function getInterval(entry: CalendarEntry): Interval {
   const startMinute = Math.min(getMinuteOfDay(entry.time), DAY_MINUTES - MIN_TILE_MINUTES);
-  const endMinute = entry.kind === 'item' ? startMinute : getMinuteOfDay(entry.endTime);
-  return { startMinute, endMinute: Math.max(endMinute, startMinute + MIN_TILE_MINUTES) };
+  const endMinute = startMinute + Math.max(getLengthMinutes(entry), MIN_TILE_MINUTES);
+  return { startMinute, endMinute: Math.min(endMinute, DAY_MINUTES) };
 }
 
 function getLatestEnd(intervals: Interval[]): number {

@@ -42,15 +42,22 @@ function NextItemHero({ item }: { item: Item }): ReactNode {
   );
 }
 
+/** The class to set up first, while no class has an item. */
+export function findFirstSetupClass({
+  activeClasses,
+  classesWithoutItems,
+}: HomeSummary): ClassRecord | undefined {
+  return classesWithoutItems.length === activeClasses.length ? classesWithoutItems[0] : undefined;
+}
+
 /** The next deadline, or what to do when there is none. */
 export function DeadlineHero({ summary }: { summary: HomeSummary }): ReactNode {
   const { t } = useTranslation();
-  const { activeClasses, classesWithoutItems, overdue, dueToday, dueInSevenDays } = summary;
+  const { overdue, dueToday, dueInSevenDays } = summary;
   const nextItem = dueToday.items[0] ?? dueInSevenDays.items[0];
-  const [firstEmptyClass] = classesWithoutItems;
+  const setupClass = findFirstSetupClass(summary);
   if (nextItem) return <NextItemHero item={nextItem} />;
-  if (firstEmptyClass && classesWithoutItems.length === activeClasses.length)
-    return <SyllabusHero classRecord={firstEmptyClass} />;
+  if (setupClass) return <SyllabusHero classRecord={setupClass} />;
   if (overdue.totalCount > 0)
     return (
       <HeroCard

@@ -1,10 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoClassesState } from '../classes/NoClassesState';
-import { DeadlineHero } from './DeadlineHero';
+import { DueCardsCard } from '../flashcards/DueCardsCard';
+import { WeakTopicsSection } from '../progress/WeakTopicsSection';
+import { NextBlockCard } from '../studyPlan/NextBlockCard';
+import { DeadlineHero, findFirstSetupClass } from './DeadlineHero';
 import { DueSection } from './DueSection';
 import { EmptyClassesSection } from './EmptyClassesSection';
 import type { HomeSummary } from './home.endpoints';
+import { TodayBlocksSection } from './TodayBlocksSection';
 
 interface HomeSectionsProps {
   summary: HomeSummary;
@@ -17,11 +21,13 @@ export const HomeSections = memo(function HomeSections({
 }: HomeSectionsProps): ReactNode {
   const { t } = useTranslation();
   if (summary.activeClasses.length === 0) return <NoClassesState />;
+  const heroClass = findFirstSetupClass(summary);
   const sectionProps = { classRecords: summary.activeClasses, onToggle };
 
   return (
     <>
-      <DeadlineHero summary={summary} />
+      <NextBlockCard fallback={<DeadlineHero summary={summary} />} />
+      <DueCardsCard />
       <DueSection
         {...sectionProps}
         title={t('items.groups.overdue')}
@@ -40,7 +46,11 @@ export const HomeSections = memo(function HomeSections({
         preview={summary.dueInSevenDays}
         listPath="/calendar?view=agenda"
       />
-      <EmptyClassesSection classRecords={summary.classesWithoutItems} />
+      <TodayBlocksSection />
+      <WeakTopicsSection />
+      <EmptyClassesSection
+        classRecords={summary.classesWithoutItems.filter((record) => record !== heroClass)}
+      />
     </>
   );
 });

@@ -8,6 +8,7 @@ export const home = {
   settings: 'Settings',
   dueToday: 'Due today',
   nextSevenDays: 'Next 7 days',
+  todayBlocks: 'Study today',
   seeAll: 'See all',
   seeAllCount: 'See all {{totalCount}}',
   emptyClasses: 'Finish setting up',
