@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildHeading, buildParagraph } from '../../test/blocks';
+import { buildHeading, buildParagraph, buildTable } from '../../test/blocks';
 import { splitIntoPassages } from './passages';
 
 function splitParagraph(text: string) {
@@ -43,4 +43,14 @@ test('never splits a surrogate pair', () => {
   const texts = splitParagraph(`a${'🌊'.repeat(1500)}`);
 
   expect(texts).toEqual([`a${'🌊'.repeat(999)}`, '🌊'.repeat(501)]);
+});
+
+test('splits a very long table between rows', () => {
+  const rows = Array.from({ length: 5000 }, (_, index) => ['Day', String(1000 + index)]);
+
+  const passages = splitIntoPassages([buildTable(rows)]);
+
+  expect(passages.map((passage) => passage.blocks)).toEqual(
+    [0, 2000, 4000].map((start) => [buildTable(rows.slice(start, start + 2000))]),
+  );
 });

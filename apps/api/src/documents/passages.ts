@@ -1,7 +1,9 @@
-import { getBlockText, type Block, type SourceLocation } from './blocks';
+import { getBlockText, getRowText, type Block, type SourceLocation } from './blocks';
 
 const TARGET_PASSAGE_LENGTH = 1000;
 const MAX_PARAGRAPH_LENGTH = 1400;
+/** Longer than a syllabus's schedule, which is parsed together with its header row. */
+const MAX_TABLE_LENGTH = 20_000;
 /** Transcripts often omit the space after a sentence. An initial or a title does not end one. */
 const SENTENCE_BOUNDARY =
   /(?<=[.!?]["”’)]? )(?<!\b(?:\p{Lu}|Dr|Mr|Mrs|Ms|Prof|St|vs)\. )(?=["“(]?\p{Lu})|(?<=\p{Ll}{2}[.!?])(?=\p{Lu})|(?<=[。！？])/u;
@@ -38,7 +40,22 @@ function splitText(text: string): string[] {
   return [...chunks, chunk.trim()];
 }
 
+function splitRows(rows: string[][]): string[][][] {
+  const groups: string[][][] = [];
+  let groupLength = Infinity;
+  for (const row of rows) {
+    if (groupLength >= MAX_TABLE_LENGTH) {
+      groups.push([]);
+      groupLength = 0;
+    }
+    groups.at(-1)?.push(row);
+    groupLength += getRowText(row).length;
+  }
+  return groups;
+}
+
 function splitLongBlock(block: Block): Block[] {
+  if (block.type === 'table') return splitRows(block.rows).map((rows) => ({ ...block, rows }));
   if (!('boldTerms' in block) || block.text.length <= MAX_PARAGRAPH_LENGTH) return [block];
   const boldTerms = [...new Set(block.boldTerms)];
   return splitText(block.text).map((text) => ({
