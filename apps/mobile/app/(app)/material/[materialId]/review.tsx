@@ -1,0 +1,1 @@
+export { SyllabusReviewScreen as default } from '../../../../src/features/review/SyllabusReviewScreen';

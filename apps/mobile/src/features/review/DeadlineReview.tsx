@@ -1,0 +1,178 @@
+import { router } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
+import { layout } from '../../components/layout';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { QueryFallbackScreen } from '../../components/QueryFallback';
+import { Screen, ScreenFooter, ScrollScreen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useShowToast } from '../../components/ToastProvider';
+import { Typography } from '../../components/Typography';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useWriteRecords } from '../../components/useWriteRecords';
+import type { Item } from '../../db/records';
+import { i18n } from '../../i18n/i18n';
+import { goBack } from '../../lib/navigation';
+import { useServices } from '../../services/ServicesContext';
+import { useClock } from '../../store/ClockContext';
+import type { RecordWriter } from '../../sync/recordWriter';
+import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
+import { applyReview } from './applyReview';
+import type { Deadline } from './deadline';
+import { useGetReviewRecordsQuery, type ReviewRecords } from './review.endpoints';
+import { buildReviewRows, listBlockingRows, listPastRows, type ReviewRow } from './review.rules';
+import { ReviewList } from './ReviewList';
+import { ReviewSummary } from './ReviewSummary';
+
+interface DeadlineReviewProps {
+  source: Item['source'];
+  sourceName: string;
+  classIds: string[];
+  deadlines: Deadline[];
+  /** Whether a row is shown. Every deadline still takes part in the matching. */
+  isOffered?: (row: ReviewRow) => boolean;
+  /** Whether an item that matches no deadline is offered for removal. */
+  isRemovable: (item: Item) => boolean;
+  /** Runs in the transaction that saves the items. */
+  markReviewed: (writer: RecordWriter) => Promise<void>;
+}
+
+function getConfirmLabel(checkedRows: ReviewRow[]): string {
+  if (checkedRows.length === 0) return i18n.t('review.confirmNothing');
+  if (checkedRows.every((row) => row.change === 'new'))
+    return i18n.t('review.confirmAdd', { rowCount: checkedRows.length });
+  return i18n.t('review.confirmChanges', { count: checkedRows.length });
+}
+
+/** Opens the month of the next deadline among `rows`, or of the last one if all have passed. */
+function showRowsInCalendar(rows: ReviewRow[], today: string): void {
+  const dates = rows.flatMap((row) => row.dueDate ?? []).sort();
+  router.dismissTo({
+    pathname: '/calendar',
+    params: { view: 'month', date: dates.find((date) => date >= today) ?? dates.at(-1) ?? today },
+  });
+}
+
+function ReviewForm({
+  source,
+  sourceName,
+  deadlines,
+  isOffered = () => true,
+  isRemovable,
+  markReviewed,
+  records,
+}: DeadlineReviewProps & { records: ReviewRecords }): ReactNode {
+  const { t } = useTranslation();
+  const { createId, playHaptic } = useServices();
+  const { now, today, timeZone } = useClock();
+  const writeRecords = useWriteRecords();
+  const showToast = useShowToast();
+  const context = { ...records, timeZone };
+  const [initialRows] = useState(() =>
+    buildReviewRows({ deadlines, items: records.items, isRemovable, createId }, context).filter(
+      isOffered,
+    ),
+  );
+  const [rows, setRows] = useState(initialRows);
+  const [shouldMarkPastDone, setShouldMarkPastDone] = useState(false);
+  const allowLeaving = useDiscardGuard(rows !== initialRows);
+
+  const checkedRows = rows.filter((row) => row.isChecked);
+  const blockingRows = listBlockingRows(rows);
+  const pastRows = listPastRows(rows, context, now);
+  const isReadOnly = records.classes.some(({ isActive }) => !isActive);
+
+  async function confirmReview(): Promise<void> {
+    const isSaved = await writeRecords(async (writer) => {
+      await applyReview(
+        writer,
+        { rows, source, doneRows: shouldMarkPastDone ? pastRows : [] },
+        context,
+      );
+      await markReviewed(writer);
+    });
+    if (!isSaved) return;
+    allowLeaving();
+    if (checkedRows.length === 0) return goBack();
+    playHaptic('success');
+    showToast({ message: t('review.confirmed') });
+    showRowsInCalendar(checkedRows, today);
+  }
+
+  const header = <ScreenHeader title={t('review.title')} />;
+  if (rows.every((row) => row.change === 'unchanged')) {
+    return (
+      <ScrollScreen
+        header={header}
+        footer={<Button label={t('common.done')} onPress={confirmReview} />}
+      >
+        <EmptyState
+          pose="celebrating"
+          title={t('review.upToDate.title')}
+          message={t('review.upToDate.message', { sourceName })}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const listHeader = (
+    <View style={layout.stack}>
+      <ReviewSummary
+        initialRows={initialRows}
+        sourceName={sourceName}
+        blockingCount={blockingRows.length}
+      />
+      {isReadOnly && <ReadOnlyBanner />}
+      {pastRows.length > 0 && (
+        <ListGroup>
+          <ListRow
+            title={t('review.markPastDone')}
+            subtitle={t('review.pastCount', { count: pastRows.length })}
+            leading={<IconTile icon={CheckCheck} tone="success" />}
+            isChecked={shouldMarkPastDone}
+            onPress={() => setShouldMarkPastDone(!shouldMarkPastDone)}
+          />
+        </ListGroup>
+      )}
+    </View>
+  );
+  return (
+    <Screen header={header}>
+      <ReviewList
+        header={listHeader}
+        rows={rows}
+        initialRows={initialRows}
+        context={context}
+        onChange={setRows}
+      />
+      <ScreenFooter>
+        {blockingRows[0] && (
+          <Typography variant="caption" color="textSecondary" isCentered numberOfLines={2}>
+            {t('review.blocked', { count: blockingRows.length, title: blockingRows[0].title })}
+          </Typography>
+        )}
+        <Button
+          label={getConfirmLabel(checkedRows)}
+          isDisabled={blockingRows.length > 0 || isReadOnly}
+          onPress={confirmReview}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+/** The screen that compares a source's deadlines with the existing items, and saves the student's choice. */
+export function DeadlineReview(props: DeadlineReviewProps): ReactNode {
+  const query = useGetReviewRecordsQuery(props.classIds);
+  return query.data ? (
+    <ReviewForm {...props} records={query.data} />
+  ) : (
+    <QueryFallbackScreen query={query} />
+  );
+}

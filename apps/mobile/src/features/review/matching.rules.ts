@@ -1,0 +1,80 @@
+import type { Item } from '../../db/records';
+import { countDaysBetween, getLocalDate } from '../../lib/time';
+import type { Deadline } from './deadline';
+import { areTitlesSimilar, normalizeTitle } from './titles.rules';
+
+/** Strongest first. */
+const MATCH_KINDS = [
+  'sameEvent',
+  'sameTitleAndDate',
+  'similarTitleSameDate',
+  'sameTitle',
+  'similarNumberedTitle',
+] as const;
+/** Sorts an undated pair after every dated one. */
+const UNKNOWN_DISTANCE_DAYS = 100_000;
+
+interface MatchKey {
+  classId: string;
+  calendarUid: string | null;
+  titles: string[];
+  date: string | null;
+}
+
+function findMatchKind(deadline: MatchKey, item: MatchKey): (typeof MATCH_KINDS)[number] | null {
+  if (deadline.classId !== item.classId) return null;
+  if (deadline.calendarUid !== null && deadline.calendarUid === item.calendarUid)
+    return 'sameEvent';
+
+  const [title = ''] = deadline.titles;
+  const isSameDate = deadline.date === item.date;
+  if (item.titles.includes(title)) return isSameDate ? 'sameTitleAndDate' : 'sameTitle';
+
+  const similarTitle = item.titles.find((itemTitle) => areTitlesSimilar(title, itemTitle));
+  if (similarTitle === undefined) return null;
+  if (isSameDate) return 'similarTitleSameDate';
+  return /\d/.test(title) && /\d/.test(similarTitle) ? 'similarNumberedTitle' : null;
+}
+
+/** Pairs each deadline with at most one item, strongest matches and nearest dates first. */
+export function matchDeadlines(
+  deadlines: Deadline[],
+  items: Item[],
+  timeZone: string,
+): Map<Deadline, Item> {
+  const keyedItems = items.map((item) => {
+    const titles = [item.title, item.sourceTitle ?? item.title].map(normalizeTitle);
+    return {
+      item,
+      key: { ...item, titles, date: item.dueAt && getLocalDate(item.dueAt, timeZone) },
+    };
+  });
+  const candidates = deadlines.flatMap((deadline) => {
+    const deadlineKey = {
+      ...deadline,
+      titles: [normalizeTitle(deadline.title)],
+      date: deadline.dueDate,
+    };
+    return keyedItems.flatMap(({ item, key }) => {
+      const kind = findMatchKind(deadlineKey, key);
+      if (!kind) return [];
+      const distanceDays =
+        key.date && deadline.dueDate
+          ? Math.abs(countDaysBetween(key.date, deadline.dueDate))
+          : UNKNOWN_DISTANCE_DAYS;
+      return [{ deadline, item, rank: MATCH_KINDS.indexOf(kind), distanceDays }];
+    });
+  });
+  candidates.sort(
+    (left, right) => left.rank - right.rank || left.distanceDays - right.distanceDays,
+  );
+
+  const itemsByDeadline = new Map<Deadline, Item>();
+  const matchedItems = new Set<Item>();
+  for (const { deadline, item } of candidates) {
+    if (itemsByDeadline.has(deadline) || matchedItems.has(item)) continue;
+    itemsByDeadline.set(deadline, item);
+    matchedItems.add(item);
+  }
+  return itemsByDeadline;
+}

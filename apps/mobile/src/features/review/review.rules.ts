@@ -1,0 +1,163 @@
+import type { ClassRecord, Item, Term } from '../../db/records';
+import { getInstant, getLocalDateTime } from '../../lib/time';
+import { getDefaultDueTime } from '../items/itemDefaults';
+import type { Deadline } from './deadline';
+import { matchDeadlines } from './matching.rules';
+
+export interface ReviewContext {
+  classes: ClassRecord[];
+  terms: Term[];
+  timeZone: string;
+}
+
+export interface ReviewRow extends Deadline {
+  /** The id of the existing item, or the one that a new item will have. */
+  id: string;
+  change: 'new' | 'changed' | 'unchanged' | 'removed';
+  existingItem: Item | null;
+  /** The title in the source, or null for a row that the student added. */
+  sourceTitle: string | null;
+  isChecked: boolean;
+}
+
+function findClass(deadline: Deadline, { classes }: ReviewContext): ClassRecord | undefined {
+  return classes.find(({ id }) => id === deadline.classId);
+}
+
+export function getDueTime(deadline: Deadline, context: ReviewContext): string | null {
+  if (!deadline.dueDate) return deadline.dueTime;
+  return (
+    deadline.dueTime ??
+    getDefaultDueTime(deadline.type, deadline.dueDate, findClass(deadline, context)?.meetings ?? [])
+  );
+}
+
+export function getDueAt(deadline: Deadline, context: ReviewContext): string | null {
+  const time = getDueTime(deadline, context);
+  return deadline.dueDate && time && getInstant({ date: deadline.dueDate, time }, context.timeZone);
+}
+
+/** The most important flag, given the row's current date and the class's current term. */
+export function getFlag(
+  deadline: Deadline,
+  context: ReviewContext,
+): Deadline['flags'][number] | null {
+  const { dueDate, flags } = deadline;
+  if (!dueDate) return 'needs_date';
+  const term = context.terms.find(({ id }) => id === findClass(deadline, context)?.termId);
+  if (term && (dueDate < term.startDate || dueDate > term.endDate)) return 'outside_term';
+  return flags.find((flag) => flag === 'weekday_mismatch' || flag === 'inferred') ?? null;
+}
+
+function describeItem(item: Item, timeZone: string): Deadline {
+  const { classId, title, type, weightPct, calendarUid, dueAt } = item;
+  const due = dueAt ? getLocalDateTime(dueAt, timeZone) : null;
+  return {
+    classId,
+    title,
+    type,
+    weightPct,
+    calendarUid,
+    dueDate: due?.date ?? null,
+    dueTime: due?.time ?? null,
+    flags: [],
+    sourceLine: null,
+  };
+}
+
+/** What the source leaves out keeps the item's value, and so do the student's title and type. */
+function compareWithItem(deadline: Deadline, item: Item, context: ReviewContext): ReviewRow {
+  const current = describeItem(item, context.timeZone);
+  const dueDate = deadline.dueDate ?? current.dueDate;
+  const hasDefaultTime = current.dueTime === getDueTime({ ...current, dueTime: null }, context);
+  const keptTime = hasDefaultTime && dueDate !== current.dueDate ? null : current.dueTime;
+  const revised = {
+    ...deadline,
+    title: item.title,
+    type: item.type,
+    dueDate,
+    dueTime: deadline.dueTime ?? keptTime,
+    weightPct: deadline.weightPct ?? item.weightPct,
+  };
+  const isChanged =
+    dueDate !== current.dueDate ||
+    (dueDate !== null && revised.dueTime !== current.dueTime) ||
+    revised.weightPct !== item.weightPct;
+  return {
+    ...revised,
+    id: item.id,
+    change: isChanged ? 'changed' : 'unchanged',
+    existingItem: item,
+    sourceTitle: deadline.title,
+    isChecked: isChanged,
+  };
+}
+
+interface ReviewInput {
+  deadlines: Deadline[];
+  /** The existing items of the deadlines' classes. */
+  items: Item[];
+  /** Whether an item that matches no deadline is offered for removal. */
+  isRemovable: (item: Item) => boolean;
+  createId: () => string;
+}
+
+export function buildReviewRows(
+  { deadlines, items, isRemovable, createId }: ReviewInput,
+  context: ReviewContext,
+): ReviewRow[] {
+  const itemsByDeadline = matchDeadlines(deadlines, items, context.timeZone);
+  const matchedItems = new Set(itemsByDeadline.values());
+  const deadlineRows = deadlines.map((deadline): ReviewRow => {
+    const item = itemsByDeadline.get(deadline);
+    if (item) return compareWithItem(deadline, item, context);
+    return {
+      ...deadline,
+      id: createId(),
+      change: 'new',
+      existingItem: null,
+      sourceTitle: deadline.title,
+      isChecked: true,
+    };
+  });
+  const removedRows = items
+    .filter((item) => !matchedItems.has(item) && isRemovable(item))
+    .map((item): ReviewRow => ({
+      ...describeItem(item, context.timeZone),
+      id: item.id,
+      change: 'removed',
+      existingItem: item,
+      sourceTitle: item.sourceTitle,
+      isChecked: false,
+    }));
+  return [...deadlineRows, ...removedRows];
+}
+
+export function createBlankRow(id: string, classId: string): ReviewRow {
+  return {
+    id,
+    classId,
+    title: '',
+    type: 'assignment',
+    dueDate: null,
+    dueTime: null,
+    weightPct: null,
+    flags: [],
+    sourceLine: null,
+    calendarUid: null,
+    change: 'new',
+    existingItem: null,
+    sourceTitle: null,
+    isChecked: true,
+  };
+}
+
+export function listBlockingRows(rows: ReviewRow[]): ReviewRow[] {
+  return rows.filter((row) => row.isChecked && row.change !== 'removed' && row.dueDate === null);
+}
+
+export function listPastRows(rows: ReviewRow[], context: ReviewContext, now: string): ReviewRow[] {
+  return rows.filter(
+    (row) => row.isChecked && row.change === 'new' && (getDueAt(row, context) ?? now) < now,
+  );
+}
