@@ -1,1 +1,9 @@
-export function useCalendarLinkChecks(): void {}
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { useReconciler } from '../../store/useReconciler';
+import { checkCalendarLinksDaily } from './importCalendar';
+
+const NO_TABLES: SQLiteTable[] = [];
+
+export function useCalendarLinkChecks(): void {
+  useReconciler(NO_TABLES, checkCalendarLinksDaily);
+}

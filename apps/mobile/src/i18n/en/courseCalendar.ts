@@ -1,1 +1,56 @@
-export const courseCalendar = {};
+export const courseCalendar = {
+  title: 'Course calendars',
+  introduction:
+    'Your course site has a calendar with your due dates. Give me its link, and I’ll check it for changes every day.',
+  link: 'Calendar link',
+  linkPlaceholder: 'https://…/calendar.ics',
+  linkHint: 'The link stays private on this phone.',
+  importLink: 'Import from link',
+  importFile: 'Choose an .ics file instead',
+  savedLinks: 'Your links',
+  checked: 'Last checked: {{time}}',
+  checking: 'Checking…',
+  changes_one: '1 change',
+  changes_other: '{{count}} changes',
+  review: 'Review',
+  reviewAll: 'Review deadlines',
+  checkNow: 'Check now',
+  noChanges: 'Nothing has changed.',
+  remove: {
+    action: 'Remove link',
+    title: 'Remove this link?',
+    message: 'Its deadlines stay on your calendar, but I’ll stop checking for changes.',
+  },
+  banner: {
+    changesTitle: 'Your course calendar changed',
+    errorTitle: 'A calendar link stopped working',
+    fix: 'Fix',
+  },
+  help: {
+    title: 'Where to find the link',
+    Canvas: 'Calendar, then Calendar Feed',
+    Moodle: 'Calendar, then Export calendar',
+    Blackboard: 'Calendar settings, then Share Calendar',
+    Brightspace: 'Calendar, then Subscribe',
+  },
+  match: {
+    title: 'Match your classes',
+    message: 'Check which class each course belongs to. I’ll leave out the ones you skip.',
+    unnamedCourse: 'Events without a course',
+    eventCount_one: '1 event',
+    eventCount_other: '{{count}} events',
+    skip: 'Skip',
+    noneMatched: 'Tap a course to choose its class.',
+  },
+  errors: {
+    invalid_link: 'Paste the whole link. It starts with https:// or webcal://.',
+    unreachable: 'Can’t reach that link. Check it and your connection.',
+    dead_link: 'That link doesn’t work anymore. Copy a fresh one from your course site.',
+    login_required: 'That link opens a sign-in or web page. Copy the calendar feed link instead.',
+    too_large: 'That calendar is over 5 MB. Export a shorter date range.',
+    not_a_calendar: 'That isn’t a complete calendar file. It should end in .ics.',
+    unknown_time_zone:
+      'That calendar uses a time zone that it doesn’t define, so its times could be wrong.',
+    no_events: 'That calendar has no due dates in it yet.',
+  },
+};

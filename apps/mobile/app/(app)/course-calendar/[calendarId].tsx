@@ -1,0 +1,1 @@
+export { CalendarReviewScreen as default } from '../../../src/features/courseCalendar/CalendarReviewScreen';

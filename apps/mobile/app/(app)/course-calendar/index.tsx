@@ -1,0 +1,1 @@
+export { CourseCalendarsScreen as default } from '../../../src/features/courseCalendar/CourseCalendarsScreen';

@@ -1,0 +1,117 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { MascotBubble } from '../../components/MascotBubble';
+import { OptionSheet } from '../../components/OptionSheet';
+import { ScrollScreen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Typography } from '../../components/Typography';
+import type { ClassRecord } from '../../db/records';
+import type { CourseCalendar } from '../../db/schema/courseCalendars';
+import { getClassLabel } from '../classes/classes.rules';
+import { NoClassesState } from '../classes/NoClassesState';
+import { matchCourses, type CourseMatches } from './courseCalendar.rules';
+
+interface CourseMatchStepProps {
+  calendar: CourseCalendar;
+  activeClasses: ClassRecord[];
+  onDone: (matches: CourseMatches) => void;
+}
+
+export function CourseMatchStep({
+  calendar,
+  activeClasses,
+  onDone,
+}: CourseMatchStepProps): ReactNode {
+  const { t } = useTranslation();
+  const [choices, setChoices] = useState(calendar.courseMatches);
+  const [editedCourse, setEditedCourse] = useState<string | null>(null);
+  const matches = matchCourses({ ...calendar, courseMatches: choices }, activeClasses);
+  const hasMatch = matches.some(({ classId }) => classId !== null);
+
+  function chooseClass(classId: string | null): void {
+    if (editedCourse !== null) setChoices([{ courseName: editedCourse, classId }, ...choices]);
+  }
+
+  const header = <ScreenHeader title={t('courseCalendar.match.title')} />;
+  if (activeClasses.length === 0)
+    return (
+      <ScrollScreen header={header}>
+        <NoClassesState />
+      </ScrollScreen>
+    );
+
+  const footer = (
+    <>
+      {!hasMatch && (
+        <Typography variant="caption" color="textSecondary" isCentered>
+          {t('courseCalendar.match.noneMatched')}
+        </Typography>
+      )}
+      <Button label={t('common.continue')} isDisabled={!hasMatch} onPress={() => onDone(matches)} />
+    </>
+  );
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <MascotBubble>
+        <Typography>{t('courseCalendar.match.message')}</Typography>
+      </MascotBubble>
+      <ListGroup>
+        {matches.map(({ courseName, classId }) => {
+          const classRecord = activeClasses.find(({ id }) => id === classId);
+          const title = courseName || t('courseCalendar.match.unnamedCourse');
+          const choiceLabel = classRecord
+            ? getClassLabel(classRecord)
+            : t('courseCalendar.match.skip');
+          return (
+            <ListRow
+              key={courseName}
+              title={title}
+              label={`${title}, ${choiceLabel}`}
+              subtitle={t('courseCalendar.match.eventCount', {
+                count: calendar.events.filter((event) => event.courseName === courseName).length,
+              })}
+              trailing={
+                <Badge
+                  label={choiceLabel}
+                  color={classRecord?.color}
+                  trailingIcon={ChevronDown}
+                  style={styles.choice}
+                />
+              }
+              onPress={() => setEditedCourse(courseName)}
+            />
+          );
+        })}
+      </ListGroup>
+      <OptionSheet
+        isVisible={editedCourse !== null}
+        title={editedCourse || t('courseCalendar.match.unnamedCourse')}
+        onClose={() => setEditedCourse(null)}
+        options={[
+          ...activeClasses.map(({ id, name, code, color }) => ({
+            title: name,
+            subtitle: code,
+            leading: <IconTile icon={LibraryBig} color={color} />,
+            onSelect: () => chooseClass(id),
+          })),
+          {
+            title: t('courseCalendar.match.skip'),
+            leading: <IconTile icon={CircleOff} tone="neutral" />,
+            onSelect: () => chooseClass(null),
+          },
+        ]}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { maxWidth: '45%' } });
