@@ -19,6 +19,17 @@ CREATE TABLE `chatThreads` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `courseCalendars` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`events` text NOT NULL,
+	`reviewedEvents` text NOT NULL,
+	`courseMatches` text NOT NULL,
+	`changeCount` integer NOT NULL,
+	`checkedAt` text NOT NULL,
+	`errorCode` text
+);
+--> statement-breakpoint
 CREATE TABLE `deviceValues` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text

@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createErrorResponse } from '../../../test/device';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+
+async function renderSignedOut(href, routes = {}) {
+  const device = await renderApp('/', { routes });
+  await act(() => device.sessionManager.signOut());
+  await act(async () => router.navigate(href));
+  return device;
+}
+
+async function pressButton(name) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+test('keeps the address and offers Retry when the server is unreachable', async () => {
+  const { services } = await renderSignedOut('/welcome');
+  services.connectivity.state.update({ isOnline: false });
+  await fireEvent.changeText(screen.getByLabelText('Email'), 'ada@school.edu');
+
+  await pressButton('Email me a code');
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('ada@school.edu')).toBeOnTheScreen();
+});
+
+test('keeps a wrong code and explains the error', async () => {
+  await renderSignedOut('/verify?email=ada@school.edu', {
+    'POST /auth/verify': () => createErrorResponse(400, 'invalid_code'),
+  });
+
+  await fireEvent.changeText(screen.getByLabelText('Code'), '1234 5678');
+  await advanceTime();
+
+  expect(screen.getByText(/wrong or has expired/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('12345678')).toBeOnTheScreen();
+});
+
+test("submits the address and the code of the mail's link", async () => {
+  const verifyCode = jest.fn(() => createErrorResponse(400, 'invalid_code'));
+  await renderSignedOut('/verify?email=ada%2Bbio%40school.edu&code=01234567', {
+    'POST /auth/verify': verifyCode,
+  });
+
+  await pressButton('Sign in');
+
+  expect(verifyCode.mock.lastCall[0].body).toEqual({
+    email: 'ada+bio@school.edu',
+    code: '01234567',
+  });
+});

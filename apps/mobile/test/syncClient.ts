@@ -1,0 +1,21 @@
+import { openLocalDatabase } from '../src/db/database';
+import { items } from '../src/db/schema/planner';
+import { outbox } from '../src/db/schema/sync';
+import { RecordWriter } from '../src/sync/recordWriter';
+import { synchronizeDatabase, type SyncTransport } from '../src/sync/synchronize';
+import { createTestSqlite } from './sqlite';
+
+/** One device's database and sync, without the app around them. */
+export async function createSyncClient(server: SyncTransport, getCurrentTime: () => Date) {
+  const database = await openLocalDatabase(createTestSqlite(), 'test.db');
+  return {
+    database,
+    writeRecords: <Result>(mutate: (writer: RecordWriter) => Promise<Result>) =>
+      database.write((executor) => mutate(new RecordWriter(executor, getCurrentTime()))),
+    /** `overrides` replaces the server's push or pull for this sync. */
+    runSync: (overrides: Partial<SyncTransport> = {}) =>
+      synchronizeDatabase(database, { ...server, ...overrides }, getCurrentTime),
+    listItems: () => database.read((executor) => executor.select().from(items).orderBy(items.id)),
+    listOutbox: () => database.read((executor) => executor.select().from(outbox)),
+  };
+}
