@@ -33,7 +33,6 @@ function getTileHeight({ startMinute, endMinute }: GridTile): number {
 function getTileFrame(tile: GridTile): ViewStyle {
   const { startMinute, columnIndex, columnCount } = tile;
   return {
-    position: 'absolute',
     top: startMinute * POINTS_PER_MINUTE,
     height: getTileHeight(tile),
     left: `${(columnIndex / columnCount) * 100}%`,
@@ -82,7 +81,10 @@ export function WeekGrid({ days, onOpenDay }: WeekGridProps): ReactNode {
       {days.map(({ date, tiles }, dayIndex) => (
         <View key={date} style={[styles.day, dayIndex === 0 && styles.firstDay]}>
           {tiles.map((tile) => (
-            <View key={`${tile.startMinute} ${tile.columnIndex}`} style={getTileFrame(tile)}>
+            <View
+              key={`${tile.startMinute} ${tile.columnIndex}`}
+              style={[styles.tile, getTileFrame(tile)]}
+            >
               <WeekTile
                 entries={tile.entries}
                 height={getTileHeight(tile)}
@@ -118,6 +120,8 @@ const useStyles = createThemedStyles((colors) => ({
   hourLine: { flex: 1, height: 1, backgroundColor: colors.border },
   day: { flex: 1, borderLeftWidth: 1, borderColor: colors.surfaceMuted },
   firstDay: { marginLeft: HOUR_LABEL_WIDTH },
+  // Hides the hour lines behind a translucent tile.
+  tile: { position: 'absolute', borderRadius: RADIUS.sm, backgroundColor: colors.surface },
   now: {
     position: 'absolute',
     left: -NOW_DOT_SIZE / 2,

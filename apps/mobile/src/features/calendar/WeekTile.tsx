@@ -73,7 +73,7 @@ const EntryTile = memo(function EntryTile({ entry, height, isNarrow }: EntryTile
   const { title, icon: Icon, path, isCompleted, textColor, style } = getTileContent(entry, colors);
   const lineCount = Math.floor((height - VERTICAL_INSETS) / LINE_HEIGHT);
 
-  // Each word is its own text, so a long one is truncated instead of broken across lines.
+  // Each word has its own line, so a long one is truncated instead of broken across lines.
   function renderWord(word: string, index: number): ReactNode {
     return (
       <Typography
@@ -138,16 +138,13 @@ export function WeekTile({ entries, onOpenDay, ...sizeProps }: WeekTileProps): R
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
+    alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 3,
     margin: 1,
     paddingHorizontal: 1,
     borderRadius: 8,
     overflow: 'hidden',
   },
-  word: { maxWidth: '100%', fontSize: 10, lineHeight: 13 },
+  word: { maxWidth: '100%', fontSize: 10, lineHeight: LINE_HEIGHT },
   completed: { textDecorationLine: 'line-through' },
 });

@@ -34,11 +34,9 @@ function isDueAtEndOfDay({ kind, time }: CalendarEntry): boolean {
   return kind === 'item' && getMinuteOfDay(time) + DEADLINE_MINUTES > DAY_MINUTES;
 }
 
-/** An exam or quiz at the start of its class's meeting replaces that meeting's tile. */
-function replacesMeeting(entry: CalendarEntry, meeting: CalendarEntry): boolean {
+function isDueAtStartOf(entry: CalendarEntry, meeting: CalendarEntry): boolean {
   return (
     entry.kind === 'item' &&
-    (entry.item.type === 'exam' || entry.item.type === 'quiz') &&
     meeting.kind === 'meeting' &&
     meeting.classRecord.id === entry.classRecord.id &&
     meeting.time === entry.time
@@ -51,10 +49,24 @@ function getLengthMinutes(entry: CalendarEntry): number {
   return getMinuteOfDay(entry.endTime) - getMinuteOfDay(entry.time);
 }
 
-function getInterval(entry: CalendarEntry): Interval {
-  const startMinute = Math.min(getMinuteOfDay(entry.time), DAY_MINUTES - MIN_TILE_MINUTES);
-  const endMinute = startMinute + Math.max(getLengthMinutes(entry), MIN_TILE_MINUTES);
-  return { startMinute, endMinute: Math.min(endMinute, DAY_MINUTES) };
+/** The top part of a meeting's time that goes to a deadline at its start. */
+function getSharedMinutes(meeting: CalendarEntry): number {
+  const availableMinutes = getLengthMinutes(meeting) - MIN_TILE_MINUTES;
+  return Math.max(MIN_TILE_MINUTES, Math.min(DEADLINE_MINUTES, availableMinutes));
+}
+
+/** A deadline at the start of its class's meeting is common, so the two are stacked at full width. */
+function getInterval(entry: CalendarEntry, dayEntries: CalendarEntry[]): EntryInterval {
+  const minute = getMinuteOfDay(entry.time);
+  const meeting = dayEntries.find((other) => isDueAtStartOf(entry, other));
+  const startsWithDeadline = dayEntries.some((other) => isDueAtStartOf(other, entry));
+  const startMinute = startsWithDeadline ? minute + getSharedMinutes(entry) : minute;
+  const endMinute = minute + (meeting ? getSharedMinutes(meeting) : getLengthMinutes(entry));
+  return {
+    entry,
+    startMinute: Math.min(startMinute, DAY_MINUTES - MIN_TILE_MINUTES),
+    endMinute: Math.min(Math.max(endMinute, startMinute + MIN_TILE_MINUTES), DAY_MINUTES),
+  };
 }
 
 function getLatestEnd(intervals: Interval[]): number {
@@ -101,15 +113,11 @@ function layOutGroup(group: EntryInterval[]): GridTile[] {
   return overflow ? [...tiles, createTile(overflow, columnCount - 1, columnCount)] : tiles;
 }
 
-/** `entries` are one day's, in chronological order. */
 export function layOutDay(entries: CalendarEntry[]): DayLayout {
   const timedEntries = entries.filter((entry) => !isDueAtEndOfDay(entry));
   const intervals = timedEntries
-    .filter((entry) => !timedEntries.some((other) => replacesMeeting(other, entry)))
-    .map((entry) => ({
-      entry,
-      ...getInterval(timedEntries.find((other) => replacesMeeting(entry, other)) ?? entry),
-    }));
+    .map((entry) => getInterval(entry, timedEntries))
+    .sort((first, second) => first.startMinute - second.startMinute);
   return {
     endOfDayEntries: entries.filter(isDueAtEndOfDay),
     tiles: groupOverlaps(intervals).flatMap(layOutGroup),

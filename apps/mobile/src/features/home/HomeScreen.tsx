@@ -14,7 +14,9 @@ import { getLocalDateTime } from '../../lib/time';
 import { useAccount } from '../../store/account';
 import { useClock } from '../../store/ClockContext';
 import { usePausableValue } from '../items/usePausableValue';
+import { RecordingBanner } from '../recording/RecordingBanner';
 import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
+import { TimeZoneBanner } from '../settings/TimeZoneBanner';
 import { formatGreeting } from './greeting';
 import { useGetHomeSummaryQuery } from './home.endpoints';
 import { HomeSections } from './HomeSections';
@@ -49,7 +51,9 @@ export function HomeScreen(): ReactNode {
 
   return (
     <ScrollScreen header={header} refreshControl={refreshControl}>
+      <RecordingBanner />
       <OfflineBanner />
+      <TimeZoneBanner />
       <RemindersOffBanner />
       <HomeContent />
     </ScrollScreen>

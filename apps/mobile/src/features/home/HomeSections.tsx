@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoClassesState } from '../classes/NoClassesState';
 import { DueCardsCard } from '../flashcards/DueCardsCard';
+import { PendingJobsSection } from '../jobs/PendingJobsSection';
 import { WeakTopicsSection } from '../progress/WeakTopicsSection';
 import { NextBlockCard } from '../studyPlan/NextBlockCard';
 import { DeadlineHero, findFirstSetupClass } from './DeadlineHero';
@@ -40,6 +41,7 @@ export const HomeSections = memo(function HomeSections({
         preview={summary.dueToday}
         listPath="/calendar?view=agenda"
       />
+      <PendingJobsSection />
       <DueSection
         {...sectionProps}
         title={t('home.nextSevenDays')}

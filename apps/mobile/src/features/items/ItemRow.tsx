@@ -12,6 +12,7 @@ import { getLocalDateTime } from '../../lib/time';
 import { useClock } from '../../store/ClockContext';
 import { useColors } from '../../theme/theme';
 import { getClassLabel } from '../classes/classes.rules';
+import { formatShortDueTime } from './formatShortDueTime';
 import { ITEM_TYPE_ICONS } from './itemTypes';
 import { useItemCompletion } from './useItemCompletion';
 
@@ -33,15 +34,14 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { today, timeZone, formatDay, formatTime } = useClock();
+  const clock = useClock();
   const { isDone, setDone } = useItemCompletion(item);
-  const due = item.dueAt === null ? null : getLocalDateTime(item.dueAt, timeZone);
-  const isUrgent = !isDone && classRecord.isActive && due !== null && due.date <= today;
+  const due = item.dueAt === null ? null : getLocalDateTime(item.dueAt, clock.timeZone);
+  const isUrgent = !isDone && classRecord.isActive && due !== null && due.date <= clock.today;
 
   function describeDueTime(): string {
     if (!due) return t('items.noDate');
-    const time = formatTime(due.time);
-    return omittedDetail === 'date' ? time : `${formatDay(due.date)}, ${time}`;
+    return omittedDetail === 'date' ? clock.formatTime(due.time) : formatShortDueTime(due, clock);
   }
 
   function toggleDone(isChecked: boolean): void {
@@ -50,18 +50,23 @@ export const ItemRow = memo(function ItemRow({
   }
 
   const classText = omittedDetail !== 'class' && getClassLabel(classRecord);
-  const dueText = describeDueTime();
-  const otherText = joinDetails(
-    item.weightPct !== null && t('items.weight', { weightPct: item.weightPct }),
-    item.status === 'in_progress' && t('items.statuses.in_progress'),
+  const weightText = item.weightPct !== null && t('items.weight', { weightPct: item.weightPct });
+  const statusText = item.status === 'in_progress' && t('items.statuses.in_progress');
+  const label = joinDetails(
+    item.title,
+    t(`items.types.${item.type}`),
+    classText,
+    item.dueAt === null ? t('items.noDate') : clock.formatInstant(item.dueAt),
+    weightText,
+    statusText,
   );
   const subtitle = (
     <>
       {classText && `${classText} · `}
       <Typography variant="caption" color={isUrgent ? 'dangerText' : 'textSecondary'}>
-        {dueText}
+        {describeDueTime()}
       </Typography>
-      {otherText && ` · ${otherText}`}
+      {weightText && ` · ${weightText}`}
     </>
   );
 
@@ -69,7 +74,7 @@ export const ItemRow = memo(function ItemRow({
     <ListRow
       title={item.title}
       subtitle={subtitle}
-      label={joinDetails(item.title, t(`items.types.${item.type}`), classText, dueText, otherText)}
+      label={label}
       leading={<IconTile icon={ITEM_TYPE_ICONS[item.type]} color={classRecord.color} />}
       trailing={!classRecord.isActive && <Lock size={18} color={colors.textSecondary} />}
       trailingControl={
@@ -83,6 +88,12 @@ export const ItemRow = memo(function ItemRow({
       }
       isCompleted={isDone}
       onPress={() => router.navigate(`/item/${item.id}`)}
-    />
+    >
+      {statusText && (
+        <Typography variant="captionStrong" color="primaryText">
+          {statusText}
+        </Typography>
+      )}
+    </ListRow>
   );
 });

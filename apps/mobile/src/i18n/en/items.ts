@@ -36,7 +36,7 @@ export const items = {
     score: 'Your score',
     scorePossible: 'Out of',
     scoreHint: 'Enter points, or leave “Out of” empty for a percentage.',
-    scoreRequired: 'Enter the points you earned.',
+    scoreNeedsTotal: 'Too high for a percentage. Fill in “Out of”.',
     repeatUntil: 'Repeat weekly until',
     repeatHint: 'Optional. Adds a numbered item for each week.',
     repeatPreview: 'Adds {{itemCount}} items, from “{{firstTitle}}” to “{{lastTitle}}”.',

@@ -19,6 +19,8 @@ export const ITEM_STATUSES = ['todo', 'in_progress', 'done'] as const;
 
 const MAX_EST_HOURS = 500;
 const MAX_SCORE = 100_000;
+/** Leaves room for extra credit. */
+const MAX_SCORE_PCT = 150;
 const MAX_SERIES_LENGTH = 53;
 /** Two digits at most, so that a year or a course number is not continued. */
 const TRAILING_NUMBER = /^(.*[a-z#] ?)(\d{1,2})$/i;
@@ -32,22 +34,23 @@ export function countSeriesItems({
   return Math.floor(countDaysBetween(dueDate, repeatUntil) / WEEK_DAYS) + 1;
 }
 
-export const itemFormSchema = z
-  .object({
-    title: itemTitleSchema,
-    type: z.enum(ITEM_TYPES),
-    classId: z.string().min(1, i18n.t('items.fields.classRequired')),
-    dueDate: z.string().nullable(),
-    /** Null means the default for the type and the day. */
-    dueTime: z.string().nullable(),
-    repeatUntil: z.string().nullable(),
-    weightPct: itemWeightSchema,
-    estHours: createNumberSchema(0, MAX_EST_HOURS),
-    status: z.enum(ITEM_STATUSES),
-    scoreEarned: createNumberSchema(0, MAX_SCORE),
-    scorePossible: createNumberSchema(0.01, MAX_SCORE),
-    reminderOffsetsMin: z.array(z.number()).nullable(),
-  })
+const fieldsSchema = z.object({
+  title: itemTitleSchema,
+  type: z.enum(ITEM_TYPES),
+  classId: z.string().min(1, i18n.t('items.fields.classRequired')),
+  dueDate: z.string().nullable(),
+  /** Null means the default for the type and the day. */
+  dueTime: z.string().nullable(),
+  repeatUntil: z.string().nullable(),
+  weightPct: itemWeightSchema,
+  estHours: createNumberSchema(0, MAX_EST_HOURS),
+  status: z.enum(ITEM_STATUSES),
+  scoreEarned: createNumberSchema(0, MAX_SCORE),
+  scorePossible: createNumberSchema(0.01, MAX_SCORE),
+  reminderOffsetsMin: z.array(z.number()).nullable(),
+});
+
+export const itemFormSchema = fieldsSchema
   .refine((values) => values.repeatUntil === null || countSeriesItems(values) > 1, {
     path: ['repeatUntil'],
     error: i18n.t('items.fields.repeatTooEarly'),
@@ -56,9 +59,9 @@ export const itemFormSchema = z
     path: ['repeatUntil'],
     error: i18n.t('items.fields.repeatTooLate'),
   })
-  .refine((values) => values.scorePossible === null || values.scoreEarned !== null, {
+  .refine((values) => values.scorePossible !== null || (values.scoreEarned ?? 0) <= MAX_SCORE_PCT, {
     path: ['scoreEarned'],
-    error: i18n.t('items.fields.scoreRequired'),
+    error: i18n.t('items.fields.scoreNeedsTotal'),
   });
 
 export type ItemFormValues = z.input<typeof itemFormSchema>;
@@ -85,7 +88,7 @@ export function getFormValues(item: ItemFields, timeZone: string): ItemFormValue
     estHours: formatNumber(item.estHours),
     status: item.status,
     scoreEarned: formatNumber(item.scoreEarned),
-    scorePossible: item.scoreEarned === null ? '' : formatNumber(item.scorePossible),
+    scorePossible: formatNumber(item.scorePossible),
     reminderOffsetsMin: item.reminderOffsetsMin,
   };
 }
@@ -130,7 +133,7 @@ export function getChangedFields(
   timeZone: string,
 ): Partial<ItemFields> {
   // The form rounds numbers and times, which is not a change.
-  const initialValues = itemFormSchema.parse(getFormValues(initialItem, timeZone));
+  const initialValues = fieldsSchema.parse(getFormValues(initialItem, timeZone));
   const initialFields = getItemFields(initialValues, meetings, timeZone);
   return Object.fromEntries(
     Object.entries(getItemFields(values, meetings, timeZone)).filter(
