@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { z } from 'zod';
 import { extractBlocks } from '../src/documents/extractBlocks';
 import { splitIntoPassages } from '../src/documents/passages';
+import { decodeText } from '../src/documents/text/decodeText';
 import type { StudySetRequest } from '../src/engines/studyEngine';
 import {
   courseLabelsSchema,
@@ -56,7 +57,7 @@ async function listDirectoryNames(directory: string): Promise<string[]> {
 
 function readLabels<Labels>(directory: string, schema: z.ZodType<Labels>): Promise<Labels> {
   return readPath(join(directory, 'expected.json'), async (path) =>
-    schema.parse(JSON.parse(new TextDecoder().decode(await readFile(path)))),
+    schema.parse(JSON.parse(decodeText(await readFile(path)) ?? '')),
   );
 }
 

@@ -6,14 +6,14 @@ const MIN_TITLE_SIMILARITY = 0.5;
 
 type Item = Omit<SyllabusItem, 'flags' | 'citation'>;
 
-export interface Pair {
+interface Pair {
   item: Item;
   label: SyllabusItemLabel;
   /** The Dice coefficient of the titles' tokens. */
   similarity: number;
 }
 
-export interface SyllabusScore {
+interface SyllabusScore {
   precision: number;
   recall: number;
   f1: number;

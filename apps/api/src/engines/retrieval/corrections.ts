@@ -7,29 +7,17 @@ import {
   type PassageIndex,
   type Vocabulary,
 } from './passageIndex';
+import { listEdits } from './spelling';
 import { convertToTerm } from './terms';
 import { STOP_WORDS } from './wordLists';
 
-const LETTERS = Array.from('abcdefghijklmnopqrstuvwxyz');
 const CORRECTABLE_WORD = /^[a-z]{4,24}$/;
 const MAX_CORRECTED_WORDS = 4;
 
-/**
- * Returns every string that is one keystroke from `word` and has its first letter. A looser rule
- * turns one subject into another, such as "meiosis" into "mitosis".
- */
 function listSpellings(word: string): string[] {
   if (isEnglishWord(word) || !CORRECTABLE_WORD.test(word)) return [];
-  const spellings: string[] = [];
-  for (let index = 1; index <= word.length; index += 1) {
-    const head = word.slice(0, index);
-    const tail = word.slice(index);
-    spellings.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of LETTERS)
-      spellings.push(head + letter + tail, head + letter + tail.slice(1));
-  }
   // The stemmer would also reduce a non-word such as "beyonde" to the term of an everyday word.
-  return spellings.filter((spelling) => isEnglishWord(spelling) || !isEverydayWord(spelling));
+  return listEdits(word).filter((spelling) => isEnglishWord(spelling) || !isEverydayWord(spelling));
 }
 
 /** Prefers a function word, then the material's most frequent word, then an everyday word. */

@@ -13,8 +13,6 @@ export const SHORTHAND = new Map(
     defn: 'definition',
     dif: 'difference',
     diff: 'difference',
-    diference: 'difference',
-    differnce: 'difference',
     pls: 'please',
     plz: 'please',
     ppl: 'people',
@@ -23,28 +21,44 @@ export const SHORTHAND = new Map(
     versus: 'vs',
     wat: 'what',
     wats: 'whats',
-    waht: 'what',
-    wht: 'what',
     teh: 'the',
   }),
 );
 
+/** Typos of these words are corrected before `QUESTION_FRAMES` apply. */
+export const FRAME_WORDS = splitList(`
+  what whats which where between called compare define definition describe difference different
+  example examples explain happens meaning please
+`);
+
 /** Phrases that say how a question is asked, not what it is about. */
-export const QUESTION_FRAMES = [
-  /\b(tell me|teach me|remind me|help me( understand| with)?|walk me through|go over|give( me)?(?= an? | some | the | more))\b/,
-  /\b(i )?(still )?(dont|do not) (get|understand|know)\b|\bi (want|need) to know\b|\b(im|i am) confused\b/,
-  /\b(explain|describe|defined?|summari[sz]e|elaborate|clarify|(definition|meaning|summary|overview) (of|for))\b/,
-  /\b(in|from|according to) (the|my|our|this) (notes|slides|lectures?|readings?|textbook|book|syllabus|materials?|class|course)\b/,
-  /\b(the|my|our) (notes|slides|syllabus|textbook|book|lecture) (says?|uses?|gives?|lists?)\b|\bsays? about\b/,
-  /\bin (simple|simpler|plain|other|more) (terms|words|english|detail)\b|\blike im (five|5)\b/,
-  /\b(called|known as|(word|term|name) for|term (describes|means)|do \w+ call|stands? for|refers? to)\b/,
-  /(?<=\b(what|whats) (does|do|did|is) .+ )(mean|meant)\b(?<!\b(the|a) mean)(?=$| that| by| when| in| to| if)(?<!\bis .+ mean)|(?<=. )(meaning|definition)$/,
-  /\b(differences? between|whats the difference|differ(ent|s)? from|compared? (and contrast|to|with)|vs)\b|^compare\b|\bdiffer(ent)?$/,
-  /(?<=\b(what|which) )(kind|type|sort) of\b|\bexamples?\b|\b(have|has) to do with\b|\btakes? place\b|\bhappen(s|ed)?\b/,
-  /(?<=\bhow )(many|much|come|long|often)\b|(?<=\bhow (does|do) .+ )work$|^(list|name)\b/,
-  /\b(please|actually|even|exactly|basically|really|simply|again|more|else|another|stuff|things?|like|between)\b/,
-  /^(hi|hey|hello|ok|okay|thanks|thank you|wait|um)\b|\b(thanks|thank you|lol)$/,
-];
+export const QUESTION_FRAMES = {
+  request: /\b((tell|teach|remind) me|help me( understand| with)?|walk me through|go over)\b/,
+  command: /\b(explain|describe|defined?|summari[sz]e|elaborate|clarify)\b|^(list|name)\b/,
+  giveMe: /\bgive( me)?(?= (an?|some|the|more)\b)/,
+  wish: /\bi (want|need) to know\b/,
+  confusion: /\b(still )?(dont|do not) (get|understand|know)\b|\b(im|i am) confused\b/,
+  style:
+    /\bin (simple|simpler|plain|other|more) (terms|words|english|detail)\b|\blike im (five|5)\b/,
+  source:
+    /\b(in|from|according to) (the|my|our|this) (notes|slides|lectures?|readings?|textbook|book|syllabus|materials?|class|course)\b/,
+  quotation:
+    /\b(the|my|our) (notes|slides|syllabus|textbook|book|lecture) (says?|uses?|gives?|lists?)\b|\bsays? about\b/,
+  naming:
+    /\b(called|known as|(word|term|name) for|term (describes|means)|do \w+ call|stands? for|refers? to)\b/,
+  definition: /\b(definition|meaning|summary|overview) (of|for)\b| (meaning|definition)$/,
+  // The verb of "what does magma mean", not the noun of "what does the mean measure".
+  meaning:
+    /(?<=\bwhat (does|do|did) .+ )(?<!\bthe )mean(?=$| (that|by|when|in|to|if)\b)|\bmeant by\b/,
+  comparison:
+    /\b(differences? between|whats the difference|differ(ent|s)? from|compared? (and contrast|to|with)|vs)\b|^compare\b|\bdiffer(ent)?$/,
+  answerType:
+    /(?<=\b(what|which) )(kind|type|sort) of\b|(?<=\bhow )(many|much|come|long|often)\b|\bexamples?\b/,
+  lightVerb: /\b((have|has) to do with|takes? place|happen(s|ed)?)\b|(?<=\bhow (does|do) .+ )work$/,
+  filler:
+    /\b(please|actually|even|exactly|basically|really|simply|again|more|else|another|stuff|things?|like|between)\b/,
+  greeting: /^(hi|hey|hello|ok|okay|thanks|thank you|wait|um)\b|\b(thanks|thank you|lol)$/,
+};
 
 /** Words that narrow a question little, since a course's documents take them for granted. */
 export const GENERIC_WORDS = splitList(`
@@ -61,7 +75,7 @@ export const SYNONYM_GROUPS = splitList(`
   attendance/absence/absent/miss/skip late/extension/overdue/slip
   cheating/plagiarism/dishonesty/integrity/misconduct room/location/classroom/hall
   mandatory/required/compulsory/need allowed/permitted/prohibited
-  ai/chatgpt/llm/generative laptop/computer/device
+  ai/chatgpt/llm/genai laptop/computer/device
   eq/equation/equilibrium gov/government intro/introduction min/minimum/minute std/standard
   advantage/benefit/pros/strength/upside disadvantage/downside/drawback/cons/weakness/limitation
   big/large/huge little/small/tiny fast/quick/rapid/speed middle/center/centre

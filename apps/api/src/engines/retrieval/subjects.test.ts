@@ -14,6 +14,7 @@ function listWords(question, role, earlierQuestions = []) {
 test.each([
   ['can u pls explain magma in simple terms', 'magma'],
   ['whats it called when rock melts', 'rock melts'],
+  ['explian magma', 'magma'],
   ['what does igneous even mean', 'igneous'],
   ['what is the sample mean', 'sample mean'],
   ['how much is the final worth', 'final exam worth'],
@@ -26,6 +27,7 @@ test.each([
 test.each([
   'What is the difference between magma and lava?',
   'diff b/w magma and lava',
+  'wahts the diffrence betwen magma and lava',
   'magma vs. lava',
   'how is magma different from lava',
   'compare magma with lava',

@@ -19,7 +19,7 @@ import { countMessage, refundMessage } from './usage.service';
 const HISTORY_MESSAGE_COUNT = 8;
 
 /** Produces the answer to an accepted message. */
-export type GetAnswer = (onDelta: (text: string) => void) => Promise<StoredAnswer>;
+type GetAnswer = (onDelta: (text: string) => void) => Promise<StoredAnswer>;
 
 interface CountedMessage {
   message: TutorMessage;

@@ -13,6 +13,7 @@ const MIN_LONG_QUESTION_COVERAGE = 0.33;
 const MAX_MISSING_SHARE = 0.4;
 const MAX_MISSING_TECHNICAL_SHARE = 0.28;
 const MIN_DIRECT_ANSWER_COVERAGE = 0.5;
+const MIN_DIRECT_FACT_COVERAGE = 0.72;
 const MAX_NAME_SPAN = 3;
 
 const NAME_QUESTION =
@@ -73,13 +74,17 @@ export function isDirectAnswer(
   keywords: Keyword[],
   type?: QuestionType,
 ): boolean {
-  if (type?.maxFactCount && !hasAnswerType(sentence, keywords, type)) return false;
+  const ownKeywords = keywords.filter(({ role }) => role === 'own');
+  const hasKeyword = (keyword: Keyword): boolean =>
+    getCoverage(sentence, [{ ...keyword, relatedTerms: [] }]) > 0;
+  if (ownKeywords.length > 0 && !ownKeywords.some(hasKeyword)) return false;
 
-  const exactKeywords = keywords
-    .filter(({ role }) => role === 'own')
-    .map((keyword) => ({ ...keyword, relatedTerms: [] }));
-  if (exactKeywords.length > 0 && getCoverage(sentence, exactKeywords) === 0) return false;
-
-  const requiredKeywords = keywords.filter(({ role }) => role !== 'optional');
-  return getCoverage(sentence, requiredKeywords) >= MIN_DIRECT_ANSWER_COVERAGE;
+  const coverage = getCoverage(
+    sentence,
+    keywords.filter(({ role }) => role !== 'optional'),
+  );
+  // The date of a similar item is worse than no date, so a fact needs the closer match.
+  return type?.maxFactCount
+    ? coverage >= MIN_DIRECT_FACT_COVERAGE && hasAnswerType(sentence, keywords, type)
+    : coverage >= MIN_DIRECT_ANSWER_COVERAGE;
 }

@@ -1,6 +1,8 @@
 import { getRowText, type Block, type TableBlock } from '../../../documents/blocks';
 import { nlp } from '../nlp';
 
+/** Keeps the "D." of "Ph. D." in its sentence. */
+const MIN_SENTENCE_LENGTH = 3;
 const MAX_SEGMENT_LENGTH = 450;
 const MAX_HEADER_LENGTH = 40;
 
@@ -32,7 +34,7 @@ function splitSentences(text: string): string[] {
   let endIndex = 0;
   for (const sentence of nlp.readDoc(text).sentences().out()) {
     const startIndex = text.indexOf(sentence, endIndex);
-    if (startIndex < 0) continue;
+    if (startIndex < 0 || sentence.length < MIN_SENTENCE_LENGTH) continue;
     if (sentenceStart.test(text.substring(startIndex - 1, startIndex + 1)))
       startIndexes.push(startIndex);
     endIndex = startIndex + sentence.length;

@@ -7,7 +7,7 @@ import type { Sentence } from './sentences';
 const MAX_PICK_COUNT = 6;
 const MAX_PASSAGE_COUNT = 3;
 const MIN_REPEATED_TERM_COUNT = 5;
-const MIN_SUBJECT_SHARE = 0.2;
+const MIN_SUBJECT_SHARE = 0.1;
 /** The characters that Markdown adds to a sentence, on average. */
 const FORMATTING_LENGTH = 12;
 
