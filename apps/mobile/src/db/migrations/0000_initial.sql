@@ -35,6 +35,16 @@ CREATE TABLE `deviceValues` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `examRuns` (
+	`studySetId` text PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`startedAt` text NOT NULL,
+	`endsAt` text NOT NULL,
+	`questionIndex` integer NOT NULL,
+	`responses` text NOT NULL,
+	`result` text
+);
+--> statement-breakpoint
 CREATE TABLE `materialContents` (
 	`materialId` text PRIMARY KEY NOT NULL,
 	`content` text NOT NULL

@@ -35,7 +35,7 @@ export function CardPlayer({
   const { t } = useTranslation();
   const { playHaptic } = useServices();
   const { data: classRecords } = useListClassesQuery();
-  const recordActivity = useStudyTimer(classId, null);
+  const recordActivity = useStudyTimer(classId);
   const [editorTarget, setEditorTarget] = useState<CardEditorTarget | null>(null);
   const [reveal, setReveal] = useState<{ turnKey: string; isFlipped: boolean } | null>(null);
   const turnKey = `${round.reviews.length}/${turn.card.id}`;

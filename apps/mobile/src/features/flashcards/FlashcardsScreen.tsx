@@ -1,9 +1,10 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useId, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { useClock } from '../../store/ClockContext';
+import { useSnapshotArgument } from '../studySets/useSnapshotArgument';
 import { CardPlayer } from './CardPlayer';
 import { useCardScope } from './flashcardRoutes';
 import { useListRoundCardsQuery } from './flashcards.endpoints';
@@ -33,9 +34,7 @@ function RoundView({ cards, mode }: { cards: StudyCard[]; mode: Turn['mode'] }):
 export function FlashcardsScreen(): ReactNode {
   const scope = useCardScope();
   const { today, timeZone } = useClock();
-  // roundId gives each round its own cache entry. The day is fixed, so midnight does not restart it.
-  const [snapshot] = useState({ today, timeZone, roundId: useId() });
-  const query = useListRoundCardsQuery({ ...scope, ...snapshot });
-  if (!query.currentData) return <QueryFallbackScreen query={query} />;
-  return <RoundView cards={query.currentData} mode={scope.isPractice ? 'practice' : 'scheduled'} />;
+  const query = useListRoundCardsQuery(useSnapshotArgument({ ...scope, today, timeZone }));
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+  return <RoundView cards={query.data} mode={scope.isPractice ? 'practice' : 'scheduled'} />;
 }

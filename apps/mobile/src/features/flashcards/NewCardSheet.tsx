@@ -7,7 +7,7 @@ import type { Flashcard } from '../../db/records';
 import { studySets } from '../../db/schema/study';
 import { useSession } from '../../store/SessionContext';
 import type { RecordWriter } from '../../sync/recordWriter';
-import { createBlankSet } from '../studySets/createBlankSet';
+import { buildBlankSet } from '../studySets/buildBlankSet';
 import type { CardFormValues } from './cardForm';
 import { CardFormSheet } from './CardFormSheet';
 import { addCard } from './cardWrites';
@@ -42,7 +42,10 @@ export function NewCardSheet({
           eq(studySets.title, title),
         ),
       );
-    return studySet?.id ?? createBlankSet(writer, services, classId, title);
+    if (studySet) return studySet.id;
+    const newSet = buildBlankSet(services, classId, title);
+    await writer.saveRecords('studySets', [newSet]);
+    return newSet.id;
   }
 
   async function saveCard(values: CardFormValues): Promise<void> {

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { formatPercentage } from '../../i18n/formatPercentage';
-import { joinDetails } from '../../i18n/joinDetails';
-import { isTopicStarted, isWeakTopic, type TopicMastery } from './mastery.rules';
+import { describeMastery, isTopicStarted, type TopicMastery } from './mastery.rules';
 import { ScoreRow } from './ScoreRow';
 
 interface TopicMasteryRowProps {
@@ -14,17 +11,11 @@ interface TopicMasteryRowProps {
 
 /** A row of a ListGroup. */
 export function TopicMasteryRow({ topic, detail, onPress }: TopicMasteryRowProps): ReactNode {
-  const { t } = useTranslation();
-  const isStarted = isTopicStarted(topic);
-  const caption = joinDetails(
-    isStarted ? formatPercentage(topic.mastery) : t('progress.notStarted'),
-    detail ?? (isWeakTopic(topic) && t('progress.needsAttention')),
-  );
   return (
     <ScoreRow
       title={topic.name}
-      caption={caption}
-      score={isStarted ? topic.mastery : 0}
+      caption={describeMastery(topic, detail)}
+      score={isTopicStarted(topic) ? topic.mastery : 0}
       onPress={onPress}
     />
   );

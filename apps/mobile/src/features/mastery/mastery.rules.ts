@@ -1,3 +1,6 @@
+import { formatPercentage } from '../../i18n/formatPercentage';
+import { i18n } from '../../i18n/i18n';
+import { joinDetails } from '../../i18n/joinDetails';
 import { sumBy } from '../../lib/collections';
 import type { Tone } from '../../theme/tokens';
 
@@ -60,4 +63,12 @@ export function sortByMastery<Topic extends MasteryScore>(topics: readonly Topic
 export function getScoreTone(score: number): Tone {
   if (score <= MAX_DANGER_SCORE) return 'danger';
   return score < WEAK_MASTERY_THRESHOLD ? 'warning' : 'success';
+}
+
+/** "93%", "34% · Needs attention" or "Not started". `detail` replaces "Needs attention". */
+export function describeMastery(topic: MasteryScore, detail?: string): string {
+  return joinDetails(
+    isTopicStarted(topic) ? formatPercentage(topic.mastery) : i18n.t('progress.notStarted'),
+    detail ?? (isWeakTopic(topic) && i18n.t('progress.needsAttention')),
+  );
 }

@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layout';
-import { ListGroupCell } from '../../components/ListGroup';
+import { RowList } from '../../components/RowList';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import type { ClassRecord } from '../../db/records';
 import { groupBy } from '../../lib/collections';
 import { useIsOnline } from '../../store/SessionContext';
@@ -29,7 +27,6 @@ interface MasteryListProps {
 /** Each class's mastery, and the topics of the selected class. */
 export function MasteryList({ classRecords, topics, listHeader }: MasteryListProps): ReactNode {
   const { t } = useTranslation();
-  const refreshControl = useSyncRefreshControl();
   const isOnline = useIsOnline();
   const { openTopics, startDrill } = useStudyTopics();
   const [selectedId, setSelectedId] = useState<string>();
@@ -87,22 +84,16 @@ export function MasteryList({ classRecords, topics, listHeader }: MasteryListPro
     />
   );
   return (
-    <FlashList
-      data={classTopics}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item: topic, index }) => (
-        <ListGroupCell isFirst={index === 0} isLast={index === classTopics.length - 1}>
-          <TopicMasteryRow
-            topic={topic}
-            onPress={isActive ? () => openTopics({ classId, topicIds: [topic.id] }) : undefined}
-          />
-        </ListGroupCell>
+    <RowList
+      rows={classTopics}
+      renderRow={(topic) => (
+        <TopicMasteryRow
+          topic={topic}
+          onPress={isActive ? () => openTopics({ classId, topicIds: [topic.id] }) : undefined}
+        />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      contentContainerStyle={layout.listContent}
     />
   );
 }

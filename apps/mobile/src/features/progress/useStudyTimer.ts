@@ -7,7 +7,7 @@ import { findClass } from '../classes/classes.endpoints';
 import { createStudyTimer } from './studyTimer';
 
 /** Logs study time while the screen is focused and in the foreground. Call the result on each of the student's actions. */
-export function useStudyTimer(classId: string, studySetId: string | null): () => void {
+export function useStudyTimer(classId: string): () => void {
   const session = useSession();
   const writeRecords = useWriteRecords();
   const timer = useMemo(
@@ -17,11 +17,11 @@ export function useStudyTimer(classId: string, studySetId: string | null): () =>
         void writeRecords(async (writer) => {
           if (!(await findClass(writer.executor, classId))?.isActive) return;
           await writer.saveRecords('studySessions', [
-            { ...timedSession, classId, studySetId, scorePct: null },
+            { ...timedSession, classId, studySetId: null, scorePct: null },
           ]);
         });
       }),
-    [classId, session, studySetId, writeRecords],
+    [classId, session, writeRecords],
   );
 
   useFocusEffect(

@@ -1,6 +1,126 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { QueryFallback } from '../../components/QueryFallback';
+import { RenameSheet } from '../../components/RenameSheet';
+import { RowList } from '../../components/RowList';
+import { ScreenFooter } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Typography } from '../../components/Typography';
+import { useWriteRecords } from '../../components/useWriteRecords';
+import { useServices } from '../../services/ServicesContext';
+import { useClock } from '../../store/ClockContext';
+import { useIsOnline } from '../../store/SessionContext';
+import { SPACING } from '../../theme/tokens';
 import type { ClassTabProps } from '../classes/classTab';
+import { openFlashcards } from '../flashcards/flashcardRoutes';
+import { useDueCount } from '../flashcards/useDueCount';
+import { useListMaterialEntriesQuery } from '../materials/materials.endpoints';
+import { buildBlankSet } from './buildBlankSet';
+import { GenerateSection } from './GenerateSection';
+import { StudySetRow } from './StudySetRow';
+import { useListStudySetSummariesQuery } from './studySets.endpoints';
+import { MAX_TITLE_LENGTH } from './studySets.rules';
+import { useOpenStudySet } from './useOpenStudySet';
 
-export function ClassStudyTab({ listHeader }: ClassTabProps): ReactNode {
-  return listHeader;
+export function ClassStudyTab({
+  classRecord: { id: classId, isActive },
+  listHeader,
+}: ClassTabProps): ReactNode {
+  const { t } = useTranslation();
+  const { today, timeZone } = useClock();
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const writeRecords = useWriteRecords();
+  const openStudySet = useOpenStudySet();
+  const setsQuery = useListStudySetSummariesQuery({ classId, today, timeZone });
+  const materialsQuery = useListMaterialEntriesQuery(classId);
+  const { cardCount: dueCount } = useDueCount(classId);
+  const [isNamingSet, setIsNamingSet] = useState(false);
+
+  async function createBlankSet(title: string): Promise<boolean> {
+    const studySet = buildBlankSet(services, classId, title);
+    const isSaved = await writeRecords((writer) => writer.saveRecords('studySets', [studySet]));
+    if (isSaved) openStudySet(studySet.id);
+    return isSaved;
+  }
+
+  if (!setsQuery.data || !materialsQuery.data) {
+    return (
+      <>
+        <View style={layout.screenPadding}>{listHeader}</View>
+        <QueryFallback query={setsQuery.data ? materialsQuery : setsQuery} />
+      </>
+    );
+  }
+
+  const materials = materialsQuery.data.filter(({ status }) => status !== 'failed');
+  const header = (
+    <>
+      {listHeader}
+      <View style={styles.sections}>
+        {isActive && <GenerateSection classId={classId} materials={materials} />}
+        <SectionHeader
+          title={t('studySets.listTitle')}
+          action={
+            isActive
+              ? { label: t('studySets.blank.action'), onPress: () => setIsNamingSet(true) }
+              : undefined
+          }
+        />
+      </View>
+    </>
+  );
+  const emptyState = (
+    <Card>
+      <Typography color="textSecondary" isCentered>
+        {t(isActive ? 'studySets.noSets' : 'studySets.noSetsReadOnly')}
+      </Typography>
+    </Card>
+  );
+  return (
+    <>
+      <RowList
+        rows={setsQuery.data}
+        renderRow={(studySet) => (
+          <StudySetRow studySet={studySet} isClassActive={isActive} isOnline={isOnline} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
+      <ScreenFooter>
+        {dueCount > 0 && (
+          <Button
+            label={t('flashcards.due.action', { count: dueCount })}
+            icon={Play}
+            onPress={() => openFlashcards({ classId })}
+          />
+        )}
+        {dueCount === 0 && isActive && materials.length === 0 && (
+          <Button
+            label={t('studySets.addMaterial')}
+            icon={Plus}
+            onPress={() => router.navigate(`/class/${classId}/upload?kind=notes`)}
+          />
+        )}
+      </ScreenFooter>
+      <RenameSheet
+        isVisible={isNamingSet}
+        title={t('studySets.blank.title')}
+        label={t('studySets.name')}
+        initialName=""
+        maxLength={MAX_TITLE_LENGTH}
+        onSave={createBlankSet}
+        onClose={() => setIsNamingSet(false)}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ sections: { gap: SPACING.sm, marginTop: -SPACING.xs } });

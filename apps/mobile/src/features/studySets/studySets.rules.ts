@@ -1,12 +1,13 @@
-import type { ContentSection, StudySetType } from '../../api/generatedApi';
+import type { Citation, ContentSection, StudySetType } from '../../api/generatedApi';
 import type { Material } from '../../db/records';
-import { sumBy } from '../../lib/collections';
+import { groupBy, sumBy } from '../../lib/collections';
 import { isWeakTopic, sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SOURCE_COUNT = 100;
 export const MAX_TOPIC_COUNT = 50;
 const DEFAULT_DRILL_TOPIC_COUNT = 3;
+const MAX_SECTION_CITATIONS = 3;
 const WORDS_PER_MINUTE = 200;
 
 /** A syllabus describes the course instead of teaching it, so it is a source only if nothing else is. */
@@ -41,4 +42,14 @@ export function estimateReadingMinutes(sections: ContentSection[]): number {
     ...selfChecks.flatMap(({ question, answer }) => [question, answer]),
   ]);
   return Math.ceil(sumBy(texts, (text) => text.split(' ').length) / WORDS_PER_MINUTE);
+}
+
+/** Returns the first citation of each page, slide or time that the section draws on. */
+export function listSectionCitations({ points, keyTerms, selfChecks }: ContentSection): Citation[] {
+  const citations = [...points, ...keyTerms, ...selfChecks].map(({ citation }) => citation);
+  const groups = groupBy(
+    citations,
+    ({ materialId, location }) => `${materialId}/${location?.value}`,
+  );
+  return [...groups.values()].flatMap((group) => group.slice(0, 1)).slice(0, MAX_SECTION_CITATIONS);
 }

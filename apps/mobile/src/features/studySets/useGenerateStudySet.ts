@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/apiError';
@@ -9,6 +8,7 @@ import { useAccount } from '../../store/account';
 import { useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
 import { resolveSourceIds, type GenerationRequest } from './sources.endpoints';
+import { useOpenStudySet } from './useOpenStudySet';
 
 interface StudySetGenerator {
   /** Starts generation and opens the new set, or the upgrade sheet for a locked type. Resolves with whether it started. */
@@ -23,6 +23,7 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
   const { limits } = useAccount();
   const showToast = useShowToast();
   const openUpgradeSheet = useOpenUpgradeSheet();
+  const openStudySet = useOpenStudySet();
   const [createStudySet] = useCreateStudySetMutation();
   const [isPending, setIsPending] = useState(false);
   // A request keeps its id until it succeeds, so a retry after a lost response creates no second set.
@@ -59,7 +60,7 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
         reportError(t('studySets.sourcesDeleted'));
         return false;
       }
-      router.push(`/study-set/${await sendRequest({ ...request, sourceMaterialIds })}`);
+      openStudySet(await sendRequest({ ...request, sourceMaterialIds }));
       return true;
     } catch (error) {
       reportError(getErrorMessage(error));

@@ -39,8 +39,8 @@ export const flashcards = {
   },
   list: {
     title: 'Cards',
-    study_one: 'Study {{count}} card',
-    study_other: 'Study {{count}} cards',
+    study: 'Study',
+    dueIn: 'In {{interval}}',
     practiceAll: 'Practice all',
     new: 'New',
     due: 'Due',

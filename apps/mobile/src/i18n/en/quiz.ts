@@ -15,17 +15,12 @@ export const quiz = {
   finish: 'See results',
   start: 'Start quiz',
   topics: 'What it covers',
-  empty: {
-    title: 'No questions here',
-    message: 'They may have been deleted, or their class is read-only.',
-  },
   exam: {
-    rulesTitle: 'Like the real thing',
     rules:
       'Move between questions freely and get feedback at the end. The timer keeps running if you leave.',
     start: 'Start exam',
     resume: 'Resume exam',
-    retake: 'Retake exam',
+    retake: 'Retake',
     lastResults: 'Last results',
     timeLeft: '{{time}} left',
     answeredProgress: 'Questions answered',
@@ -42,7 +37,8 @@ export const quiz = {
     submitIncomplete_one: '{{count}} question has no answer and will count as missed.',
     submitIncomplete_other: '{{count}} questions have no answer and will count as missed.',
     keepWorking: 'Keep working',
-    timeUp: 'Time’s up!',
+    timeUp: 'Time ran out',
+    finish: 'Finish',
   },
   results: {
     perfect: 'Purr-fect!',
@@ -51,6 +47,8 @@ export const quiz = {
     score: '{{correctCount}} of {{totalCount}} correct',
     byTopic: 'Score by topic',
     retryMissed: 'Retry missed questions',
+    back: 'Back to results',
+    practice: 'Practice round',
     review: 'Review answers',
     filters: { all: 'All', missed: 'Missed' },
     correct: 'Correct',

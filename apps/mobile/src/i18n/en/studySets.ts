@@ -53,10 +53,8 @@ export const studySets = {
     title: 'Still reading your material',
     message: 'You can generate from it as soon as it’s ready.',
   },
-  noSets: {
-    title: 'No study sets yet',
-    message: 'Pick a type above, and The Cat makes it from your material.',
-  },
+  noSets: 'No study sets yet. Generate one above, or start a blank set and write your own cards.',
+  noSetsReadOnly: 'This class has no study sets.',
   noTopics: {
     title: 'No topics to drill yet',
     message: 'Make flashcards or questions first. Their topics show up here.',

@@ -1,0 +1,1 @@
+export { PracticeExamScreen as default } from '../../../src/features/quiz/PracticeExamScreen';

@@ -1,0 +1,1 @@
+export { StudySetScreen as default } from '../../../src/features/studySets/StudySetScreen';

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { layout } from '../../components/layout';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { useStudyTimer } from '../progress/useStudyTimer';
+import { PlayerHeader } from '../studySets/PlayerHeader';
+import { FeedbackPanel } from './FeedbackPanel';
+import { QuestionView } from './QuestionView';
+import type { QuizQuestion } from './quiz.rules';
+import type { QuizController } from './useQuiz';
+
+interface QuizPlayerProps {
+  controller: QuizController;
+  question: QuizQuestion;
+  index: number;
+  totalCount: number;
+  onNext: () => void;
+}
+
+export function QuizPlayer({
+  controller,
+  question,
+  index,
+  totalCount,
+  onNext,
+}: QuizPlayerProps): ReactNode {
+  const { t } = useTranslation();
+  const recordActivity = useStudyTimer(question.classId);
+  const [typedText, setTypedText] = useState('');
+  const entry = controller.entries[index];
+  const typedResponse = typedText.trim();
+
+  function submitResponse(response: string): void {
+    Keyboard.dismiss();
+    controller.answerQuestion(question, response);
+    recordActivity();
+  }
+
+  function submitTypedResponse(): void {
+    if (typedResponse !== '' && !entry) submitResponse(typedResponse);
+  }
+
+  function showNextQuestion(): void {
+    setTypedText('');
+    recordActivity();
+    onNext();
+  }
+
+  return (
+    <Screen
+      header={<PlayerHeader label={t('quiz.progress')} index={index} totalCount={totalCount} />}
+    >
+      <QuestionView
+        key={question.id}
+        question={question}
+        badgeLabel={question.topicName}
+        response={entry?.answer.response ?? typedText}
+        isGraded={entry !== undefined}
+        onChoose={submitResponse}
+        onType={setTypedText}
+        onSubmitText={submitTypedResponse}
+      />
+      {entry && (
+        <FeedbackPanel
+          entry={entry}
+          nextAction={{
+            label: t(index === totalCount - 1 ? 'quiz.finish' : 'quiz.next'),
+            onPress: showNextQuestion,
+          }}
+          onOverride={() => controller.overrideAnswer(entry)}
+        />
+      )}
+      {!entry && question.kind === 'short' && (
+        <ScreenFooter>
+          <View style={layout.columns}>
+            <Button
+              label={t('quiz.skip')}
+              variant="secondary"
+              onPress={() => submitResponse('')}
+              style={layout.fill}
+            />
+            <Button
+              label={t('quiz.check')}
+              isDisabled={typedResponse === ''}
+              onPress={submitTypedResponse}
+              style={layout.fill}
+            />
+          </View>
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}

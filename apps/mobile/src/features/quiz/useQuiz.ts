@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useWriteRecords } from '../../components/useWriteRecords';
+import type { GradedAnswer } from '../../db/schema/examRuns';
+import { useServices } from '../../services/ServicesContext';
+import type { RecordWriter } from '../../sync/recordWriter';
+import type { Quiz } from './quiz.endpoints';
+import {
+  isResponseCorrect,
+  pairAnswers,
+  replaceAnswer,
+  type AnsweredQuestion,
+  type QuizQuestion,
+} from './quiz.rules';
+import { overrideAttempt, saveAttempts, saveScore } from './quizWrites';
+
+export interface QuizController {
+  /** In the order of the questions. */
+  entries: AnsweredQuestion[];
+  answerQuestion: (question: QuizQuestion, response: string) => void;
+  overrideAnswer: (entry: AnsweredQuestion) => void;
+}
+
+export function useQuiz(quiz: Quiz): QuizController {
+  const { createId, getCurrentTime, playHaptic } = useServices();
+  const writeRecords = useWriteRecords();
+  const [run] = useState(() => ({ id: createId(), startedAt: getCurrentTime().toISOString() }));
+  const [answers, setAnswers] = useState<GradedAnswer[]>([]);
+
+  /** The feedback shows at once. A failed write shows a toast. */
+  function commitAnswers(
+    nextAnswers: GradedAnswer[],
+    writeAttempt: (writer: RecordWriter) => Promise<unknown>,
+  ): void {
+    setAnswers(nextAnswers);
+    void writeRecords(async (writer) => {
+      await writeAttempt(writer);
+      if (nextAnswers.length === quiz.questions.length)
+        await saveScore(writer, quiz, run, nextAnswers);
+    });
+  }
+
+  function answerQuestion(question: QuizQuestion, response: string): void {
+    const answer = {
+      questionId: question.id,
+      response,
+      isCorrect: isResponseCorrect(question, response, quiz.questions),
+      attemptId: createId(),
+      answeredAt: getCurrentTime().toISOString(),
+    };
+    playHaptic(answer.isCorrect ? 'success' : 'error');
+    commitAnswers([...answers, answer], (writer) => saveAttempts(writer, [{ question, answer }]));
+  }
+
+  function overrideAnswer(entry: AnsweredQuestion): void {
+    const attemptId = createId();
+    playHaptic('success');
+    commitAnswers(
+      replaceAnswer(answers, { ...entry.answer, attemptId, isCorrect: true }),
+      (writer) => overrideAttempt(writer, entry, attemptId),
+    );
+  }
+
+  return { entries: pairAnswers(quiz.questions, answers), answerQuestion, overrideAnswer };
+}
