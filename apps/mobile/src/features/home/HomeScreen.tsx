@@ -13,10 +13,12 @@ import { formatDate } from '../../i18n/dateFormat';
 import { getLocalDateTime } from '../../lib/time';
 import { useAccount } from '../../store/account';
 import { useClock } from '../../store/ClockContext';
+import { CalendarChangesBanner } from '../courseCalendar/CalendarChangesBanner';
 import { usePausableValue } from '../items/usePausableValue';
 import { RecordingBanner } from '../recording/RecordingBanner';
 import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
 import { TimeZoneBanner } from '../settings/TimeZoneBanner';
+import { RejectedChangesBanner } from '../syncProblems/RejectedChangesBanner';
 import { formatGreeting } from './greeting';
 import { useGetHomeSummaryQuery } from './home.endpoints';
 import { HomeSections } from './HomeSections';
@@ -53,6 +55,8 @@ export function HomeScreen(): ReactNode {
     <ScrollScreen header={header} refreshControl={refreshControl}>
       <RecordingBanner />
       <OfflineBanner />
+      <RejectedChangesBanner />
+      <CalendarChangesBanner />
       <TimeZoneBanner />
       <RemindersOffBanner />
       <HomeContent />

@@ -2,14 +2,16 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { GroupedList } from '../../components/GroupedList';
 import { layout } from '../../components/layout';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScreenFooter } from '../../components/Screen';
 import { useClock } from '../../store/ClockContext';
+import { SPACING } from '../../theme/tokens';
 import type { ClassTabProps } from '../classes/classTab';
+import { GradeSummaryRow } from '../grades/GradeSummaryRow';
 import { groupItems } from './itemGroups.rules';
 import { ItemRow } from './ItemRow';
 import { useListItemsByDueTimeQuery } from './items.endpoints';
@@ -52,7 +54,12 @@ export function ClassItemsTab({ classRecord, listHeader }: ClassTabProps): React
             onToggle={pauseUpdates}
           />
         )}
-        ListHeaderComponent={listHeader}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {listHeader}
+            <GradeSummaryRow classRecord={classRecord} />
+          </View>
+        }
       />
       <ScreenFooter>
         {classRecord.isActive && (
@@ -66,3 +73,5 @@ export function ClassItemsTab({ classRecord, listHeader }: ClassTabProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
