@@ -112,7 +112,8 @@ export function createLectureRecorder(
       liveStatus.set({
         isInterrupted: !isRecording,
         canRunInBackground: capture.canRunInBackground,
-        elapsedSec: previousSec + durationSec,
+        // An interrupted recorder can report a duration of 0.
+        elapsedSec: Math.max(previousSec + durationSec, liveStatus.get()?.elapsedSec ?? 0),
         level,
       });
     }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
@@ -21,6 +22,10 @@ export function SearchHeader({ search }: { search: TextSearch }): ReactNode {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const colors = useColors();
+  const closeSearch = (): void => search.setQuery(null);
+  // Android's back button closes the search before the screen.
+  usePreventRemove(true, closeSearch);
+
   const input = (
     <TextInput
       aria-label={t('materials.reader.search')}
@@ -38,7 +43,7 @@ export function SearchHeader({ search }: { search: TextSearch }): ReactNode {
       style={[fieldStyles.box, fieldStyles.focusedBox, styles.input]}
     />
   );
-  return <ScreenHeader center={input} closeIcon={X} onBack={() => search.setQuery(null)} />;
+  return <ScreenHeader center={input} closeIcon={X} onBack={closeSearch} />;
 }
 
 export function MatchNavigator({ search }: { search: TextSearch }): ReactNode {

@@ -1,0 +1,180 @@
+import { expect, test } from './support/fixtures';
+import { buildPdfFile, pickFiles } from './support/materials';
+
+const NOTES = `# Cell membranes
+
+The **plasma membrane** is a double layer of lipids that separates a cell from its surroundings.
+
+## Passive transport
+
+- **Diffusion** moves a substance down its gradient.
+- **Osmosis** is the diffusion of water.
+  - A cell swells in a hypotonic solution.
+
+| Process | Energy | Example |
+| --- | --- | --- |
+| Diffusion | None | Oxygen entering a red blood cell |
+| Active transport | ATP | The sodium-potassium pump |
+
+## Lab schedule
+
+| Week | Date | Topic | Reading | Due |
+| --- | --- | --- | --- | --- |
+| 5 | Feb 10 | Membrane structure and fluidity | Chapter 3, sections 1 to 4 | Lab report 1 |
+| 6 | Feb 17 | Pumps and channels | Chapter 4 | Quiz 2 |
+
+## Active transport
+
+To move a substance against its gradient, the cell spends ATP. The sodium-potassium pump moves three ions out for every two that it brings in.
+`;
+
+function buildTextFile(name: string, text: string) {
+  return { name, mimeType: 'text/plain', buffer: Buffer.from(text) };
+}
+
+test('upload screen', async ({ app, account }) => {
+  await account.create();
+  await app.signIn(account, { pickers: { permission: 'blocked' } });
+  await app.navigateTo(`/class/${account.classId}/upload?kind=syllabus`);
+  await expect(app.getText('I’ll find the deadlines')).toBeVisible();
+  await app.checkScreen('upload-syllabus');
+  await app.pressButton('Back');
+
+  await app.navigateTo(`/class/${account.classId}/upload`);
+  await expect(app.getText('Record lecture')).toBeVisible();
+  await app.checkScreen('upload');
+
+  const photo = { name: 'board.png', mimeType: 'image/png', buffer: await app.page.screenshot() };
+  await pickFiles(app, 'Choose files', buildTextFile('Week 5 slides.txt', NOTES));
+  await pickFiles(app, 'Pick photos', photo, photo, photo);
+  await expect(app.getText('3 photos')).toBeVisible();
+  await app.checkScreen('upload-drafts');
+
+  await app.pressButton('Slides');
+  await expect(app.getText('A review sheet for an exam')).toBeVisible();
+  await app.checkScreen('upload-kind');
+  await app.pressButton('Close');
+
+  await app.pressButton('Remove 3 photos');
+  await app.pressButton('Remove Week 5 slides.txt');
+  await pickFiles(app, 'Choose files', buildTextFile('Empty.txt', ''));
+  await expect(app.getText('That file is empty.')).toBeVisible();
+  await app.pressButton('Take photo');
+  await app.pressButton('Paste text');
+  await app.pressButton('Upload');
+  await expect(app.getText('Paste or type some text first.')).toBeVisible();
+  await app.checkScreen('upload-errors');
+});
+
+test('material statuses', async ({ app, account }) => {
+  await account.create();
+  await account.uploadMaterial('notes', 'Membranes notes.txt', NOTES);
+  await account.uploadMaterial(
+    'syllabus',
+    'Syllabus.txt',
+    'Quiz 1 is on March 3.\n\nThe essay is due April 2.',
+  );
+  await app.signIn(account);
+  await app.navigateTo(`/class/${account.classId}/upload?kind=syllabus`);
+  await pickFiles(app, 'Choose files', buildTextFile('Outline.pages', 'PK\u0003\u0004\0\0\0\0'));
+  await app.pressButton('Find my deadlines');
+  await expect(app.getText('This file type can’t be read')).toBeVisible();
+  await app.checkScreen('material-failed');
+
+  await app.updateFakeState('files', { stalledProgress: 0.64 });
+  await app.navigateTo(`/class/${account.classId}/upload`);
+  await pickFiles(
+    app,
+    'Choose files',
+    await buildPdfFile('Respiration slides.pdf', ['Glycolysis']),
+    await buildPdfFile('Midterm study guide with every practice problem and its answer.pdf', [
+      'Osmosis',
+    ]),
+  );
+  await app.pressButton('Upload 2 materials');
+  await expect(app.getText('Uploading · 64%')).toBeVisible();
+  await app.checkScreen('materials');
+
+  await app.setOnline(false);
+  await app.pressButton(/^Respiration slides/);
+  await expect(app.getText('Saved on this phone')).toBeVisible();
+  await app.checkScreen('material-offline');
+});
+
+test('reader', async ({ app, account }) => {
+  await account.create();
+  const id = await account.uploadMaterial('notes', 'Membranes notes.txt', NOTES);
+  const { passages } = await account.sendRequest('GET', `/materials/${id}/passages`);
+  const citationPath = `/material/${id}?passageId=${passages.at(-1).id}&snippet=the cell spends ATP`;
+  await app.signIn(account);
+  await app.syncNow();
+  await app.setOnline(false);
+  await app.navigateTo(`/material/${id}`);
+  await expect(app.getText('Not on this phone yet')).toBeVisible();
+  await app.checkScreen('reader-offline');
+
+  await app.setOnline(true);
+  await expect(app.getText('Passive transport')).toBeVisible();
+  await app.checkScreen('reader');
+  await app.pressButton('Back');
+
+  await app.navigateTo(citationPath);
+  await expect(app.getText(/^the cell spends ATP$/)).toBeInViewport();
+  await app.checkScreen('reader-citation');
+
+  await app.pressButton('More options');
+  await app.pressButton('Open original');
+  await expect
+    .poll(() => app.getFakeState('sharing'))
+    .toMatchObject({ sharedFiles: [{ mimeType: 'text/plain' }] });
+  await app.checkScreen('reader-menu');
+
+  await app.pressButton('Delete material');
+  await app.pressButton('Delete');
+  await expect(app.getControl('tab', 'Home')).toBeVisible();
+  await app.navigateTo(citationPath);
+  await expect(app.getText('This material was deleted')).toBeVisible();
+  await app.checkScreen('reader-deleted');
+});
+
+test('recorder', async ({ app, account }) => {
+  await account.create();
+  await app.signIn(account, { recorder: { dialogResult: 'blocked' } });
+  await app.page.route('**/sync?*', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.account.capabilities.transcription = false;
+    await route.fulfill({ response, json });
+  });
+  await app.syncNow();
+  await app.navigateTo(`/class/${account.classId}?tab=materials`);
+  await app.pressButton('Add material');
+  await app.pressButton('Record lecture');
+  await expect(app.getText('Transcripts aren’t turned on yet')).toBeVisible();
+  await app.checkScreen('recorder-idle');
+
+  await app.pressButton('Start recording');
+  await expect(app.getControl('button', 'Open Settings')).toBeVisible();
+  await app.checkScreen('recorder-denied');
+
+  await app.updateFakeState('recorder', { permission: 'granted' });
+  await app.returnToForeground();
+  await app.pressButton('Start recording');
+  await expect(app.getText('Saving to this phone')).toBeVisible();
+  await app.setTime('2027-02-09T15:48:00.000Z');
+  await app.checkScreen('recorder');
+
+  await app.pressButton('Close');
+  await expect(app.getControl('button', 'Recording, open the recorder')).toBeVisible();
+  await app.checkScreen('recorder-bar');
+
+  await app.updateFakeState('recorder', { isInterrupted: true });
+  await app.pressButton('Interrupted, open the recorder');
+  await expect(app.getText('A call or app took the microphone')).toBeVisible();
+  await app.checkScreen('recorder-interrupted');
+
+  await app.restart();
+  await app.navigateTo(`/class/${account.classId}?tab=materials`);
+  await expect(app.getText('Unfinished recording')).toBeVisible();
+  await app.checkScreen('recorder-recovered');
+});

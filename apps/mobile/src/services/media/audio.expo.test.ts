@@ -1,0 +1,122 @@
+import {
+  AudioModule,
+  createAudioPlayer,
+  requestNotificationPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
+import { Platform } from 'react-native';
+import { expoPlayer } from './player.expo';
+import { expoRecorder } from './recorder.expo';
+
+jest.mock('expo-audio', () => ({
+  AudioModule: { AudioRecorder: jest.fn() },
+  AudioQuality: {},
+  IOSOutputFormat: { MPEG4AAC: 'aac ' },
+  createAudioPlayer: jest.fn(),
+  requestNotificationPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+}));
+
+function createNativeObject() {
+  const addListener = jest.fn(() => ({ remove: jest.fn() }));
+  return {
+    addListener,
+    emitStatus: (status: object) => addListener.mock.calls[0][1](status),
+    release: jest.fn(),
+  };
+}
+
+async function startCapture({ allowsNotifications = true } = {}) {
+  const recorder = {
+    ...createNativeObject(),
+    uri: 'file:///container/Documents/ExpoAudio/recording-1.aac',
+    isRecording: true,
+    currentTime: 12,
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(),
+    stop: jest.fn().mockResolvedValue(undefined),
+    getStatus: () => ({ metering: -15 }),
+  };
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  jest.mocked(AudioModule.AudioRecorder).mockImplementation(() => recorder);
+  jest
+    .mocked(requestNotificationPermissionsAsync)
+    .mockResolvedValue({ granted: allowsNotifications });
+  const onFinished = jest.fn();
+  return { recorder, onFinished, capture: await expoRecorder.startCapture(600, onFinished) };
+}
+
+function startPlayback() {
+  const player = { ...createNativeObject(), seekTo: jest.fn(), play: jest.fn() };
+  jest.mocked(createAudioPlayer).mockReturnValue(player);
+  const onStatus = jest.fn();
+  expoPlayer.startPlayback({ uri: 'https://api.example.com/file', headers: {} }, 40, onStatus);
+  return { player, onStatus };
+}
+
+test('records mono ADTS at 32 kbit/s into the document directory', async () => {
+  await startCapture();
+
+  expect(jest.mocked(AudioModule.AudioRecorder).mock.lastCall[0]).toMatchObject({
+    directory: 'document',
+    extension: '.aac',
+    numberOfChannels: 1,
+    bitRate: 32_000,
+    outputFormat: Platform.OS === 'ios' ? 'aac ' : 'aac_adts',
+  });
+});
+
+test('sets the duration limit natively', async () => {
+  expect((await startCapture()).recorder.record).toHaveBeenCalledWith({ forDuration: 600 });
+});
+
+test('gives the path relative to the document directory', async () => {
+  expect((await startCapture()).capture.path).toBe('ExpoAudio/recording-1.aac');
+});
+
+test('only Android needs the notification permission to record in the background', async () => {
+  await startCapture({ allowsNotifications: false });
+
+  expect(jest.mocked(setAudioModeAsync).mock.lastCall[0].allowsBackgroundRecording).toBe(
+    Platform.OS === 'ios',
+  );
+});
+
+test('converts decibels to a level', async () => {
+  expect((await startCapture()).capture.getStatus().level).toBe(0.75);
+});
+
+test('reports a recorder error as an interruption and not as the end', async () => {
+  const { recorder, capture, onFinished } = await startCapture();
+
+  recorder.emitStatus({ isFinished: true, hasError: true });
+
+  expect(capture.getStatus().isRecording).toBe(false);
+  expect(onFinished).not.toHaveBeenCalled();
+});
+
+test('releases the recorder when it stops', async () => {
+  const { recorder, capture } = await startCapture();
+
+  await capture.stop();
+
+  expect(recorder.release).toHaveBeenCalled();
+});
+
+test('seeks exactly and plays once the audio has loaded', () => {
+  const { player } = startPlayback();
+
+  player.emitStatus({ isLoaded: false });
+  player.emitStatus({ isLoaded: true });
+
+  expect(player.seekTo.mock.calls).toEqual([[40, 0, 0]]);
+  expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+test('reports audio that fails to load', () => {
+  const { player, onStatus } = startPlayback();
+
+  player.emitStatus({ isLoaded: false, error: 'Source error' });
+
+  expect(onStatus).toHaveBeenCalledWith({ state: 'failed', positionSec: 40 });
+});
