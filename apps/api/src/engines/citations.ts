@@ -26,9 +26,13 @@ export function createCitation(passage: Passage, snippet: string): Citation {
 /** Returns a predicate that is true when a citation's snippet occurs in the passage it names. */
 export function createCitationValidator(passages: Passage[]): (citation: Citation) => boolean {
   const passagesById = new Map(passages.map((passage) => [passage.id, passage]));
+  const normalizedTexts = new Map<string, string>();
   return ({ materialId, passageId, snippet }) => {
     const passage = passagesById.get(passageId);
     if (passage?.materialId !== materialId || snippet === '') return false;
-    return normalizeWhitespace(`${passage.heading ?? ''} ${passage.text}`).includes(snippet);
+    // A long table is one passage, and each of its rows may cite it.
+    const text = normalizedTexts.get(passageId) ?? normalizeWhitespace(`${passage.heading ?? ''} ${passage.text}`);
+    normalizedTexts.set(passageId, text);
+    return text.includes(snippet);
   };
 }

@@ -8,13 +8,13 @@ const COURSE_CODE = /^[A-Z]{2,4} ?\d{3,4}/;
 const FILE_EXTENSION = /\.(?:pdf|docx|pptx|txt|md|jpe?g|png|aac|m4a|mp3|wav)$/i;
 const COPY_SUFFIX = /(?: \(\d+\)| copy)+$/i;
 const UNIT_NUMBER =
-  /^(?:[a-z]{2,4} ?\d{3,4}[a-z]?\W+)?(?:chapter|ch|lecture|lec|lesson|module|part|section|session|topic|unit|week|wk)\.? ?(?:\d+(?:\.\d+)*|[IVX]+\b)\W*/i;
-const SECTION_NUMBER = /^(?:\d+(?:\.\d+)+\.?|\d{1,2}[.:)]|[IVX]+\.) /;
+  /^(?:[a-z]{2,4} ?\d{3,4}.{1,80}?\b)?(?:chapter|ch|lecture|lec|lesson|module|part|section|session|topic|unit|week|wk)\.? ?(?:\d+(?:\.\d+)*|[IVX]+\b)\W*/i;
+const SECTION_PREFIX = /^(?:\d+(?:\.\d+)+\.?|\d{1,2}[.:)]|[IVX]+\.|(?:Review|Revision|Recap):) /;
 const CONTINUATION_SUFFIX =
   /[ ,–-]*(?:\((?:\d+(?: ?(?:\/|of) ?\d)?|cont[^)]*|again)\)|\bcont(?:inued|['’]?d)?\.?)$/i;
 /** Headings that could open a part of any material. */
 const GENERIC_HEADING =
-  /^(?:(?:an? |the |some |more |key |quick )?(?:intro(?:duction)?|overview|background|summary|conclusions?|review|recap|notes?|examples?|general|basics|definitions?|terms|vocab(?:ulary)?|glossary|discussion|motivation|misc|why|takeaways|untitled)|(?:figure|table|slide|page) [\d ]+|)$/;
+  /^(?:(?:an? |the |some |more |key |quick )?(?:intro(?:duction)?|overview|background|summary|conclusions?|review|recap|notes?|examples?|general|basics|definitions?|terms|vocab(?:ulary)?|glossary|discussion|motivation|misc|why|takeaways|untitled)|(?:figure|table|slide|page) [\d ]+|learning objectives.*|agenda|outline|)$/;
 const MINOR_WORDS = /(?<=[^:] )(?:A|An|And|As|At|By|For|From|In|Of|On|Or|The|To|Vs|With)\b/g;
 
 export function capitalize(text: string): string {
@@ -37,9 +37,8 @@ function convertUpperCase(heading: string): string {
 
 /** Returns the subject that `heading` names, without numbering, or null if it names none. */
 export function getHeadingSubject(heading: string): string | null {
-  const subject = truncateTitle(heading)
-    .replace(UNIT_NUMBER, '')
-    .replace(SECTION_NUMBER, '')
+  const subject = truncateTitle(heading.replace(UNIT_NUMBER, ''))
+    .replace(SECTION_PREFIX, '')
     .replace(CONTINUATION_SUFFIX, '')
     .replace(/:$/, '');
   return GENERIC_HEADING.test(normalizeText(subject))

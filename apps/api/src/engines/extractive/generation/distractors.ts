@@ -1,9 +1,13 @@
 import { rankBy, removeDuplicates } from '../../collections';
 import type { ConceptItem } from './studyItems';
-import { EVENT_NOUNS } from './text/vocabulary';
-import { getContentStems, getStems, getTermKey, getWordOverlap, mentionsTerm } from './text/words';
+import { EVENT_NOUNS, THEORY_NOUNS } from './text/vocabulary';
+import { getFirstWord, getHeadStem, getTermKey, getWordOverlap, mentionsTerm } from './text/words';
 
 export const DISTRACTOR_COUNT = 3;
+const GENUS_WORD_COUNT = 7;
+const RENAMING = /\b(?:renamed|also (?:called|known)|some \w+ called)\b/;
+const PERSON_DESCRIPTION =
+  /\bwas born\b|^(?:\S+ ){0,4}(?:[^\ss]+ who|\w+ist|author|general|king|lawyer|leader|official|president|queen|senator|writer)\b/i;
 
 /** The first pattern that matches a term gives its form. Terms of one form are of a similar kind. */
 const TERM_FORMS = [
@@ -15,43 +19,39 @@ const TERM_FORMS = [
   /[^siu]s$/i,
 ];
 
-/** A year is never offered against a name, nor a name against a common noun. */
-function getTermCategory({ term, source }: ConceptItem): 'number' | 'event' | 'name' | 'common' {
+/** A year is offered only against years, a person against persons, and so on. */
+function getTermCategory({ term, text, isProperName }: ConceptItem): string {
   if (/^\d+s?$/.test(term)) return 'number';
-  const isCapitalized =
-    /^\p{Lu}.* \p{Lu}\p{Ll}/u.test(term) ||
-    (/^\p{Lu}\p{Ll}/u.test(term) && source.includes(` ${term}`));
-  if (!isCapitalized || TERM_FORMS[0]?.test(term)) return 'common';
-  return getStems(term).some((stem) => EVENT_NOUNS.has(stem)) ? 'event' : 'name';
+  const headStem = getHeadStem(term);
+  const isTitleCase = /^\p{Lu}.* \p{Lu}/u.test(term);
+  if (isTitleCase && EVENT_NOUNS.has(headStem)) return 'event';
+  if (isProperName && /^(?:\S+ )?\S+s(?: of .*)?$/.test(term) && !PERSON_DESCRIPTION.test(text)) return 'group';
+  if (isTitleCase && PERSON_DESCRIPTION.test(text)) return 'person';
+  return isProperName && !THEORY_NOUNS.has(headStem) ? 'name' : 'common';
 }
 
 function getTermForm({ term }: ConceptItem): number {
   return TERM_FORMS.findIndex((form) => form.test(term.replace(/ of .*/, '')));
 }
 
+function listNames({ term, alias }: ConceptItem): string[] {
+  return alias ? [term, alias] : [term];
+}
+
 /** True for a synonym, a broader or narrower term, or a term that either definition relies on. */
 function couldAlsoBeCorrect(answer: ConceptItem, candidate: ConceptItem): boolean {
-  const getNames = ({ term, alias }: ConceptItem): string[] => (alias ? [term, alias] : [term]);
-  const namesOverlap = getNames(answer).some((name) =>
-    getNames(candidate).some(
-      (otherName) => mentionsTerm(name, otherName) || mentionsTerm(otherName, name),
-    ),
+  const namesOverlap = listNames(answer).some((name) =>
+    listNames(candidate).some((other) => mentionsTerm(name, other) || mentionsTerm(other, name)),
   );
-  const isSubtype = getContentStems(candidate.text)
-    .slice(0, 4)
-    .join(' ')
-    .includes(getTermKey(answer.term));
-  return (
-    namesOverlap ||
-    isSubtype ||
-    answer.text === candidate.text ||
-    mentionsTerm(answer.text, candidate.term)
-  );
+  const sharesDefinition = candidate.text.includes(answer.text) || answer.text.includes(candidate.text);
+  const isRenaming = RENAMING.test(candidate.text) && mentionsTerm(candidate.text, getFirstWord(answer.term));
+  // "A type of <answer> that ..."
+  const isSubtype = mentionsTerm(candidate.text.split(' ', GENUS_WORD_COUNT).join(' '), answer.term);
+  return namesOverlap || sharesDefinition || isRenaming || isSubtype || mentionsTerm(answer.text, candidate.term);
 }
 
 function getPlausibility(answer: ConceptItem, candidate: ConceptItem): number {
   return (
-    3 * Number(getTermCategory(answer) === getTermCategory(candidate)) +
     1.5 * Number(getTermForm(answer) === getTermForm(candidate)) +
     Number(answer.topicName === candidate.topicName) +
     Number(answer.line.parent === candidate.line.parent) +
@@ -62,16 +62,9 @@ function getPlausibility(answer: ConceptItem, candidate: ConceptItem): number {
 
 /** Returns the `candidates` that are most easily confused with `answer` and surely wrong. */
 export function selectDistractors(answer: ConceptItem, candidates: ConceptItem[]): ConceptItem[] {
-  const isNumber = (concept: ConceptItem): boolean => getTermCategory(concept) === 'number';
   const wrongCandidates = candidates.filter(
-    (candidate) =>
-      isNumber(candidate) === isNumber(answer) && !couldAlsoBeCorrect(answer, candidate),
+    (candidate) => getTermCategory(candidate) === getTermCategory(answer) && !couldAlsoBeCorrect(answer, candidate),
   );
-  const rankedCandidates = rankBy(wrongCandidates, (candidate) =>
-    getPlausibility(answer, candidate),
-  );
-  return removeDuplicates(rankedCandidates, ({ term }) => getTermKey(term)).slice(
-    0,
-    DISTRACTOR_COUNT,
-  );
+  const rankedCandidates = rankBy(wrongCandidates, (candidate) => getPlausibility(answer, candidate));
+  return removeDuplicates(rankedCandidates, ({ term }) => getTermKey(term)).slice(0, DISTRACTOR_COUNT);
 }

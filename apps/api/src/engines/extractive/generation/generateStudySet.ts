@@ -25,9 +25,11 @@ function getItemKey(item: StudyItem): string {
 
 /** A term that several materials define is kept where it is most important. */
 function listStudyItems(analyses: MaterialAnalysis[]): StudyItem[] {
-  const items = analyses
-    .flatMap((analysis) => listItemsBySection(analysis, analysis.topics))
-    .flatMap((topic) => topic.items);
+  const items = analyses.flatMap((analysis) =>
+    listItemsBySection(analysis, analysis.topics)
+      .flatMap((topic) => topic.items)
+      .toSorted((left, right) => left.line.index - right.line.index),
+  );
   const rankedItems = rankBy(items, (item) => item.importance);
   return restoreOrder(removeDuplicates(rankedItems, getItemKey), items);
 }

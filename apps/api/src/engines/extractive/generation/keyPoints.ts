@@ -39,7 +39,8 @@ export function restateItem(item: StudyItem): KeyPoint {
   return { text: formatStatement(item), source, line, bonus: importance * BONUSES.perImportance };
 }
 
-function isGeneralClaim(text: string, line: Line, { isSpoken }: MaterialStyle): boolean {
+function isGeneralClaim(text: string, line: Line, style: MaterialStyle): boolean {
+  const isSpoken = style.isSpoken || line.isSpeakerNote;
   if (countWords(text) < MIN_CLAIM_WORDS[isSpoken ? 'spoken' : 'written']) return false;
   if (ILLUSTRATION.test(text) || !isSelfContained(text)) return false;
   if (isSpoken) return !SPOKEN_DETAIL.test(text) && matchesPattern(text, SUBJECT_AND_VERB);
@@ -60,7 +61,7 @@ function getOpeningBonus(line: Line, { isSpoken }: MaterialStyle): number {
 export function findClaims({ lines, items }: StudySection, style: MaterialStyle): KeyPoint[] {
   const itemSources = new Set(items.map((item) => item.source));
   return lines
-    .filter((line) => !itemSources.has(line.source))
+    .filter((line) => line.type !== 'heading' && !itemSources.has(line.source))
     .flatMap((line) =>
       line.sentences.map((sentence, index) => ({
         ...sentence,

@@ -1,6 +1,7 @@
 import type { GeneratedQuestion } from '../../studyEngine';
 import { capitalize } from '../../titles';
 import { MAX_SHORT_ANSWER_WORDS } from '../../validation/validateStudySet';
+import { countInformativeWords } from './analysis/informativeness';
 import { citeFinding } from './analysis/lines';
 import { formatStatement, formatTerm } from './cards';
 import { DISTRACTOR_COUNT, selectDistractors } from './distractors';
@@ -11,6 +12,9 @@ import { countWords, getContentStems } from './text/words';
 
 const MAX_CHOICE_LENGTH = 140;
 const MIN_DISTRACTOR_COUNT = 2;
+const MIN_TYPED_CLUE_WORDS = 4;
+const ROOT_LENGTH = 6;
+const NOTE_AFTER_BLANK = new RegExp(String.raw`(?<=${BLANK}) \([^)]*\)`, 'g');
 
 type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
 type QuestionFormat = (concept: ConceptItem, neighbors: ConceptItem[]) => QuestionContent | null;
@@ -32,25 +36,21 @@ function buildShortAnswer(prompt: string, answer: string): QuestionContent | nul
   return isTypable ? { kind: 'short', prompt, choices: null, answer: capitalize(answer) } : null;
 }
 
-/** True if every word of the term, or a word with the same root, is in `text`. */
+/** True if `text` has the root of every word of the term, or the name in "Boyle's law". */
 function revealsTerm(text: string, term: string): boolean {
-  const getRoots = (words: string): string[] =>
-    getContentStems(words).map((stem) => stem.slice(0, 6));
+  const getRoots = (words: string): string[] => getContentStems(words).map((stem) => stem.slice(0, ROOT_LENGTH));
   const textRoots = new Set(getRoots(text));
-  return getRoots(term).every((root) => textRoots.has(root));
+  return getRoots(term.replace(/['’]s? .*/, '')).every((root) => textRoots.has(root));
 }
 
 /** Returns a prompt whose answer is the term, or null if the definition gives the term away. */
-function writeTermPrompt({ term, alias, text, form }: ConceptItem): string | null {
-  const clue = maskTerm(maskTerm(text, term), alias ?? term).replaceAll(
-    new RegExp(`${BLANK} \\([^)]*\\)`, 'g'),
-    BLANK,
-  );
+function writeTermPrompt({ term, alias, context, text, form }: ConceptItem): string | null {
+  const clue = maskTerm(maskTerm(text, term), alias ?? term).replace(NOTE_AFTER_BLANK, '');
   if (revealsTerm(clue, term)) return null;
   if (form === 'statement') return `Fill in the blank: ${formatSentence(clue)}`;
-  const question = /^\d{4}$/.test(term)
-    ? 'In which year did this happen?'
-    : 'Which term matches this description?';
+  if (clue.includes(BLANK)) return null;
+  const subject = context ? `term from “${context}”` : 'term';
+  const question = /^\d{4}$/.test(term) ? 'In which year did this happen?' : `Which ${subject} matches this description?`;
   return `${question}\n${formatSentence(clue)}`;
 }
 
@@ -64,7 +64,7 @@ const askToChooseTerm: QuestionFormat = (concept, neighbors) => {
 const askToTypeTerm: QuestionFormat = (concept) => {
   // A synonym would be graded as wrong, and a loose description fits many answers.
   const hasOneAnswer =
-    !concept.alias && concept.evidence !== 'subject' && concept.evidence !== 'mention';
+    !concept.alias && concept.evidence !== 'subject' && concept.evidence !== 'mention' && countInformativeWords(concept) >= MIN_TYPED_CLUE_WORDS;
   const prompt = hasOneAnswer ? writeTermPrompt(concept) : null;
   return prompt ? buildShortAnswer(prompt, concept.term) : null;
 };

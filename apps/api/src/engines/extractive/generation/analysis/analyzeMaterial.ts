@@ -5,7 +5,7 @@ import { findClozes } from './clozes';
 import { selectConcepts, type Concept } from './concepts';
 import type { Definition } from './definition';
 import { findFacts, type Fact } from './facts';
-import { findLayoutDefinitions } from './layoutDefinitions';
+import { findLayoutDefinition } from './layoutDefinitions';
 import { isProse, readLines, type Finding, type Line } from './lines';
 import { findTopics, splitIntoSections, type Section } from './outline';
 import { findSentenceDefinitions } from './sentenceDefinitions';
@@ -24,11 +24,10 @@ export interface MaterialAnalysis {
 }
 
 function findDefinitions(line: Line, style: MaterialStyle): Definition[] {
-  const layoutDefinitions = style.isSpoken ? [] : findLayoutDefinitions(line, style);
-  const isLabelled = layoutDefinitions.some(({ evidence }) => evidence === 'explicit');
-  return isLabelled && !isProse(line)
-    ? layoutDefinitions
-    : [...layoutDefinitions, ...findSentenceDefinitions(line)];
+  const layoutDefinition = findLayoutDefinition(line, style);
+  if (!layoutDefinition) return findSentenceDefinitions(line);
+  const isWholeLine = layoutDefinition.evidence === 'explicit' && !isProse(line);
+  return isWholeLine ? [layoutDefinition] : [layoutDefinition, ...findSentenceDefinitions(line)];
 }
 
 /** A student's notes hold only what matters, so each of their remaining sentences is worth a card. */
@@ -57,14 +56,15 @@ export async function analyzeMaterial({
     ? []
     : await flatMapYielding(lines, (line) => findFacts(line, lines[line.index + 1]));
   const remainingFacts = await findRemainingFacts(lines, [...concepts, ...statedFacts], style);
+  const facts = [...statedFacts, ...remainingFacts];
 
   const title = getMaterialTitle(fileName, passages);
   const sections = splitIntoSections(lines, title);
-  const topics = await findTopics(sections, concepts, title);
+  const topics = await findTopics(sections, title, { concepts, facts });
   return {
     style,
     concepts,
-    facts: [...statedFacts, ...remainingFacts],
+    facts,
     sections: sections.length > 1 ? sections : topics,
     topics,
   };

@@ -17,6 +17,7 @@ const SUBJECT_TERM = compilePattern(
 
 /** Turns each plain statement of fact into a sentence whose subject is to be filled in. */
 export function findClozes(line: Line): Fact[] {
+  if (line.type === 'heading' || line.isSpeakerNote) return [];
   return line.sentences.flatMap(({ text, source }): Fact[] => {
     const isPlainFact =
       text.length <= MAX_SENTENCE_LENGTH &&

@@ -1,9 +1,9 @@
 import { flatMapYielding, groupBy, rankBy } from '../../../collections';
-import { getTermKey, getWordOverlap } from '../text/words';
+import { getTermKey, getWordOverlap, mentionsTerm } from '../text/words';
 import type { Definition, Evidence } from './definition';
-import { countInformativeWords, isInformative } from './informativeness';
+import { countInformativeWords, isInformative, isOpinion } from './informativeness';
 import type { Line } from './lines';
-import { isBoldIntroduction, isSalient, measureSalience, type Salience } from './salience';
+import { isBoldIntroduction, isProperName, isSalient, measureSalience, type Salience } from './salience';
 import type { MaterialStyle } from './style';
 
 const EVIDENCE_SCORES: Record<Evidence, number> = {
@@ -18,17 +18,23 @@ const MAX_ELABORATION_DISTANCES: Record<Evidence, number> = {
   explicit: 12,
   naming: 12,
   description: 12,
-  subject: 2,
-  mention: 1,
+  subject: 4,
+  mention: 0,
 };
-const BOLD_SCORE = 1.5;
+const ADJUSTMENTS = { phrase: 1.3, boldIntroduction: 0.6, opinion: -1, circular: -1.5, speakerNote: -1.5 };
+const BOLD_IMPORTANCE = 1.5;
+/** A term is defined where it is introduced, so its later candidates add nothing. */
+const MAX_CANDIDATE_COUNT = 100;
 /** A phrase with this many informative words needs no second sentence. */
 const COMPLETE_WORD_COUNT = 10;
 const MAX_ELABORATED_LENGTH = 380;
 const MAX_ELABORATION_OVERLAP = 0.35;
+/** A sentence is about a term that starts within this many characters. */
+const MAX_SUBJECT_OFFSET = 20;
 
 /** A key term with its best definition. */
 export interface Concept extends Definition {
+  isProperName: boolean;
   /** Decides which concepts a set of limited size keeps. */
   importance: number;
 }
@@ -39,31 +45,35 @@ function getConceptKey({ term }: Definition): string {
 }
 
 function scoreDefinition(definition: Definition): number {
-  const { evidence, form } = definition;
-  const completeness =
-    evidence === 'explicit'
-      ? 1
-      : Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
-  const boldScore = isBoldIntroduction(definition) ? BOLD_SCORE : 0;
-  return EVIDENCE_SCORES[evidence] + Number(form === 'phrase') + boldScore + completeness;
+  const { term, text, evidence, form, line } = definition;
+  const completeness = evidence === 'explicit' ? 1 : Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
+  return (
+    EVIDENCE_SCORES[evidence] +
+    completeness +
+    (form === 'phrase' ? ADJUSTMENTS.phrase : 0) +
+    (isBoldIntroduction(definition) ? ADJUSTMENTS.boldIntroduction : 0) +
+    (isOpinion(definition) ? ADJUSTMENTS.opinion : 0) +
+    (form === 'phrase' && mentionsTerm(text, term) ? ADJUSTMENTS.circular : 0) +
+    (line.isSpeakerNote ? ADJUSTMENTS.speakerNote : 0)
+  );
 }
 
 function scoreImportance(
   { evidence }: Definition,
   { isBold, headings, mentionLines }: Salience,
 ): number {
-  const emphasis = (isBold ? BOLD_SCORE : 0) + Math.min(headings.length, 1);
+  const emphasis = (isBold ? BOLD_IMPORTANCE : 0) + Math.min(headings.length, 1);
   return EVIDENCE_SCORES[evidence] + emphasis + Math.log10(1 + mentionLines.length);
 }
 
 function canElaborate(best: Definition, candidate: Definition): boolean {
-  const { text, evidence, source, line } = candidate;
+  const { term, text, evidence, source, line } = candidate;
   const isOneSentence = text.length <= source.length && !line.row;
   return (
     source !== best.source &&
     isOneSentence &&
     Math.abs(line.index - best.line.index) <= MAX_ELABORATION_DISTANCES[evidence] &&
-    (evidence !== 'mention' || isBoldIntroduction(candidate)) &&
+    (evidence !== 'mention' || text.indexOf(term) <= MAX_SUBJECT_OFFSET) &&
     getWordOverlap(text, best.text) <= MAX_ELABORATION_OVERLAP
   );
 }
@@ -77,19 +87,26 @@ function findElaboration(best: Definition, candidates: Definition[]): string | u
   return texts.find((text) => text && best.text.length + text.length <= MAX_ELABORATED_LENGTH);
 }
 
+/** "(ER)" or "(singular: cilium)" */
+function hasShortForm({ alias = '', source }: Definition): boolean {
+  return /^\p{Lu}{2,}$/u.test(alias) ? source.includes(`(${alias})`) : alias !== '' && /\((?:singular|plural)/.test(source);
+}
+
 /** Returns one concept for each context in which the term is defined. Most terms have one. */
 function selectBestDefinitions(
   candidates: Definition[],
   salience: Salience,
   style: MaterialStyle,
 ): Concept[] {
-  const informative = candidates.filter((candidate) => isInformative(candidate, style));
+  const informative = candidates.filter((candidate) => isInformative(candidate, style) && (salience.isBold || !isOpinion(candidate)));
   const salient = informative.filter((candidate) => isSalient(candidate, salience, style));
   return [...groupBy(salient, ({ context }) => context).values()]
     .flatMap((group) => rankBy(group, scoreDefinition).slice(0, 1))
     .map((best) => ({
       ...best,
+      alias: best.alias ?? candidates.find(hasShortForm)?.alias,
       elaboration: findElaboration(best, style.isSpoken ? salient : informative),
+      isProperName: isProperName(best, salience),
       importance: scoreImportance(best, salience),
     }));
 }
@@ -116,7 +133,7 @@ export async function selectConcepts(
   const definitionsByKey = groupBy(definitions, getConceptKey);
   const getSalience = await measureSalience(lines, [...definitionsByKey.keys()]);
   const concepts = await flatMapYielding([...definitionsByKey], ([key, candidates]) =>
-    selectBestDefinitions(candidates, getSalience(key), style),
+    selectBestDefinitions(candidates.slice(0, MAX_CANDIDATE_COUNT), getSalience(key), style),
   );
   return flatMapYielding(
     [...groupBy(concepts, ({ source }) => source).values()],

@@ -41,7 +41,7 @@ function readOpenQuestion({ text, type, children }: Line): FactContent | null {
   if (getContentStems(question).length < 2) return null;
   const bullets = children.filter((child) => child.type === 'listItem').map((child) => child.text);
   const answers = inlineAnswer ? [inlineAnswer] : bullets;
-  const isProse = /\. /.test(inlineAnswer ?? '');
+  const isProse = /[.?] /.test(inlineAnswer ?? '');
   return !isProse &&
     answers.length <= 3 &&
     answers.every((answer) => isSelfContained(answer.replace(/^because /i, '')))

@@ -1,143 +1,46 @@
-import { isAssertion, isSelfContained } from '../text/filters';
-import { FINITE_VERB, MODIFIED_NOUN } from '../text/phrases';
+import { isAssertion } from '../text/filters';
 import { removeAsides, splitSentences } from '../text/sentences';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
-import { DEFINITION_LABELS, PROPERTY_LABELS } from '../text/vocabulary';
-import { countWords, getTermKey, mentionsTerm } from '../text/words';
-import type { Definition, Evidence } from './definition';
-import { isListLabel, splitLabel } from './labels';
-import { findHeading, isProse, type Line } from './lines';
+import { PROPERTY_LABELS } from '../text/vocabulary';
+import { countWords, getTermKey } from '../text/words';
+import type { Definition } from './definition';
+import { isListLabel } from './labels';
+import { LAYOUT_RULES, readDescription, REMARK_OPENING, type LabelledText } from './layoutRules';
+import { findHeading, type Line } from './lines';
 import type { MaterialStyle } from './style';
 import { isNounTerm, parseLabel } from './terms';
 
 const MAX_DEFINITION_LENGTH = 300;
-const MIN_DESCRIPTION_WORDS = 4;
-const MAX_DESCRIPTION_LINE_COUNT = 3;
-const MAX_COLUMN_NAME_WORDS = 4;
+const MIN_PLAIN_WORD_COUNT = 3;
 const MIN_PLAIN_WORD_SHARE = 0.7;
-
+const PLAIN_WORD = /(?<!\S)\(?(?:[A-Za-z][A-Za-z'’/-]+|[aA-Z])(?![^\s,.;?)])/g;
+const FURTHER_LABELS = /; [^;]+: .*; [^;]+: |\p{Ll} = \p{Ll}+ |…|\t|^\w: /u;
 const ADJECTIVE = compilePattern('^ ADJ $');
 /** For technical adjectives that the tagger does not know. */
 const ADJECTIVE_FORM = /^(?:uni|bi|multi|non|inter|intra)\S+(?:ate|ar|al)$/i;
-const REST_OF_SENTENCE = compilePattern(
-  `^ (ADV? (${FINITE_VERB}|PAST) | CCONJ|ADP|SCONJ|PRON|COMMA|OPEN|SYM|vs | ANY{0,5} AUX)`,
-);
-const COMMAND = compilePattern('^ VERB');
-const DEFINING_OPENING = compilePattern(`^ (${MODIFIED_NOUN} | when | how | whether)`);
-const REMARK_OPENING =
-  /^(?:(?:we|you|if|so|now|also|and|but|is|does(?:n['’]t)?) |[^\p{L}\p{N}#$])/iu;
-const CHECK_MARK_OR_NUMBER = /^(?:yes|no|\P{L}+)$/iu;
-const GLOSSED_TERM = /^(?<label>[^()]{3,40}) \((?<text>\p{Ll}[\p{L} -]+)\)$/u;
 
-interface LabelledText {
-  label: string;
-  text: string;
-  evidence: Evidence;
-  /** The line that holds `text`. */
-  line: Line;
+function applyLayoutRules(line: Line): LabelledText | null {
+  for (const readLayout of LAYOUT_RULES) {
+    const labelledText = readLayout(line);
+    if (labelledText) return labelledText;
+  }
+  return null;
 }
 
-/** "Inertia: resistance to a change in motion", or "Definition: ..." under "Inertia". */
-function readLabelledLine(line: Line): LabelledText | null {
-  // In "m = slope = rise over run", the term follows its symbol.
-  const parts =
-    line.type === 'heading' ? null : splitLabel(line.text.replace(/^\p{L} = (?=.* = )/u, ''));
-  if (!parts || (isProse(line) && line.text.startsWith(`${parts.label}—`))) return null;
-  const label = DEFINITION_LABELS.has(getTermKey(parts.label)) ? line.parent?.text : parts.label;
-  return label ? { label, text: parts.text, evidence: 'explicit', line } : null;
+function isPlainWording(text: string): boolean {
+  const minWordCount = Math.max(MIN_PLAIN_WORD_COUNT, countWords(text) * MIN_PLAIN_WORD_SHARE);
+  return (text.match(PLAIN_WORD)?.length ?? 0) >= minWordCount;
 }
 
-/** "**inertia** resistance to a change in motion" */
-function readBoldOpening(line: Line): LabelledText | null {
-  const [label] = line.boldTerms;
-  if (!label || !line.text.startsWith(`${label} `) || isProse(line)) return null;
-  const text = line.text.slice(label.length + 1);
-  const isSentence = /^\p{Ll}.*\.$/u.test(text) || matchesPattern(text, REST_OF_SENTENCE);
-  return isSentence ? null : { label, text, evidence: 'description', line };
-}
-
-/** "inertia (resistance to a change in motion)" */
-function readGlossedTerm(line: Line): LabelledText | null {
-  const { label, text } = GLOSSED_TERM.exec(line.text)?.groups ?? {};
-  return label && text && line.type === 'listItem'
-    ? { label, text, evidence: 'description', line }
-    : null;
-}
-
-/** The first cell is the term. In a wider table, each other cell is named by its column. */
-function readTableRow(line: Line): LabelledText | null {
-  if (!line.row || line.row.cells.includes('')) return null;
-  const { cells, firstRowCells } = line.row;
-  const [label = '', ...values] = cells.map((cell) => cell.replaceAll('\n', ' '));
-  const hasHeader = firstRowCells.every(
-    (cell) => /^\p{Lu}\p{L}/u.test(cell) && countWords(cell) <= MAX_COLUMN_NAME_WORDS,
-  );
-  if (hasHeader && cells === firstRowCells) return null;
-  if (values.length === 1) return { label, text: values.join(''), evidence: 'explicit', line };
-  const text = values
-    .flatMap((value, index) =>
-      CHECK_MARK_OR_NUMBER.test(value) ? [] : `${firstRowCells[index + 1] ?? ''}: ${value}`,
-    )
-    .join('; ');
-  return hasHeader ? { label, text, evidence: 'description', line } : null;
-}
-
-function isDescription(line: Line): boolean {
-  const { text, sentences } = line;
-  return (
-    sentences.length === 1 &&
-    countWords(text) >= MIN_DESCRIPTION_WORDS &&
-    !splitLabel(text) &&
-    !REMARK_OPENING.test(text) &&
-    !line.boldTerms.some((term) => text.startsWith(term)) &&
-    isSelfContained(text.replace(/^use (?:these |this |it )?(?=when|for|if)/i, ''))
-  );
-}
-
-function joinDescriptions(lines: Line[]): string {
-  return lines
-    .slice(0, MAX_DESCRIPTION_LINE_COUNT)
-    .filter(isDescription)
-    .map(({ text }) => text.replace(/\.$/, ''))
-    .join('; ');
-}
-
-/** A slide title or a bullet that is only a term, above the lines that describe it. */
-function readNestedDescription({ text: label, type, children }: Line): LabelledText | null {
-  const line = children.find((child) => !child.row);
-  if (!line || !isDescription(line) || mentionsTerm(line.text, label)) return null;
-  if (type !== 'heading')
-    return { label, text: joinDescriptions(children), evidence: 'naming', line };
-  const isDefining =
-    line.type === 'listItem'
-      ? !matchesPattern(line.text.toLowerCase(), COMMAND)
-      : matchesPattern(line.text.toLowerCase(), DEFINING_OPENING);
-  return isDefining && isNounTerm(parseLabel(label)?.term ?? '')
-    ? { label, text: line.text, evidence: 'subject', line }
-    : null;
-}
-
-function readLabelledText(line: Line): LabelledText | null {
-  if (line.row) return readTableRow(line);
-  return (
-    readLabelledLine(line) ??
-    readBoldOpening(line) ??
-    readNestedDescription(line) ??
-    readGlossedTerm(line)
-  );
-}
-
-/** Outside a glossary, a colon or a dash also introduces subtitles, examples and formulas. */
-function isWordedDefinition(term: string, text: string, line: Line): boolean {
-  const plainWords = text.match(/(?<!\S)\(?(?:[a-z][a-z'’/-]+|a)(?![^\s,.;)])/gi) ?? [];
+/** Outside a glossary, a colon or a dash also introduces subtitles, remarks and examples. */
+function readsAsDefinition(term: string, text: string, line: Line): boolean {
+  const isNumbered = /^\w+ \d$/.test(term);
+  const isTerm = line.boldTerms.includes(term) || (isNounTerm(term) && !isNumbered && !/^\S+ \S+s (?!of)/.test(term));
+  if (!isTerm || (line.type !== 'heading' && REMARK_OPENING.test(text))) return false;
   const isFormula = /^\p{Lu}\p{Ll}{4}/u.test(term) && line.text.startsWith(`${term} = `);
-  if (REMARK_OPENING.test(text) && !line.boldTerms.includes(term)) return false;
+  if (isFormula && /[\d/*+<>×]/.test(text)) return true;
   const isSubtitle = /\p{Ll}/u.test(term) && !/(?:^| )\p{Ll}{4}/u.test(text);
-  return (
-    (isFormula ||
-      (plainWords.length >= Math.max(3, countWords(text) * MIN_PLAIN_WORD_SHARE) && !isSubtitle)) &&
-    (line.boldTerms.includes(term) || isNounTerm(term))
-  );
+  return isPlainWording(text) && !isSubtitle && (line.type === 'table' || !FURTHER_LABELS.test(text));
 }
 
 /** An adjective such as "Chemical" means little without its heading, "Weathering". */
@@ -148,25 +51,24 @@ function findContext(term: string, line: Line): string | undefined {
   return subject && subject !== term && isNounTerm(subject) ? subject : undefined;
 }
 
+function shortenText(text: string): string {
+  return text.length > MAX_DEFINITION_LENGTH ? (splitSentences(text)[0]?.text ?? '') : removeAsides(text).replace(/^(?:this|it) is /i, '');
+}
+
 /** Finds the definition that the layout of a line marks. */
-export function findLayoutDefinitions(
-  labelLine: Line,
-  { isGlossary }: MaterialStyle,
-): Definition[] {
-  const labelledText = readLabelledText(labelLine);
-  if (!labelledText) return [];
-  const { label, text: fullText, evidence, line } = labelledText;
+export function findLayoutDefinition(labelLine: Line, style: MaterialStyle): Definition | null {
+  const labelledText = style.isSpoken || labelLine.isSpeakerNote ? null : applyLayoutRules(labelLine);
+  if (!labelledText) return null;
+  const { label, evidence, line } = labelledText;
   const name = parseLabel(label);
-  if (!name || isListLabel(label) || PROPERTY_LABELS.has(getTermKey(label))) return [];
+  if (!name || isListLabel(label) || PROPERTY_LABELS.has(getTermKey(label))) return null;
 
-  const isTooLong = fullText.length > MAX_DEFINITION_LENGTH;
-  const text = isTooLong ? (splitSentences(fullText)[0]?.text ?? '') : removeAsides(fullText);
-  if (!isAssertion(text) || !(isGlossary || isWordedDefinition(name.term, text, labelLine)))
-    return [];
+  // A question can define a criterion: "Validity: does the test measure what it claims to?"
+  const text = shortenText(labelledText.text);
+  if (text === '' || !isAssertion(text.replace(/^(?:is|are|can|does|do) (.*?) ?\?$/i, '$1'))) return null;
+  if (!style.isGlossary && !readsAsDefinition(name.term, text, labelLine)) return null;
 
-  const elaboration = (evidence === 'explicit' && joinDescriptions(line.children)) || undefined;
+  const elaboration = evidence === 'explicit' && line.type !== 'heading' ? readDescription(line) : undefined;
   const context = findContext(name.term, labelLine);
-  return [
-    { ...name, context, text, form: 'phrase', elaboration, evidence, source: line.source, line },
-  ];
+  return { ...name, context, text, form: 'phrase', elaboration, evidence, source: line.source, line };
 }

@@ -25,6 +25,7 @@ interface LineContent {
   text: string;
   boldTerms: string[];
   depth: number;
+  isSpeakerNote?: boolean;
   /** For a table row: its cells, and those of the table's first row. */
   row?: { cells: string[]; firstRowCells: string[] };
 }
@@ -33,7 +34,7 @@ interface LineContent {
 export interface Line extends LineContent {
   /** The position in the material. */
   index: number;
-  /** Empty for a heading or a table row. */
+  /** Empty for a table row. */
   sentences: Sentence[];
   parent: Line | undefined;
   children: Line[];
@@ -65,7 +66,7 @@ export function findHeading({ parent }: Line): Line | undefined {
 
 function cleanBoldTerms(boldTerms: string[]): string[] {
   return [...new Set(boldTerms)]
-    .map((term) => term.replace(/ \(.*|[\s.,:;–—-]+$/, ''))
+    .map((term) => term.replace(/^(?:called|the) | \(.*|[\s.,:;–—-]+$/, ''))
     .filter((term) => term.length > 1 && term.length <= MAX_BOLD_TERM_LENGTH);
 }
 
@@ -84,9 +85,10 @@ function readBlock(block: Block): LineContent[] {
     const text = getHeadingSubject(source) ?? '';
     return [{ type, source, text, boldTerms: [], depth: block.level }];
   }
-  const text = source.replace(ENUMERATOR, '');
+  const text = source.replace(ENUMERATOR, '').replace(/;$/, '');
   const depth = PARAGRAPH_DEPTH + (type === 'listItem' ? block.depth + 1 : 0);
-  return [{ type, source, text, boldTerms: cleanBoldTerms(block.boldTerms), depth }];
+  const isSpeakerNote = type === 'paragraph' && block.isSpeakerNote;
+  return [{ type, source, text, boldTerms: cleanBoldTerms(block.boldTerms), depth, isSpeakerNote }];
 }
 
 function isStudyContent(content: LineContent, heading: string): boolean {
@@ -103,7 +105,7 @@ function createLine(content: LineContent, passage: Passage, previousLine: Line |
   let parent = previousLine;
   while (parent && parent.depth >= content.depth) parent = parent.parent;
   const index = previousLine ? previousLine.index + 1 : 0;
-  const sentences = content.type === 'heading' || content.row ? [] : splitSentences(content.text);
+  const sentences = content.row ? [] : splitSentences(content.type === 'heading' ? content.source : content.text);
   const line: Line = { ...content, index, sentences, parent, children: [], passage };
   parent?.children.push(line);
   return line;

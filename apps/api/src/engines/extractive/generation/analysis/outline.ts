@@ -2,7 +2,7 @@ import { countOccurrences, groupBy, rankBy, removeDuplicates } from '../../../co
 import { capitalize } from '../../../titles';
 import { countWords, getTermKey } from '../text/words';
 import type { Concept } from './concepts';
-import { getTextLength, type Line } from './lines';
+import { getTextLength, type Finding, type Line } from './lines';
 import { indexMentions } from './mentions';
 import { isNounTerm, isPlausibleTerm } from './terms';
 
@@ -10,7 +10,8 @@ import { isNounTerm, isPlausibleTerm } from './terms';
 const BASE_TOPIC_COUNT = 8;
 const CHARACTERS_PER_EXTRA_TOPIC = 6000;
 const MAX_INFERRED_TOPIC_COUNT = 5;
-const CONCEPTS_PER_INFERRED_TOPIC = 3;
+const LONG_SECTION_LENGTH = 3000;
+const MIN_FINDINGS_PER_TOPIC = 2.5;
 const MIN_TOPIC_MENTION_COUNT = 3;
 const NUMBERED_SECTION = /^\d+\.\d+\.? /;
 
@@ -123,29 +124,36 @@ async function segmentText(
   );
 }
 
+/** False for the slides of a deck, which are many and hold a card or two each. */
+function areSectionsTopics(sections: Section[], findings: Finding[]): boolean {
+  const textLength = getTextLength(sections.flatMap((section) => section.lines));
+  const maxTopicCount = BASE_TOPIC_COUNT + textLength / CHARACTERS_PER_EXTRA_TOPIC;
+  if (textLength / sections.length >= LONG_SECTION_LENGTH) return sections.length <= maxTopicCount;
+
+  const findingLines = new Set(findings.map((finding) => finding.line));
+  const topicCount = sections.filter(({ lines }) => lines.some((line) => findingLines.has(line))).length;
+  return topicCount > 0 && topicCount <= Math.min(maxTopicCount, findings.length / MIN_FINDINGS_PER_TOPIC);
+}
+
+/** An introduction is too slight to be a topic, so it joins the next one. */
+function mergeIntroduction(sections: Section[], title: string): Section[] {
+  const [first, second, ...laterSections] = sections;
+  if (first?.name !== title || !second || getTextLength(first.lines) > getTextLength(second.lines) / 2) return sections;
+  return [{ name: second.name, lines: first.lines.concat(second.lines) }, ...laterSections];
+}
+
 /** Returns a handful of topics that together hold every line. */
 export async function findTopics(
   sections: Section[],
-  concepts: Concept[],
   title: string,
+  { concepts, facts }: { concepts: Concept[]; facts: Finding[] },
 ): Promise<Section[]> {
-  const lines = sections.flatMap((section) => section.lines);
-  const extraTopicCount = Math.floor(getTextLength(lines) / CHARACTERS_PER_EXTRA_TOPIC);
-  const inferredCount = Math.min(
-    Math.ceil(concepts.length / CONCEPTS_PER_INFERRED_TOPIC),
-    MAX_INFERRED_TOPIC_COUNT,
-  );
-  const [opening, next, ...laterSections] = sections;
-  if (!opening || !next)
-    return extraTopicCount > 0 ? segmentText(lines, concepts, title, inferredCount) : sections;
-  if (sections.length > BASE_TOPIC_COUNT + extraTopicCount)
-    return groupSlides(sections, title, inferredCount);
-  // An introduction is too slight to be a topic.
-  const isIntroduction =
-    opening.name === title &&
-    laterSections.length > 0 &&
-    getTextLength(opening.lines) < getTextLength(next.lines) / 2;
-  return isIntroduction
-    ? [{ name: next.name, lines: opening.lines.concat(next.lines) }, ...laterSections]
-    : sections;
+  const topicCount = Math.min(Math.floor(concepts.length / MIN_FINDINGS_PER_TOPIC), MAX_INFERRED_TOPIC_COUNT);
+  if (sections.length > 1) {
+    return areSectionsTopics(sections, [...concepts, ...facts])
+      ? mergeIntroduction(sections, title)
+      : groupSlides(sections, title, topicCount);
+  }
+  const lines = sections[0]?.lines ?? [];
+  return getTextLength(lines) >= LONG_SECTION_LENGTH ? segmentText(lines, concepts, title, topicCount) : sections;
 }

@@ -1,14 +1,14 @@
-import { groupBy, removeDuplicates } from '../../../collections';
-import { EVENT_NOUNS, THEORY_NOUNS } from '../text/vocabulary';
-import { countWords, getHeadStem, getTermKey } from '../text/words';
-import type { Definition } from './definition';
+import { flatMapYielding, groupBy, removeDuplicates } from '../../../collections';
+import { getStems, getTermKey } from '../text/words';
+import type { Definition, Evidence } from './definition';
 import type { Line } from './lines';
-import { indexMentions, type MentionIndex } from './mentions';
+import { indexMentions, type Mention, type MentionIndex } from './mentions';
 import type { MaterialStyle } from './style';
-import { isGeneralReference } from './terms';
+import { isGeneralReference, namesEventOrTheory } from './terms';
 
 /** Where key terms are bold, or much is said in passing, a plain term must recur this often. */
 const MIN_RECURRING_MENTION_COUNT = 3;
+const MAX_SIBLING_COUNT = 10;
 
 /** How much the whole material stresses one term. */
 export interface Salience {
@@ -19,31 +19,25 @@ export interface Salience {
   mentionLines: Line[];
 }
 
-/** Returns the keys of the terms that a heading names: "The Heart and Lungs" names both organs. */
-function getHeadingKeys(heading: Line): string[] {
-  const text = heading.text.replace(/^what (?:is|are) | \(.*/gi, '');
-  return [text, ...text.split(/,? and |[,:] | vs\.? | versus /i)].map((subject) =>
-    getTermKey(subject.replace(/^(?:the|an?) /i, '')),
-  );
+type Signal = (definition: Definition, salience: Salience, style: MaterialStyle) => boolean;
+
+/** "The Heart and Lungs" names both organs. */
+function listHeadingMentions(line: Line): Mention[] {
+  const text = line.text.replace(/^what (?:is|are) | \(.*/gi, '');
+  return [text, ...text.split(/,? and |[,:] | vs\.? | versus /i)].map((subject) => ({
+    key: getTermKey(subject.replace(/^(?:the|an?) /i, '')),
+    line,
+  }));
 }
 
 /** Returns a lookup of the salience of each of `termKeys`. */
-export async function measureSalience(
-  lines: Line[],
-  termKeys: string[],
-): Promise<(key: string) => Salience> {
+export async function measureSalience(lines: Line[], termKeys: string[]): Promise<(key: string) => Salience> {
   const mentionIndex = await indexMentions(lines, new Set(termKeys));
-  const boldKeys = new Set([...new Set(lines.flatMap((line) => line.boldTerms))].map(getTermKey));
-  const headings = removeDuplicates(
-    lines.filter((line) => line.type === 'heading'),
-    (line) => line.text,
-  );
-  const headingIndex = groupBy(
-    headings.flatMap((line) => getHeadingKeys(line).map((key) => ({ key, line }))),
-    (mention) => mention.key,
-  );
-  const getLines = (index: MentionIndex, key: string): Line[] =>
-    index.get(key)?.map(({ line }) => line) ?? [];
+  const boldKeys = new Set(await flatMapYielding(lines, (line) => line.boldTerms.map(getTermKey)));
+  const headings = removeDuplicates(lines.filter((line) => line.type === 'heading'), (line) => line.text);
+  const headingIndex = groupBy(await flatMapYielding(headings, listHeadingMentions), ({ key }) => key);
+
+  const getLines = (index: MentionIndex, key: string): Line[] => index.get(key)?.map(({ line }) => line) ?? [];
   return (key) => ({
     isBold: boldKeys.has(key),
     headings: getLines(headingIndex, key),
@@ -51,60 +45,72 @@ export async function measureSalience(
   });
 }
 
+/** True if the material capitalizes the term inside a sentence and never writes it in lower case. */
+export function isProperName({ term }: Definition, { mentionLines }: Salience): boolean {
+  const texts = mentionLines.filter((line) => line.type !== 'heading').map((line) => line.text);
+  const isInsideSentence = (text: string): boolean => /[\p{Ll},] $/u.test(text.slice(0, Math.max(0, text.lastIndexOf(term))));
+  return (
+    /(?:^| )\p{Lu}\p{Ll}\S*$/u.test(term) &&
+    texts.some(isInsideSentence) &&
+    !texts.some((text) => text.includes(term.toLowerCase()))
+  );
+}
+
 /** True for the sentence in which the author sets the term in bold. */
 export function isBoldIntroduction({ term, source, line }: Definition): boolean {
   const boldTerm = line.boldTerms.find((candidate) => getTermKey(candidate) === getTermKey(term));
   if (!boldTerm) return false;
+  const firstSentence = line.sentences.find(({ text }) => text.includes(boldTerm));
+  return source === line.source || source === firstSentence?.source;
+}
+
+/** Slides also use bold type for stress, so there it counts only in the same sentence. */
+const isBold: Signal = (definition, salience, { hasBoldKeyTerms }) =>
+  hasBoldKeyTerms ? salience.isBold : isBoldIntroduction(definition);
+
+const isInHeading: Signal = (_definition, { headings }) => headings.length > 0;
+
+const isFirstUnderOwnHeading: Signal = ({ line }, { headings, mentionLines }) =>
+  mentionLines.length > 1 && headings.some(({ children }) => children.find((child) => !child.row) === line);
+
+const isRepeated: Signal = (_definition, { mentionLines }) => mentionLines.length > 1;
+
+/** A first name such as "Maria" belongs to an example, and an aside explains a term only when it is new. */
+const isGeneralTerm: Signal = (definition, salience, { isSpoken, isBrief, isGlossary, hasBoldKeyTerms }) => {
+  const { term, source, line } = definition;
+  const { mentionLines } = salience;
+  const isSelective = ((isSpoken || hasBoldKeyTerms) && !isBrief) || line.isSpeakerNote;
+  const isAside = /^(?:[,:—–]| \()/.test(source.slice(source.lastIndexOf(term) + term.length));
   return (
-    source === line.source ||
-    line.sentences.find(({ text }) => text.includes(boldTerm))?.source === source
+    mentionLines.length >= (isSelective ? MIN_RECURRING_MENTION_COUNT : 1) &&
+    (isGlossary || !/^\p{Lu}\p{Ll}+(?<!s)$/u.test(term) || !isProperName(definition, salience)) &&
+    (isAside && !term.includes(' ') ? mentionLines[0] === line : isGeneralReference(term, source))
   );
-}
+};
 
-/** "Stamp Act", "Treaty of Paris", "law of supply" */
-function namesEventOrTheory(term: string): boolean {
-  const isEvent = /^\p{Lu}.* \p{Lu}/u.test(term) && EVENT_NOUNS.has(getHeadStem(term));
-  return isEvent || (countWords(term) > 1 && THEORY_NOUNS.has(getHeadStem(term)));
-}
+/** "... zoning laws, which limit ...", at the first of several mentions. */
+const isExplainedWhenNew: Signal = ({ term, source, line }, { mentionLines }) =>
+  mentionLines.length > 1 && mentionLines[0] === line && /^\p{Ll}+ \p{Ll}+$/u.test(term) && source.includes(`${term}, which`);
 
-/** "zoning laws, which limit ..." or "zoning, a limit on ..." */
-function isAside({ term, source }: Definition): boolean {
-  return /^(?:[,—–]| \()/.test(source.slice(source.lastIndexOf(term) + term.length));
-}
+/** Bullets that open with "Fixed costs ..." and "Variable costs ..." contrast two terms. */
+const hasContrastingSibling: Signal = ({ term, line }) => {
+  const [modifier, headStem, ...otherStems] = getStems(term);
+  if (line.type !== 'listItem' || !headStem || otherStems.length > 0) return false;
+  return (line.parent?.children ?? []).slice(0, MAX_SIBLING_COUNT).some((sibling) => {
+    const [firstStem, secondStem] = getStems(sibling.text);
+    return firstStem !== modifier && secondStem === headStem;
+  });
+};
 
-/** The weaker the evidence in the sentence, the more the rest of the material must stress the term. */
-export function isSalient(
-  definition: Definition,
-  salience: Salience,
-  style: MaterialStyle,
-): boolean {
-  const { term, source, evidence, line } = definition;
-  const { isBold, headings, mentionLines } = salience;
-  const isSelective = style.isSpoken || style.hasBoldKeyTerms;
-  const isRecurring = mentionLines.length >= (isSelective ? MIN_RECURRING_MENTION_COUNT : 1);
-  // A writer explains a term in an aside only when it is new.
-  const isNew = mentionLines[0] === line;
+/** The weaker the evidence in the sentence, the more the material must stress the term. */
+const SIGNALS_BY_EVIDENCE: Record<Evidence, Signal[]> = {
+  explicit: [() => true],
+  naming: [isBold, isRepeated, (_definition, _salience, style) => !style.hasBoldKeyTerms],
+  description: [isBold, isInHeading, isGeneralTerm, ({ term }) => namesEventOrTheory(term)],
+  subject: [isBold, isFirstUnderOwnHeading, isExplainedWhenNew, hasContrastingSibling, ({ term }) => namesEventOrTheory(term)],
+  mention: [(definition, _salience, style) => style.hasBoldKeyTerms && isBoldIntroduction(definition)],
+};
 
-  switch (evidence) {
-    case 'explicit':
-      return true;
-    case 'naming':
-      return isBold || !style.hasBoldKeyTerms || mentionLines.length > 1;
-    case 'description':
-      if (isBold || headings.length > 0) return true;
-      return isRecurring && isGeneralReference(term, source) && (isNew || !isAside(definition));
-    case 'subject':
-      if (isBold || namesEventOrTheory(term)) return true;
-      if (headings.some((heading) => heading.children.find((child) => !child.row) === line))
-        return true;
-      return (
-        isNew &&
-        isRecurring &&
-        mentionLines.length > 1 &&
-        /^\p{Ll}+ \p{Ll}+$/u.test(term) &&
-        source.includes(`${term}, which`)
-      );
-    case 'mention':
-      return style.hasBoldKeyTerms && isBoldIntroduction(definition);
-  }
+export function isSalient(definition: Definition, salience: Salience, style: MaterialStyle): boolean {
+  return SIGNALS_BY_EVIDENCE[definition.evidence].some((hasSignal) => hasSignal(definition, salience, style));
 }

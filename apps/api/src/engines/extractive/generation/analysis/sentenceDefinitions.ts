@@ -1,7 +1,10 @@
 import { isAssertion, isSelfContained } from '../text/filters';
 import { findMatches, tagText } from '../text/tokenPattern';
+import { DISCOURSE_NOUNS, GENERIC_NOUNS } from '../text/vocabulary';
+import { getTermKey } from '../text/words';
 import type { Definition } from './definition';
-import type { Line } from './lines';
+import { readDescription } from './layoutRules';
+import { isProse, type Line } from './lines';
 import { SENTENCE_RULES, type SentenceRule } from './sentenceRules';
 import { isPlausibleTerm } from './terms';
 
@@ -9,7 +12,7 @@ const MAX_STATEMENT_LENGTH = 380;
 const NEIGHBOR_COUNT = 2;
 /** A sentence whose opening refers back to the one before it. */
 const CONTINUATION =
-  /^(?:It(?! (?:is|was|would be) (?:\w+ ){1,2}(?:to|that)\b)|They|(?:(?:Under|In|On|With) )?[Tt]h(?:is|ese)|On that|\w+(?:ed|nt) by [^,]+, the) /;
+  /^(?:It(?! (?:is|was|would be) (?:\w+ ){1,2}(?:to|that)\b)|They|(?:(?:Under|In|On|With) )?[Tt]h(?:is|ese)(?! case)|On that|\w+(?:ed|nt) by [^,]+, the) /;
 const PRONOUN_DEFINITION =
   /^(?:that|it|this)(?:(?:['’]s| is| means) (?=(?:an?|the|how|when|what) )| (?:says|states|means) that )(?<phrase>.{15,}?)\.?$/i;
 
@@ -33,13 +36,14 @@ function readStatement(
   const statementTexts = texts.slice(startIndex);
   if (startIndex < 0 || !statementTexts.every(isAssertion)) return null;
   if (rule.evidence === 'subject' && statementTexts.length > 1) return null;
-  const statement = statementTexts.join(' ');
-  return statement.length <= MAX_STATEMENT_LENGTH ? { text: statement, form: 'statement' } : null;
+  const fullText = statementTexts.join(' ');
+  const statement = [fullText, fullText.replace(/;[^;]*$/, '.')].find(({ length }) => length <= MAX_STATEMENT_LENGTH);
+  return statement ? { text: statement, form: 'statement' } : null;
 }
 
 function readPhrase(phrase: string | undefined): Meaning | null {
-  // "One in which ..." and "Each stack of ..." refer to nothing earlier.
-  const opening = /^(?:one|each|the \w+(?= \w+ (?:in|of) )) /i;
+  // "One in which ..." and "The first step of ..." refer to nothing earlier.
+  const opening = /^(?:one|the \w+(?= \w+ (?:in|of) )) /i;
   if (!phrase || !isSelfContained(phrase.replace(opening, ''))) return null;
   const startsInQuotation = /^[^“]*”/.test(phrase);
   if (startsInQuotation) return null;
@@ -54,67 +58,73 @@ function readPredicate(term: string, predicate: string | undefined): Meaning | n
   return { text: `${term} ${meaning.text}`, form: 'statement' };
 }
 
+/** Reads "That's the ..." from the next sentence, or from the one after a further "It ...". */
+function readNextSentence({ laterTexts: [nextText = '', laterText = ''] }: SentenceContext): Meaning | null {
+  const match = PRONOUN_DEFINITION.exec(nextText) ?? (/^It\b/.test(nextText) ? PRONOUN_DEFINITION.exec(laterText) : null);
+  return readPhrase(match?.groups?.phrase);
+}
+
 function readMeaning(
   context: SentenceContext,
   rule: SentenceRule,
   { term = '', phrase, predicate }: Partial<Record<string, string>>,
 ): Meaning | null {
-  if (rule.definedIn === 'nextSentence') {
-    const phrases = context.laterTexts.map((text) => PRONOUN_DEFINITION.exec(text)?.groups?.phrase);
-    const [nextText = ''] = context.laterTexts;
-    return readPhrase(phrases[0] ?? (/^It\b/.test(nextText) ? phrases[1] : undefined));
-  }
-  return phrase
-    ? readPhrase(phrase)
-    : (readStatement(context, rule) ?? readPredicate(term, predicate));
+  if (rule.definedIn === 'nextSentence') return readNextSentence(context);
+  if (context.text.endsWith('?')) return null;
+  // "Fixed costs are those that ..." gives "costs that ...".
+  if (phrase) return readPhrase(phrase.replace(/^those(?= that | in which )/, / (\S+)$/.exec(term)?.[1] ?? '$&'));
+  const statement = readStatement(context, rule);
+  return statement?.text.includes(term) ? statement : readPredicate(term, predicate);
 }
 
-/** A pronoun that opens the next sentence refers to the term if the term opens or ends this one. */
+/**
+ * Returns the bullets under the sentence, or a next sentence that opens with a pronoun. The pronoun
+ * refers to the term if the term is bold, or opens or ends this sentence.
+ */
 function findContinuation(
   term: string,
   { text, laterTexts }: SentenceContext,
   line: Line,
 ): string | undefined {
-  const [nextText = ''] = laterTexts;
-  const isAntecedent =
-    text.replace(/^(?:an?|the) /i, '').startsWith(term) ||
-    text.endsWith(`${term}.`) ||
-    line.boldTerms.includes(term);
+  const [nextText] = laterTexts;
+  const isSubject = text.replace(/^(?:an?|the) /i, '').startsWith(term);
+  if (!nextText) return isSubject && line.type !== 'paragraph' ? readDescription(line) : undefined;
+  const isAntecedent = isSubject || text.endsWith(`${term}.`) || line.boldTerms.includes(term);
   return isAntecedent && CONTINUATION.test(nextText) && isAssertion(nextText)
     ? nextText
     : undefined;
 }
 
-/** Finds the definitions that the wording of a paragraph or list item marks. */
-export function findSentenceDefinitions(line: Line): Definition[] {
-  const texts = line.sentences.map((sentence) => sentence.text);
-  const definitions: Definition[] = [];
-  for (const [index, { text, source }] of line.sentences.entries()) {
-    const taggedText = tagText(text, line.boldTerms);
-    const context = {
-      earlierTexts: texts.slice(Math.max(0, index - NEIGHBOR_COUNT), index),
-      text,
-      laterTexts: texts.slice(index + 1, index + 1 + NEIGHBOR_COUNT),
-    };
+/** Even a generic noun is a term if a textbook sets it in bold, or in "A process is ...". */
+function isTerm(term: string, { text }: SentenceContext, line: Line): boolean {
+  if (!GENERIC_NOUNS.has(getTermKey(term))) return isPlausibleTerm(term);
+  const isBoldInProse = isProse(line) && line.boldTerms.includes(term) && !text.startsWith(`${term}:`);
+  return isBoldInProse || (/^an? \w+ is an? /i.test(text) && !DISCOURSE_NOUNS.has(term) && text.includes(` ${term} is`));
+}
 
-    for (const rule of SENTENCE_RULES) {
-      if (text.endsWith('?') && rule.definedIn !== 'nextSentence') continue;
-      for (const groups of findMatches(taggedText, rule.pattern)) {
-        const { term = '', alias } = groups;
-        const meaning = isPlausibleTerm(term) && readMeaning(context, rule, groups);
-        if (!meaning) continue;
-        const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
-        definitions.push({
-          term,
-          alias,
-          ...meaning,
-          elaboration,
-          evidence: rule.evidence,
-          source,
-          line,
-        });
-      }
+function findDefinitionsInSentence(context: SentenceContext, source: string, line: Line): Definition[] {
+  const taggedText = tagText(context.text, line.boldTerms);
+  const definitions: Definition[] = [];
+  for (const rule of SENTENCE_RULES) {
+    for (const groups of findMatches(taggedText, rule.pattern)) {
+      const { term = '', alias } = groups;
+      const meaning = isTerm(term, context, line) && readMeaning(context, rule, groups);
+      if (!meaning) continue;
+      const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
+      definitions.push({ term, alias, ...meaning, elaboration, evidence: rule.evidence, source, line });
     }
   }
   return definitions;
+}
+
+/** Finds the definitions that the wording of a line marks. */
+export function findSentenceDefinitions(line: Line): Definition[] {
+  // Title case misleads the tagger, so a heading counts only in the form "X is a ...".
+  if (line.type === 'heading' && !/ (?:is|are) (?:an?|the) /.test(line.source)) return [];
+  const texts = line.sentences.map((sentence) => sentence.text);
+  return line.sentences.flatMap(({ text, source }, index) => {
+    const earlierTexts = texts.slice(Math.max(0, index - NEIGHBOR_COUNT), index);
+    const laterTexts = texts.slice(index + 1, index + 1 + NEIGHBOR_COUNT);
+    return findDefinitionsInSentence({ earlierTexts, text, laterTexts }, source, line);
+  });
 }

@@ -30,8 +30,8 @@ const NON_COMMA = '((?! COMMA|DASH) ANY)';
 const DEMONSTRATIVE = '(this|these|that|those|it|they|them|such)';
 
 const OPENING_PHRASE = `((ADP|ADV|GERUND|PAST|like|unlike) ${NON_VERB}{0,9} COMMA (for (example|instance) COMMA)?)`;
-const CLAUSE_START = `(^ ${OPENING_PHRASE}? | COMMA (and|but|while|whereas) | SEMICOLON | OPEN because)`;
-const CLAUSE_END = `(?= $ | SEMICOLON | COMMA (while|whereas|but|so (?! that)|just as) | COMMA and (PRON|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST))`;
+const CLAUSE_START = `(^ ${OPENING_PHRASE}? | ^ (SCONJ|PAST) ANY{3,25}? COMMA | COMMA (and|but|while|whereas) | SEMICOLON | OPEN because)`;
+const CLAUSE_END = `(?= COLON? $ | SEMICOLON | COMMA (while|whereas|but|so (?! that)|just as) | COMMA and (PRON|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST))`;
 const PHRASE = `(?<phrase> ANY{2,70}?) ${CLAUSE_END}`;
 
 /** ", also called X," or "or X" or "(ABC)" */
@@ -46,23 +46,24 @@ const NAME = `(
   (${ARTICLE}|its|their|your)? ((?<= the) POSSESSIVE)?
   (?<term> ${TERM} (PAST $)? | ADJ? (ADJ|VERB|PAST) (?= $|COMMA|OPEN)) ${ALIAS}?
 )`;
-const NAMING_SUBJECT = `^ ${OPENING_PHRASE}? (we|i|${NOUN_PHRASE}) (AUX|ADV){0,2}`;
+const NAMING_SUBJECT = `^ ${OPENING_PHRASE}? (we|i|he|she|they|${NOUN_PHRASE}) (AUX|ADV){0,2}`;
 
 /** A noun phrase in which any verb is a participle or belongs to a relative clause. */
 const APPOSITIVE = `(
-  (that is COMMA | which ${BE} | or (?= the))? (?= ${MODIFIED_NOUN}) (?= ${ARTICLE} | ANY{2,3} (PAST by|who))
+  (that is COMMA | which ${BE} | or (?= the))? (?= ${MODIFIED_NOUN}) (?= ${ARTICLE} | (?<= COLON) NOUN of | ANY{2,3} (PAST by|who))
   (?<phrase>
-    ((?! ${FINITE_VERB}|PAST|DASH|COMMA CCONJ) ANY | to VERB | PAST (?= ADV? (ADP|to)) | (?<= DET) PAST){2,30}?
+    ((?! ${FINITE_VERB}|PAST|DASH|COMMA CCONJ) ANY | to VERB | PAST (?= ADV? (ADP|to)) | (?<= DET|of) PAST){2,30}?
     ((${RELATIVE_WORD}|it) ((?! DASH|COMMA (has|have|is|are)) ANY){2,50}?)?
   )
 )`;
 /** The fallback definition, for a sentence that cannot stand alone. */
 const PREDICATE = `((COMMA|OPEN) (which (?! ${BE}) | (?= GERUND)) (?<predicate> ANY{4,70}?) ${CLAUSE_END})`;
+const THEORY = `((ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} (law|principle|theorem|rule|theory|hypothesis))`;
 const TOOL = '((?! ADJ) ANY (function|method|command|keyword|operator))';
 const DESCRIBING_VERB = `(
   (occurs|occur|happens|happen|arises|exists|results) (when|if|where)
-  | (?<= NOUN|PROPN|BOLD) that? (states|says|holds|posits|asserts|proposes|predicts) that
-  | describes|describe|involves|involve|measures|indicate|expresses|comprises|(consists|consist) of|(focuses|focus) on
+  | (?<= BOLD | which | (ADJ|POSSESSIVE|ADP|${HEAD_NOUN}) ${HEAD_NOUN}) that? (states|says|holds|posits|asserts|proposes|predicts) that
+  | describes|describe|involves|involve|measures|indicate|expresses|comprises|(consists|consist) of|(rests|relies) on|(focuses|focus) on
   | ${BE} (used (for|to) | (made up|composed) of | concerned with|focused on|characterized by|equal to|given by)
 )`;
 
@@ -91,7 +92,7 @@ const EXPLICIT_RULES = defineRules('explicit', [
   `(^ by|about|say) ${NAME} COMMA? (we|they|i) mean ${PHRASE}`,
   // Resistance to a change in motion is called inertia.
   `${CLAUSE_START} (?= ${MODIFIED_NOUN}|what|${NOUN_PHRASE} VERB ADP)
-    (?<phrase> ((?! COMMA (and|but) DET|SEMICOLON|COLON) ANY){3,60}?) (?<! that|which|this|it|and) COMMA?
+    (?<phrase> ((?! COMMA (and|but) DET|SEMICOLON|COLON) ANY){3,60}?) (?<! that|which|this|it|and|what) COMMA?
     (${IS_CALLED} | ${BE} defined as (?= ${ARTICLE}? BOLD)) ${NAME}`,
   // Physicists call a push that acts on a body a force.
   `${NAMING_SUBJECT} (call|refer to) (?= ${ARTICLE}) (?= ${MODIFIED_NOUN}) (?<phrase> ANY{3,40}) (as|(?<! as) (?= ${ARTICLE})) ${NAME} $`,
@@ -115,15 +116,19 @@ const NAMING_RULES = [
       // The next idea is called inertia. That's the tendency of a body to keep moving.
       `(${CALLED}|define|talk about|(idea|concept|term|one|type|kind) is) ${NAME} ($|COMMA)`,
       // What is inertia? It's the tendency of a body to keep moving.
-      `what (ADV? ${BE} | do (i|we) mean by) ${NAME} ($|COMMA|SCONJ|ADV)`,
+      `what (ADV? ${BE} | do (i|we) mean by) ${NAME} ($|PUNCT|COMMA|SCONJ|ADV)`,
       // That gives us the first law. It says that bodies keep moving.
-      `(?<term> (ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} (law|principle|theorem|rule|theory))`,
+      `(?<term> ${THEORY})`,
     ],
     'nextSentence',
   ),
   ...defineRules('naming', [
     // Bodies keep moving because of a property called inertia.
     `((NOUN|BOLD|CLOSE|COMMA|DASH) (?! also) ADV? ${CALLED} | (?! ${BE} also) ${IS_CALLED} | what (we|NOUN) call) ${NAME} ${PREDICATE}?`,
+    // Bodies keep moving; this is called inertia.
+    `^ (?<phrase> ANY{6,60}) (SEMICOLON|COMMA and) (this|that) ${IS_CALLED} ${NAME}`,
+    // When a body keeps moving, that's called inertia.
+    `^ (?<phrase> when ANY{5,40}?) COMMA? ((this|that) ${IS_CALLED} | we call (this|that|it)) ${NAME}`,
     // This is called an inert gas because it forms no compounds.
     `${DEMONSTRATIVE} ${IS_CALLED} ${NAME} because ${PHRASE}`,
     // We need the impulse, and that's the force multiplied by the time.
@@ -133,7 +138,7 @@ const NAMING_RULES = [
 
 const DESCRIPTION_RULES = defineRules('description', [
   // Inertia is the tendency of a body to keep moving.
-  `${SUBJECT} ((?<= BOLD) of ${NON_VERB}{1,5})? ${BE} ADV? (?! PAST|(?! how|when|where) ADV|GERUND|much|NUM (?! in|that|where|whose))
+  `${SUBJECT} ((?<= BOLD) of ${NON_VERB}{1,5})? ${BE} ((?! how|when|where) ADV)? (?! PAST|(?! how|when|where) ADV|GERUND|much|NUM (?! in|that|where|whose))
     (?= one|what|how|when|where|something|someone|anything|those|${MODIFIED_NOUN}) ${PHRASE}`,
   // The period of a pendulum is the time that one swing takes.
   `^ the (?<term> ADJ? NOUN{1,2}) of (a|an) ${NON_VERB}{1,3} is (?= the) ${MODIFIED_NOUN}`,
@@ -141,6 +146,15 @@ const DESCRIPTION_RULES = defineRules('description', [
   `^ in (a|an) (?<term> BOLD) NOUN (COMMA|OPEN)`,
   // Equilibrium means that the forces on a body cancel.
   `${SUBJECT} ADV? means that? ${PHRASE}`,
+  // The book is in equilibrium, which means that the forces on it cancel.
+  `(?<= COLON | is|are|called) ${NAMED_TERM} COMMA (which means|meaning) that? ${PHRASE}`,
+  // Levers, which turn on a pivot
+  `^ ${NAMED_TERM} COMMA which ${BE}? (?<phrase> ${NON_COMMA}{3,25}) $`,
+  // **Levers** and **pulleys** are machines that multiply a force.
+  `^ (?= BOLD and BOLD are) (?<term> BOLD)`,
+  `^ BOLD and (?<term> BOLD) are`,
+  // Hooke stated his elastic law: extension is proportional to force.
+  `(the|his|her|${CALLED}|^ (another|one) ANY{1,3} is) (?<term> ${THEORY} | (?<= as|called|is) ${TERM}) COLON ${PHRASE}`,
   // The idea behind inertia is that bodies keep moving.
   `the ADJ? (idea|concept|principle) (behind|of) ${NAME} (is that|COLON) ${PHRASE}`,
   // Use the sort function to order a list.
@@ -149,7 +163,7 @@ const DESCRIPTION_RULES = defineRules('description', [
   `${SUBJECT} (COMMA|DASH) ${APPOSITIVE} (COMMA|DASH|(?= is about)) ADV? (${FINITE_VERB}|PAST)`,
   // Mass determines inertia, the tendency of a body to keep moving.
   `(?<= ${FINITE_VERB}|PAST) (?<! ^ (SCONJ|ADP|GERUND|PAST|to|even) ${NON_COMMA}*) ${NON_COMMA}{0,20}?
-    (?<term> (?! NOUN of) ${TERM}) ${ALIAS}? (COMMA|DASH) ${APPOSITIVE} (${CLAUSE_END} | DASH | (?= COMMA (and (VERB|PAST)|ADP ANY{1,3} $)))`,
+    (?<term> (?! NOUN of) ${TERM}) ${ALIAS}? (COMMA|DASH|COLON) ${APPOSITIVE} (${CLAUSE_END} | DASH | (?= COMMA (and (VERB|PAST)|ADP ANY{1,3} $)))`,
   // Inertia (the tendency of a body to keep moving) depends on mass.
   `(?<term> ${TERM}) OPEN ${APPOSITIVE} CLOSE`,
   // Resonance occurs when a force matches a natural frequency.
@@ -170,7 +184,7 @@ const SUBJECT_RULES = defineRules('subject', [
   // Friction slows a sliding body.
   `(?! COMMA and) ${SUBJECT} (ADP ${NOUN_PHRASE})? (?! also) ADV? (${FINITE_VERB}|PAST) (?! also)`,
   // In free fall, only gravity acts on a body.
-  `^ (in|under|during|with|according to) ${ARTICLE}? ${NAMED_TERM} (COMMA|(?<= COMMA))`,
+  `(^|COMMA) (in|under|during|with|according to|when using) ${ARTICLE}? ${NAMED_TERM} (COMMA|(?<= COMMA))`,
   // The city passed the Zoning Act, which limited the height of buildings.
   `${NAMED_TERM} (in PROPN? NUM)? (?= (COMMA|OPEN) (which|stating)) ${PREDICATE}`,
 ]);

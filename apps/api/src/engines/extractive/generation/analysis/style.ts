@@ -1,9 +1,10 @@
 import { splitLabel } from './labels';
-import { isProse, type Line } from './lines';
+import { getTextLength, isProse, type Line } from './lines';
 
 const MIN_LABELLED_SHARE = 0.35;
 const MIN_CONVERSATIONAL_SHARE = 0.2;
 const MIN_BOLD_TERM_COUNT = 5;
+const MAX_BRIEF_LENGTH = 8000;
 /** The opening lines are enough to tell the style. */
 const SAMPLE_LINE_COUNT = 1000;
 const CONVERSATIONAL_SENTENCE =
@@ -14,6 +15,8 @@ export interface MaterialStyle {
   /** Largely "term: definition" lines or two-column rows, as in a student's notes. */
   isGlossary: boolean;
   isSpoken: boolean;
+  /** Too short for a key term to recur. */
+  isBrief: boolean;
   /** True for a textbook whose author has marked the key terms. */
   hasBoldKeyTerms: boolean;
 }
@@ -27,10 +30,11 @@ function isLabelled(line: Line): boolean {
 }
 
 export function detectStyle(lines: Line[]): MaterialStyle {
-  const sample = lines.slice(0, SAMPLE_LINE_COUNT).filter((line) => line.type !== 'heading');
+  const sample = lines.slice(0, SAMPLE_LINE_COUNT).filter((line) => line.type !== 'heading' && !line.isSpeakerNote);
   const sentences = sample.flatMap((line) => line.sentences);
   return {
     isGlossary: getShare(sample, isLabelled) >= MIN_LABELLED_SHARE,
+    isBrief: getTextLength(sample) <= MAX_BRIEF_LENGTH,
     isSpoken:
       getShare(sentences, ({ source }) => CONVERSATIONAL_SENTENCE.test(source)) >=
       MIN_CONVERSATIONAL_SHARE,

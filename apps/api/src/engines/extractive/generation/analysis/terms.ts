@@ -3,10 +3,12 @@ import { TERM } from '../text/phrases';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
 import {
   DISCOURSE_NOUNS,
+  EVENT_NOUNS,
   FUNCTION_WORDS,
   GENERIC_NOUNS,
   INSTRUCTION_VERBS,
   NON_TERM_MODIFIERS,
+  THEORY_NOUNS,
 } from '../text/vocabulary';
 import { countWords, getFirstWord, getHeadStem, getTermKey } from '../text/words';
 
@@ -17,7 +19,7 @@ const POSITION_LABEL =
   /\b(?:step|case|example|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area) (?:\d+|[a-z])$|^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$|^[a-z]\d$|^\d+\/\d+$/i;
 const LABEL_WITH_ALIAS = /^(?<name>.+?) ?\((?<alias>[^()]{1,30})\)$/;
 const LABEL_DECORATION =
-  /^(?:what (?:is|are) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]?$/gi;
+  /^(?:what(?: is| are|['’]s) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]*$/gi;
 const CLAUSE = compilePattern(
   '(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | ADP $ | (VERB|PAST) DET',
 );
@@ -33,7 +35,7 @@ function isGeneric(term: string): boolean {
 
 /** "The valley is a ..." is about one valley. "A valley is a ..." is about the word. */
 export function isGeneralReference(term: string, sentence: string): boolean {
-  if (/ of the \p{Ll}/u.test(term)) return false;
+  if (/\b\p{Ll}+ of the | of the \p{Ll}/u.test(term)) return false;
   return (
     countWords(term) > 1 ||
     !sentence.replaceAll('The ', 'the ').includes(`the ${term.toLowerCase()}`)
@@ -51,6 +53,12 @@ export function isPlausibleTerm(term: string): boolean {
     !POSITION_LABEL.test(term) &&
     !isBoilerplate(term)
   );
+}
+
+/** "Stamp Act", "Treaty of Paris", "law of supply" */
+export function namesEventOrTheory(term: string): boolean {
+  const isEvent = /^\p{Lu}.* \p{Lu}/u.test(term) && EVENT_NOUNS.has(getHeadStem(term));
+  return isEvent || (countWords(term) > 1 && THEORY_NOUNS.has(getHeadStem(term)));
 }
 
 /** True for one word or a plain noun phrase. */

@@ -15,18 +15,23 @@ const BOILERPLATE_PATTERNS = {
 
 /** An opening whose meaning depends on an earlier sentence. */
 const ANAPHORIC_OPENING =
-  /^(?:(?:it|its|they|their|he|his|she|her|that|there(?! (?:is|are|was|were|would) )|here|such|both|each|another|others?|(?:some|one) of|or|since|because|which|for (?:example|instance)|e\.g|the (?:other|former|latter|same|rest|two|three|first|second|third|next|last|result|answer))\b|(?:\S+ ){0,5}?(?:this|these|those(?! who| that))\b)/i;
+  /^(?:(?:it|its|they|their|he|his|she|her|that|there(?! (?:is|are|was|were|would) )|here|such|both|each (?:of|is|has|one)|another|others?|(?:some|one) of|or|since|because|which|for (?:example|instance)|e\.g|the (?:other|former|latter|same|rest|two|three|first|second|third|next|last|result|answer))\b|(?:\S+ ){0,5}?(?:this|these|those(?! who| that))\b)/i;
 const PRONOUN_AFTER_OPENING =
   /^(?!(?:when|if|because|although|while|as|since|once) )[^,]{1,70}, (?:they|these) /i;
 const UNFINISHED_ENDING =
   /(?:[:;,…—-]|\.\.\.| (?:if|as|and|or|the|including|that|where|based on|vs\.?))$/;
 /** Words that point at the speaker, the board or the page. */
 const SITUATED_REFERENCE =
-  /(?<!\b(?:[A-Z]\w+|\w+(?:in|system|phase)|type|class) )\bI\b|\b[Ii]['’](?:m|ve|ll|d)\b|^i |\b(?:[Ll]et['’]s|[Ll]et me|[Hh]ere|my|[Ww]e(?:['’]ll| will|['’]re going|['’]ve)|the following|(?:shown|discussed|described|mentioned) (?:above|below|earlier|previously))\b|\b(?:this|that)(?: one)?[.,]/;
+  /(?<!\b(?:[A-Z]\w+|\w+(?:in|system|phase)|type|class) |[“"])\bI\b(?!\/)|\b[Ii]['’](?:m|ve|ll|d)\b|^i |\b(?:[Ll]et['’]s|[Ll]et me|[Hh]ere|my|[Ww]e(?:['’]ll| will|['’]re going|['’]ve)|the following|(?:shown|discussed|described|mentioned) (?:above|below|earlier|previously))\b|\b(?:this|that)(?: one)?[.,]/;
 
 /** True for text that is about the course or the document, not about the subject. */
 export function isBoilerplate(text: string): boolean {
   return Object.values(BOILERPLATE_PATTERNS).some((pattern) => pattern.test(text));
+}
+
+function isInstruction(text: string): boolean {
+  // "Recall of ..." and "Review is ..." start with a noun.
+  return INSTRUCTION_VERBS.has(getFirstWord(text)) && !/^(?!think)\w+ (?:of|is) /i.test(text);
 }
 
 /** False for a question, an exclamation, an instruction or a remark about the lecture itself. */
@@ -34,7 +39,7 @@ export function isAssertion(text: string): boolean {
   return (
     !/[?!]["”)]?$/.test(text) &&
     !UNFINISHED_ENDING.test(text) &&
-    !INSTRUCTION_VERBS.has(getFirstWord(text)) &&
+    !isInstruction(text) &&
     !SITUATED_REFERENCE.test(text) &&
     !isBoilerplate(text)
   );

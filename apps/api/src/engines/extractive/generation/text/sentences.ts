@@ -7,7 +7,7 @@ const SENTENCE_BOUNDARY =
   /(?<=[.!?]["”’)]? )(?<!\b(?:\p{Lu}|Dr|Mrs?|Ms|Prof|St|Jr|Fig|vs?|e\.g|i\.e|cf|al)\. )(?=["“(]?\p{Lu})|(?<=\p{Ll}{2}[.!?]|OK\.)(?=\p{Lu})|(?<=\p{Ll}{5}\. )/u;
 /** Where a speaker starts a new thought, for captions that have no punctuation. */
 const SPOKEN_BOUNDARY =
-  / (?=(?:okay|alright|all right|and then|and so|so|now|but|next|for example) )/;
+  / (?=(?:okay|alright|all right|and then|and so|so|now|well|but|next|for example) )/;
 
 const FIGURE = String.raw`(?:Figure|Fig\.|Table|Exhibit|Chapter|Section|Equation)s? \d+(?:\.\d+)?[a-z]?`;
 const REMOVED_PHRASES = [
@@ -27,9 +27,13 @@ const REMOVED_PHRASES = [
   ),
   /,? \b(?:um+|uh+)\b,?|, (?:you know|I mean|like|of course|by the way|you recall|remember|then|however|therefore|in contrast|on the other hand|in turn|if you like),/g,
   /(?<=\b(?:is|are|was|means|['’]s)) (?:basically|essentially|just|really|actually|simply|kind of|sort of)\b(?! as)/g,
+  /(?<=\w) (?:thus|therefore)(?= \w+ed )|(?<=law|theorem|rule) that(?= says that)/g,
 ];
 const LEADING_CONNECTIVES =
-  /^(?:(?:and|but|so|now(?! that)|then|therefore|thus|yet|ok(?:ay)?|alright|all right|um+|uh+|basically|(?:remember|recall|note|notice|keep in mind) that),? |(?:additionally|again|also|alternatively|anyway|as a result|by contrast|by the way|collectively|consequently|conversely|finally|first|first of all|further|furthermore|hence|however|in addition|in contrast|in fact|in general|in other words|in short|in summary|indeed|instead|lastly|likewise|meanwhile|moreover|nevertheless|next|nonetheless|of course|on the other hand|rather|remember|second|similarly|simply put|specifically|still|that is|therefore|third|together|ultimately|well|yeah|yes), )+/i;
+  /^(?:(?:and|but|so|now(?! that)|then|therefore|thus|yet|ok(?:ay)?|alright|all right|um+|uh+|basically|well(?= an? | the )|(?:remember|recall|note|notice|keep in mind|it is (?:also )?(?:believed|thought|known|important to \w+)) that),? |(?:additionally|again|also|alternatively|anyway|as a result|by contrast|by the way|collectively|consequently|conversely|finally|first|first of all|further|furthermore|hence|however|in addition|in contrast|in effect|in fact|interestingly|in general|in other words|in short|in summary|indeed|instead|lastly|likewise|meanwhile|moreover|nevertheless|next|nonetheless|of course|on the other hand|rather|remember|second|similarly|simply put|specifically|still|that is|therefore|third|together|ultimately|well|yeah|yes), )+/i;
+
+/** "a lever, a lever is ..." */
+const STUTTER = /\b((?:an?|the) \w+),? \1(?= is )/i;
 
 export interface Sentence {
   /** Verbatim, for citations. */
@@ -45,6 +49,7 @@ export function removeAsides(text: string): string {
 function cleanSentence(source: string): string {
   const text = removeAsides(source)
     .replace(LEADING_CONNECTIVES, '')
+    .replace(STUTTER, '$1')
     .replace(/\b(is|are) going to be\b/, '$1');
   return /^\p{Lu}/u.test(source) ? capitalize(text) : text;
 }

@@ -1,31 +1,42 @@
 import { tokenize, type Token } from './tokens';
 
 const PATTERN_ATOM = /\(\?<\w+>|[A-Za-z'][\w'-]*|\s+/g;
+const TOKEN_WIDTH = 2;
+/** The start of Unicode's Private Use Area. */
+const FIRST_SYMBOL_CODE = 0xe000;
+const OTHER_SYMBOL = '_';
+
+/** The character that stands for each word and tag that some compiled pattern names. */
+const symbolsByAtom = new Map<string, string>();
 
 export interface TaggedText {
   text: string;
   tokens: Token[];
-  /** "<word TAG>" for each token. Patterns run on this string. */
+  /** Two symbols a token, for its word and its tag. Patterns run on this string. */
   encoding: string;
 }
 
 function compileAtom(atom: string): string {
   if (atom.startsWith('(')) return atom;
   if (atom.trim() === '') return '';
-  if (atom === 'ANY') return '(?:<[^>]*>)';
-  return atom === atom.toUpperCase() ? `(?:<[^ ]* ${atom}>)` : `(?:<${atom} \\w+>)`;
+  if (atom === 'ANY') return '(?:..)';
+  const symbol = symbolsByAtom.get(atom) ?? String.fromCharCode(FIRST_SYMBOL_CODE + symbolsByAtom.size);
+  symbolsByAtom.set(atom, symbol);
+  return atom === atom.toUpperCase() ? `(?:.${symbol})` : `(?:${symbol}.)`;
 }
 
 /**
  * Compiles a regular expression whose atoms are tokens: a lower-case word matches that word, an
- * upper-case word matches that tag, and ANY matches every token. Example: `^DET? ADJ* NOUN (is|are)`.
+ * upper-case word matches that tag, and ANY matches every token. Only named groups capture.
+ * Example: `^ DET? (?<term> ADJ* NOUN) (is|are)`. Compile a pattern before tagging a text for it.
  */
 export function compilePattern(source: string): RegExp {
-  return new RegExp(source.replace(/\((?!\?)/g, '(?:').replace(PATTERN_ATOM, compileAtom), 'd');
+  return new RegExp(source.replace(/\((?!\?)/g, '(?:').replace(PATTERN_ATOM, compileAtom), 'dg');
 }
 
 function encodeToken({ text, tag }: Token): string {
-  return `<${text.toLowerCase().replace('’', "'").replace(/[<> ]/g, '_')} ${tag}>`;
+  const word = text.toLowerCase().replace('’', "'");
+  return (symbolsByAtom.get(word) ?? OTHER_SYMBOL) + (symbolsByAtom.get(tag) ?? OTHER_SYMBOL);
 }
 
 export function tagText(text: string, boldTerms: string[] = []): TaggedText {
@@ -34,24 +45,28 @@ export function tagText(text: string, boldTerms: string[] = []): TaggedText {
 }
 
 export function matchesPattern(text: string, pattern: RegExp): boolean {
-  return pattern.test(tagText(text).encoding);
+  return tagText(text).encoding.search(pattern) >= 0;
 }
 
-/** Returns, for each match, the original text of each named group. */
-export function findMatches(
-  { text, tokens, encoding }: TaggedText,
-  pattern: RegExp,
-): Record<string, string>[] {
-  if (!pattern.test(encoding)) return [];
-  const countTokens = (offset: number): number => encoding.slice(0, offset).split('>').length - 1;
+function readGroups(match: RegExpExecArray, { text, tokens }: TaggedText): Record<string, string> {
+  const groups: Record<string, string> = {};
+  for (const [name, offsets] of Object.entries(match.indices?.groups ?? {})) {
+    if (!match.groups?.[name]) continue;
+    const groupTokens = tokens.slice(...offsets.map((offset) => offset / TOKEN_WIDTH));
+    groups[name] = text.slice(groupTokens[0]?.start, groupTokens.at(-1)?.end);
+  }
+  return groups;
+}
 
-  return [...encoding.matchAll(new RegExp(pattern, 'dg'))].map((match) => {
-    const groups: Record<string, string> = {};
-    for (const [name, offsets] of Object.entries(match.indices?.groups ?? {})) {
-      if (!match.groups?.[name]) continue;
-      const groupTokens = tokens.slice(...offsets.map(countTokens));
-      groups[name] = text.slice(groupTokens[0]?.start, groupTokens.at(-1)?.end);
-    }
-    return groups;
-  });
+/** Returns, for each match of at least one token, the original text of each named group. */
+export function findMatches(taggedText: TaggedText, pattern: RegExp): Record<string, string>[] {
+  // Not matchAll, which copies the pattern on each call and so costs more than the search.
+  const matches: Record<string, string>[] = [];
+  pattern.lastIndex = 0;
+  let match = pattern.exec(taggedText.encoding);
+  while (match?.[0]) {
+    matches.push(readGroups(match, taggedText));
+    match = pattern.exec(taggedText.encoding);
+  }
+  return matches;
 }

@@ -43,6 +43,8 @@ const TAG_CORRECTIONS = [
   { from: 'ADJ', to: 'NOUN', previous: /^(?:an?|the) | ADJ$/, next: / (?:AUX|OPEN)$/ },
   // Lists are sets of ...
   { from: 'VERB', to: 'NOUN', previous: /^(?:is|are) | ADJ$/, next: /^of / },
+  // ... passed zoning acts, which ...
+  { from: 'VERB', to: 'NOUN', previous: /^\w+(?:tion|ment|ing) NOUN$/, next: / (?:COMMA|AUX)$/ },
   // The mean value ...
   { from: 'VERB', to: 'NOUN', previous: /^(?:an?|the) DET$/, next: /^/ },
 ];
@@ -89,12 +91,14 @@ function getCompoundTag(parts: Token[]): string | null {
   return tag === 'ADJ' || tag === 'PAST' || text === 'like' ? 'ADJ' : 'NOUN';
 }
 
+function describeToken(token: Token | undefined): string {
+  return token ? `${token.text.toLowerCase()} ${token.tag}` : '';
+}
+
 function correctTag(token: Token, index: number, tokens: Token[]): Token {
-  const describeNeighbor = (offset: number): string =>
-    [tokens[index + offset]?.text.toLowerCase(), tokens[index + offset]?.tag].join(' ');
   const correction = TAG_CORRECTIONS.find(
     ({ from, previous, next }) =>
-      token.tag === from && previous.test(describeNeighbor(-1)) && next.test(describeNeighbor(1)),
+      token.tag === from && previous.test(describeToken(tokens[index - 1])) && next.test(describeToken(tokens[index + 1])),
   );
   return correction ? { ...token, tag: correction.to } : token;
 }

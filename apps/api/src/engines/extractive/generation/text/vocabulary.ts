@@ -13,7 +13,7 @@ export const FUNCTION_WORDS = createWordSet(`
 /** Nouns, in the singular, that name no concept unless another word qualifies them. */
 export const GENERIC_NOUNS = createWordSet(`
   activity advice amount answer approach area aside aspect assumption author background case category
-  caution challenge change choice class code comment concept conclusion consequence context data
+  caution challenge change choice class code comment concept conclusion consequence context corollary data
   date day default demo description detail difference effect eg ex example exception exercise
   explanation fact factor feature figure focus form formula general goal group hint idea ie image
   instance issue item key kind lesson level list location lot meaning method motivation name nb
@@ -26,14 +26,14 @@ export const GENERIC_NOUNS = createWordSet(`
 
 /** A phrase that ends in one of these is about the discussion, whatever qualifies it. */
 export const DISCOURSE_NOUNS = createWordSet(`
-  answer aspect example fact goal idea issue lesson news note purpose question reason result step
+  answer aspect definition example fact goal idea issue lesson news note purpose question reason result step
   stuff takeaway thing tip today way
 `);
 
 /** Words that select, count or judge the noun after them, and so are no part of a term. */
 export const NON_TERM_MODIFIERS = createWordSet(`
   above actual additional all another any bad best better big biggest both certain different each
-  easiest easy either famous very given higher huge larger lower recent smaller entire every few final following former further good great important
+  correct crucial discuss easiest easy either famous very given higher huge larger lower recent smaller entire every few final following former further good great important
   interesting key last latter little main major many more most much my new next nice no obvious one
   only other our overall own particular possible previous remaining resulting same several similar
   so-called some specific such their this these those that typical usual various whole worst your
@@ -71,7 +71,7 @@ export const THEORY_NOUNS = createWordSet(
   'fallacy hypothesis law paradox principle syndrome theorem theory',
 );
 
-export const DEFINITION_LABELS = createWordSet('def defn definition description meaning');
+export const DEFINITION_LABELS = createWordSet('criterion def defn definition description idea meaning');
 
 /** Plural nouns that announce a list worth memorizing: "Stages of grief". */
 export const LIST_NOUNS = createWordSet(`
