@@ -31,7 +31,9 @@ export function createCitationValidator(passages: Passage[]): (citation: Citatio
     const passage = passagesById.get(passageId);
     if (passage?.materialId !== materialId || snippet === '') return false;
     // A long table is one passage, and each of its rows may cite it.
-    const text = normalizedTexts.get(passageId) ?? normalizeWhitespace(`${passage.heading ?? ''} ${passage.text}`);
+    const text =
+      normalizedTexts.get(passageId) ??
+      normalizeWhitespace(`${passage.heading ?? ''} ${passage.text}`);
     normalizedTexts.set(passageId, text);
     return text.includes(snippet);
   };

@@ -25,7 +25,8 @@ function getTermCategory({ term, text, isProperName }: ConceptItem): string {
   const headStem = getHeadStem(term);
   const isTitleCase = /^\p{Lu}.* \p{Lu}/u.test(term);
   if (isTitleCase && EVENT_NOUNS.has(headStem)) return 'event';
-  if (isProperName && /^(?:\S+ )?\S+s(?: of .*)?$/.test(term) && !PERSON_DESCRIPTION.test(text)) return 'group';
+  if (isProperName && /^(?:\S+ )?\S+s(?: of .*)?$/.test(term) && !PERSON_DESCRIPTION.test(text))
+    return 'group';
   if (isTitleCase && PERSON_DESCRIPTION.test(text)) return 'person';
   return isProperName && !THEORY_NOUNS.has(headStem) ? 'name' : 'common';
 }
@@ -43,11 +44,22 @@ function couldAlsoBeCorrect(answer: ConceptItem, candidate: ConceptItem): boolea
   const namesOverlap = listNames(answer).some((name) =>
     listNames(candidate).some((other) => mentionsTerm(name, other) || mentionsTerm(other, name)),
   );
-  const sharesDefinition = candidate.text.includes(answer.text) || answer.text.includes(candidate.text);
-  const isRenaming = RENAMING.test(candidate.text) && mentionsTerm(candidate.text, getFirstWord(answer.term));
+  const sharesDefinition =
+    candidate.text.includes(answer.text) || answer.text.includes(candidate.text);
+  const isRenaming =
+    RENAMING.test(candidate.text) && mentionsTerm(candidate.text, getFirstWord(answer.term));
   // "A type of <answer> that ..."
-  const isSubtype = mentionsTerm(candidate.text.split(' ', GENUS_WORD_COUNT).join(' '), answer.term);
-  return namesOverlap || sharesDefinition || isRenaming || isSubtype || mentionsTerm(answer.text, candidate.term);
+  const isSubtype = mentionsTerm(
+    candidate.text.split(' ', GENUS_WORD_COUNT).join(' '),
+    answer.term,
+  );
+  return (
+    namesOverlap ||
+    sharesDefinition ||
+    isRenaming ||
+    isSubtype ||
+    mentionsTerm(answer.text, candidate.term)
+  );
 }
 
 function getPlausibility(answer: ConceptItem, candidate: ConceptItem): number {
@@ -63,8 +75,15 @@ function getPlausibility(answer: ConceptItem, candidate: ConceptItem): number {
 /** Returns the `candidates` that are most easily confused with `answer` and surely wrong. */
 export function selectDistractors(answer: ConceptItem, candidates: ConceptItem[]): ConceptItem[] {
   const wrongCandidates = candidates.filter(
-    (candidate) => getTermCategory(candidate) === getTermCategory(answer) && !couldAlsoBeCorrect(answer, candidate),
+    (candidate) =>
+      getTermCategory(candidate) === getTermCategory(answer) &&
+      !couldAlsoBeCorrect(answer, candidate),
   );
-  const rankedCandidates = rankBy(wrongCandidates, (candidate) => getPlausibility(answer, candidate));
-  return removeDuplicates(rankedCandidates, ({ term }) => getTermKey(term)).slice(0, DISTRACTOR_COUNT);
+  const rankedCandidates = rankBy(wrongCandidates, (candidate) =>
+    getPlausibility(answer, candidate),
+  );
+  return removeDuplicates(rankedCandidates, ({ term }) => getTermKey(term)).slice(
+    0,
+    DISTRACTOR_COUNT,
+  );
 }

@@ -38,7 +38,8 @@ function buildShortAnswer(prompt: string, answer: string): QuestionContent | nul
 
 /** True if `text` has the root of every word of the term, or the name in "Boyle's law". */
 function revealsTerm(text: string, term: string): boolean {
-  const getRoots = (words: string): string[] => getContentStems(words).map((stem) => stem.slice(0, ROOT_LENGTH));
+  const getRoots = (words: string): string[] =>
+    getContentStems(words).map((stem) => stem.slice(0, ROOT_LENGTH));
   const textRoots = new Set(getRoots(text));
   return getRoots(term.replace(/['’]s? .*/, '')).every((root) => textRoots.has(root));
 }
@@ -50,7 +51,9 @@ function writeTermPrompt({ term, alias, context, text, form }: ConceptItem): str
   if (form === 'statement') return `Fill in the blank: ${formatSentence(clue)}`;
   if (clue.includes(BLANK)) return null;
   const subject = context ? `term from “${context}”` : 'term';
-  const question = /^\d{4}$/.test(term) ? 'In which year did this happen?' : `Which ${subject} matches this description?`;
+  const question = /^\d{4}$/.test(term)
+    ? 'In which year did this happen?'
+    : `Which ${subject} matches this description?`;
   return `${question}\n${formatSentence(clue)}`;
 }
 
@@ -64,7 +67,10 @@ const askToChooseTerm: QuestionFormat = (concept, neighbors) => {
 const askToTypeTerm: QuestionFormat = (concept) => {
   // A synonym would be graded as wrong, and a loose description fits many answers.
   const hasOneAnswer =
-    !concept.alias && concept.evidence !== 'subject' && concept.evidence !== 'mention' && countInformativeWords(concept) >= MIN_TYPED_CLUE_WORDS;
+    !concept.alias &&
+    concept.evidence !== 'subject' &&
+    concept.evidence !== 'mention' &&
+    countInformativeWords(concept) >= MIN_TYPED_CLUE_WORDS;
   const prompt = hasOneAnswer ? writeTermPrompt(concept) : null;
   return prompt ? buildShortAnswer(prompt, concept.term) : null;
 };

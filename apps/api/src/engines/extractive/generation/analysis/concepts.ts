@@ -3,7 +3,13 @@ import { getTermKey, getWordOverlap, mentionsTerm } from '../text/words';
 import type { Definition, Evidence } from './definition';
 import { countInformativeWords, isInformative, isOpinion } from './informativeness';
 import type { Line } from './lines';
-import { isBoldIntroduction, isProperName, isSalient, measureSalience, type Salience } from './salience';
+import {
+  isBoldIntroduction,
+  isProperName,
+  isSalient,
+  measureSalience,
+  type Salience,
+} from './salience';
 import type { MaterialStyle } from './style';
 
 const EVIDENCE_SCORES: Record<Evidence, number> = {
@@ -21,7 +27,13 @@ const MAX_ELABORATION_DISTANCES: Record<Evidence, number> = {
   subject: 4,
   mention: 0,
 };
-const ADJUSTMENTS = { phrase: 1.3, boldIntroduction: 0.6, opinion: -1, circular: -1.5, speakerNote: -1.5 };
+const ADJUSTMENTS = {
+  phrase: 1.3,
+  boldIntroduction: 0.6,
+  opinion: -1,
+  circular: -1.5,
+  speakerNote: -1.5,
+};
 const BOLD_IMPORTANCE = 1.5;
 /** A term is defined where it is introduced, so its later candidates add nothing. */
 const MAX_CANDIDATE_COUNT = 100;
@@ -46,7 +58,10 @@ function getConceptKey({ term }: Definition): string {
 
 function scoreDefinition(definition: Definition): number {
   const { term, text, evidence, form, line } = definition;
-  const completeness = evidence === 'explicit' ? 1 : Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
+  const completeness =
+    evidence === 'explicit'
+      ? 1
+      : Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
   return (
     EVIDENCE_SCORES[evidence] +
     completeness +
@@ -89,7 +104,9 @@ function findElaboration(best: Definition, candidates: Definition[]): string | u
 
 /** "(ER)" or "(singular: cilium)" */
 function hasShortForm({ alias = '', source }: Definition): boolean {
-  return /^\p{Lu}{2,}$/u.test(alias) ? source.includes(`(${alias})`) : alias !== '' && /\((?:singular|plural)/.test(source);
+  return /^\p{Lu}{2,}$/u.test(alias)
+    ? source.includes(`(${alias})`)
+    : alias !== '' && /\((?:singular|plural)/.test(source);
 }
 
 /** Returns one concept for each context in which the term is defined. Most terms have one. */
@@ -98,7 +115,9 @@ function selectBestDefinitions(
   salience: Salience,
   style: MaterialStyle,
 ): Concept[] {
-  const informative = candidates.filter((candidate) => isInformative(candidate, style) && (salience.isBold || !isOpinion(candidate)));
+  const informative = candidates.filter(
+    (candidate) => isInformative(candidate, style) && (salience.isBold || !isOpinion(candidate)),
+  );
   const salient = informative.filter((candidate) => isSalient(candidate, salience, style));
   return [...groupBy(salient, ({ context }) => context).values()]
     .flatMap((group) => rankBy(group, scoreDefinition).slice(0, 1))

@@ -33,7 +33,8 @@ export function isInformative(definition: Definition, style: MaterialStyle): boo
   const isSpoken = style.isSpoken || line.isSpeakerNote;
   if (isSpoken && SPOKEN_REFERENCE.test(text.replace(NAMING_SENTENCE, ''))) return false;
   const wordCount = countInformativeWords(definition);
-  if (evidence === 'explicit') return wordCount >= MIN_WORD_COUNTS[isSpoken ? 'spoken' : 'explicit'];
+  if (evidence === 'explicit')
+    return wordCount >= MIN_WORD_COUNTS[isSpoken ? 'spoken' : 'explicit'];
   // "Wind erosion is erosion by moving air" needs few new words.
   const repeatsHeadNoun = term.includes(' ') && getContentStems(text)[0] === getHeadStem(term);
   if (form === 'phrase') return wordCount + Number(repeatsHeadNoun) >= MIN_WORD_COUNTS.phrase;

@@ -35,12 +35,16 @@ function isPlainWording(text: string): boolean {
 /** Outside a glossary, a colon or a dash also introduces subtitles, remarks and examples. */
 function readsAsDefinition(term: string, text: string, line: Line): boolean {
   const isNumbered = /^\w+ \d$/.test(term);
-  const isTerm = line.boldTerms.includes(term) || (isNounTerm(term) && !isNumbered && !/^\S+ \S+s (?!of)/.test(term));
+  const isTerm =
+    line.boldTerms.includes(term) ||
+    (isNounTerm(term) && !isNumbered && !/^\S+ \S+s (?!of)/.test(term));
   if (!isTerm || (line.type !== 'heading' && REMARK_OPENING.test(text))) return false;
   const isFormula = /^\p{Lu}\p{Ll}{4}/u.test(term) && line.text.startsWith(`${term} = `);
   if (isFormula && /[\d/*+<>×]/.test(text)) return true;
   const isSubtitle = /\p{Ll}/u.test(term) && !/(?:^| )\p{Ll}{4}/u.test(text);
-  return isPlainWording(text) && !isSubtitle && (line.type === 'table' || !FURTHER_LABELS.test(text));
+  return (
+    isPlainWording(text) && !isSubtitle && (line.type === 'table' || !FURTHER_LABELS.test(text))
+  );
 }
 
 /** An adjective such as "Chemical" means little without its heading, "Weathering". */
@@ -52,12 +56,15 @@ function findContext(term: string, line: Line): string | undefined {
 }
 
 function shortenText(text: string): string {
-  return text.length > MAX_DEFINITION_LENGTH ? (splitSentences(text)[0]?.text ?? '') : removeAsides(text).replace(/^(?:this|it) is /i, '');
+  return text.length > MAX_DEFINITION_LENGTH
+    ? (splitSentences(text)[0]?.text ?? '')
+    : removeAsides(text).replace(/^(?:this|it) is /i, '');
 }
 
 /** Finds the definition that the layout of a line marks. */
 export function findLayoutDefinition(labelLine: Line, style: MaterialStyle): Definition | null {
-  const labelledText = style.isSpoken || labelLine.isSpeakerNote ? null : applyLayoutRules(labelLine);
+  const labelledText =
+    style.isSpoken || labelLine.isSpeakerNote ? null : applyLayoutRules(labelLine);
   if (!labelledText) return null;
   const { label, evidence, line } = labelledText;
   const name = parseLabel(label);
@@ -65,10 +72,21 @@ export function findLayoutDefinition(labelLine: Line, style: MaterialStyle): Def
 
   // A question can define a criterion: "Validity: does the test measure what it claims to?"
   const text = shortenText(labelledText.text);
-  if (text === '' || !isAssertion(text.replace(/^(?:is|are|can|does|do) (.*?) ?\?$/i, '$1'))) return null;
+  if (text === '' || !isAssertion(text.replace(/^(?:is|are|can|does|do) (.*?) ?\?$/i, '$1')))
+    return null;
   if (!style.isGlossary && !readsAsDefinition(name.term, text, labelLine)) return null;
 
-  const elaboration = evidence === 'explicit' && line.type !== 'heading' ? readDescription(line) : undefined;
+  const elaboration =
+    evidence === 'explicit' && line.type !== 'heading' ? readDescription(line) : undefined;
   const context = findContext(name.term, labelLine);
-  return { ...name, context, text, form: 'phrase', elaboration, evidence, source: line.source, line };
+  return {
+    ...name,
+    context,
+    text,
+    form: 'phrase',
+    elaboration,
+    evidence,
+    source: line.source,
+    line,
+  };
 }

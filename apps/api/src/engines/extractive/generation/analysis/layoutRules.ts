@@ -17,7 +17,8 @@ const MAX_COLUMN_NAME_WORDS = 4;
 const SYMBOL_PREFIX = /^\p{L} = (?=.* = )/u;
 const CHECK_MARK_OR_NUMBER = /^(?:yes|no|\P{L}+)$/iu;
 const USAGE_OPENING = /^use (?:these |this |it )?(?=when|for|if)/i;
-export const REMARK_OPENING = /^(?:(?:we|you|if|so|now|also|and|but|sometimes|doesn['’]t) |[^\p{L}\p{N}#$])/iu;
+export const REMARK_OPENING =
+  /^(?:(?:we|you|if|so|now|also|and|but|sometimes|doesn['’]t) |[^\p{L}\p{N}#$])/iu;
 
 const REST_OF_SENTENCE = compilePattern(
   `^ (ADV? (${FINITE_VERB}|PAST) | CCONJ|ADP|SCONJ|PRON|COMMA|OPEN|SYM|vs | ANY{0,5} AUX)`,
@@ -84,7 +85,10 @@ const readLabelledLine: LayoutRule = (line) => {
   const isSubtitle = line.type === 'heading' && !line.text.startsWith(`${label} =`);
   const isInterruptedSentence = isProse(line) && line.text.startsWith(`${label}—`);
   if (isSubtitle || isInterruptedSentence) return null;
-  const term = DEFINITION_LABELS.has(getHeadStem(label)) && line.parent && parseLabel(line.parent.text) ? line.parent.text : label;
+  const term =
+    DEFINITION_LABELS.has(getHeadStem(label)) && line.parent && parseLabel(line.parent.text)
+      ? line.parent.text
+      : label;
   return { label: term, text, evidence: text.endsWith('?') ? 'subject' : 'explicit', line };
 };
 
@@ -99,19 +103,27 @@ const readBoldOpening: LayoutRule = (line) => {
 
 /** A bullet that is only a term, above the bullets that describe it. */
 const readNestedBullets: LayoutRule = (labelLine) => {
-  const { text: label, type, children: [line] } = labelLine;
-  if (type === 'heading' || !line || !isDescription(line) || mentionsTerm(line.text, label)) return null;
+  const {
+    text: label,
+    type,
+    children: [line],
+  } = labelLine;
+  if (type === 'heading' || !line || !isDescription(line) || mentionsTerm(line.text, label))
+    return null;
   // Under "Bridges are hard to build", the bullets are reasons, not terms.
   if (matchesPattern(findHeading(line)?.text.toLowerCase() ?? '', CLAIM)) return null;
   return { label, text: readDescription(labelLine), evidence: 'description', line };
 };
 
 function definesTitle(line: Line, title: string): boolean {
-  if (namesEventOrTheory(title)) return !isProse(line) && countWords(line.text) >= MIN_SLIDE_SENTENCE_WORDS;
+  if (namesEventOrTheory(title))
+    return !isProse(line) && countWords(line.text) >= MIN_SLIDE_SENTENCE_WORDS;
   if (!isDescription(line) || !isNounTerm(title)) return false;
   const text = line.text.toLowerCase();
   const isSlideSentence = line.type === 'listItem' && countWords(text) >= MIN_SLIDE_SENTENCE_WORDS;
-  return matchesPattern(text, DEFINING_OPENING) || (isSlideSentence && !matchesPattern(text, COMMAND));
+  return (
+    matchesPattern(text, DEFINING_OPENING) || (isSlideSentence && !matchesPattern(text, COMMAND))
+  );
 }
 
 /** A slide title that is only a term, above a line that defines it without repeating it. */
@@ -124,4 +136,10 @@ const readSlideTitle: LayoutRule = ({ text: label, type, children }) => {
 };
 
 /** The first rule that matches a line applies. */
-export const LAYOUT_RULES = [readTableRow, readLabelledLine, readBoldOpening, readNestedBullets, readSlideTitle];
+export const LAYOUT_RULES = [
+  readTableRow,
+  readLabelledLine,
+  readBoldOpening,
+  readNestedBullets,
+  readSlideTitle,
+];

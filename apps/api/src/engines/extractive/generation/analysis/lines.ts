@@ -105,7 +105,9 @@ function createLine(content: LineContent, passage: Passage, previousLine: Line |
   let parent = previousLine;
   while (parent && parent.depth >= content.depth) parent = parent.parent;
   const index = previousLine ? previousLine.index + 1 : 0;
-  const sentences = content.row ? [] : splitSentences(content.type === 'heading' ? content.source : content.text);
+  const sentences = content.row
+    ? []
+    : splitSentences(content.type === 'heading' ? content.source : content.text);
   const line: Line = { ...content, index, sentences, parent, children: [], passage };
   parent?.children.push(line);
   return line;

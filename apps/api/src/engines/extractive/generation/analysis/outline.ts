@@ -43,6 +43,10 @@ function mergeSections(sections: Section[]): Section[] {
   }));
 }
 
+function hasContent({ lines }: Section, index: number): boolean {
+  return index > 0 || lines.some((line) => line.type !== 'heading');
+}
+
 /** Splits at the main headings. The lines before the first one form a section named `title`. */
 export function splitIntoSections(lines: Line[], title: string): Section[] {
   const mainHeadings = new Set(findMainHeadings(lines));
@@ -51,7 +55,7 @@ export function splitIntoSections(lines: Line[], title: string): Section[] {
     if (mainHeadings.has(line)) sections.push({ name: line.text, lines: [] });
     sections.at(-1)?.lines.push(line);
   }
-  return mergeSections(sections.filter((section) => section.lines.length > 0));
+  return mergeSections(sections.filter(hasContent));
 }
 
 /** Names each part after the one of the most frequent `subjects` that it mentions most. */
@@ -131,14 +135,24 @@ function areSectionsTopics(sections: Section[], findings: Finding[]): boolean {
   if (textLength / sections.length >= LONG_SECTION_LENGTH) return sections.length <= maxTopicCount;
 
   const findingLines = new Set(findings.map((finding) => finding.line));
-  const topicCount = sections.filter(({ lines }) => lines.some((line) => findingLines.has(line))).length;
-  return topicCount > 0 && topicCount <= Math.min(maxTopicCount, findings.length / MIN_FINDINGS_PER_TOPIC);
+  const topicCount = sections.filter(({ lines }) =>
+    lines.some((line) => findingLines.has(line)),
+  ).length;
+  return (
+    topicCount > 0 &&
+    topicCount <= Math.min(maxTopicCount, findings.length / MIN_FINDINGS_PER_TOPIC)
+  );
 }
 
 /** An introduction is too slight to be a topic, so it joins the next one. */
 function mergeIntroduction(sections: Section[], title: string): Section[] {
   const [first, second, ...laterSections] = sections;
-  if (first?.name !== title || !second || getTextLength(first.lines) > getTextLength(second.lines) / 2) return sections;
+  if (
+    first?.name !== title ||
+    !second ||
+    getTextLength(first.lines) > getTextLength(second.lines) / 2
+  )
+    return sections;
   return [{ name: second.name, lines: first.lines.concat(second.lines) }, ...laterSections];
 }
 
@@ -148,12 +162,17 @@ export async function findTopics(
   title: string,
   { concepts, facts }: { concepts: Concept[]; facts: Finding[] },
 ): Promise<Section[]> {
-  const topicCount = Math.min(Math.floor(concepts.length / MIN_FINDINGS_PER_TOPIC), MAX_INFERRED_TOPIC_COUNT);
+  const topicCount = Math.min(
+    Math.floor(concepts.length / MIN_FINDINGS_PER_TOPIC),
+    MAX_INFERRED_TOPIC_COUNT,
+  );
   if (sections.length > 1) {
     return areSectionsTopics(sections, [...concepts, ...facts])
       ? mergeIntroduction(sections, title)
       : groupSlides(sections, title, topicCount);
   }
   const lines = sections[0]?.lines ?? [];
-  return getTextLength(lines) >= LONG_SECTION_LENGTH ? segmentText(lines, concepts, title, topicCount) : sections;
+  return getTextLength(lines) >= LONG_SECTION_LENGTH
+    ? segmentText(lines, concepts, title, topicCount)
+    : sections;
 }

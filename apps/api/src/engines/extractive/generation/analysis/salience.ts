@@ -31,13 +31,23 @@ function listHeadingMentions(line: Line): Mention[] {
 }
 
 /** Returns a lookup of the salience of each of `termKeys`. */
-export async function measureSalience(lines: Line[], termKeys: string[]): Promise<(key: string) => Salience> {
+export async function measureSalience(
+  lines: Line[],
+  termKeys: string[],
+): Promise<(key: string) => Salience> {
   const mentionIndex = await indexMentions(lines, new Set(termKeys));
   const boldKeys = new Set(await flatMapYielding(lines, (line) => line.boldTerms.map(getTermKey)));
-  const headings = removeDuplicates(lines.filter((line) => line.type === 'heading'), (line) => line.text);
-  const headingIndex = groupBy(await flatMapYielding(headings, listHeadingMentions), ({ key }) => key);
+  const headings = removeDuplicates(
+    lines.filter((line) => line.type === 'heading'),
+    (line) => line.text,
+  );
+  const headingIndex = groupBy(
+    await flatMapYielding(headings, listHeadingMentions),
+    ({ key }) => key,
+  );
 
-  const getLines = (index: MentionIndex, key: string): Line[] => index.get(key)?.map(({ line }) => line) ?? [];
+  const getLines = (index: MentionIndex, key: string): Line[] =>
+    index.get(key)?.map(({ line }) => line) ?? [];
   return (key) => ({
     isBold: boldKeys.has(key),
     headings: getLines(headingIndex, key),
@@ -48,7 +58,8 @@ export async function measureSalience(lines: Line[], termKeys: string[]): Promis
 /** True if the material capitalizes the term inside a sentence and never writes it in lower case. */
 export function isProperName({ term }: Definition, { mentionLines }: Salience): boolean {
   const texts = mentionLines.filter((line) => line.type !== 'heading').map((line) => line.text);
-  const isInsideSentence = (text: string): boolean => /[\p{Ll},] $/u.test(text.slice(0, Math.max(0, text.lastIndexOf(term))));
+  const isInsideSentence = (text: string): boolean =>
+    /[\p{Ll},] $/u.test(text.slice(0, Math.max(0, text.lastIndexOf(term))));
   return (
     /(?:^| )\p{Lu}\p{Ll}\S*$/u.test(term) &&
     texts.some(isInsideSentence) &&
@@ -71,12 +82,17 @@ const isBold: Signal = (definition, salience, { hasBoldKeyTerms }) =>
 const isInHeading: Signal = (_definition, { headings }) => headings.length > 0;
 
 const isFirstUnderOwnHeading: Signal = ({ line }, { headings, mentionLines }) =>
-  mentionLines.length > 1 && headings.some(({ children }) => children.find((child) => !child.row) === line);
+  mentionLines.length > 1 &&
+  headings.some(({ children }) => children.find((child) => !child.row) === line);
 
 const isRepeated: Signal = (_definition, { mentionLines }) => mentionLines.length > 1;
 
 /** A first name such as "Maria" belongs to an example, and an aside explains a term only when it is new. */
-const isGeneralTerm: Signal = (definition, salience, { isSpoken, isBrief, isGlossary, hasBoldKeyTerms }) => {
+const isGeneralTerm: Signal = (
+  definition,
+  salience,
+  { isSpoken, isBrief, isGlossary, hasBoldKeyTerms },
+) => {
   const { term, source, line } = definition;
   const { mentionLines } = salience;
   const isSelective = ((isSpoken || hasBoldKeyTerms) && !isBrief) || line.isSpeakerNote;
@@ -90,7 +106,10 @@ const isGeneralTerm: Signal = (definition, salience, { isSpoken, isBrief, isGlos
 
 /** "... zoning laws, which limit ...", at the first of several mentions. */
 const isExplainedWhenNew: Signal = ({ term, source, line }, { mentionLines }) =>
-  mentionLines.length > 1 && mentionLines[0] === line && /^\p{Ll}+ \p{Ll}+$/u.test(term) && source.includes(`${term}, which`);
+  mentionLines.length > 1 &&
+  mentionLines[0] === line &&
+  /^\p{Ll}+ \p{Ll}+$/u.test(term) &&
+  source.includes(`${term}, which`);
 
 /** Bullets that open with "Fixed costs ..." and "Variable costs ..." contrast two terms. */
 const hasContrastingSibling: Signal = ({ term, line }) => {
@@ -107,10 +126,24 @@ const SIGNALS_BY_EVIDENCE: Record<Evidence, Signal[]> = {
   explicit: [() => true],
   naming: [isBold, isRepeated, (_definition, _salience, style) => !style.hasBoldKeyTerms],
   description: [isBold, isInHeading, isGeneralTerm, ({ term }) => namesEventOrTheory(term)],
-  subject: [isBold, isFirstUnderOwnHeading, isExplainedWhenNew, hasContrastingSibling, ({ term }) => namesEventOrTheory(term)],
-  mention: [(definition, _salience, style) => style.hasBoldKeyTerms && isBoldIntroduction(definition)],
+  subject: [
+    isBold,
+    isFirstUnderOwnHeading,
+    isExplainedWhenNew,
+    hasContrastingSibling,
+    ({ term }) => namesEventOrTheory(term),
+  ],
+  mention: [
+    (definition, _salience, style) => style.hasBoldKeyTerms && isBoldIntroduction(definition),
+  ],
 };
 
-export function isSalient(definition: Definition, salience: Salience, style: MaterialStyle): boolean {
-  return SIGNALS_BY_EVIDENCE[definition.evidence].some((hasSignal) => hasSignal(definition, salience, style));
+export function isSalient(
+  definition: Definition,
+  salience: Salience,
+  style: MaterialStyle,
+): boolean {
+  return SIGNALS_BY_EVIDENCE[definition.evidence].some((hasSignal) =>
+    hasSignal(definition, salience, style),
+  );
 }

@@ -37,7 +37,9 @@ function readStatement(
   if (startIndex < 0 || !statementTexts.every(isAssertion)) return null;
   if (rule.evidence === 'subject' && statementTexts.length > 1) return null;
   const fullText = statementTexts.join(' ');
-  const statement = [fullText, fullText.replace(/;[^;]*$/, '.')].find(({ length }) => length <= MAX_STATEMENT_LENGTH);
+  const statement = [fullText, fullText.replace(/;[^;]*$/, '.')].find(
+    ({ length }) => length <= MAX_STATEMENT_LENGTH,
+  );
   return statement ? { text: statement, form: 'statement' } : null;
 }
 
@@ -59,8 +61,12 @@ function readPredicate(term: string, predicate: string | undefined): Meaning | n
 }
 
 /** Reads "That's the ..." from the next sentence, or from the one after a further "It ...". */
-function readNextSentence({ laterTexts: [nextText = '', laterText = ''] }: SentenceContext): Meaning | null {
-  const match = PRONOUN_DEFINITION.exec(nextText) ?? (/^It\b/.test(nextText) ? PRONOUN_DEFINITION.exec(laterText) : null);
+function readNextSentence({
+  laterTexts: [nextText = '', laterText = ''],
+}: SentenceContext): Meaning | null {
+  const match =
+    PRONOUN_DEFINITION.exec(nextText) ??
+    (/^It\b/.test(nextText) ? PRONOUN_DEFINITION.exec(laterText) : null);
   return readPhrase(match?.groups?.phrase);
 }
 
@@ -72,7 +78,10 @@ function readMeaning(
   if (rule.definedIn === 'nextSentence') return readNextSentence(context);
   if (context.text.endsWith('?')) return null;
   // "Fixed costs are those that ..." gives "costs that ...".
-  if (phrase) return readPhrase(phrase.replace(/^those(?= that | in which )/, / (\S+)$/.exec(term)?.[1] ?? '$&'));
+  if (phrase)
+    return readPhrase(
+      phrase.replace(/^those(?= that | in which )/, / (\S+)$/.exec(term)?.[1] ?? '$&'),
+    );
   const statement = readStatement(context, rule);
   return statement?.text.includes(term) ? statement : readPredicate(term, predicate);
 }
@@ -98,11 +107,19 @@ function findContinuation(
 /** Even a generic noun is a term if a textbook sets it in bold, or in "A process is ...". */
 function isTerm(term: string, { text }: SentenceContext, line: Line): boolean {
   if (!GENERIC_NOUNS.has(getTermKey(term))) return isPlausibleTerm(term);
-  const isBoldInProse = isProse(line) && line.boldTerms.includes(term) && !text.startsWith(`${term}:`);
-  return isBoldInProse || (/^an? \w+ is an? /i.test(text) && !DISCOURSE_NOUNS.has(term) && text.includes(` ${term} is`));
+  const isBoldInProse =
+    isProse(line) && line.boldTerms.includes(term) && !text.startsWith(`${term}:`);
+  return (
+    isBoldInProse ||
+    (/^an? \w+ is an? /i.test(text) && !DISCOURSE_NOUNS.has(term) && text.includes(` ${term} is`))
+  );
 }
 
-function findDefinitionsInSentence(context: SentenceContext, source: string, line: Line): Definition[] {
+function findDefinitionsInSentence(
+  context: SentenceContext,
+  source: string,
+  line: Line,
+): Definition[] {
   const taggedText = tagText(context.text, line.boldTerms);
   const definitions: Definition[] = [];
   for (const rule of SENTENCE_RULES) {
@@ -111,7 +128,15 @@ function findDefinitionsInSentence(context: SentenceContext, source: string, lin
       const meaning = isTerm(term, context, line) && readMeaning(context, rule, groups);
       if (!meaning) continue;
       const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
-      definitions.push({ term, alias, ...meaning, elaboration, evidence: rule.evidence, source, line });
+      definitions.push({
+        term,
+        alias,
+        ...meaning,
+        elaboration,
+        evidence: rule.evidence,
+        source,
+        line,
+      });
     }
   }
   return definitions;

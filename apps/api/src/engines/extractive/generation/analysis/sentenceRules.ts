@@ -160,7 +160,7 @@ const DESCRIPTION_RULES = defineRules('description', [
   // Use the sort function to order a list.
   `use the (?<term> ${TOOL}) (?= to VERB) ${PHRASE}`,
   // Inertia, the tendency of a body to keep moving, depends on mass.
-  `${SUBJECT} (COMMA|DASH) ${APPOSITIVE} (COMMA|DASH|(?= is about)) ADV? (${FINITE_VERB}|PAST)`,
+  `${SUBJECT} (COMMA|DASH) ${APPOSITIVE} (COMMA|DASH|(?= is about)) ADV? (${FINITE_VERB}|PAST|NOUN (?! ANY* (${FINITE_VERB}|PAST|CCONJ)))`,
   // Mass determines inertia, the tendency of a body to keep moving.
   `(?<= ${FINITE_VERB}|PAST) (?<! ^ (SCONJ|ADP|GERUND|PAST|to|even) ${NON_COMMA}*) ${NON_COMMA}{0,20}?
     (?<term> (?! NOUN of) ${TERM}) ${ALIAS}? (COMMA|DASH|COLON) ${APPOSITIVE} (${CLAUSE_END} | DASH | (?= COMMA (and (VERB|PAST)|ADP ANY{1,3} $)))`,

@@ -30,7 +30,9 @@ function isLabelled(line: Line): boolean {
 }
 
 export function detectStyle(lines: Line[]): MaterialStyle {
-  const sample = lines.slice(0, SAMPLE_LINE_COUNT).filter((line) => line.type !== 'heading' && !line.isSpeakerNote);
+  const sample = lines
+    .slice(0, SAMPLE_LINE_COUNT)
+    .filter((line) => line.type !== 'heading' && !line.isSpeakerNote);
   const sentences = sample.flatMap((line) => line.sentences);
   return {
     isGlossary: getShare(sample, isLabelled) >= MIN_LABELLED_SHARE,

@@ -20,7 +20,8 @@ function compileAtom(atom: string): string {
   if (atom.startsWith('(')) return atom;
   if (atom.trim() === '') return '';
   if (atom === 'ANY') return '(?:..)';
-  const symbol = symbolsByAtom.get(atom) ?? String.fromCharCode(FIRST_SYMBOL_CODE + symbolsByAtom.size);
+  const symbol =
+    symbolsByAtom.get(atom) ?? String.fromCharCode(FIRST_SYMBOL_CODE + symbolsByAtom.size);
   symbolsByAtom.set(atom, symbol);
   return atom === atom.toUpperCase() ? `(?:.${symbol})` : `(?:${symbol}.)`;
 }

@@ -30,23 +30,25 @@ const PAST_FORM =
 const WORD_OR_COMPOUND = /[\p{L}\p{N}]+(?:[-/][\p{L}\p{N}]+)*\+?(?:['’]s\b|(?<=s)['’](?= ))?/gu;
 const OPEN_CLASS_TAGS = new Set(['NOUN', 'VERB', 'ADJ', 'X', 'INTJ']);
 
-/** The tagger's frequent errors. `previous` and `next` match a neighbor written as "word TAG". */
+/** The tagger's frequent errors. The patterns match a token and its neighbors, each as "word TAG". */
 const TAG_CORRECTIONS = [
   // The government sets a limit.
   {
-    from: 'NOUN',
-    to: 'VERB',
     previous: / (?:NOUN|PROPN|BOLD)$/,
+    token: / NOUN$/,
     next: /^(?:an?|the|its|their|how|what) /,
+    tag: 'VERB',
   },
+  // Rain causes erosion.
+  { previous: /[^s] NOUN$/, token: /[^csiu]s NOUN$/, next: / NOUN$/, tag: 'VERB' },
   // The solar constant is ...
-  { from: 'ADJ', to: 'NOUN', previous: /^(?:an?|the) | ADJ$/, next: / (?:AUX|OPEN)$/ },
+  { previous: /^(?:an?|the) | ADJ$/, token: / ADJ$/, next: / (?:AUX|OPEN)$/, tag: 'NOUN' },
   // Lists are sets of ...
-  { from: 'VERB', to: 'NOUN', previous: /^(?:is|are) | ADJ$/, next: /^of / },
+  { previous: /^(?:is|are) | ADJ$/, token: / VERB$/, next: /^of /, tag: 'NOUN' },
   // ... passed zoning acts, which ...
-  { from: 'VERB', to: 'NOUN', previous: /^\w+(?:tion|ment|ing) NOUN$/, next: / (?:COMMA|AUX)$/ },
+  { previous: /(?:tion|ment|ing) NOUN$/, token: / VERB$/, next: / (?:COMMA|AUX)$/, tag: 'NOUN' },
   // The mean value ...
-  { from: 'VERB', to: 'NOUN', previous: /^(?:an?|the) DET$/, next: /^/ },
+  { previous: /^(?:an?|the) DET$/, token: / VERB$/, next: /^/, tag: 'NOUN' },
 ];
 
 function refineTag(text: string, tag: string, index: number): string {
@@ -91,16 +93,15 @@ function getCompoundTag(parts: Token[]): string | null {
   return tag === 'ADJ' || tag === 'PAST' || text === 'like' ? 'ADJ' : 'NOUN';
 }
 
-function describeToken(token: Token | undefined): string {
-  return token ? `${token.text.toLowerCase()} ${token.tag}` : '';
-}
-
-function correctTag(token: Token, index: number, tokens: Token[]): Token {
-  const correction = TAG_CORRECTIONS.find(
-    ({ from, previous, next }) =>
-      token.tag === from && previous.test(describeToken(tokens[index - 1])) && next.test(describeToken(tokens[index + 1])),
-  );
-  return correction ? { ...token, tag: correction.to } : token;
+function correctTags(tokens: Token[]): Token[] {
+  const descriptions = ['', ...tokens.map(({ text, tag }) => `${text.toLowerCase()} ${tag}`)];
+  return tokens.map((token, index) => {
+    const [previous = '', current = '', next = ''] = descriptions.slice(index, index + 3);
+    const correction = TAG_CORRECTIONS.find(
+      (rule) => rule.token.test(current) && rule.next.test(next) && rule.previous.test(previous),
+    );
+    return correction ? { ...token, tag: correction.tag } : token;
+  });
 }
 
 export function tokenize(text: string, boldTerms: string[] = []): Token[] {
@@ -115,5 +116,5 @@ export function tokenize(text: string, boldTerms: string[] = []): Token[] {
     const inflectedTerm = text.startsWith(`${term}s`, start) ? `${term}s` : term;
     mergeTokens(tokens, { text: inflectedTerm, start }, () => 'BOLD');
   }
-  return tokens.filter((token) => !IGNORED_PUNCTUATION.test(token.text)).map(correctTag);
+  return correctTags(tokens.filter((token) => !IGNORED_PUNCTUATION.test(token.text)));
 }

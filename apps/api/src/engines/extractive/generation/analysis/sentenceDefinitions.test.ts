@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+import { buildParagraph } from '../../../../../test/blocks';
+import { buildLines } from '../../../../../test/lines';
+import { findSentenceDefinitions } from './sentenceDefinitions';
+
+/** Omits the weak candidates that nearly every sentence gives. */
+async function findStrongDefinitions(text: string, boldTerms: string[] = []) {
+  const [line] = await buildLines(buildParagraph(text, { boldTerms }));
+  return findSentenceDefinitions(line).filter(
+    ({ evidence }) => !['subject', 'mention'].includes(evidence),
+  );
+}
+
+test.each([
+  'Erosion is the removal of soil by water.',
+  'Erosion is defined as the removal of soil by water.',
+  'Erosion refers to the removal of soil by water.',
+  'The removal of soil by water is called erosion.',
+  'Geologists use the term erosion to describe the removal of soil by water.',
+  'We define erosion as the removal of soil by water.',
+  'By erosion, we mean the removal of soil by water.',
+  'Erosion, the removal of soil by water, shapes valleys.',
+  'Heavy rain causes erosion, the removal of soil by water.',
+  'Heavy rain causes erosion (the removal of soil by water).',
+  'Erosion is the removal of soil by water, while deposition builds land.',
+  'So erosion is basically the removal of soil by water.',
+  "What is erosion? It's the removal of soil by water.",
+  "Now let's talk about erosion. That's the removal of soil by water.",
+])('reads the phrase in "%s"', async (text) => {
+  expect(await findStrongDefinitions(text)).toContainEqual(
+    expect.objectContaining({
+      term: expect.stringMatching(/^erosion$/i),
+      text: expect.stringMatching(/^the removal of soil by water$/i),
+    }),
+  );
+});
+
+test.each([
+  ['erosion', 'Rain removes soil from slopes. This process is called erosion.'],
+  ['meanders', 'Slow rivers form wide bends called meanders.'],
+  ['Flooding', 'Flooding occurs when a river overtops its banks.'],
+  ["Darcy's law", "Darcy's law states that flow grows with pressure."],
+])('defines %s by a whole statement', async (term, text) => {
+  expect(await findStrongDefinitions(text)).toContainEqual(
+    expect.objectContaining({ term, text, form: 'statement' }),
+  );
+});
+
+test.each([
+  ['MSL', 'Average sea level (MSL) is the height of the sea between tides.'],
+  ['watershed', 'A drainage basin, also called a watershed, is the land that feeds a river.'],
+])('captures the alias %s', async (alias, text) => {
+  expect(await findStrongDefinitions(text)).toContainEqual(expect.objectContaining({ alias }));
+});
+
+test('keeps a bold term whole', async () => {
+  const definitions = await findStrongDefinitions('Cut and fill is a method of leveling land.', [
+    'Cut and fill',
+  ]);
+
+  expect(definitions).toMatchObject([{ term: 'Cut and fill' }]);
+});
+
+test('adds a next sentence that continues about the term', async () => {
+  const definitions = await findStrongDefinitions('A levee is a ridge of mud. It lines a river.');
+
+  expect(definitions).toMatchObject([{ elaboration: 'It lines a river.' }]);
+});
+
+test.each([
+  'It is the removal of soil by water.',
+  'The main reason is the removal of soil by water.',
+  'After the flood, the mayor of the town ordered repairs.',
+  'Is erosion the removal of soil by water?',
+  'The midterm is a test of your knowledge.',
+])('finds nothing in "%s"', async (text) => {
+  expect(await findStrongDefinitions(text)).toEqual([]);
+});
