@@ -1,1 +1,31 @@
-export const readiness = {};
+export const readiness = {
+  title: 'Exam readiness',
+  nextExam: 'Next exam',
+  edit: 'Edit exam',
+  countdown: { undated: 'No date yet', past: 'Finished', days: '{{dayCount}} days left' },
+  mastery: 'Mastery of what it covers',
+  notStarted_zero: 'Every topic started',
+  notStarted_one: '1 topic not started',
+  notStarted_other: '{{count}} topics not started',
+  noTopics: 'Make flashcards to see how ready you are',
+  noMaterials: 'Add the notes or slides that it covers',
+  topics: 'Topics',
+  materials: {
+    title: 'What it covers',
+    change: 'Change',
+    isDefault: 'Everything added since this class’s last exam.',
+    none: 'Nothing yet.',
+    useDefault: 'Use everything since the last exam',
+  },
+  practice: {
+    title_one: '1 card won’t come up before the exam',
+    title_other: '{{count}} cards won’t come up before the exam',
+    message: 'Practicing won’t change their schedule.',
+    action: 'Practice',
+  },
+  actions: {
+    study: 'Study {{topicName}}',
+    generate: 'Make flashcards',
+    addMaterial: 'Add material',
+  },
+};

@@ -1,0 +1,93 @@
+import { and, eq, getTableColumns, gte, ne } from 'drizzle-orm';
+import type { QueryExecutor } from '../../db/database';
+import { defineLocalQuery, localApi } from '../../db/localApi';
+import type { ClassRecord, Item, Material } from '../../db/records';
+import { materials } from '../../db/schema/materials';
+import { classes, items } from '../../db/schema/planner';
+import { attempts, cards, questions, topics } from '../../db/schema/study';
+import { findClass } from '../classes/classes.endpoints';
+import { listTopicMastery } from '../mastery/mastery.endpoints';
+import { sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
+import { isInScope } from '../studySets/studyScope';
+import { selectExamMaterials } from './readiness.rules';
+
+export interface ExamReadiness {
+  exam: Item;
+  classRecord: ClassRecord;
+  /** The class's ready materials. */
+  classMaterials: Material[];
+  /** The ids of the materials that the exam covers. */
+  materialIds: string[];
+  /** The topics of the cards and questions that cite those materials. */
+  topics: TopicMastery[];
+}
+
+const SOURCE_TABLES = [items, classes, materials, topics, cards, questions, attempts];
+
+async function loadReadiness(
+  executor: QueryExecutor,
+  exam: Item | undefined,
+): Promise<ExamReadiness | null> {
+  const classRecord = exam && (await findClass(executor, exam.classId));
+  if (!exam || !classRecord) return null;
+
+  const { classId } = exam;
+  const classExams = await executor
+    .select()
+    .from(items)
+    .where(and(eq(items.classId, classId), eq(items.type, 'exam')));
+  const classMaterials = await executor
+    .select()
+    .from(materials)
+    .where(and(eq(materials.classId, classId), eq(materials.status, 'ready')))
+    .orderBy(materials.createdAt);
+  const materialIds = selectExamMaterials(exam, classExams, classMaterials).map(({ id }) => id);
+
+  const scope = { classId, materialIds };
+  const topicRows = await executor
+    .select({ id: cards.topicId })
+    .from(cards)
+    .where(isInScope(cards, scope))
+    .union(
+      executor.select({ id: questions.topicId }).from(questions).where(isInScope(questions, scope)),
+    );
+  const topicIds = new Set(topicRows.map(({ id }) => id));
+  const scopeTopics = (await listTopicMastery(executor)).filter(({ id }) => topicIds.has(id));
+  return { exam, classRecord, classMaterials, materialIds, topics: sortByMastery(scopeTopics) };
+}
+
+export async function getExamReadiness(
+  executor: QueryExecutor,
+  itemId: string,
+): Promise<ExamReadiness | null> {
+  const [exam] = await executor.select().from(items).where(eq(items.id, itemId));
+  return loadReadiness(executor, exam);
+}
+
+async function getNextExamReadiness(
+  executor: QueryExecutor,
+  now: string,
+): Promise<ExamReadiness | null> {
+  const [exam] = await executor
+    .select(getTableColumns(items))
+    .from(items)
+    .innerJoin(classes, eq(classes.id, items.classId))
+    .where(
+      and(
+        eq(classes.isActive, true),
+        eq(items.type, 'exam'),
+        ne(items.status, 'done'),
+        gte(items.dueAt, now),
+      ),
+    )
+    .orderBy(items.dueAt)
+    .limit(1);
+  return loadReadiness(executor, exam);
+}
+
+export const { useGetExamReadinessQuery, useGetNextExamReadinessQuery } = localApi.injectEndpoints({
+  endpoints: (build) => ({
+    getExamReadiness: build.query(defineLocalQuery(SOURCE_TABLES, getExamReadiness)),
+    getNextExamReadiness: build.query(defineLocalQuery(SOURCE_TABLES, getNextExamReadiness)),
+  }),
+});
