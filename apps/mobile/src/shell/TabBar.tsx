@@ -30,7 +30,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
       {TABS.map(({ name, Icon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
+        const route = state.routes.find((candidate) => candidate.name === name);
+        const isSelected = route === state.routes[state.index];
         const color = isSelected ? 'primaryText' : 'textSecondary';
         return (
           <Tappable
@@ -38,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={t(`shell.tabs.${name}`)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route?.params)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

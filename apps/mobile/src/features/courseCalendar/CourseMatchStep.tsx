@@ -1,22 +1,19 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import CircleOff from 'lucide-react-native/icons/circle-off';
-import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { MascotBubble } from '../../components/MascotBubble';
-import { OptionSheet } from '../../components/OptionSheet';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Typography } from '../../components/Typography';
 import type { ClassRecord } from '../../db/records';
 import type { CourseCalendar } from '../../db/schema/courseCalendars';
 import { getClassLabel } from '../classes/classes.rules';
+import { ClassPickerSheet } from '../classes/ClassPickerSheet';
 import { NoClassesState } from '../classes/NoClassesState';
 import { matchCourses, type CourseMatches } from './courseCalendar.rules';
 
@@ -92,23 +89,13 @@ export function CourseMatchStep({
           );
         })}
       </ListGroup>
-      <OptionSheet
+      <ClassPickerSheet
         isVisible={editedCourse !== null}
         title={editedCourse || t('courseCalendar.match.unnamedCourse')}
+        nullOptionTitle={t('courseCalendar.match.skip')}
+        selectedId={matches.find(({ courseName }) => courseName === editedCourse)?.classId ?? null}
+        onSelect={chooseClass}
         onClose={() => setEditedCourse(null)}
-        options={[
-          ...activeClasses.map(({ id, name, code, color }) => ({
-            title: name,
-            subtitle: code,
-            leading: <IconTile icon={LibraryBig} color={color} />,
-            onSelect: () => chooseClass(id),
-          })),
-          {
-            title: t('courseCalendar.match.skip'),
-            leading: <IconTile icon={CircleOff} tone="neutral" />,
-            onSelect: () => chooseClass(null),
-          },
-        ]}
       />
     </ScrollScreen>
   );

@@ -1,23 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../components/Badge';
 import { ColorCard } from '../../components/ColorCard';
 import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/GroupedList';
 import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
-import { ListGroupCell } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
-import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import type { ClassRecord, Item } from '../../db/records';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useGetClassQuery } from '../classes/classes.endpoints';
@@ -101,8 +98,6 @@ function GradedItemRow({ item, classRecord }: { item: Item; classRecord: ClassRe
 
 export function GradesScreen(): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const refreshControl = useSyncRefreshControl();
   const { classId } = useLocalSearchParams<{ classId: string }>();
   const classQuery = useGetClassQuery(classId);
   const itemsQuery = useListGradableItemsQuery(classId);
@@ -131,18 +126,11 @@ export function GradesScreen(): ReactNode {
 
   return (
     <Screen header={header}>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
-          <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
-            <GradedItemRow item={item} classRecord={classRecord} />
-          </ListGroupCell>
-        )}
-        ListHeaderComponent={<GradeOverview classRecord={classRecord} items={items} />}
-        ListFooterComponent={<View style={{ height: insets.bottom }} />}
-        refreshControl={refreshControl}
-        contentContainerStyle={layout.listContent}
+      <GroupedList
+        rows={items}
+        getKey={(item) => item.id}
+        renderRow={(item) => <GradedItemRow item={item} classRecord={classRecord} />}
+        header={<GradeOverview classRecord={classRecord} items={items} />}
       />
     </Screen>
   );

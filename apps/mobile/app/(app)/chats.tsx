@@ -1,0 +1,1 @@
+export { ChatHistoryScreen as default } from '../../src/features/tutor/ChatHistoryScreen';

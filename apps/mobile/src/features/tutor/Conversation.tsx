@@ -1,0 +1,160 @@
+import { router } from 'expo-router';
+import Moon from 'lucide-react-native/icons/moon';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { layout } from '../../components/layout';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Typography } from '../../components/Typography';
+import type { ClassRecord } from '../../db/records';
+import { useAccount } from '../../store/account';
+import { useIsOnline } from '../../store/SessionContext';
+import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
+import { SPACING } from '../../theme/tokens';
+import { getClassLabel } from '../classes/classes.rules';
+import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
+import { ExchangeList } from './ExchangeList';
+import type { Exchange } from './exchanges.rules';
+import { QuestionInput } from './QuestionInput';
+import { StarterChips } from './StarterChips';
+import { useGetMaterialAvailabilityQuery } from './tutor.endpoints';
+import { useConversation } from './useConversation';
+import { useThreadDeletion } from './useThreadDeletion';
+
+const POSE_BY_AVAILABILITY = {
+  ready: 'reading',
+  processing: 'thinking',
+  missing: 'sleeping',
+} as const;
+
+interface ConversationProps {
+  threadId: string;
+  /** Undefined for a chat about all classes. */
+  classRecord: ClassRecord | undefined;
+  classPicker: ReactNode;
+  onThreadDeleted: () => void;
+}
+
+export function Conversation({
+  threadId,
+  classRecord,
+  classPicker,
+  onThreadDeleted,
+}: ConversationProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const openUpgradeSheet = useOpenUpgradeSheet();
+  const limit = useAccount().limits.tutorMessagesPerDay;
+  const classId = classRecord?.id ?? null;
+  const { currentData: availability } = useGetMaterialAvailabilityQuery(classId);
+  const { exchanges, remainingCount, askQuestion, retryExchange, removeExchange } = useConversation(
+    threadId,
+    classId,
+  );
+  useThreadDeletion(threadId, onThreadDeleted);
+  const [draft, setDraft] = useState('');
+
+  const isReadOnly = classRecord?.isActive === false;
+  const isAvailable = isOnline && !isReadOnly && availability === 'ready';
+  const isAnswering = exchanges.some(({ status }) => status === 'pending');
+  const addMaterial = isReadOnly
+    ? undefined
+    : () => router.navigate(classId ? `/class/${classId}/upload` : '/classes');
+
+  function sendDraft(): void {
+    if (askQuestion(draft.trim())) setDraft('');
+  }
+
+  function editExchange(exchange: Exchange): void {
+    setDraft(`${exchange.question} ${draft}`.trim());
+    removeExchange(exchange);
+  }
+
+  const emptyState = availability && (
+    <EmptyState
+      isInline
+      pose={POSE_BY_AVAILABILITY[availability]}
+      title={t(`tutor.empty.${availability}.title`)}
+      message={t(`tutor.empty.${availability}.message`)}
+      action={
+        availability === 'missing' && addMaterial
+          ? { label: t('tutor.addMaterial'), icon: Plus, onPress: addMaterial }
+          : undefined
+      }
+    />
+  );
+  return (
+    <>
+      <View style={[layout.rowBetween, styles.scopeRow]}>
+        {classPicker}
+        {remainingCount !== null && (
+          <Typography variant="caption" color="textSecondary" style={styles.counter}>
+            {t('tutor.remaining', { remainingCount, limit })}
+          </Typography>
+        )}
+      </View>
+      {exchanges.length > 0 ? (
+        <ExchangeList
+          key={threadId}
+          exchanges={exchanges}
+          onRetry={retryExchange}
+          onEdit={editExchange}
+          onAddMaterial={addMaterial}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+          {emptyState}
+        </ScrollView>
+      )}
+      <View style={styles.footer}>
+        <OfflineBanner message={t('tutor.offline')} />
+        {isReadOnly && <ReadOnlyBanner />}
+        {isAvailable && remainingCount === 0 && (
+          <Banner
+            tone="primary"
+            icon={Moon}
+            title={t('tutor.limit.title')}
+            message={t('tutor.limit.message')}
+            action={{ label: t('tutor.limit.action'), onPress: () => openUpgradeSheet('tutor') }}
+          />
+        )}
+        {isAvailable && remainingCount !== 0 && (
+          <StarterChips
+            classId={classId}
+            askedQuestions={exchanges.map(({ question }) => question)}
+            isDisabled={isAnswering}
+            onSelect={askQuestion}
+          />
+        )}
+        {!isReadOnly && availability !== 'missing' && (
+          <QuestionInput
+            text={draft}
+            placeholder={
+              classRecord
+                ? t('tutor.placeholder', { name: getClassLabel(classRecord) })
+                : t('tutor.placeholderForAll')
+            }
+            canSend={isAvailable && !isAnswering}
+            onChange={setDraft}
+            onSend={sendDraft}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scopeRow: { marginTop: -SPACING.sm, paddingHorizontal: SPACING.screen },
+  counter: { flexShrink: 1, textAlign: 'right' },
+  emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.screen },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+});
