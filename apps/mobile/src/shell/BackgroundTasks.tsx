@@ -1,6 +1,7 @@
 import { useCalendarExport } from '../features/calendarSync/useCalendarExport';
 import { useCalendarLinkChecks } from '../features/courseCalendar/useCalendarLinkChecks';
 import { useJobUpdates } from '../features/jobs/useJobUpdates';
+import { useMaterialCachePruning } from '../features/materials/useMaterialCachePruning';
 import { useReminders } from '../features/reminders/useReminders';
 import { useEntitlementUpdates } from '../features/upgrade/useEntitlementUpdates';
 
@@ -10,6 +11,7 @@ export function BackgroundTasks(): null {
   useCalendarExport();
   useCalendarLinkChecks();
   useJobUpdates();
+  useMaterialCachePruning();
   useEntitlementUpdates();
   return null;
 }

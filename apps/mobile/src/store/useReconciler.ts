@@ -1,6 +1,6 @@
-import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { useEffect, useMemo } from 'react';
+import { subscribeToTables } from '../db/subscribeToTables';
 import { coalesceCalls } from '../lib/coalesceCalls';
 import { subscribeToForeground } from '../lib/foreground';
 import { useAccount } from './account';
@@ -33,7 +33,6 @@ export function useReconciler(
   );
 
   useEffect(() => {
-    const watchedNames: string[] = tables.map((table) => getTableName(table));
     let timer: ReturnType<typeof setTimeout> | undefined;
     const scheduleRun = (): void => {
       clearTimeout(timer);
@@ -41,9 +40,7 @@ export function useReconciler(
     };
     const subscriptions = [
       subscribeToForeground(scheduleRun),
-      session.database.subscribe((tableNames) => {
-        if (tableNames.some((name) => watchedNames.includes(name))) scheduleRun();
-      }),
+      subscribeToTables(session.database, tables, scheduleRun),
     ];
     scheduleRun();
     return () => {

@@ -19,6 +19,8 @@ export interface SessionManager {
   signIn: (result: SignInResult) => Promise<void>;
   /** Revokes the token, and removes the account's data from the device. */
   signOut: () => Promise<void>;
+  /** Deletes the account on the server, and then signs out. Throws if the request fails. */
+  deleteAccount: () => Promise<void>;
 }
 
 type CleanupStep = (session: Session) => Promise<void>;
@@ -42,7 +44,7 @@ export async function createSessionManager(
       services,
       token,
       account,
-      () => void endSession(session, 'expired'),
+      () => void mutex.runExclusive(() => endSession(session, 'expired')),
     );
     let storedAccount = account;
     session.store.subscribe(() => {
@@ -54,24 +56,25 @@ export async function createSessionManager(
   }
 
   /** An expired session keeps its database, so unsynced work survives until the account's next sign-in. */
-  function endSession(session: Session | null, reason: 'expired' | 'deliberate'): Promise<void> {
-    return mutex.runExclusive(async () => {
-      if (!session || session.hasEnded) return;
-      session.hasEnded = true;
-      await AsyncStorage.removeItem(ACCOUNT_KEY);
-      await services.secureStore.deleteItem(TOKEN_KEY);
-      state.set({
-        session: null,
-        expiredEmail: reason === 'expired' ? session.store.getState().account.email : undefined,
-      });
-      await Promise.allSettled(cleanup.onEverySignOut.map((runStep) => runStep(session)));
-      if (reason === 'expired') return session.close();
-
-      void session.store.dispatch(generatedApi.endpoints.logOut.initiate());
-      await Promise.allSettled(cleanup.onDeliberateSignOut.map((runStep) => runStep(session)));
-      await session.close();
-      await services.sqlite.deleteDatabase(getDatabaseName(session.userId));
+  async function endSession(
+    session: Session | null,
+    reason: 'expired' | 'deliberate',
+  ): Promise<void> {
+    if (!session || session.hasEnded) return;
+    session.hasEnded = true;
+    await AsyncStorage.removeItem(ACCOUNT_KEY);
+    await services.secureStore.deleteItem(TOKEN_KEY);
+    state.set({
+      session: null,
+      expiredEmail: reason === 'expired' ? session.store.getState().account.email : undefined,
     });
+    await Promise.allSettled(cleanup.onEverySignOut.map((runStep) => runStep(session)));
+    if (reason === 'expired') return session.close();
+
+    void session.store.dispatch(generatedApi.endpoints.logOut.initiate());
+    await Promise.allSettled(cleanup.onDeliberateSignOut.map((runStep) => runStep(session)));
+    await session.close();
+    await services.sqlite.deleteDatabase(getDatabaseName(session.userId));
   }
 
   // The iOS keychain outlives an uninstall and AsyncStorage does not, so both must be present.
@@ -90,6 +93,13 @@ export async function createSessionManager(
         await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(result.user));
         await startSession(result.token, result.user);
       }),
-    signOut: () => endSession(state.get().session, 'deliberate'),
+    signOut: () => mutex.runExclusive(() => endSession(state.get().session, 'deliberate')),
+    // Holds the lock during the request, so that another request's 401 cannot keep the local data.
+    deleteAccount: () =>
+      mutex.runExclusive(async () => {
+        const { session } = state.get();
+        await session?.store.dispatch(generatedApi.endpoints.deleteAccount.initiate()).unwrap();
+        await endSession(session, 'deliberate');
+      }),
   };
 }

@@ -22,6 +22,7 @@ export function TermFields({ control }: { control: Control<TermFormValues> }): R
         label={t('terms.startDate')}
         value={start.field.value}
         onChange={start.field.onChange}
+        error={start.fieldState.error?.message}
       />
       <DateTimeField
         mode="date"
