@@ -1,46 +1,90 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { layout } from './layout';
 import { ListGroupCell } from './ListGroup';
+import { SectionHeader } from './SectionHeader';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
-const FIXED_SCROLL_POSITION = { disabled: true };
+/** By default the list scrolls to follow its first visible row, also when that row moves to another section. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
 
-interface GroupedListProps<Row> {
+export interface ListSection<Row> {
+  key: string;
+  title: string;
   rows: Row[];
-  getKey: (row: Row) => string;
-  renderRow: (row: Row) => ReactNode;
-  header?: ReactElement;
 }
 
-/** A virtualized ListGroup that fills a screen without a footer, and syncs when it is pulled down. */
-export function GroupedList<Row>({
+type Cell<Row> = { key: string; sectionKey: string } & (
+  { type: 'header'; title: string } | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean }
+);
+
+interface GroupedListProps<Row> extends Pick<
+  FlashListProps<unknown>,
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached'
+> {
+  /** A section without rows is not shown. */
+  sections: ListSection<Row>[];
+  renderRow: (row: Row) => ReactNode;
+  onTopSectionChange?: (sectionKey: string) => void;
+}
+
+function listCells<Row extends { id: string }>({
+  key,
+  title,
   rows,
-  getKey,
+}: ListSection<Row>): Cell<Row>[] {
+  if (rows.length === 0) return [];
+  return [
+    { type: 'header', key, sectionKey: key, title },
+    ...rows.map((row, index) => ({
+      type: 'row' as const,
+      key: row.id,
+      sectionKey: key,
+      row,
+      isFirst: index === 0,
+      isLast: index === rows.length - 1,
+    })),
+  ];
+}
+
+/** A screen's virtualized list of titled cards, which syncs when it is pulled down. */
+export function GroupedList<Row extends { id: string }>({
+  sections,
   renderRow,
-  header,
+  onTopSectionChange,
+  ...listProps
 }: GroupedListProps<Row>): ReactNode {
-  const insets = useSafeAreaInsets();
   const refreshControl = useSyncRefreshControl();
+  const cells = useMemo(() => sections.flatMap(listCells), [sections]);
+
+  function renderCell({ item: cell }: { item: Cell<Row> }): ReactElement {
+    if (cell.type === 'header') return <SectionHeader title={cell.title} />;
+    return (
+      <View style={cell.isLast && styles.lastRow}>
+        <ListGroupCell isFirst={cell.isFirst} isLast={cell.isLast}>
+          {renderRow(cell.row)}
+        </ListGroupCell>
+      </View>
+    );
+  }
+
   return (
     <FlashList
-      data={rows}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <ListGroupCell isFirst={index === 0} isLast={index === rows.length - 1}>
-          {renderRow(item)}
-        </ListGroupCell>
-      )}
-      ListHeaderComponent={header}
+      {...listProps}
+      data={cells}
+      renderItem={renderCell}
+      keyExtractor={(cell) => cell.key}
+      getItemType={(cell) => cell.type}
+      onViewableItemsChanged={({ viewableItems: [topCell] }) =>
+        topCell && onTopSectionChange?.(topCell.item.sectionKey)
+      }
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.screen,
-        paddingBottom: insets.bottom + SPACING.xl,
-      }}
+      contentContainerStyle={layout.listContent}
     />
   );
 }
+
+const styles = StyleSheet.create({ lastRow: { paddingBottom: SPACING.sm } });

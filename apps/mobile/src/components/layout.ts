@@ -19,6 +19,6 @@ export const layout = StyleSheet.create({
   stack: { gap: SPACING.md },
   tightStack: { gap: SPACING.xs },
   screenPadding: { paddingHorizontal: SPACING.screen },
-  /** The contentContainerStyle of a screen's list. */
-  listContent: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xl },
+  /** The contentContainerStyle of a screen's list. The bottom padding clears Android's 48 dp navigation bar. */
+  listContent: { paddingHorizontal: SPACING.screen, paddingBottom: 56 },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ColorCard } from '../../components/ColorCard';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { RowList } from '../../components/RowList';
 import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
@@ -126,11 +126,10 @@ export function GradesScreen(): ReactNode {
 
   return (
     <Screen header={header}>
-      <GroupedList
+      <RowList
         rows={items}
-        getKey={(item) => item.id}
         renderRow={(item) => <GradedItemRow item={item} classRecord={classRecord} />}
-        header={<GradeOverview classRecord={classRecord} items={items} />}
+        ListHeaderComponent={<GradeOverview classRecord={classRecord} items={items} />}
       />
     </Screen>
   );

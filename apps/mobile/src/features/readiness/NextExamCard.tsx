@@ -15,13 +15,13 @@ import { getClassLabel } from '../classes/classes.rules';
 import { ITEM_TYPE_ICONS } from '../items/itemTypes';
 import { calculateMeanMastery } from '../mastery/mastery.rules';
 import { describeCoverage } from './describeCoverage';
-import { useGetNextExamReadinessQuery } from './readiness.endpoints';
+import { useListUpcomingReadinessQuery } from './readiness.endpoints';
 import { formatCountdown } from './readiness.rules';
 
 export function NextExamCard(): ReactNode {
   const { t } = useTranslation();
   const clock = useClock();
-  const { data: readiness } = useGetNextExamReadinessQuery(clock.now);
+  const readiness = useListUpcomingReadinessQuery({ now: clock.now, examCount: 1 }).data?.[0];
   if (!readiness) return null;
 
   const { exam, classRecord, topics } = readiness;

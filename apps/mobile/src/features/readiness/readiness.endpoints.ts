@@ -56,7 +56,7 @@ async function loadReadiness(
   return { exam, classRecord, classMaterials, materialIds, topics: sortByMastery(scopeTopics) };
 }
 
-export async function getExamReadiness(
+async function getExamReadiness(
   executor: QueryExecutor,
   itemId: string,
 ): Promise<ExamReadiness | null> {
@@ -64,11 +64,12 @@ export async function getExamReadiness(
   return loadReadiness(executor, exam);
 }
 
-async function getNextExamReadiness(
+/** Returns the open exams of active classes, soonest first. */
+async function listUpcomingReadiness(
   executor: QueryExecutor,
-  now: string,
-): Promise<ExamReadiness | null> {
-  const [exam] = await executor
+  { now, examCount }: { now: string; examCount: number },
+): Promise<ExamReadiness[]> {
+  const exams = await executor
     .select(getTableColumns(items))
     .from(items)
     .innerJoin(classes, eq(classes.id, items.classId))
@@ -81,13 +82,17 @@ async function getNextExamReadiness(
       ),
     )
     .orderBy(items.dueAt)
-    .limit(1);
-  return loadReadiness(executor, exam);
+    .limit(examCount);
+  const results = [];
+  for (const exam of exams) results.push(await loadReadiness(executor, exam));
+  return results.filter((readiness) => readiness !== null);
 }
 
-export const { useGetExamReadinessQuery, useGetNextExamReadinessQuery } = localApi.injectEndpoints({
-  endpoints: (build) => ({
-    getExamReadiness: build.query(defineLocalQuery(SOURCE_TABLES, getExamReadiness)),
-    getNextExamReadiness: build.query(defineLocalQuery(SOURCE_TABLES, getNextExamReadiness)),
-  }),
-});
+export const { useGetExamReadinessQuery, useListUpcomingReadinessQuery } = localApi.injectEndpoints(
+  {
+    endpoints: (build) => ({
+      getExamReadiness: build.query(defineLocalQuery(SOURCE_TABLES, getExamReadiness)),
+      listUpcomingReadiness: build.query(defineLocalQuery(SOURCE_TABLES, listUpcomingReadiness)),
+    }),
+  },
+);

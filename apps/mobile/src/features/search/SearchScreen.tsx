@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSearchPassagesQuery, type SearchResult } from '../../api/generatedApi';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { RowList } from '../../components/RowList';
 import { InputField } from '../../components/InputField';
 import { layout } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
@@ -70,9 +70,8 @@ function SearchResults({ classId, text }: { classId: string; text: string }): Re
   if (!results || query.error) return <QueryFallback query={query} />;
   if (results.length > 0) {
     return (
-      <GroupedList
-        rows={results}
-        getKey={({ citation }) => citation.passageId}
+      <RowList
+        rows={results.map((result) => ({ ...result, id: result.citation.passageId }))}
         renderRow={(result) => <SearchResultRow result={result} searchText={text} />}
       />
     );

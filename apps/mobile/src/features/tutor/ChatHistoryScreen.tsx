@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAskConfirmation } from '../../components/ConfirmProvider';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { RowList } from '../../components/RowList';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -87,11 +87,7 @@ export function ChatHistoryScreen(): ReactNode {
   }
   return (
     <Screen header={header}>
-      <GroupedList
-        rows={query.data}
-        getKey={(thread) => thread.id}
-        renderRow={(thread) => <ThreadRow thread={thread} />}
-      />
+      <RowList rows={query.data} renderRow={(thread) => <ThreadRow thread={thread} />} />
     </Screen>
   );
 }

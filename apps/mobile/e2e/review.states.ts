@@ -1,0 +1,49 @@
+import { expect, test } from './support/fixtures';
+
+const SCHEDULE = `Date | Topic | Reading | Due
+Jan 20 | Cells | Chapter 1 | Homework 1
+Feb 17 | Membranes | Chapter 2 | Homework 2
+Mar 3 | Enzymes | Chapter 3 | Annotated bibliography for the independent research project
+
+Essay due Monday, March 9
+
+Final exam on June 20`;
+
+test('flags, readings, past dates and the row editor', async ({ app, account }) => {
+  await account.create();
+  const materialId = await account.uploadMaterial('syllabus', 'Schedule.txt', SCHEDULE);
+  await app.signIn(account);
+  await app.navigateTo(`/material/${materialId}/review`);
+  await expect(app.getText('Outside your term')).toBeVisible();
+  await app.checkScreen('review-flags');
+
+  await app.pressButton(/^Add 3 readings/);
+  await app.page.mouse.wheel(0, 2000);
+  await app.checkScreen('review-readings');
+
+  await app.pressButton('Add one I missed');
+  await app.fillField('Title', 'Lab safety form');
+  await app.pickDateOrTime(/^Due date/, '2027-02-20');
+  await app.checkScreen('review-row-editor');
+  await app.pressButton('Done');
+  await expect(app.getControl('button', 'Add 9 to calendar')).toBeEnabled();
+});
+
+test('no deadlines, and offline', async ({ app, account }) => {
+  await account.create();
+  const materialId = await account.uploadMaterial(
+    'syllabus',
+    'Policies.txt',
+    'Be kind to your classmates, and bring a notebook.',
+  );
+  await app.signIn(account);
+  await app.setOnline(false);
+  await app.navigateTo(`/material/${materialId}/review`);
+  await expect(app.getText('That didn’t work')).toBeVisible();
+  await app.checkScreen('review-offline');
+
+  await app.setOnline(true);
+  await app.pressButton('Retry');
+  await expect(app.getText('No deadlines in this one')).toBeVisible();
+  await app.checkScreen('review-no-deadlines');
+});
