@@ -3,6 +3,7 @@ import { findCompoundWords } from './lineWrapping';
 import { getWeightedMode } from './sequences';
 import type { TextRun } from './textRuns';
 
+const LOWERCASE_WORD_START = /^\p{Ll}{2}/u;
 const MIN_HEADING_SCALE = 1.12;
 const SINGLE_LINE_SPACING_EM = 1.2;
 
@@ -19,7 +20,7 @@ export interface DocumentStyle {
 function measureLineSpacing(lines: Line[]): number {
   const samples = lines.flatMap((line, index): [number, number][] => {
     const previous = lines[index - 1];
-    if (!previous || !/^\p{Ll}{2}/u.test(line.text)) return [];
+    if (!previous || !LOWERCASE_WORD_START.test(line.text)) return [];
     return [[Number(((line.bottom - previous.bottom) / line.fontSize).toFixed(1)), 1]];
   });
   return Math.max(SINGLE_LINE_SPACING_EM, getWeightedMode(samples));

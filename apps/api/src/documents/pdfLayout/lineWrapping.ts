@@ -4,7 +4,8 @@ import { BULLET, LIST_NUMBER, type Line } from './lines';
 /** Word widths are estimated from character counts, so a word must fit with this much to spare. */
 const FIT_MARGIN_EM = 1;
 const MAX_FONT_SIZE_DIFFERENCE = 1;
-const LOWERCASE_START = /^\p{Ll}/u;
+export const LOWERCASE_START = /^\p{Ll}/u;
+const NON_LETTER = /\P{L}/u;
 const HYPHENATED_END = /\p{L}[-‐\u00AD]$/u;
 const ATTACHED_DASH_END = /\S[-‐–—/]$/;
 const COMPOUND_WORD = /(?<!\p{L})\p{L}+-\p{L}+/gu;
@@ -31,8 +32,8 @@ export function findCompoundWords(texts: string[]): Set<string> {
 
 function isSplitWord(text: string, nextText: string, compoundWords: Set<string>): boolean {
   if (!HYPHENATED_END.test(text) || !LOWERCASE_START.test(nextText)) return false;
-  const prefix = text.split(/\P{L}/u).at(-2) ?? '';
-  const [suffix = ''] = nextText.split(/\P{L}/u, 1);
+  const prefix = text.split(NON_LETTER).at(-2) ?? '';
+  const [suffix = ''] = nextText.split(NON_LETTER, 1);
   return !compoundWords.has(`${prefix}-${suffix}`.toLowerCase());
 }
 

@@ -16,7 +16,7 @@ const LONE_SYMBOL = /^[^\p{L}\p{N}\p{Sm}\p{Sc}#]$/u;
 export const BULLET = /^(?:[•●○◦▪■□▫‣⁃∙·►▶▸➢➤❖◆◇✓✔✗❑☐➣➔]\s*|[-–—*∗o§Ø](?:\s+|$))/u;
 export const LIST_NUMBER = /^\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)](?:\s+|$)/;
 
-export interface TextSpan extends Box {
+interface TextSpan extends Box {
   text: string;
   runs: TextRun[];
 }

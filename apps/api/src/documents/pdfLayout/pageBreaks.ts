@@ -1,5 +1,5 @@
 import type { Block, ListItemBlock, ParagraphBlock } from '../blocks';
-import { joinWrappedText } from './lineWrapping';
+import { joinWrappedText, LOWERCASE_START } from './lineWrapping';
 
 /** A shorter block without final punctuation is a label or a bullet point. */
 const MIN_INTERRUPTED_LENGTH = 40;
@@ -12,7 +12,7 @@ function isInterrupted(block: Block | undefined): block is ParagraphBlock | List
 }
 
 function isContinuation(block: Block | undefined): block is ParagraphBlock {
-  return block?.type === 'paragraph' && /^\p{Ll}/u.test(block.text);
+  return block?.type === 'paragraph' && LOWERCASE_START.test(block.text);
 }
 
 function moveSentenceEnd(

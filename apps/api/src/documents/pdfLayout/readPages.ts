@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   AnnotationMode,
   type PDFDocumentProxy,
@@ -10,6 +11,8 @@ import { readTextRuns, type TextRun } from './textRuns';
 
 /** TeX's bold fonts are named CMBX, SFBX and -Medi. */
 const BOLD_FONT_NAME = /bold|black|heavy|demi|(?:CM|CMSS|SF|EC)BX|-Medi(?!um)/i;
+/** These fonts map their bullets to letters. */
+const BULLET_FONT_NAME = /wingdings|webdings/i;
 
 export interface PageContent {
   pageNumber: number;
@@ -19,42 +22,44 @@ export interface PageContent {
   rules: Box[];
 }
 
-async function isBoldFont(page: PDFPageProxy, fontId: string): Promise<boolean> {
-  // pdf.js publishes a font a few promise callbacks after it resolves the operator list.
-  if (!page.commonObjs.has(fontId)) await new Promise(setImmediate);
-  if (!page.commonObjs.has(fontId)) return false;
+async function readFontName(page: PDFPageProxy, fontId: string): Promise<string> {
+  // pdf.js can publish a font a few promise callbacks after it resolves the operator list.
+  if (!page.commonObjs.has(fontId)) await setImmediate();
+  if (!page.commonObjs.has(fontId)) return '';
   const font = page.commonObjs.get(fontId) as { name?: string } | null;
-  return BOLD_FONT_NAME.test(font?.name ?? '');
+  return font?.name ?? '';
+}
+
+function applyFont(run: TextRun, fontName = ''): void {
+  run.isBold = BOLD_FONT_NAME.test(fontName);
+  if (run.text.length === 1 && BULLET_FONT_NAME.test(fontName)) run.text = '•';
 }
 
 function canContainTable(runs: TextRun[]): boolean {
   return buildLines(runs).some((line) => line.segments.length > 1);
 }
 
-async function readPage(
-  page: PDFPageProxy,
-  isBoldByFontId: Map<string, boolean>,
-): Promise<PageContent> {
+async function readPage(page: PDFPageProxy, fontNames: Map<string, string>): Promise<PageContent> {
   const { runs, width, height, transform } = await readTextRuns(page);
-  const newFontIds = new Set(runs.map((run) => run.fontId).filter((id) => !isBoldByFontId.has(id)));
+  const newFontIds = new Set(runs.map((run) => run.fontId).filter((id) => !fontNames.has(id)));
 
   // Font names and ruling lines need the operator list, which costs a second pass over the page.
   let rules: Box[] = [];
   if (newFontIds.size > 0 || canContainTable(runs)) {
     const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
     rules = findRulingLines(operators, transform);
-    for (const fontId of newFontIds) isBoldByFontId.set(fontId, await isBoldFont(page, fontId));
+    for (const fontId of newFontIds) fontNames.set(fontId, await readFontName(page, fontId));
   }
-  for (const run of runs) run.isBold = isBoldByFontId.get(run.fontId) ?? false;
+  for (const run of runs) applyFont(run, fontNames.get(run.fontId));
   return { pageNumber: page.pageNumber, width, height, runs, rules };
 }
 
 export async function readPages(document: PDFDocumentProxy): Promise<PageContent[]> {
-  const isBoldByFontId = new Map<string, boolean>();
+  const fontNames = new Map<string, string>();
   const pages: PageContent[] = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
     const page = await document.getPage(pageNumber);
-    pages.push(await readPage(page, isBoldByFontId));
+    pages.push(await readPage(page, fontNames));
     page.cleanup();
   }
   return pages;

@@ -12,11 +12,13 @@ const MAX_BOLD_HEADING_LENGTH = 90;
 const MAX_HEADING_LEVEL = 6;
 const SENTENCE_END = /[.!?:]["”’)]?$/;
 const UNFINISHED_PHRASE = /(?:,| (?:and|by|due|for|in|is|of|on|or|the|to))$/;
+const WORD = /\p{L}{2}/u;
+const LETTER_OR_DIGIT = /[\p{L}\d]/u;
 const CLAUSE_END = /[.,;]$/;
 
 type Paragraph = NonEmptyArray<Line>;
 
-export interface TextContext {
+interface TextContext {
   style: DocumentStyle;
   location: SourceLocation;
   /** The right edge of the column's text. */
@@ -53,7 +55,7 @@ function startsParagraph(line: Line, paragraph: Paragraph, context: TextContext)
 function getHeadingLevel(lines: Paragraph, text: string, style: DocumentStyle): number | null {
   const [{ fontSize }] = lines;
   if (text.length > MAX_HEADING_LENGTH || BULLET.test(text) || CLAUSE_END.test(text)) return null;
-  if (!/\p{L}{2}/u.test(text)) return null;
+  if (!WORD.test(text)) return null;
   const sizeRank = style.headingFontSizes.indexOf(fontSize) + 1;
   if (sizeRank > 0) return Math.min(sizeRank, MAX_HEADING_LEVEL - 1);
 
@@ -74,7 +76,7 @@ function findBoldTerms(lines: Paragraph, { compoundWords }: DocumentStyle): stri
     .filter(([span]) => span.isBold)
     .map((group) => group.map((span) => joinRuns(span.runs).text))
     .map((texts) => joinWrappedText(texts, compoundWords).replace(BULLET, ''))
-    .filter((term) => /[\p{L}\d]/u.test(term));
+    .filter((term) => LETTER_OR_DIGIT.test(term));
 }
 
 /** Returns the left edge of each level of list items, outermost first. */

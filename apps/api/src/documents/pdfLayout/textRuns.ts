@@ -19,7 +19,7 @@ export interface TextRun extends Box {
   streamIndex: number;
 }
 
-export interface PageText {
+interface PageText {
   runs: TextRun[];
   width: number;
   height: number;

@@ -68,15 +68,17 @@ export function isUnderDueLabel({ line, name }: Mention): boolean {
 export function isReleased({ before, after, isLastInSentence, line: { label } }: Mention): boolean {
   const isReleaseColumn =
     RELEASE_LABEL.test(label) && !DUE_LABEL.test(label) && !READING_LABEL.test(label);
-  const neighbors = [
-    ...(before.at(-1)?.text === ':' ? before.slice(-2) : []),
-    ...takeWhile(omitParentheses(after), isWordOrNoun),
-    ...(isLastInSentence || after.at(-1)?.text !== ':'
-      ? after.filter(isWordOrNoun).slice(0, 1)
-      : []),
-    ...after.slice(-1),
-  ];
-  return isReleaseColumn || hasOneOf(neighbors, RELEASE_WORDS);
+  const ownLabel = before.at(-1)?.text === ':' ? before.slice(-2) : [];
+  const endsWithNextLabel = !isLastInSentence && after.at(-1)?.text === ':';
+  const ownTokens = endsWithNextLabel ? after.slice(0, -2) : after;
+  const restOfPhrase = takeWhile(omitParentheses(ownTokens), isWordOrNoun);
+  const firstWord = ownTokens.find(isWordOrNoun);
+  return (
+    isReleaseColumn ||
+    [...ownLabel, ...restOfPhrase, firstWord, ownTokens.at(-1)].some((token) =>
+      isOneOf(token, RELEASE_WORDS),
+    )
+  );
 }
 
 /** True for "Essays are due at the start of class", which is about no particular day. */

@@ -74,6 +74,13 @@ test.each([
   expect(await listDeadlines([buildSchedule(...rows)])).toEqual([expected]);
 });
 
+test('reads the dates on the line after "Test dates"', async () => {
+  expect(await listDeadlines(['Test dates:', 'Sep 4\tOct 9'])).toEqual([
+    '09-04 Test 1',
+    '10-09 Test 2',
+  ]);
+});
+
 test('reads a table with one item a column', async () => {
   const table = buildSchedule('Exam 1 | Exam 2 | Final', '9/25 | 10/30 | 12/11');
 

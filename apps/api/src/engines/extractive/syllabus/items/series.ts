@@ -5,7 +5,7 @@ import {
   type Term,
 } from '../../../syllabusDates';
 import { createMemberName } from '../mentions/itemName';
-import { canBeSameItem } from '../mentions/nameMatching';
+import { canBeSameItem, isFinalExam } from '../mentions/nameMatching';
 import type { Line } from '../schedule/line';
 import {
   filterTokens,
@@ -76,8 +76,8 @@ function definesSeries({ mention }: StandingRule): boolean {
 }
 
 /**
- * Expands each "every Friday" rule over the term, without its breaks, unless the schedule already
- * lists items of that kind.
+ * Expands each "every Friday" rule up to the final exam, without the breaks, unless the schedule
+ * already lists items of that kind.
  */
 export function expandSeries(
   rules: StandingRule[],
@@ -85,7 +85,11 @@ export function expandSeries(
   lines: Line[],
   term: Term,
 ): Candidate[] {
+  const finalExamDay = listedItems.find(({ name }) => isFinalExam(name))?.date?.day;
   const breaks = findBreaks(lines);
+  if (finalExamDay !== undefined && finalExamDay > term.firstDay) {
+    breaks.push({ firstDay: finalExamDay, lastDay: term.lastDay });
+  }
   const isClassDay = (day: EpochDay): boolean =>
     !breaks.some(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
 

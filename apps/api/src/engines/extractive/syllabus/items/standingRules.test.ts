@@ -47,6 +47,10 @@ test.each([
   ],
   [['There is a quiz every Friday, starting Sep 11.'], ['09-11 Quiz', '09-18 Quiz']],
   [['There is a quiz every Friday.', 'Sep 11: Quiz 1'], ['09-11 Quiz 1']],
+  [
+    ['There is a quiz every Friday.', 'Final: Sep 10'],
+    ['09-04 Quiz', '09-10 Final'],
+  ],
   [['There is a quiz on some Fridays.'], []],
 ])('limits the series in %j', async (content, expected) => {
   expect(await listDeadlines(content, SHORT_TERM)).toEqual(expected);

@@ -11,6 +11,7 @@ test.each([
   ['Cell walls and membranes Problem Set #3 is due', 'Problem Set 3'],
   ['TERM PAPER OUTLINE DUE', 'Term Paper Outline'],
   ['HW4 due', 'HW 4'],
+  ['\uFB01nal exam', 'Final exam'],
   ['Lab 3 report due', 'Lab 3 report'],
   ['Draft of Essay 2 due', 'Draft of Essay 2'],
   ['Project Phase 2', 'Project Phase 2'],

@@ -50,7 +50,7 @@ function formatTitle(tokens: Token[], isSingular: boolean): string {
   const isInCapitals =
     tokens.length > 1 && !tokens.some((token) => LOWERCASE_LETTER.test(token.text));
   const words = tokens.map((token) => {
-    const word = formatWord(token, isSingular);
+    const word = formatWord(token, isSingular).normalize('NFKC');
     const isKnownWord = token.kind === 'noun' || isOneOf(token, MODIFIERS);
     return isInCapitals || isKnownWord ? word.replace(WORD_IN_CAPITALS, convertFromCapitals) : word;
   });

@@ -11,6 +11,7 @@ import {
 import {
   DETERMINERS,
   FUNCTION_WORDS,
+  MODAL_VERBS,
   MODIFIERS,
   NEGATIONS,
   PART_WORDS,
@@ -78,7 +79,9 @@ function countSectionTokens(tokens: Token[]): number {
 
 /** A topic can run into a name, so of a long run of words the name takes only known modifiers. */
 function countQualifiers(precedingTokens: Token[], noun: NounToken): number {
-  const qualifiers = takeLastWhile(precedingTokens, isQualifier);
+  const words = takeLastWhile(precedingTokens, isQualifier);
+  const startsWithVerb = isOneOf(precedingTokens.at(-1 - words.length), MODAL_VERBS);
+  const qualifiers = startsWithVerb ? words.slice(1) : words;
   const modifierCount = takeLastWhile(qualifiers, (token) => isOneOf(token, MODIFIERS)).length;
   if (noun.number !== null) {
     const isOnlyQualifier = qualifiers.length === 1 && !isWordOrNoun(precedingTokens.at(-2));
@@ -89,20 +92,21 @@ function countQualifiers(precedingTokens: Token[], noun: NounToken): number {
   return modifierCount > 0 || noun.noun.role === 'event' ? modifierCount : MAX_QUALIFIER_COUNT;
 }
 
+/** True for the words after the noun in "Project Phase 2" and "paper topic". */
+function isNameSuffix([word, number, otherToken]: Token[], { noun }: NounToken): boolean {
+  if (!number) return noun.type === 'assignment' && isOneOf(word, STAGE_WORDS);
+  return !otherToken && isOneOf(word, PART_WORDS) && parseNumber(number.text) !== null;
+}
+
 /** Finds the names that are built around the nouns of the vocabulary. */
 export function findNounSpans(tokens: Token[]): Span[] {
   const spans: Span[] = [];
   let previousNoun: NounToken | undefined;
   for (const [index, token] of tokens.entries()) {
     const span = spans.at(-1);
-    const isPartNumber = isOneOf(tokens[index - 1], PART_WORDS) && parseNumber(token.text) !== null;
-    if (isPartNumber && span?.end === index - 1) span.end = index + 1;
-    if (
-      span?.end === index &&
-      previousNoun?.noun.type === 'assignment' &&
-      isOneOf(token, STAGE_WORDS)
-    )
+    if (span && previousNoun && isNameSuffix(tokens.slice(span.end, index + 1), previousNoun)) {
       span.end = index + 1;
+    }
     if (token.kind !== 'noun') continue;
 
     const gap = tokens.slice(span?.end ?? 0, index);

@@ -53,6 +53,13 @@ function getPeriodTokens(entry: Entry): Token[] {
   return [...prefix, ...topic.filter((token) => token.kind === 'date')];
 }
 
+/** A month calendar can start with the last days of the previous month. */
+function listDaysNear(startDay: EpochDay, dayOfMonth: number): EpochDay[] {
+  const firstDay = startDay - DAYS_PER_WEEK;
+  const days = Array.from({ length: 2 * DAYS_PER_MONTH }, (_, index) => firstDay + index);
+  return days.filter((day) => getDayOfMonth(day) === dayOfMonth);
+}
+
 /** Follows a schedule from top to bottom, to complete entries such as "Thursday" or "Week 4". */
 export class ScheduleCursor {
   private latestPeriod: Period | null = null;
@@ -117,14 +124,12 @@ export class ScheduleCursor {
     if (dayOfMonth === null || (weekday === null && this.latestDay === null)) return null;
 
     const startDay = this.latestDay ?? this.term.firstDay - DAYS_PER_MONTH;
-    const days = Array.from(
-      { length: 2 * DAYS_PER_MONTH },
-      (_, index) => startDay - DAYS_PER_WEEK + index,
-    ).filter((day) => getDayOfMonth(day) === dayOfMonth);
+    const days = listDaysNear(startDay, dayOfMonth);
     const matchingDay = days.find((day) => getWeekday(day) === weekday);
     if (matchingDay !== undefined)
       return this.advanceTo(createDayPeriod({ day: matchingDay, flags: [] }));
 
+    // Without a matching weekday, only its position says that the number is a day.
     const day = days.find((candidate) => candidate >= startDay);
     if (day === undefined) return null;
     const followsMonthTitle =

@@ -10,6 +10,8 @@ const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split('
 /** Indexed by weekday. "R" is Thursday in class timetables. */
 const WEEKDAY_PREFIXES = [/^su/i, /^m/i, /^t(?!h)/i, /^w/i, /^(?:th|r)/i, /^f/i, /^sa/i];
 const CENTURY = 2000;
+const NUMBERS = /\d+/g;
+const RANGE_DASH = /[-–]/;
 
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])';
@@ -78,7 +80,7 @@ function parsePrintedDates(groups: DateGroups, isDayFirst: boolean): PrintedDate
     groups;
   const weekday = groups.weekday ?? groups.weekdayInParentheses ?? groups.weekdayAfter;
   const year = groups.year?.length === 2 ? CENTURY + Number(groups.year) : Number(groups.year);
-  const daysOfMonth = (days.match(/\d+/g) ?? []).map(Number);
+  const daysOfMonth = (days.match(NUMBERS) ?? []).map(Number);
   return daysOfMonth
     .filter((dayOfMonth, index) => dayOfMonth > (daysOfMonth[index - 1] ?? 0))
     .map((dayOfMonth, index) => ({
@@ -97,7 +99,7 @@ export function parseDates(groups: DateGroups, { term, isDayFirst }: DateContext
 }
 
 export function isDayRange({ days = '', nextDay = '' }: DateGroups): boolean {
-  return /[-–]/.test(days + nextDay);
+  return RANGE_DASH.test(days + nextDay);
 }
 
 /** Chooses the order in which more numeric dates exist, match their weekday and are in the term. */

@@ -1,6 +1,8 @@
 import type { ResolvedDate } from '../../../syllabusDates';
 import type { ItemNoun } from '../vocabulary/itemNouns';
 
+const LETTER = /\p{L}/u;
+
 export type TokenValue =
   | { kind: 'date'; dates: ResolvedDate[]; isRange: boolean }
   | { kind: 'time'; time: string }
@@ -55,7 +57,7 @@ export function isWordOrNoun(token: Token | undefined): boolean {
 }
 
 export function isNumeral(token: Token): boolean {
-  return token.kind === 'word' && !/\p{L}/u.test(token.text);
+  return token.kind === 'word' && !LETTER.test(token.text);
 }
 
 export function getTokensBefore(tokens: Token[], token: Token): Token[] {

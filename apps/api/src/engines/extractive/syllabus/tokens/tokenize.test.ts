@@ -20,6 +20,7 @@ test.each([
   'Sept. 14th, 2026',
   'Sep14',
   '14-Sep',
+  '14\u2011Sep',
   '14-Sep-26',
   '14th of September',
   'Mon., 9/14',

@@ -17,6 +17,7 @@ import { hasOneOf, isOneOf, takeLastWhile, type Token, type TokenValue } from '.
 
 /** Spaces, and the emphasis marks of plain text. */
 const SKIPPED_CHARACTERS = ' *_`';
+const TYPOGRAPHIC_HYPHENS = /[\u2010-\u2012\u2212]/g;
 const LETTER_OR_DIGIT = String.raw`[\p{L}\p{N}]`;
 const WORD_END = `(?!${LETTER_OR_DIGIT})`;
 const URL = String.raw`(?:https?://|www\.)\S+`;
@@ -132,10 +133,11 @@ function appendToken(tokens: Token[], token: Token): void {
 
 /** Splits `text` into dates, times, item nouns, deadline cues, other words and punctuation. */
 export function tokenize(text: string, context: DateContext): Token[] {
+  const source = text.replace(TYPOGRAPHIC_HYPHENS, '-');
   const tokens: Token[] = [];
   let offset = 0;
   while (offset < text.length) {
-    const token = readToken(text, offset, context);
+    const token = readToken(source, offset, context);
     if (token) appendToken(tokens, token);
     offset = token?.end ?? offset + 1;
   }

@@ -34,7 +34,8 @@ export const ITEM_NOUNS: ItemNoun[] = [
     role: 'event',
   },
 
-  { family: 'final', spellings: 'final', type: 'exam', role: 'event', isAmbiguous: true },
+  // Text that is pasted from a PDF has the "fi" ligature.
+  { family: 'final', spellings: 'final|\uFB01nal', type: 'exam', role: 'event', isAmbiguous: true },
   { family: 'practical', spellings: 'lab practical', type: 'exam', role: 'event' },
   { family: 'quiz', spellings: 'quiz', type: 'quiz', role: 'event' },
   { family: 'presentation', spellings: 'presentation', type: 'assignment', role: 'event' },

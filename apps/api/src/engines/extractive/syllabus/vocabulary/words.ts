@@ -18,8 +18,9 @@ export const MODIFIERS = createWordSet(
   `1st 2nd 3rd 4th 5th 6th 7th 8th 9th short long medium mini major brief term research group team
   individual student class in-class take-home takehome online oral written writing reading
   programming coding computer design capstone comprehensive cumulative unit chapter module weekly
-  hour hourly lecture laboratory middle mid-semester midsemester semester end-of-term annotated rough
-  revised full preliminary initial formal case policy position reaction map syllabus required optional mandatory regular evening`,
+  hour hourly lecture laboratory middle mid-semester midsemester semester end-of-term annotated
+  rough revised full preliminary initial formal case policy position reaction map syllabus
+  required optional mandatory regular evening`,
 );
 
 export const DETERMINERS = createWordSet('the this your their a an each every all both any our my');
@@ -33,10 +34,13 @@ export const DATE_PREPOSITIONS = createWordSet('on by before (');
 /** Prepositions that link the parts of a title, as in "outline for the term paper". */
 export const TITLE_PREPOSITIONS = createWordSet('of for on about');
 
+export const MODAL_VERBS = createWordSet('will shall must should may can cannot would');
+
 /** Words that make a line a sentence, as opposed to a schedule entry. */
 export const PROSE_WORDS = createWordSet(
-  `will shall must should may can cannot would is are was were be been has have had do does you we
-  they it there that which who when if what how why you'll we'll you’ll we’ll please`,
+  MODAL_VERBS,
+  `is are was were be been has have had do does you we they it there that which who when if what
+  how why you'll we'll you’ll we’ll please`,
 );
 
 /** Words that end a title. */
@@ -46,9 +50,10 @@ export const FUNCTION_WORDS = createWordSet(
   PROSE_WORDS,
   ...CARDINALS,
   `and or but as at by in to from with without during after before since until than into via per
-  no not also then now today tonight tomorrow these those its his her me us only other another next
-  worth count counts counting account accounts contribute contributes constitutes plus take
-  reminder note following last electronically bring complete finish write through throughout either`,
+  no not also then now today tonight tomorrow these those its his her me us only other another
+  next worth count counts counting account accounts contribute contributes constitutes plus take
+  reminder note following last electronically bring complete finish write through throughout
+  either toward towards`,
 );
 
 /** Before a noun: the item does not exist, or is not the graded one. */
@@ -67,32 +72,33 @@ export const SESSION_WORDS = createWordSet(
 export const REFERRING_PREFIXES = createWordSet(
   SESSION_WORDS,
   `study studying prepare preparing discuss discussing discussion start starting begin continue
-  working assign introduce introducing return distribute receive out over since after before until
-  covers covering cover including includes like unlike about regarding through towards from
-  except between during grade grading choose plan brainstorm drafting revising revision read see at
-  toward conflict conflicts`,
+  working assign introduce introducing return distribute receive out over since after before
+  until covers covering cover including includes like unlike about regarding through towards from
+  except between during grade grading choose plan brainstorm drafting revising revision read see
+  at toward conflict conflicts`,
 );
 
 /** After a noun or before a date: the item is handed out or back, which is not a deadline. */
 export const RELEASE_WORDS = createWordSet(
-  `out assigned distributed posted release released available open opens begin begins starts returned back graded
-  introduced announced discussed issued launched cancelled canceled updated`,
+  `out assigned distributed posted release released available open opens begin begins starts
+  returned back graded introduced announced discussed issued launched cancelled canceled updated`,
 );
 
 /** After a noun: the line refers to the item, as in "Exam 1 review". */
 export const REFERRING_SUFFIXES = createWordSet(
   SESSION_WORDS,
   `session sessions week weeks break recess grade grades score scores results policy policies
-  instructions guidelines prompt rubric study questions tips skills strategies conferences conference
-  practice make-up makeup retake material materials format accommodations workday info information`,
+  instructions guidelines prompt rubric study questions tips skills strategies conferences
+  conference practice make-up makeup retake material materials format accommodations workday info
+  information`,
 );
 
 /** Dated lines with these words concern enrollment or the calendar, not course work. */
 export const ADMINISTRATIVE_WORDS = createWordSet(
   `add drop withdraw withdrawal registration register enrollment tuition fee fees refund payment
-  accommodation accommodations absence absences holiday holidays break recess vacation thanksgiving
-  graduation census regrade incomplete conflict conflicts request requests notify inform contact
-  reschedule appeal appeals petition`,
+  accommodation accommodations absence absences holiday holidays break recess vacation
+  thanksgiving graduation census regrade incomplete conflict conflicts request requests notify
+  inform contact reschedule appeal appeals petition`,
 );
 
 /** An entry that starts with one of these words is empty or names no item. */
@@ -112,8 +118,9 @@ export const SAME_DAY_WORDS = createWordSet('today tonight');
 /** Words that name no item on their own. */
 export const GENERIC_WORDS = createWordSet(
   `date dates day days time times item items work important key tentative schedule total course
-  grade grades grading weight weighting value overall class topic topics week official original new what's what’s everything
-  points varies various ongoing location canvas blackboard moodle gradescope brightspace email`,
+  grade grades grading weight weighting value overall class topic topics week official original
+  new what's what’s everything points varies various ongoing location canvas blackboard moodle
+  gradescope brightspace email`,
 );
 
 /** A percentage in a sentence with one of these words is not a weight. */
@@ -140,7 +147,7 @@ export const SERIES_END_WORDS = createWordSet('through until ending');
 export const EXCEPTION_WORDS = createWordSet('except excluding');
 
 /** Beside a percentage: it is the weight of each item of a group. */
-export const PER_ITEM_WORDS = createWordSet('each apiece per x × @');
+export const PER_ITEM_WORDS = createWordSet('each apiece per x × @ x2 x3 x4 x5');
 
 /** Families of which a course has a few items, each of which needs a date. */
 export const SINGLE_ITEM_FAMILIES = createWordSet(
