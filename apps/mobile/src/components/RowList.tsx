@@ -30,6 +30,7 @@ export function RowList<Row extends { id: string }>({
         </ListGroupCell>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={layout.listContent}
     />

@@ -13,6 +13,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
 import { CitationChip } from '../materials/CitationChip';
 import { PromptText } from '../studySets/PromptText';
+import { getTopicHint } from '../studySets/studySets.rules';
 import type { StudyCard } from './round.rules';
 
 interface CardFaceProps {
@@ -37,11 +38,12 @@ export function CardFace({
 }: CardFaceProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const topicName = side === 'front' ? getTopicHint(card.topicName, card.back) : card.topicName;
   return (
     <>
       <View style={styles.header}>
         <View style={styles.topic}>
-          {card.topicName ? <Badge label={card.topicName} tone="primary" /> : null}
+          {topicName ? <Badge label={topicName} tone="primary" /> : null}
         </View>
         {isInteractive && (
           <>

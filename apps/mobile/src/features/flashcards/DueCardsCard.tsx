@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import { formatDuration } from '../../i18n/dateFormat';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
@@ -21,6 +22,7 @@ export function DueCardsCard(): ReactNode {
   const { today, timeZone } = useClock();
   const { cardCount, classCount } = useDueCount();
   const { data: streakDays = 0 } = useCountStreakDaysQuery({ today, timeZone });
+  const isCompactScreen = useIsCompactScreen();
   if (cardCount === 0) return null;
 
   const title = t('flashcards.due.title', { count: cardCount });
@@ -30,7 +32,7 @@ export function DueCardsCard(): ReactNode {
     }),
     t('flashcards.due.classes', { count: classCount }),
   );
-  const hasStreak = streakDays > 0;
+  const isStreakVisible = streakDays > 0 && !isCompactScreen;
   return (
     <ListGroup>
       <ListRow
@@ -39,11 +41,11 @@ export function DueCardsCard(): ReactNode {
         label={joinDetails(
           title,
           subtitle,
-          hasStreak && t('progress.streak', { count: streakDays }),
+          isStreakVisible && t('progress.streak', { count: streakDays }),
         )}
         leading={<IconTile icon={Layers} />}
         trailing={
-          hasStreak && (
+          isStreakVisible && (
             <Badge
               icon={Flame}
               tone="warning"
@@ -51,7 +53,7 @@ export function DueCardsCard(): ReactNode {
             />
           )
         }
-        hasChevron={!hasStreak}
+        hasChevron={!isStreakVisible}
         onPress={() => openFlashcards({})}
       />
     </ListGroup>

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layout';
@@ -57,36 +57,41 @@ export function FlashcardSetView({ studySet }: StudySetViewProps): ReactNode {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState
-            title={t('flashcards.list.emptyTitle')}
-            message={t('flashcards.list.emptyMessage')}
-          />
+          <View style={styles.emptyState}>
+            <EmptyState
+              title={t('flashcards.list.emptyTitle')}
+              message={t('flashcards.list.emptyMessage')}
+            />
+          </View>
         }
       />
-      <ScreenFooter>
-        {isActive && cardCount === 0 && (
-          <Button label={t('flashcards.list.addFirst')} icon={Plus} onPress={addCard} />
-        )}
-        {isActive && cardCount > 0 && (
-          <View style={layout.columns}>
-            <Button
-              label={t('flashcards.list.practiceAll')}
-              variant={hasWaitingCards ? 'secondary' : 'primary'}
-              onPress={() => openFlashcards({ studySetId, isPractice: true })}
-              style={layout.fill}
-            />
-            {hasWaitingCards && (
+      {isActive && (
+        <ScreenFooter>
+          {cardCount === 0 ? (
+            <Button label={t('flashcards.list.addFirst')} icon={Plus} onPress={addCard} />
+          ) : (
+            <View style={layout.columns}>
               <Button
-                label={t('flashcards.list.study')}
-                icon={Play}
-                onPress={() => openFlashcards({ studySetId })}
+                label={t('flashcards.list.practiceAll')}
+                variant={hasWaitingCards ? 'secondary' : 'primary'}
+                onPress={() => openFlashcards({ studySetId, isPractice: true })}
                 style={layout.fill}
               />
-            )}
-          </View>
-        )}
-      </ScreenFooter>
+              {hasWaitingCards && (
+                <Button
+                  label={t('flashcards.list.study')}
+                  icon={Play}
+                  onPress={() => openFlashcards({ studySetId })}
+                  style={layout.fill}
+                />
+              )}
+            </View>
+          )}
+        </ScreenFooter>
+      )}
       <CardEditor target={editorTarget} onClose={() => setEditorTarget(null)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ emptyState: { paddingTop: '15%' } });

@@ -38,7 +38,10 @@ export function RoundSummary({ round, undoButton }: RoundSummaryProps): ReactNod
     </>
   );
   return (
-    <ScrollScreen header={<ScreenHeader closeIcon={X}>{undoButton}</ScreenHeader>} footer={footer}>
+    <ScrollScreen
+      header={<ScreenHeader closeIcon={X}>{totalCount > 0 && undoButton}</ScreenHeader>}
+      footer={footer}
+    >
       {totalCount === 0 ? (
         <EmptyState
           title={t('flashcards.caughtUp.title')}

@@ -92,15 +92,16 @@ export function WeekMinutesCard({ weeks }: { weeks: WeekMinutes[] }): ReactNode 
         <Typography variant="title">
           {t('progress.minutes.thisWeek', { duration: formatDuration(weeks.at(-1)?.minutes ?? 0) })}
         </Typography>
-        <View accessible role="img" aria-label={descriptions.join('. ')}>
-          <WeekBars weeks={weeks} />
-        </View>
+        {weeks.some(({ minutes }) => minutes > 0) ? (
+          <View accessible role="img" aria-label={descriptions.join('. ')}>
+            <WeekBars weeks={weeks} />
+          </View>
+        ) : (
+          <Typography variant="caption" color="textSecondary">
+            {t('progress.minutes.empty')}
+          </Typography>
+        )}
       </View>
-      {weeks.every(({ minutes }) => minutes === 0) && (
-        <Typography variant="caption" color="textSecondary">
-          {t('progress.minutes.empty')}
-        </Typography>
-      )}
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { TextButton, type Action } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
-import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { Explanation } from './Explanation';
@@ -23,15 +22,13 @@ export function FeedbackPanel({ entry, nextAction, onOverride }: FeedbackPanelPr
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const areChoicesVisible = !useIsCompactScreen() && question.kind === 'mcq';
+  const answerText = `${t('quiz.correctAnswer')}: ${question.answer}`;
   const missedTitle = t(answer.response === '' ? 'quiz.skipped' : 'quiz.incorrect');
   const title = answer.isCorrect ? t('quiz.correct') : missedTitle;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(
-      `${title} ${t('quiz.correctAnswer')}: ${question.answer}`,
-    );
-  }, [question.answer, t, title]);
+    AccessibilityInfo.announceForAccessibility(`${title} ${answerText}`);
+  }, [answerText, title]);
 
   return (
     <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>
@@ -51,9 +48,9 @@ export function FeedbackPanel({ entry, nextAction, onOverride }: FeedbackPanelPr
         style={styles.scrollArea}
         contentContainerStyle={layout.tightStack}
       >
-        {!areChoicesVisible && (
+        {answer.response !== question.answer && (
           <Typography variant="bodyStrong" color="successText">
-            {`${t('quiz.correctAnswer')}: ${question.answer}`}
+            {answerText}
           </Typography>
         )}
         <Explanation question={question} />

@@ -1,10 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Badge } from '../../components/Badge';
 import { InputField } from '../../components/InputField';
 import { layout } from '../../components/layout';
@@ -40,7 +37,6 @@ export function QuestionView({
   onSubmitText,
 }: QuestionViewProps): ReactNode {
   const { t } = useTranslation();
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   // A prompt with several lines starts with its instruction.
   const clueIndex = question.prompt.indexOf('\n') + 1;
 
@@ -52,11 +48,8 @@ export function QuestionView({
 
   return (
     <KeyboardAwareScrollView
-      ref={scrollView}
       bottomOffset={FOOTER_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      // The feedback panel shortens this view, and would cover the last choices.
-      onLayout={() => isGraded && scrollView.current?.scrollToEnd()}
       contentContainerStyle={styles.content}
     >
       {badgeLabel !== null && <Badge label={badgeLabel} tone="primary" style={styles.badge} />}

@@ -6,6 +6,7 @@ import { layout } from '../../components/layout';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { useStudyTimer } from '../progress/useStudyTimer';
 import { PlayerHeader } from '../studySets/PlayerHeader';
+import { getTopicHint } from '../studySets/studySets.rules';
 import { FeedbackPanel } from './FeedbackPanel';
 import { QuestionView } from './QuestionView';
 import type { QuizQuestion } from './quiz.rules';
@@ -55,7 +56,7 @@ export function QuizPlayer({
       <QuestionView
         key={question.id}
         question={question}
-        badgeLabel={question.topicName}
+        badgeLabel={entry ? question.topicName : getTopicHint(question.topicName, question.answer)}
         response={entry?.answer.response ?? typedText}
         isGraded={entry !== undefined}
         onChoose={submitResponse}

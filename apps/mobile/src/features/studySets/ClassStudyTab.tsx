@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +20,7 @@ import type { ClassTabProps } from '../classes/classTab';
 import { openFlashcards } from '../flashcards/flashcardRoutes';
 import { useDueCount } from '../flashcards/useDueCount';
 import { useListMaterialEntriesQuery } from '../materials/materials.endpoints';
+import { AddMaterialButton } from './AddMaterialButton';
 import { buildBlankSet } from './buildBlankSet';
 import { GenerateSection } from './GenerateSection';
 import { StudySetRow } from './StudySetRow';
@@ -61,6 +60,7 @@ export function ClassStudyTab({
   }
 
   const materials = materialsQuery.data.filter(({ status }) => status !== 'failed');
+  const needsMaterial = isActive && materials.every(({ kind }) => kind === 'syllabus');
   const header = (
     <>
       {listHeader}
@@ -94,22 +94,20 @@ export function ClassStudyTab({
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
       />
-      <ScreenFooter>
-        {dueCount > 0 && (
+      {dueCount > 0 && (
+        <ScreenFooter>
           <Button
             label={t('flashcards.due.action', { count: dueCount })}
             icon={Play}
             onPress={() => openFlashcards({ classId })}
           />
-        )}
-        {dueCount === 0 && isActive && materials.length === 0 && (
-          <Button
-            label={t('studySets.addMaterial')}
-            icon={Plus}
-            onPress={() => router.navigate(`/class/${classId}/upload?kind=notes`)}
-          />
-        )}
-      </ScreenFooter>
+        </ScreenFooter>
+      )}
+      {dueCount === 0 && needsMaterial && (
+        <ScreenFooter>
+          <AddMaterialButton classId={classId} />
+        </ScreenFooter>
+      )}
       <RenameSheet
         isVisible={isNamingSet}
         title={t('studySets.blank.title')}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Typography } from '../../components/Typography';
 import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 
+const MAX_TERM_LENGTH = 18;
 const MAX_LARGE_LENGTH = 130;
 const MAX_MEDIUM_LENGTH = 320;
 
@@ -15,6 +16,13 @@ export function PromptText({
   isCentered?: boolean;
 }): ReactNode {
   const isLarge = !useIsCompactScreen() && text.length <= MAX_LARGE_LENGTH;
+  if (isLarge && isCentered && text.length <= MAX_TERM_LENGTH) {
+    return (
+      <Typography variant="display" isCentered>
+        {text}
+      </Typography>
+    );
+  }
   if (text.length > MAX_MEDIUM_LENGTH) return <Typography>{text}</Typography>;
   return (
     <Typography

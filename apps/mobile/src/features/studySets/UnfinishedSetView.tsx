@@ -9,6 +9,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenFooter } from '../../components/Screen';
 import { useIsOnline } from '../../store/SessionContext';
 import { SPACING } from '../../theme/tokens';
+import { AddMaterialButton } from './AddMaterialButton';
 import { GeneratingBar } from './GeneratingBar';
 import { StudySetCover, type StudySetViewProps } from './StudySetCover';
 import { useRetryStudySet } from './useRetryStudySet';
@@ -20,14 +21,19 @@ export function UnfinishedSetView({ studySet }: StudySetViewProps): ReactNode {
   const { id, type, status, error, classRecord } = studySet;
   const { retryGeneration, isPending } = useRetryStudySet(id);
   const hasFailed = status === 'failed';
-  const retryButton = hasFailed && classRecord.isActive && (
-    <Button
-      label={t('common.retry')}
-      icon={RotateCw}
-      isDisabled={!isOnline}
-      isLoading={isPending}
-      onPress={retryGeneration}
-    />
+  const needsMaterial = error === 'insufficient_material';
+  const footer = hasFailed && classRecord.isActive && (
+    <ScreenFooter>
+      {needsMaterial && <AddMaterialButton classId={classRecord.id} />}
+      <Button
+        label={t('common.retry')}
+        icon={RotateCw}
+        isDisabled={!isOnline}
+        isLoading={isPending}
+        variant={needsMaterial ? 'secondary' : 'primary'}
+        onPress={retryGeneration}
+      />
+    </ScreenFooter>
   );
   return (
     <>
@@ -55,7 +61,7 @@ export function UnfinishedSetView({ studySet }: StudySetViewProps): ReactNode {
           </View>
         )}
       </ScrollView>
-      <ScreenFooter>{retryButton}</ScreenFooter>
+      {footer}
     </>
   );
 }

@@ -53,7 +53,7 @@ function listSummaries(
     .orderBy(desc(studySets.createdAt));
 }
 
-export function listStudySetSummaries(
+function listStudySetSummaries(
   executor: QueryExecutor,
   { classId, ...day }: LocalDay & { classId: string },
 ): Promise<StudySetSummary[]> {

@@ -1,6 +1,7 @@
 import type { Citation, ContentSection, StudySetType } from '../../api/generatedApi';
 import type { Material } from '../../db/records';
 import { groupBy, sumBy } from '../../lib/collections';
+import { normalizeText } from '../../lib/normalizeText';
 import { isWeakTopic, sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
 
 export const MAX_TITLE_LENGTH = 120;
@@ -52,4 +53,9 @@ export function listSectionCitations({ points, keyTerms, selfChecks }: ContentSe
     ({ materialId, location }) => `${materialId}/${location?.value}`,
   );
   return [...groups.values()].flatMap((group) => group.slice(0, 1)).slice(0, MAX_SECTION_CITATIONS);
+}
+
+/** Returns the topic to show before the answer is revealed, or null if its name contains the answer. */
+export function getTopicHint(topicName: string | null, answer: string): string | null {
+  return topicName && !normalizeText(topicName).includes(normalizeText(answer)) ? topicName : null;
 }

@@ -30,9 +30,11 @@ export function ReaderView({ studySet }: StudySetViewProps): ReactNode {
         onScroll={recordActivity}
         contentContainerStyle={layout.listContent}
       />
-      <ScreenFooter>
-        {studySet.classRecord.isActive && <QuizMeButton studySet={studySet} />}
-      </ScreenFooter>
+      {studySet.classRecord.isActive && (
+        <ScreenFooter>
+          <QuizMeButton studySet={studySet} />
+        </ScreenFooter>
+      )}
     </>
   );
 }

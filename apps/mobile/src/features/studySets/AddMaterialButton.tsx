@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+
+export function AddMaterialButton({ classId }: { classId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('studySets.addMaterial')}
+      icon={Plus}
+      onPress={() => router.navigate(`/class/${classId}/upload?kind=notes`)}
+    />
+  );
+}
