@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   'marked',
   'github-slugger',
+  'eventsource-parser',
   '@jsamr',
   '@shopify/flash-list',
 ];

@@ -38,7 +38,7 @@ test('an answer becomes a flashcard', async ({ app, account }) => {
   await askQuestion(app, 'what is osmosis');
 
   await app.pressButton('Make a flashcard');
-  await app.pressButton('Add card');
+  await app.pressButton('Save');
 
   await expect
     .poll(() => account.listRecords('cards'))
@@ -69,7 +69,7 @@ test('a class search lists the matching passage', async ({ app, account }) => {
   await app.navigateTo(`/class/${account.classId}`);
 
   await app.pressButton('Search this class');
-  await app.fillField('Search Cell Biology', 'pyruv');
+  await app.getControl('searchbox', 'Search Cell Biology').fill('pyruv');
 
   await expect(app.getControl('button', /^Cellular respiration/)).toBeVisible();
   await app.checkScreen('search-results');

@@ -46,7 +46,7 @@ test('states without material', async ({ app, account }) => {
   await app.checkScreen('tutor-material-processing');
 
   await app.navigateTo(`/class/${account.classId}/search`);
-  await app.fillField('Search Cell Biology', 'quasar');
+  await app.getControl('searchbox', 'Search Cell Biology').fill('quasar');
   await expect(app.getText('No match')).toBeVisible();
   await app.checkScreen('search-no-results');
 });
