@@ -2,6 +2,7 @@ import { stopOnSignal } from '../src/server';
 import { DEV_DATABASE_URL, prepareDatabase } from './databases';
 import { readDevConfig } from './devConfig';
 import { startDevServer } from './devServer';
+import { seedAccounts } from './seed/seedAccounts';
 
 const config = readDevConfig({ ...process.env, DATABASE_URL: DEV_DATABASE_URL });
 try {
@@ -13,4 +14,5 @@ try {
 
 const server = await startDevServer(config);
 stopOnSignal(server);
+await seedAccounts(server);
 console.log(`Dev API listening on http://localhost:${server.port}`);
