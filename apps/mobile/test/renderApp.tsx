@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../src/shell/AppProviders';
 import { startDevice } from './device';
@@ -17,5 +18,12 @@ export async function renderApp(initialUrl: string, options?: Parameters<typeof 
     wrapper: ({ children }) => <AppProviders {...device}>{children}</AppProviders>,
   });
   await advanceTime();
+  return device;
+}
+
+export async function renderSignedOut(href, routes = {}) {
+  const device = await renderApp('/', { routes });
+  await act(() => device.sessionManager.signOut());
+  await act(async () => router.navigate(href));
   return device;
 }

@@ -45,7 +45,7 @@ export function WelcomeScreen(): ReactNode {
         variant="secondary"
         onPress={() => router.push({ pathname: '/password', params: form.getValues() })}
       />
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !expiredEmail && (
         <Typography variant="caption" color="textSecondary" isCentered>
           {t('auth.newHere')}
         </Typography>
@@ -61,9 +61,11 @@ export function WelcomeScreen(): ReactNode {
         <Typography variant="display" role="heading" style={styles.appName}>
           {t('common.appName')}
         </Typography>
-        <Typography color="textSecondary" isCentered style={styles.tagline}>
-          {t('auth.tagline')}
-        </Typography>
+        {!expiredEmail && !error && (
+          <Typography color="textSecondary" isCentered style={styles.tagline}>
+            {t('auth.tagline')}
+          </Typography>
+        )}
       </View>
       {Boolean(expiredEmail) && (
         <Banner

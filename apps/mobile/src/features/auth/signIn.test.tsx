@@ -1,14 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/device';
-import { advanceTime, renderApp } from '../../../test/renderApp';
-
-async function renderSignedOut(href, routes = {}) {
-  const device = await renderApp('/', { routes });
-  await act(() => device.sessionManager.signOut());
-  await act(async () => router.navigate(href));
-  return device;
-}
+import { advanceTime, renderSignedOut } from '../../../test/renderApp';
 
 async function pressButton(name) {
   await fireEvent.press(screen.getByRole('button', { name }));

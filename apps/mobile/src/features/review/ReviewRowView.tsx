@@ -10,10 +10,12 @@ import { ListRow } from '../../components/ListRow';
 import { Tappable } from '../../components/Tappable';
 import { Typography } from '../../components/Typography';
 import { joinDetails } from '../../i18n/joinDetails';
-import { useClock } from '../../store/ClockContext';
+import { getLocalDateTime } from '../../lib/time';
+import { useClock, type Clock } from '../../store/ClockContext';
 import { createThemedStyles, useColors } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
+import { END_OF_DAY } from '../items/itemDefaults';
 import { getDueAt, getFlag, type ReviewContext, type ReviewRow } from './review.rules';
 
 interface ReviewRowViewProps {
@@ -21,6 +23,12 @@ interface ReviewRowViewProps {
   context: ReviewContext;
   onCheck: (isChecked: boolean) => void;
   onEdit: () => void;
+}
+
+/** Leaves out the time of a deadline at the end of its day. */
+function formatDueAt(dueAt: string, { timeZone, formatDay, formatInstant }: Clock): string {
+  const { date, time } = getLocalDateTime(dueAt, timeZone);
+  return time === END_OF_DAY ? formatDay(date) : formatInstant(dueAt);
 }
 
 export function SourceLine({
@@ -43,7 +51,7 @@ export function SourceLine({
 
 function PreviousValues({ row, context }: Pick<ReviewRowViewProps, 'row' | 'context'>): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useClock();
+  const clock = useClock();
   if (!row.existingItem) return null;
   if (row.change === 'removed')
     return (
@@ -54,7 +62,7 @@ function PreviousValues({ row, context }: Pick<ReviewRowViewProps, 'row' | 'cont
 
   const { dueAt, weightPct } = row.existingItem;
   const previousDate = dueAt
-    ? t('review.previousDate', { date: formatInstant(dueAt) })
+    ? t('review.previousDate', { date: formatDueAt(dueAt, clock) })
     : t('review.hadNoDate');
   const previousWeight =
     weightPct === null
@@ -79,7 +87,7 @@ function RowSummary({
 }: ReviewRowViewProps & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatInstant } = useClock();
+  const clock = useClock();
   const dueAt = getDueAt(row, context);
   const isRemoved = row.change === 'removed';
   const flag = isRemoved ? null : getFlag(row, context);
@@ -93,7 +101,7 @@ function RowSummary({
       title={row.title}
       subtitle={joinDetails(
         classRecord ? getClassLabel(classRecord) : t(`items.types.${row.type}`),
-        dueAt && formatInstant(dueAt),
+        dueAt && formatDueAt(dueAt, clock),
         row.weightPct !== null && `${row.weightPct}%`,
       )}
       leadingControl={

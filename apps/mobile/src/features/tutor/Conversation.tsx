@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layout';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Typography } from '../../components/Typography';
+import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import type { ClassRecord } from '../../db/records';
 import { useAccount } from '../../store/account';
 import { useIsOnline } from '../../store/SessionContext';
@@ -45,6 +46,7 @@ export function Conversation({
   onThreadDeleted,
 }: ConversationProps): ReactNode {
   const { t } = useTranslation();
+  const isCompactScreen = useIsCompactScreen();
   const isOnline = useIsOnline();
   const openUpgradeSheet = useOpenUpgradeSheet();
   const limit = useAccount().limits.tutorMessagesPerDay;
@@ -92,7 +94,10 @@ export function Conversation({
         {classPicker}
         {remainingCount !== null && (
           <Typography variant="caption" color="textSecondary" style={styles.counter}>
-            {t('tutor.remaining', { remainingCount, limit })}
+            {t(isCompactScreen ? 'tutor.remainingShort' : 'tutor.remaining', {
+              remainingCount,
+              limit,
+            })}
           </Typography>
         )}
       </View>
@@ -149,7 +154,7 @@ export function Conversation({
 
 const styles = StyleSheet.create({
   scopeRow: { marginTop: -SPACING.sm, paddingHorizontal: SPACING.screen },
-  counter: { flexShrink: 1, textAlign: 'right' },
+  counter: { maxWidth: '60%', textAlign: 'right' },
   emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.screen },
   footer: {
     gap: SPACING.sm,

@@ -31,7 +31,7 @@ export const grades = {
     },
   },
   missingWeight: {
-    title: 'Weights add up to {{total}}, not 100%',
+    title: 'Weights add up to only {{total}}',
     message:
       'I count the missing {{missing}} as work still to come. Tap an item to fix its weight.',
   },

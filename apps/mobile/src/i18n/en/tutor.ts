@@ -4,6 +4,7 @@ export const tutor = {
   allClasses: 'All classes',
   chooseClass: 'Ask about',
   remaining: '{{remainingCount}} of {{limit}} free messages left',
+  remainingShort: '{{remainingCount}} of {{limit}} left today',
   input: 'Your question',
   placeholder: 'Ask about {{name}}',
   placeholderForAll: 'Ask about your classes',
