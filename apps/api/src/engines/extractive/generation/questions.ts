@@ -93,6 +93,7 @@ function askAboutConcept(
   neighbors: StudyItem[],
   questionIndex: number,
 ): QuestionContent | null {
+  if (!concept.isTestable) return null;
   const neighborConcepts = neighbors.filter((neighbor) => neighbor.kind === 'concept');
   const preferredFormat = FORMAT_CYCLE[questionIndex % FORMAT_CYCLE.length] ?? askToChooseTerm;
   for (const askQuestion of new Set([preferredFormat, askToChooseTerm, askToTypeTerm])) {
@@ -102,33 +103,40 @@ function askAboutConcept(
   return null;
 }
 
-function askAboutFact(
+function askToCompleteList(
+  { prompt, answers }: FactItem,
+  questionIndex: number,
+): QuestionContent | null {
+  const answer = answers[questionIndex % answers.length] ?? '';
+  const items = answers.map((item) => (item === answer ? BLANK : item));
+  return buildShortAnswer(`Complete the list. ${prompt}: ${items.join(', ')}`, answer);
+}
+
+/** The wrong choices are the answers of nearby facts of the same kind. */
+function askToChooseAnswer(
+  prompt: string,
   fact: FactItem,
+  neighbors: StudyItem[],
+): QuestionContent | null {
+  const answer = fact.answers.join('; ');
+  const distractors = neighbors
+    .flatMap((neighbor) => (neighbor.kind === fact.kind ? neighbor.answers.join('; ') : []))
+    .filter((choice) => !revealsTerm(`${prompt} ${answer}`, choice));
+  return buildMultipleChoice(prompt, answer, [...new Set(distractors)].slice(0, DISTRACTOR_COUNT));
+}
+
+function askAboutItem(
+  item: StudyItem,
   neighbors: StudyItem[],
   questionIndex: number,
 ): QuestionContent | null {
-  const { kind, prompt, answers } = fact;
-  const answer = answers[questionIndex % answers.length] ?? '';
-  if (answers.length > 1) {
-    const items = answers.map((item) => (item === answer ? BLANK : item)).join(', ');
-    return kind === 'list'
-      ? buildShortAnswer(`Complete the list. ${prompt}: ${items}`, answer)
-      : null;
-  }
-  const question = {
-    cloze: `Fill in the blank: ${prompt}`,
-    property: `Which of these matches “${prompt}”?`,
-    question: prompt,
-    list: prompt,
-  }[kind];
-  const distractors = neighbors
-    .flatMap((neighbor) =>
-      neighbor.kind === kind && neighbor.answers.length === 1 ? neighbor.answers : [],
-    )
-    .filter((choice) => !revealsTerm(`${prompt} ${answer}`, choice));
+  if (item.kind === 'concept') return askAboutConcept(item, neighbors, questionIndex);
+  if (item.kind === 'list') return askToCompleteList(item, questionIndex);
+  if (item.kind === 'property')
+    return askToChooseAnswer(`Which of these matches “${item.prompt}”?`, item, neighbors);
+  const prompt = item.kind === 'cloze' ? `Fill in the blank: ${item.prompt}` : item.prompt;
   return (
-    (kind === 'property' ? null : buildShortAnswer(question, answer)) ??
-    buildMultipleChoice(question, answer, [...new Set(distractors)].slice(0, DISTRACTOR_COUNT))
+    buildShortAnswer(prompt, item.answers.join('; ')) ?? askToChooseAnswer(prompt, item, neighbors)
   );
 }
 
@@ -148,10 +156,7 @@ export function buildQuestion(
   neighbors: StudyItem[],
   questionIndex: number,
 ): GeneratedQuestion | null {
-  const content =
-    item.kind === 'concept'
-      ? askAboutConcept(item, neighbors, questionIndex)
-      : askAboutFact(item, neighbors, questionIndex);
+  const content = askAboutItem(item, neighbors, questionIndex);
   if (!content) return null;
   return {
     ...content,

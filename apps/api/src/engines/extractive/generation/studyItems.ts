@@ -5,9 +5,9 @@ import type { Fact } from './analysis/facts';
 import type { Section } from './analysis/outline';
 
 const FACT_IMPORTANCE: Record<Fact['kind'], number> = {
-  question: 4,
-  list: 3.5,
-  property: 3,
+  question: 4.5,
+  list: 4,
+  property: 3.5,
   cloze: 1,
 };
 

@@ -42,6 +42,21 @@ test('keeps bullets that contrast two terms', async () => {
   expect(concepts).toMatchObject([{ term: 'Active volcanoes' }, { term: 'Extinct volcanoes' }]);
 });
 
+test('keeps every line of a glossary, even with everyday words, code or symbols', async () => {
+  const texts = [
+    'work: force times distance',
+    'specific heat - heat to warm 1 g by 1 K',
+    'len(): get the size of a list',
+    'IT => information technology',
+    'slope of sine = cos(x)',
+    'microbe: life form under 100 um wide',
+  ];
+
+  const concepts = await findConcepts(...texts.map((text) => buildListItem(text)));
+
+  expect(concepts.map(({ source, text }) => source.endsWith(text))).toEqual(texts.map(() => true));
+});
+
 test('makes one concept of a term and its alias', async () => {
   const text = 'A drainage basin, also called a watershed, is the land that feeds a river.';
 

@@ -1,52 +1,21 @@
-import { flatMapYielding, groupBy, rankBy } from '../../../collections';
-import { getTermKey, getWordOverlap, mentionsTerm } from '../text/words';
-import type { Definition, Evidence } from './definition';
+import { flatMapYielding, groupBy } from '../../../collections';
+import { getTermKey } from '../text/words';
+import type { Definition } from './definition';
 import { countInformativeWords, isInformative, isOpinion } from './informativeness';
 import type { Line } from './lines';
-import {
-  isBoldIntroduction,
-  isProperName,
-  isSalient,
-  measureSalience,
-  type Salience,
-} from './salience';
+import { findElaboration, rankDefinitions, scoreImportance } from './ranking';
+import { isProperName, isSalient, measureSalience, type Salience } from './salience';
 import type { MaterialStyle } from './style';
 
-const EVIDENCE_SCORES: Record<Evidence, number> = {
-  explicit: 3,
-  naming: 2,
-  description: 2,
-  subject: 0.8,
-  mention: 0,
-};
-/** How many lines away a sentence may be and still complete a definition. */
-const MAX_ELABORATION_DISTANCES: Record<Evidence, number> = {
-  explicit: 12,
-  naming: 12,
-  description: 12,
-  subject: 4,
-  mention: 0,
-};
-const ADJUSTMENTS = {
-  phrase: 1.3,
-  boldIntroduction: 0.6,
-  opinion: -1,
-  circular: -1.5,
-  speakerNote: -1.5,
-};
-const BOLD_IMPORTANCE = 1.5;
-/** A term is defined where it is introduced, so its later candidates add nothing. */
+/** Bounds the work on a term that a whole book repeats. */
 const MAX_CANDIDATE_COUNT = 100;
-/** A phrase with this many informative words needs no second sentence. */
-const COMPLETE_WORD_COUNT = 10;
-const MAX_ELABORATED_LENGTH = 380;
-const MAX_ELABORATION_OVERLAP = 0.35;
-/** A sentence is about a term that starts within this many characters. */
-const MAX_SUBJECT_OFFSET = 20;
+const MIN_CLUE_WORDS = 3;
 
 /** A key term with its best definition. */
 export interface Concept extends Definition {
   isProperName: boolean;
+  /** False if the definition is too slight to identify the term in a question. */
+  isTestable: boolean;
   /** Decides which concepts a set of limited size keeps. */
   importance: number;
 }
@@ -54,52 +23,6 @@ export interface Concept extends Definition {
 /** "Tea Act of 1773" and "Tea Act" are one concept. */
 function getConceptKey({ term }: Definition): string {
   return getTermKey(term.replace(/(?<= \w+) of \d{4}$/, ''));
-}
-
-function scoreDefinition(definition: Definition): number {
-  const { term, text, evidence, form, line } = definition;
-  const completeness =
-    evidence === 'explicit'
-      ? 1
-      : Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
-  return (
-    EVIDENCE_SCORES[evidence] +
-    completeness +
-    (form === 'phrase' ? ADJUSTMENTS.phrase : 0) +
-    (isBoldIntroduction(definition) ? ADJUSTMENTS.boldIntroduction : 0) +
-    (isOpinion(definition) ? ADJUSTMENTS.opinion : 0) +
-    (form === 'phrase' && mentionsTerm(text, term) ? ADJUSTMENTS.circular : 0) +
-    (line.isSpeakerNote ? ADJUSTMENTS.speakerNote : 0)
-  );
-}
-
-function scoreImportance(
-  { evidence }: Definition,
-  { isBold, headings, mentionLines }: Salience,
-): number {
-  const emphasis = (isBold ? BOLD_IMPORTANCE : 0) + Math.min(headings.length, 1);
-  return EVIDENCE_SCORES[evidence] + emphasis + Math.log10(1 + mentionLines.length);
-}
-
-function canElaborate(best: Definition, candidate: Definition): boolean {
-  const { term, text, evidence, source, line } = candidate;
-  const isOneSentence = text.length <= source.length && !line.row;
-  return (
-    source !== best.source &&
-    isOneSentence &&
-    Math.abs(line.index - best.line.index) <= MAX_ELABORATION_DISTANCES[evidence] &&
-    (evidence !== 'mention' || text.indexOf(term) <= MAX_SUBJECT_OFFSET) &&
-    getWordOverlap(text, best.text) <= MAX_ELABORATION_OVERLAP
-  );
-}
-
-/** A short or indirect definition is completed by the best nearby sentence about its term. */
-function findElaboration(best: Definition, candidates: Definition[]): string | undefined {
-  if (best.form === 'phrase' && countInformativeWords(best) >= COMPLETE_WORD_COUNT)
-    return undefined;
-  const additions = candidates.filter((candidate) => canElaborate(best, candidate));
-  const texts = [best.elaboration, ...rankBy(additions, scoreDefinition).map(({ text }) => text)];
-  return texts.find((text) => text && best.text.length + text.length <= MAX_ELABORATED_LENGTH);
 }
 
 /** "(ER)" or "(singular: cilium)" */
@@ -120,12 +43,13 @@ function selectBestDefinitions(
   );
   const salient = informative.filter((candidate) => isSalient(candidate, salience, style));
   return [...groupBy(salient, ({ context }) => context).values()]
-    .flatMap((group) => rankBy(group, scoreDefinition).slice(0, 1))
+    .flatMap((group) => rankDefinitions(group).slice(0, 1))
     .map((best) => ({
       ...best,
       alias: best.alias ?? candidates.find(hasShortForm)?.alias,
       elaboration: findElaboration(best, style.isSpoken ? salient : informative),
       isProperName: isProperName(best, salience),
+      isTestable: style.isGlossary || countInformativeWords(best) >= MIN_CLUE_WORDS,
       importance: scoreImportance(best, salience),
     }));
 }

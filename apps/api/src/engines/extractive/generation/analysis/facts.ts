@@ -7,6 +7,8 @@ import type { Finding, Line } from './lines';
 import { parseLabel } from './terms';
 
 const MAX_ANSWER_LENGTH = 400;
+const MAX_ANSWER_COUNT = 3;
+const MIN_QUESTION_WORDS = 2;
 const MAX_LIST_ITEM_COUNT = 8;
 const MAX_LIST_ITEM_WORDS = 8;
 const QUESTION_MARKER = /^(?:q|question) ?\d*[:.)] ?/i;
@@ -34,19 +36,22 @@ function readMarkedQuestion(line: Line, nextLine: Line | undefined): FactContent
   return prompt && answer ? { kind: 'question', prompt, answers: [answer] } : null;
 }
 
-/** A question with its answer after it, or in one nested bullet. */
+function isDirectAnswer(text: string): boolean {
+  const isOneSentence = !/[.?] /.test(text);
+  return isOneSentence && isSelfContained(text.replace(/^because /i, ''));
+}
+
+/** A question with its answer after it, or in nested bullets. */
 function readOpenQuestion({ text, type, children }: Line): FactContent | null {
   const { question, answer: inlineAnswer } = OPEN_QUESTION.exec(text)?.groups ?? {};
   if (!question || type === 'table' || PERSONAL_WORD.test(question)) return null;
-  if (getContentStems(question).length < 2) return null;
   const bullets = children.filter((child) => child.type === 'listItem').map((child) => child.text);
   const answers = inlineAnswer ? [inlineAnswer] : bullets;
-  const isProse = /[.?] /.test(inlineAnswer ?? '');
-  return !isProse &&
-    answers.length <= 3 &&
-    answers.every((answer) => isSelfContained(answer.replace(/^because /i, '')))
-    ? { kind: 'question', prompt: question, answers }
-    : null;
+  const isUsable =
+    getContentStems(question).length >= MIN_QUESTION_WORDS &&
+    answers.length <= MAX_ANSWER_COUNT &&
+    answers.every(isDirectAnswer);
+  return isUsable ? { kind: 'question', prompt: question, answers } : null;
 }
 
 /** "Types of rock", with the items after a colon or in bullets. */
@@ -66,7 +71,7 @@ function readList({ text, children }: Line): FactContent | null {
 }
 
 /** "Side effects: ..." under "Beta blockers". */
-function readProperty({ text, parent }: Line): FactContent | null {
+export function readProperty({ text, parent }: Line): FactContent | null {
   const parts = splitLabel(text);
   if (!parts || !PROPERTY_LABELS.has(getTermKey(parts.label)) || !isAssertion(parts.text))
     return null;

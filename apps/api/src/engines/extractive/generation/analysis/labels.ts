@@ -2,7 +2,7 @@ import { LIST_NOUNS } from '../text/vocabulary';
 
 /** A separator inside parentheses does not count. */
 const LABELLED_TEXT =
-  /^(?<label>(?:[^():=]|\([^()]{1,40}\)){1,70}?)(?: ?::? | ?= ?| ?(?:-+>|→|—) ?| ?[-–]{1,2} )(?<text>.+)$/;
+  /^(?<label>(?:[^():=]|\([^()]{0,40}\)){1,70}?)(?: ?::? | ?(?:[=-]+>|→|—) ?| ?= ?| ?[-–]{1,2} )(?<text>.+)$/;
 const LIST_LABEL =
   /^(?:the )?(?:[\w-]+ ){0,2}?(?<noun>\w+s|criteria) (?:of|for|in|that) [^.?!:]{3,50}:?$/i;
 

@@ -1,12 +1,12 @@
-import { isAssertion } from '../text/filters';
+import { isAssertion, isBoilerplate } from '../text/filters';
 import { removeAsides, splitSentences } from '../text/sentences';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
-import { PROPERTY_LABELS } from '../text/vocabulary';
-import { countWords, getTermKey } from '../text/words';
+import { countWords } from '../text/words';
 import type { Definition } from './definition';
+import { readProperty } from './facts';
 import { isListLabel } from './labels';
 import { LAYOUT_RULES, readDescription, REMARK_OPENING, type LabelledText } from './layoutRules';
-import { findHeading, type Line } from './lines';
+import { findHeading, isProse, type Line } from './lines';
 import type { MaterialStyle } from './style';
 import { isNounTerm, parseLabel } from './terms';
 
@@ -14,6 +14,11 @@ const MAX_DEFINITION_LENGTH = 300;
 const MIN_PLAIN_WORD_COUNT = 3;
 const MIN_PLAIN_WORD_SHARE = 0.7;
 const PLAIN_WORD = /(?<!\S)\(?(?:[A-Za-z][A-Za-z'’/-]+|[aA-Z])(?![^\s,.;?)])/g;
+/** "Trial 2", or a plural followed by what must be its verb: "Deep roots slow erosion". */
+const NUMBERED_OR_CLAUSAL = /^\w+ \d$|^\S+ \S+s (?!of)/;
+/** A question can define a criterion: "Validity: does the test measure what it claims to?" */
+const CRITERION_QUESTION = /^(?:is|are|can|does|do) (.*?) ?\?$/i;
+/** Several entries that share one line. */
 const FURTHER_LABELS = /; [^;]+: .*; [^;]+: |\p{Ll} = \p{Ll}+ |…|\t|^\w: /u;
 const ADJECTIVE = compilePattern('^ ADJ $');
 /** For technical adjectives that the tagger does not know. */
@@ -32,27 +37,45 @@ function isPlainWording(text: string): boolean {
   return (text.match(PLAIN_WORD)?.length ?? 0) >= minWordCount;
 }
 
-/** Outside a glossary, a colon or a dash also introduces subtitles, remarks and examples. */
-function readsAsDefinition(term: string, text: string, line: Line): boolean {
-  const isNumbered = /^\w+ \d$/.test(term);
-  const isTerm =
-    line.boldTerms.includes(term) ||
-    (isNounTerm(term) && !isNumbered && !/^\S+ \S+s (?!of)/.test(term));
-  if (!isTerm || (line.type !== 'heading' && REMARK_OPENING.test(text))) return false;
-  const isFormula = /^\p{Lu}\p{Ll}{4}/u.test(term) && line.text.startsWith(`${term} = `);
-  if (isFormula && /[\d/*+<>×]/.test(text)) return true;
-  const isSubtitle = /\p{Ll}/u.test(term) && !/(?:^| )\p{Ll}{4}/u.test(text);
+/** "Density = mass / volume" */
+function isFormula(term: string, text: string, line: Line): boolean {
   return (
-    isPlainWording(text) && !isSubtitle && (line.type === 'table' || !FURTHER_LABELS.test(text))
+    /^\p{Lu}\p{Ll}{4}/u.test(term) && line.text.startsWith(`${term} = `) && /[\d/*+<>×]/.test(text)
   );
 }
 
-/** An adjective such as "Chemical" means little without its heading, "Weathering". */
-function findContext(term: string, line: Line): string | undefined {
+function isSubtitle(term: string, text: string): boolean {
+  // After an acronym, title case spells it out.
+  return /\p{Ll}/u.test(term) && !/(?:^| )\p{Ll}{4}/u.test(text);
+}
+
+/** Outside a glossary, a colon or a dash also introduces subtitles, remarks and examples. */
+function readsAsDefinition(term: string, text: string, line: Line): boolean {
+  const isTerm =
+    line.boldTerms.includes(term) || (isNounTerm(term) && !NUMBERED_OR_CLAUSAL.test(term));
+  if (!isTerm || /^["“]/.test(line.text) || !isAssertion(text.replace(CRITERION_QUESTION, '$1')))
+    return false;
+  if (line.type !== 'heading' && REMARK_OPENING.test(text)) return false;
+  if (isFormula(term, text, line)) return true;
+  return (
+    isPlainWording(text) &&
+    !isSubtitle(term, text) &&
+    (line.type === 'table' || !FURTHER_LABELS.test(text))
+  );
+}
+
+/**
+ * An adjective such as "Chemical" means little without its heading, "Weathering". Nor does a label
+ * in a list of factors that interrupts a textbook's prose.
+ */
+function findContext(term: string, line: Line, { isGlossary }: MaterialStyle): string | undefined {
+  const heading = findHeading(line);
+  const subject = parseLabel(heading?.text ?? '')?.term;
+  if (!subject || subject === term || line.boldTerms.length > 0) return undefined;
   const isAdjective = ADJECTIVE_FORM.test(term) || matchesPattern(term.toLowerCase(), ADJECTIVE);
-  if (line.boldTerms.length > 0 || !isAdjective) return undefined;
-  const subject = parseLabel(findHeading(line)?.text ?? '')?.term;
-  return subject && subject !== term && isNounTerm(subject) ? subject : undefined;
+  const isFactor =
+    !isGlossary && line.type === 'listItem' && heading?.children.slice(0, 1).some(isProse);
+  return (isAdjective && isNounTerm(subject)) || isFactor ? subject : undefined;
 }
 
 function shortenText(text: string): string {
@@ -68,17 +91,15 @@ export function findLayoutDefinition(labelLine: Line, style: MaterialStyle): Def
   if (!labelledText) return null;
   const { label, evidence, line } = labelledText;
   const name = parseLabel(label);
-  if (!name || isListLabel(label) || PROPERTY_LABELS.has(getTermKey(label))) return null;
+  if (!name || isListLabel(label) || readProperty(labelLine)) return null;
 
-  // A question can define a criterion: "Validity: does the test measure what it claims to?"
   const text = shortenText(labelledText.text);
-  if (text === '' || !isAssertion(text.replace(/^(?:is|are|can|does|do) (.*?) ?\?$/i, '$1')))
-    return null;
+  if (text === '' || isBoilerplate(text)) return null;
   if (!style.isGlossary && !readsAsDefinition(name.term, text, labelLine)) return null;
 
   const elaboration =
     evidence === 'explicit' && line.type !== 'heading' ? readDescription(line) : undefined;
-  const context = findContext(name.term, labelLine);
+  const context = findContext(name.term, labelLine, style);
   return {
     ...name,
     context,

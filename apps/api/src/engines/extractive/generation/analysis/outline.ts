@@ -4,7 +4,7 @@ import { countWords, getTermKey } from '../text/words';
 import type { Concept } from './concepts';
 import { getTextLength, type Finding, type Line } from './lines';
 import { indexMentions } from './mentions';
-import { isNounTerm, isPlausibleTerm } from './terms';
+import { isNounTerm, isPlausibleTerm, isVagueTerm } from './terms';
 
 /** Up to this many sections are topics as they are. A longer material may have more. */
 const BASE_TOPIC_COUNT = 8;
@@ -97,7 +97,9 @@ async function groupSlides(
 ): Promise<Section[]> {
   const subjects = slides
     .map((slide) => slide.name)
-    .filter((name) => name !== title && isPlausibleTerm(name) && isNounTerm(name));
+    .filter(
+      (name) => name !== title && isPlausibleTerm(name) && !isVagueTerm(name) && isNounTerm(name),
+    );
   const names = await inferNames(
     slides.map((slide) => slide.lines),
     subjects,

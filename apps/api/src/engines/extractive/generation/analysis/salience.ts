@@ -1,10 +1,10 @@
 import { flatMapYielding, groupBy, removeDuplicates } from '../../../collections';
-import { getStems, getTermKey } from '../text/words';
+import { getStems, getTermKey, mentionsTerm } from '../text/words';
 import type { Definition, Evidence } from './definition';
-import type { Line } from './lines';
+import { isProse, type Line } from './lines';
 import { indexMentions, type Mention, type MentionIndex } from './mentions';
 import type { MaterialStyle } from './style';
-import { isGeneralReference, namesEventOrTheory } from './terms';
+import { isGeneralReference, isVagueTerm, namesEventOrTheory } from './terms';
 
 /** Where key terms are bold, or much is said in passing, a plain term must recur this often. */
 const MIN_RECURRING_MENTION_COUNT = 3;
@@ -138,12 +138,23 @@ const SIGNALS_BY_EVIDENCE: Record<Evidence, Signal[]> = {
   ],
 };
 
+/** A glossary line, an explicit wording, or "A solution is a ...". */
+const isDeliberateDefinition: Signal = ({ term, source, evidence, line }, _salience, style) =>
+  (evidence === 'explicit' && (style.isGlossary || isProse(line))) ||
+  (evidence === 'description' &&
+    (line.row ? style.isGlossary : mentionsTerm(source, `a ${term} is a`)));
+
+const VAGUE_TERM_SIGNALS = [isBold, isInHeading, isDeliberateDefinition];
+
 export function isSalient(
   definition: Definition,
   salience: Salience,
   style: MaterialStyle,
 ): boolean {
-  return SIGNALS_BY_EVIDENCE[definition.evidence].some((hasSignal) =>
-    hasSignal(definition, salience, style),
+  const hasSignal = (signals: Signal[]): boolean =>
+    signals.some((isPresent) => isPresent(definition, salience, style));
+  return (
+    hasSignal(SIGNALS_BY_EVIDENCE[definition.evidence]) &&
+    (!isVagueTerm(definition.term) || hasSignal(VAGUE_TERM_SIGNALS))
   );
 }

@@ -1,10 +1,8 @@
 import { isAssertion, isSelfContained } from '../text/filters';
 import { findMatches, tagText } from '../text/tokenPattern';
-import { DISCOURSE_NOUNS, GENERIC_NOUNS } from '../text/vocabulary';
-import { getTermKey } from '../text/words';
 import type { Definition } from './definition';
 import { readDescription } from './layoutRules';
-import { isProse, type Line } from './lines';
+import type { Line } from './lines';
 import { SENTENCE_RULES, type SentenceRule } from './sentenceRules';
 import { isPlausibleTerm } from './terms';
 
@@ -30,7 +28,10 @@ function readStatement(
   { earlierTexts, text }: SentenceContext,
   rule: SentenceRule,
 ): Meaning | null {
-  const texts = [...earlierTexts, text];
+  // An example that names its own term needs no lead-in.
+  const lastText =
+    rule.evidence === 'naming' ? text.replace(/^For (?:example|instance), /, '') : text;
+  const texts = [...earlierTexts, lastText];
   const openingTexts = rule.definedIn === 'previousSentence' ? earlierTexts : texts;
   const startIndex = openingTexts.findLastIndex(isSelfContained);
   const statementTexts = texts.slice(startIndex);
@@ -70,6 +71,14 @@ function readNextSentence({
   return readPhrase(match?.groups?.phrase);
 }
 
+/** "Fixed costs are those that ..." gives "costs that ...". */
+function resolveThose(phrase: string, term: string): string {
+  const headNoun = / (\S+)$/.exec(term)?.[1];
+  return headNoun && /^those (?:that|in which) /.test(phrase)
+    ? headNoun + phrase.slice('those'.length)
+    : phrase;
+}
+
 function readMeaning(
   context: SentenceContext,
   rule: SentenceRule,
@@ -77,11 +86,7 @@ function readMeaning(
 ): Meaning | null {
   if (rule.definedIn === 'nextSentence') return readNextSentence(context);
   if (context.text.endsWith('?')) return null;
-  // "Fixed costs are those that ..." gives "costs that ...".
-  if (phrase)
-    return readPhrase(
-      phrase.replace(/^those(?= that | in which )/, / (\S+)$/.exec(term)?.[1] ?? '$&'),
-    );
+  if (phrase) return readPhrase(resolveThose(phrase, term));
   const statement = readStatement(context, rule);
   return statement?.text.includes(term) ? statement : readPredicate(term, predicate);
 }
@@ -99,20 +104,12 @@ function findContinuation(
   const isSubject = text.replace(/^(?:an?|the) /i, '').startsWith(term);
   if (!nextText) return isSubject && line.type !== 'paragraph' ? readDescription(line) : undefined;
   const isAntecedent = isSubject || text.endsWith(`${term}.`) || line.boldTerms.includes(term);
-  return isAntecedent && CONTINUATION.test(nextText) && isAssertion(nextText)
+  return isAntecedent &&
+    CONTINUATION.test(nextText) &&
+    !/\byou\b/.test(nextText) &&
+    isAssertion(nextText)
     ? nextText
     : undefined;
-}
-
-/** Even a generic noun is a term if a textbook sets it in bold, or in "A process is ...". */
-function isTerm(term: string, { text }: SentenceContext, line: Line): boolean {
-  if (!GENERIC_NOUNS.has(getTermKey(term))) return isPlausibleTerm(term);
-  const isBoldInProse =
-    isProse(line) && line.boldTerms.includes(term) && !text.startsWith(`${term}:`);
-  return (
-    isBoldInProse ||
-    (/^an? \w+ is an? /i.test(text) && !DISCOURSE_NOUNS.has(term) && text.includes(` ${term} is`))
-  );
 }
 
 function findDefinitionsInSentence(
@@ -125,7 +122,7 @@ function findDefinitionsInSentence(
   for (const rule of SENTENCE_RULES) {
     for (const groups of findMatches(taggedText, rule.pattern)) {
       const { term = '', alias } = groups;
-      const meaning = isTerm(term, context, line) && readMeaning(context, rule, groups);
+      const meaning = isPlausibleTerm(term) && readMeaning(context, rule, groups);
       if (!meaning) continue;
       const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
       definitions.push({

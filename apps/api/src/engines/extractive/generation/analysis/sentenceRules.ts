@@ -57,7 +57,7 @@ const APPOSITIVE = `(
   )
 )`;
 /** The fallback definition, for a sentence that cannot stand alone. */
-const PREDICATE = `((COMMA|OPEN) (which (?! ${BE}) | (?= GERUND)) (?<predicate> ANY{4,70}?) ${CLAUSE_END})`;
+const PREDICATE = `((COMMA|OPEN) (which (?! ${BE}|PRON|DET) | (?= GERUND)) (?<predicate> ANY{4,70}?) ${CLAUSE_END})`;
 const THEORY = `((ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} (law|principle|theorem|rule|theory|hypothesis))`;
 const TOOL = '((?! ADJ) ANY (function|method|command|keyword|operator))';
 const DESCRIBING_VERB = `(

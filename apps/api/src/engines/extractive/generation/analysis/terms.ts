@@ -2,22 +2,26 @@ import { isBoilerplate } from '../text/filters';
 import { TERM } from '../text/phrases';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
 import {
+  ANNOTATION_LABELS,
   DISCOURSE_NOUNS,
   EVENT_NOUNS,
   FUNCTION_WORDS,
-  GENERIC_NOUNS,
   INSTRUCTION_VERBS,
-  NON_TERM_MODIFIERS,
+  PROPERTY_LABELS,
+  SELECTING_WORDS,
   THEORY_NOUNS,
+  VAGUE_MODIFIERS,
+  VAGUE_NOUNS,
 } from '../text/vocabulary';
 import { countWords, getFirstWord, getHeadStem, getTermKey } from '../text/words';
 
 const MAX_TERM_WORDS = 6;
-const TERM_SPELLING = /^[\p{L}\p{N}](?:[\p{L}\p{M}\p{N} '’./&–-]|(?<! )[+#]){1,59}$/u;
+const TERM_SPELLING = /^[\p{L}\p{N}](?:[\p{L}\p{M}\p{N} '’./&–-]|(?<! )[+#]){1,59}(?:\(\))?$/u;
+const ACRONYM = /^\p{Lu}{2,5}$/u;
 /** "Step 2", "Case B" or "March 3": a position in the material or in the calendar. */
 const POSITION_LABEL =
   /\b(?:step|case|example|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area) (?:\d+|[a-z])$|^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$|^[a-z]\d$|^\d+\/\d+$/i;
-const LABEL_WITH_ALIAS = /^(?<name>.+?) ?\((?<alias>[^()]{1,30})\)$/;
+const LABEL_WITH_ALIAS = /^(?<name>.+?) \((?<alias>[^()]{1,30})\)$/;
 const LABEL_DECORATION =
   /^(?:what(?: is| are|['’]s) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]*$/gi;
 const CLAUSE = compilePattern(
@@ -25,11 +29,14 @@ const CLAUSE = compilePattern(
 );
 const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|vs) ${TERM})? | ANY) $`);
 
-function isGeneric(term: string): boolean {
+/** True for "work" and "major scale", which are terms only where the material marks them so. */
+export function isVagueTerm(term: string): boolean {
+  const isName = /^\p{Lu}\S* \p{Lu}/u.test(term) && /^(?:New|Great|Big|Little) /.test(term);
+  const key = getTermKey(term);
   return (
-    GENERIC_NOUNS.has(getTermKey(term.replace(/^(?:basic|fundamental|general|simple) /i, ''))) ||
-    FUNCTION_WORDS.has(term.toLowerCase()) ||
-    DISCOURSE_NOUNS.has(getHeadStem(term))
+    VAGUE_NOUNS.has(key) ||
+    PROPERTY_LABELS.has(key) ||
+    (VAGUE_MODIFIERS.has(getFirstWord(term)) && !isName)
   );
 }
 
@@ -44,12 +51,13 @@ export function isGeneralReference(term: string, sentence: string): boolean {
 
 /** True if `term` could name a concept: "sunk cost", but not "main reason" or "other costs". */
 export function isPlausibleTerm(term: string): boolean {
-  const isProperName = /^(?:New|Great|Big|Little) \p{Lu}/u.test(term);
   return (
     TERM_SPELLING.test(term) &&
     countWords(term) <= MAX_TERM_WORDS &&
-    (isProperName || !NON_TERM_MODIFIERS.has(getFirstWord(term))) &&
-    !isGeneric(term) &&
+    (ACRONYM.test(term) || !FUNCTION_WORDS.has(term.toLowerCase())) &&
+    !SELECTING_WORDS.has(getFirstWord(term)) &&
+    !ANNOTATION_LABELS.has(getTermKey(term)) &&
+    !DISCOURSE_NOUNS.has(getHeadStem(term)) &&
     !POSITION_LABEL.test(term) &&
     !isBoilerplate(term)
   );
@@ -74,6 +82,7 @@ export function parseLabel(label: string): { term: string; alias?: string } | nu
   const { name = label, alias } = LABEL_WITH_ALIAS.exec(label)?.groups ?? {};
   const term = name.replace(LABEL_DECORATION, '');
   if (!isPlausibleTerm(term) || isBoilerplate(`${label}:`)) return null;
+  if (ACRONYM.test(term)) return { term, alias };
   const isInstruction = countWords(term) > 2 && INSTRUCTION_VERBS.has(getFirstWord(term));
   return isInstruction || matchesPattern(term.toLowerCase(), CLAUSE) ? null : { term, alias };
 }

@@ -1,4 +1,5 @@
 import { capitalize } from '../../../titles';
+import { BARE_CONNECTIVES, COMMA_CONNECTIVES, HEDGES, INTERJECTIONS } from './expressions';
 import { countWords } from './words';
 
 const MAX_SENTENCE_LENGTH = 600;
@@ -10,28 +11,22 @@ const SPOKEN_BOUNDARY =
   / (?=(?:okay|alright|all right|and then|and so|so|now|well|but|next|for example) )/;
 
 const FIGURE = String.raw`(?:Figure|Fig\.|Table|Exhibit|Chapter|Section|Equation)s? \d+(?:\.\d+)?[a-z]?`;
-const REMOVED_PHRASES = [
-  // "(see Figure 2)", "(credit: ...)", "(Lee & Park, 2009)" and "[12]"
-  new RegExp(
-    String.raw` ?\([^()]*(?:${FIGURE}|credit|see |\p{L}\.?, (?:19|20)\d\d)[^()]*\)| ?\[\d+\]`,
-    'gu',
-  ),
-  // ", as Figure 2 shows," and "As shown in Table 1, "
-  new RegExp(
-    String.raw`(?:, (?:as|like|such as|\w+ed|shown)|^(?:As|In|From))\b[^,]{0,30}${FIGURE}[^,]{0,15},`,
-    'gu',
-  ),
-  new RegExp(
-    String.raw`,? (?:like|(?:as )?(?:shown|seen|illustrated) in|as in) ${FIGURE}(?=[,.])`,
-    'gu',
-  ),
-  /,? \b(?:um+|uh+)\b,?|, (?:you know|I mean|like|of course|by the way|you recall|remember|then|however|therefore|in contrast|on the other hand|in turn|if you like),/g,
-  /(?<=\b(?:is|are|was|means|['’]s)) (?:basically|essentially|just|really|actually|simply|kind of|sort of)\b(?! as)/g,
-  /(?<=\w) (?:thus|therefore)(?= \w+ed )|(?<=law|theorem|rule) that(?= says that)/g,
-];
-const LEADING_CONNECTIVES =
-  /^(?:(?:and|but|so|now(?! that)|then|therefore|thus|yet|ok(?:ay)?|alright|all right|um+|uh+|basically|well(?= an? | the )|(?:remember|recall|note|notice|keep in mind|it is (?:also )?(?:believed|thought|known|important to \w+)) that),? |(?:additionally|again|also|alternatively|anyway|as a result|by contrast|by the way|collectively|consequently|conversely|finally|first|first of all|further|furthermore|hence|however|in addition|in contrast|in effect|in fact|interestingly|in general|in other words|in short|in summary|indeed|instead|lastly|likewise|meanwhile|moreover|nevertheless|next|nonetheless|of course|on the other hand|rather|remember|second|similarly|simply put|specifically|still|that is|therefore|third|together|ultimately|well|yeah|yes), )+/i;
-
+const ASIDE_PATTERNS = [
+  // "(Figure 2)", "(Lee & Park, 2009)"
+  String.raw` ?\([^()]*(?:${FIGURE}|\p{L}\.?, (?:19|20)\d\d)[^()]*\)`,
+  // "(see below)", "(credit: ...)", "[12]"
+  String.raw` ?\((?:see |credit:)[^()]*\)|(?<=[ .,])\[\d+\]`,
+  // ", as Figure 2 shows," and "As shown in Table 1,"
+  String.raw`(?:, (?:as|like|such as|\w+ed|shown)|^(?:As|In|From))\b[^,]{0,30}${FIGURE}[^,]{0,15},`,
+  // "... as shown in Figure 2."
+  String.raw`,? (?:like|(?:as )?(?:shown|seen|illustrated) in|as in) ${FIGURE}(?=[,.])`,
+  // After a number, "um" is a unit.
+  String.raw`(?<!\d),? (?:um+|uh+)\b,?`,
+  String.raw`, ${INTERJECTIONS}(?:,|(?=\.))`,
+  String.raw`(?<=\b(?:is|are|was|means)|['’]s) ${HEDGES}(?= (?:an?|the|how|when|what) )`,
+  String.raw` (?:thus|therefore)(?= \w+ed )|(?<=law|theorem|rule) that(?= says that)`,
+].map((source) => new RegExp(source, 'gu'));
+const LEADING_CONNECTIVES = new RegExp(`^(?:${BARE_CONNECTIVES},? |${COMMA_CONNECTIVES}, )+`, 'i');
 /** "a lever, a lever is ..." */
 const STUTTER = /\b((?:an?|the) \w+),? \1(?= is )/i;
 
@@ -43,7 +38,7 @@ export interface Sentence {
 }
 
 export function removeAsides(text: string): string {
-  return REMOVED_PHRASES.reduce((result, phrase) => result.replace(phrase, ''), text).trim();
+  return ASIDE_PATTERNS.reduce((result, pattern) => result.replace(pattern, ''), text).trim();
 }
 
 function cleanSentence(source: string): string {

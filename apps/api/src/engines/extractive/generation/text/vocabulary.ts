@@ -4,40 +4,48 @@ function createWordSet(words: string): Set<string> {
 
 export const FUNCTION_WORDS = createWordSet(`
   a about after all also an and any are as at be because been before being between both but by can
-  could did do does each for from had has have how however i if in into is it its just may might
-  more most much must no not of on one only or other our out over s should so some such t than that
+  could did do does each for from goes had has have how however i if in into is it its just may might
+  more most much must no not of on one only or other our out over s says should so some such t than that
   the their them then there these they this those through to up very was we were what when where
   whether which while who why will with would you your
 `);
 
-/** Nouns, in the singular, that name no concept unless another word qualifies them. */
-export const GENERIC_NOUNS = createWordSet(`
-  activity advice amount answer approach area aside aspect assumption author background case category
-  caution challenge change choice class code comment concept conclusion consequence context corollary data
-  date day default demo description detail difference effect eg ex example exception exercise
-  explanation fact factor feature figure focus form formula general goal group hint idea ie image
-  instance issue item key kind lesson level list location lot meaning method motivation name nb
-  note number object objective observation option order outcome overview part people person picture
-  place plan point problem process ps purpose q question quote reason recap reminder result review
-  role rule scenario section situation solution source stage step story strategy stuff subject
-  summary system table takeaway task term thing time tip title today todo topic total trick type
-  unit update value version warning way word work year
+/** Labels, in the singular, that annotate the material and never name a concept. */
+export const ANNOTATION_LABELS = createWordSet(`
+  advice aside author caution code comment con conclusion corollary date demo description detail eg
+  ex exception exercise explanation figure hint ie name nb objective overview pro ps q quote recap
+  reminder review source summary title todo topic trick update warning
 `);
 
 /** A phrase that ends in one of these is about the discussion, whatever qualifies it. */
 export const DISCOURSE_NOUNS = createWordSet(`
-  answer aspect definition example fact goal idea issue lesson news note purpose question reason result step
-  stuff takeaway thing tip today way
+  answer definition example fact goal idea issue lesson news note purpose question reason result
+  step stuff takeaway thing tip today way
 `);
 
-/** Words that select, count or judge the noun after them, and so are no part of a term. */
-export const NON_TERM_MODIFIERS = createWordSet(`
-  above actual additional all another any bad best better big biggest both certain different each
-  correct crucial discuss easiest easy either famous very given higher huge larger lower recent smaller entire every few final following former further good great important
-  interesting key last latter little main major many more most much my new next nice no obvious one
-  only other our overall own particular possible previous remaining resulting same several similar
-  so-called some specific such their this these those that typical usual various whole worst your
-  his her its two three four five six seven eight nine ten
+/** Nouns that are terms in some field ("work", "solution"), but far more often are not. */
+export const VAGUE_NOUNS = createWordSet(`
+  activity amount approach area aspect assumption background case category challenge change choice
+  class concept consequence context data day default difference effect factor feature focus form
+  formula general group image instance item key kind level list location lot meaning method
+  motivation number object observation option order outcome part people person picture place plan
+  point problem process role rule scenario section situation solution stage story strategy subject
+  system table task term time total type unit value version word work year
+`);
+
+/** Words that select or count the noun after them, and so are no part of a term. */
+export const SELECTING_WORDS = createWordSet(`
+  above all another any both each either every few following former her his important its latter
+  many more most much my next no only other our own previous same several so-called some such that
+  their these this those using various very your one two three four five six seven eight nine ten
+`);
+
+/** Adjectives that open a few terms ("specific heat"), but far more often only judge a noun. */
+export const VAGUE_MODIFIERS = createWordSet(`
+  actual additional bad basic best better big biggest certain correct crucial different easiest easy
+  entire famous final further given good great higher huge interesting key larger last little lower
+  main major new nice obvious overall particular possible recent remaining resulting similar smaller
+  specific typical usual whole worst
 `);
 
 /** "X is an important problem" is an opinion, and "X is an example of Y" defines neither. */
