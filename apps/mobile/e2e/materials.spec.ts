@@ -1,12 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { buildPdfFile, pickFiles } from './support/materials';
 
+/** Each page's text has its own position, so that it is not removed as a running header. */
 function buildChapter(pageCount: number) {
   const pages = Array.from({ length: pageCount }, (_, index) => [
+    ...Array(4 + (index % 10)).fill(''),
     `Section ${index + 1} describes how a membrane controls what enters the cell.`,
-    index % 30 === 29
-      ? `Aquaporins speed up osmosis in tissue ${index + 1}.`
-      : 'Lipids form two layers.',
+    index % 30 === 29 ? `Aquaporins speed up osmosis in tissue ${index + 1}.` : '',
   ]);
   return buildPdfFile('Membranes.pdf', ...pages);
 }

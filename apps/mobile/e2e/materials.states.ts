@@ -99,6 +99,18 @@ test('material statuses', async ({ app, account }) => {
   await app.pressButton(/^Respiration slides/);
   await expect(app.getText('Saved on this phone')).toBeVisible();
   await app.checkScreen('material-offline');
+
+  await app.restart();
+  await expect(app.getText('In the works')).toBeVisible();
+  await app.checkScreen('home-pending-jobs');
+
+  await app.page.route('**/materials', (route) =>
+    route.fulfill({ status: 403, json: { error: { code: 'storage_limit_reached' } } }),
+  );
+  await app.setOnline(true);
+  await app.navigateTo(`/class/${account.classId}?tab=materials`);
+  await expect(app.getText('Your storage is full')).toBeVisible();
+  await app.checkScreen('materials-retry');
 });
 
 test('reader', async ({ app, account }) => {

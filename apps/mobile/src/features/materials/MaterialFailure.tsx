@@ -13,7 +13,7 @@ import type { MaterialEntry } from './materials.endpoints';
 import type { FailedStatus } from './materialStatus.rules';
 import { PlayerBar } from './reader/PlayerBar';
 import { usePlayback } from './reader/usePlayback';
-import { useMaterialActions } from './useMaterialActions';
+import { useRetryMaterial } from './useRetryMaterial';
 
 interface MaterialFailureProps {
   entry: MaterialEntry;
@@ -22,22 +22,21 @@ interface MaterialFailureProps {
 
 export function MaterialFailure({ entry, status }: MaterialFailureProps): ReactNode {
   const { t } = useTranslation();
-  const { retryMaterial, deleteMaterial } = useMaterialActions(entry);
+  const retryMaterial = useRetryMaterial(entry);
   const { data: content } = useGetPassagesQuery(
     { id: entry.id },
     { skip: entry.source === 'upload' },
   );
   const playback = usePlayback(entry, content?.parts);
 
-  async function replaceMaterial(): Promise<void> {
-    if (await deleteMaterial()) router.replace(`/class/${entry.classId}/upload?kind=${entry.kind}`);
+  function replaceMaterial(): void {
+    router.replace(`/class/${entry.classId}/upload?kind=${entry.kind}&replacedId=${entry.id}`);
   }
 
   function renderAction(): ReactNode {
     if (!entry.classRecord.isActive) return <ReadOnlyBanner />;
     if (status.canRetry)
       return <Button icon={RotateCw} label={t('common.retry')} onPress={retryMaterial} />;
-    // A recording has no other copy, so only the menu's confirmed action deletes it.
     if (entry.kind === 'recording') return null;
     return (
       <Button icon={FileUp} label={t('materials.progress.replace')} onPress={replaceMaterial} />

@@ -14,13 +14,14 @@ import { ListRow } from '../../components/ListRow';
 import { RenameSheet } from '../../components/RenameSheet';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
+import { Typography } from '../../components/Typography';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import { goBack } from '../../lib/navigation';
 import { MAX_FILE_NAME_LENGTH } from '../uploads/drafts.rules';
+import { deleteMaterial } from './deleteMaterial';
 import type { MaterialEntry } from './materials.endpoints';
 import { isReviewable } from './materialStatus.rules';
 import { OriginalFileRow } from './OriginalFileRow';
-import { useMaterialActions } from './useMaterialActions';
 
 interface MaterialHeaderProps {
   entry: MaterialEntry;
@@ -35,7 +36,6 @@ export function MaterialHeader({ entry, parts = [], children }: MaterialHeaderPr
   const { t } = useTranslation();
   const askConfirmation = useAskConfirmation();
   const writeRecords = useWriteRecords();
-  const { deleteMaterial } = useMaterialActions(entry);
   const [sheet, setSheet] = useState<'menu' | 'rename' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
@@ -54,12 +54,18 @@ export function MaterialHeader({ entry, parts = [], children }: MaterialHeaderPr
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await deleteMaterial())) goBack();
+    if (isConfirmed && (await writeRecords((writer) => deleteMaterial(writer, entry.id)))) goBack();
   }
 
+  // File names are too long for the header's own title style.
+  const title = (
+    <Typography variant="button" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      {entry.fileName}
+    </Typography>
+  );
   return (
     <>
-      <ScreenHeader title={entry.fileName}>
+      <ScreenHeader center={title}>
         {children}
         <IconButton
           icon={Ellipsis}

@@ -19,8 +19,8 @@ import { SPACING } from '../../theme/tokens';
 import { getMaterialIcon } from './materialIcons';
 import type { MaterialEntry } from './materials.endpoints';
 import { describeStage, needsReview } from './materialStatus.rules';
-import { useMaterialActions } from './useMaterialActions';
 import { useMaterialStatus } from './useMaterialStatus';
+import { useRetryMaterial } from './useRetryMaterial';
 
 interface MaterialRowProps {
   entry: MaterialEntry;
@@ -30,14 +30,14 @@ interface MaterialRowProps {
 
 function RetryChip({ entry }: MaterialRowProps): ReactNode {
   const { t } = useTranslation();
-  const { retryMaterial } = useMaterialActions(entry);
+  const retryMaterial = useRetryMaterial(entry);
   return (
     <Chip
       tone="danger"
       icon={RotateCw}
       label={t('common.retry')}
       onPress={retryMaterial}
-      style={styles.retry}
+      style={styles.chip}
     />
   );
 }
@@ -65,8 +65,21 @@ export const MaterialRow = memo(function MaterialRow({
     return joinDetails(duration ?? t(`materials.kinds.${entry.kind}`), date);
   }
 
+  function renderControl(): ReactNode {
+    if (canRetry) return <RetryChip entry={entry} />;
+    if (!needsReview(entry)) return null;
+    return (
+      <Chip
+        tone="primary"
+        label={t('materials.review')}
+        onPress={() => router.navigate(`/material/${id}/review`)}
+        style={styles.chip}
+      />
+    );
+  }
+
   function renderIndicator(): ReactNode {
-    if (needsReview(entry)) return <Badge tone="primary" label={t('materials.review')} />;
+    if (needsReview(entry)) return null;
     if (status.state === 'ready') return <Badge tone="success" label={t('materials.ready')} />;
     if (status.state === 'failed' || status.progress !== null) return null;
     if (status.stage === 'offline') return <CloudOff size={20} color={colors.textSecondary} />;
@@ -80,16 +93,14 @@ export const MaterialRow = memo(function MaterialRow({
   return (
     <ListRow
       title={entry.fileName}
-      label={joinDetails(entry.fileName, subtitle, needsReview(entry) && t('materials.review'))}
+      label={joinDetails(entry.fileName, subtitle)}
       leading={
         <IconTile {...getMaterialIcon(entry)} color={showsClass ? classRecord.color : undefined} />
       }
       trailing={renderIndicator()}
-      trailingControl={canRetry && <RetryChip entry={entry} />}
+      trailingControl={renderControl()}
       hasChevron={isFailed && !canRetry}
-      onPress={() =>
-        router.navigate(needsReview(entry) ? `/material/${id}/review` : `/material/${id}`)
-      }
+      onPress={() => router.navigate(`/material/${id}`)}
     >
       <Typography variant="caption" color={isFailed ? 'dangerText' : 'textSecondary'}>
         {subtitle}
@@ -104,6 +115,6 @@ export const MaterialRow = memo(function MaterialRow({
 });
 
 const styles = StyleSheet.create({
-  retry: { minHeight: 28, paddingHorizontal: 11 },
+  chip: { minHeight: 28, paddingHorizontal: 11 },
   progress: { marginTop: SPACING.xs },
 });

@@ -44,15 +44,18 @@ function listClassEntries(executor: QueryExecutor, classId: string): Promise<Mat
   return listEntries(executor, eq(classes.id, classId));
 }
 
-/** The active classes' materials that are not ready, and their syllabi that wait for review. */
+/**
+ * The active classes' materials that are not ready, and their syllabi that wait for review. A
+ * recording on a server without transcription is left out, because the student cannot fix that.
+ */
 function listPendingEntries(executor: QueryExecutor): Promise<MaterialEntry[]> {
   const isActive = eq(classes.isActive, true);
-  const needsReview = and(gt(materials.deadlineCount, 0), isNull(materials.reviewedAt));
-  return listEntries(
-    executor,
-    isActive,
-    and(isActive, or(ne(materials.status, 'ready'), needsReview)),
+  const isUnfinished = and(
+    ne(materials.status, 'ready'),
+    or(isNull(materials.error), ne(materials.error, 'transcription_unavailable')),
   );
+  const needsReview = and(gt(materials.deadlineCount, 0), isNull(materials.reviewedAt));
+  return listEntries(executor, isActive, and(isActive, or(isUnfinished, needsReview)));
 }
 
 async function findEntry(executor: QueryExecutor, id: string): Promise<MaterialEntry | null> {

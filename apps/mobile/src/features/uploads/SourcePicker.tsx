@@ -18,29 +18,58 @@ import { RADIUS, SPACING, type Tone } from '../../theme/tokens';
 
 export type MaterialSource = 'files' | 'camera' | 'library' | 'note' | 'recorder';
 
-const SECONDARY_SOURCES: { source: MaterialSource; icon: LucideIcon; tone: Tone }[] = [
-  { source: 'camera', icon: Camera, tone: 'warning' },
-  { source: 'library', icon: Images, tone: 'primary' },
-  { source: 'note', icon: ClipboardPaste, tone: 'success' },
-  { source: 'recorder', icon: Mic, tone: 'danger' },
-];
+const SOURCE_ICONS: Record<MaterialSource, { icon: LucideIcon; tone: Tone }> = {
+  files: { icon: FileUp, tone: 'primary' },
+  camera: { icon: Camera, tone: 'warning' },
+  library: { icon: Images, tone: 'primary' },
+  note: { icon: ClipboardPaste, tone: 'success' },
+  recorder: { icon: Mic, tone: 'danger' },
+};
 
 interface SourcePickerProps {
-  canRecord: boolean;
-  /** Enlarges "Choose files" while it is the screen's main action. */
-  isProminent: boolean;
   onSelect: (source: MaterialSource) => void;
 }
 
-export function SourcePicker({ canRecord, isProminent, onSelect }: SourcePickerProps): ReactNode {
+function SourceRow({
+  sources,
+  onSelect,
+}: SourcePickerProps & { sources: MaterialSource[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {sources.map((source) => (
+        <Tappable
+          key={source}
+          label={t(`uploads.sources.${source}`)}
+          onPress={() => onSelect(source)}
+          style={styles.tile}
+        >
+          <IconTile {...SOURCE_ICONS[source]} />
+          <Typography variant="label" isCentered>
+            {t(`uploads.sources.${source}`)}
+          </Typography>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+export function CompactSourcePicker({ onSelect }: SourcePickerProps): ReactNode {
+  return <SourceRow sources={['files', 'camera', 'library', 'note']} onSelect={onSelect} />;
+}
+
+export function SourcePicker({
+  canRecord,
+  onSelect,
+}: SourcePickerProps & { canRecord: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const maxMegabytes = useAccount().limits.maxFileBytes / 1024 ** 2;
-  const isLarge = !useIsCompactScreen() && isProminent;
-  const sources = SECONDARY_SOURCES.filter(({ source }) => canRecord || source !== 'recorder');
+  const isLarge = !useIsCompactScreen();
   return (
-    <View style={layout.stack}>
+    <View style={styles.picker}>
       <Tappable
         label={t('uploads.sources.files')}
         onPress={() => onSelect('files')}
@@ -62,21 +91,14 @@ export function SourcePicker({ canRecord, isProminent, onSelect }: SourcePickerP
           </Typography>
         </View>
       </Tappable>
-      <View style={styles.grid}>
-        {sources.map(({ source, icon, tone }) => (
-          <Tappable
-            key={source}
-            label={t(`uploads.sources.${source}`)}
-            onPress={() => onSelect(source)}
-            style={[styles.tile, canRecord && styles.halfTile]}
-          >
-            <IconTile icon={icon} tone={tone} />
-            <Typography variant="label" isCentered>
-              {t(`uploads.sources.${source}`)}
-            </Typography>
-          </Tappable>
-        ))}
-      </View>
+      {canRecord ? (
+        <>
+          <SourceRow sources={['camera', 'library']} onSelect={onSelect} />
+          <SourceRow sources={['note', 'recorder']} onSelect={onSelect} />
+        </>
+      ) : (
+        <SourceRow sources={['camera', 'library', 'note']} onSelect={onSelect} />
+      )}
     </View>
   );
 }
@@ -96,18 +118,17 @@ const useStyles = createThemedStyles((colors) => ({
   largeFilesTile: { flexDirection: 'column', padding: SPACING.xxl, paddingVertical: 44 },
   filesIcon: { padding: 10, borderRadius: 13, backgroundColor: colors.primary },
   largeFilesIcon: { padding: 18, borderRadius: 22 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  picker: { gap: 10 },
+  row: { flexDirection: 'row', gap: 10 },
   tile: {
-    flexBasis: '25%',
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.lg,
+    paddingHorizontal: 5,
+    paddingVertical: 14,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  halfTile: { flexBasis: '40%' },
 }));

@@ -17,12 +17,14 @@ import { Skeleton } from '../../components/Skeleton';
 import { useShowToast } from '../../components/ToastProvider';
 import { Typography } from '../../components/Typography';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useWriteRecords } from '../../components/useWriteRecords';
 import type { ClassRecord } from '../../db/records';
 import { useSession } from '../../store/SessionContext';
 import { useGetClassQuery } from '../classes/classes.endpoints';
+import { deleteMaterial } from '../materials/deleteMaterial';
 import { DraftCard } from './DraftCard';
 import { listNewUploads } from './drafts.rules';
-import { SourcePicker, type MaterialSource } from './SourcePicker';
+import { CompactSourcePicker, SourcePicker, type MaterialSource } from './SourcePicker';
 import { enqueueUploads } from './uploadStore';
 import { useDrafts } from './useDrafts';
 
@@ -31,12 +33,15 @@ const DRAFT_SKELETON_HEIGHTS = [120];
 interface UploadFormProps {
   classRecord: ClassRecord;
   isSyllabus: boolean;
+  /** A failed material, which is deleted once its replacement is queued. */
+  replacedId?: string;
 }
 
-function UploadForm({ classRecord, isSyllabus }: UploadFormProps): ReactNode {
+function UploadForm({ classRecord, isSyllabus, replacedId }: UploadFormProps): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const showToast = useShowToast();
+  const writeRecords = useWriteRecords();
   const form = useDrafts(isSyllabus ? 'syllabus' : undefined);
   const hasDrafts = form.drafts.length > 0;
   const allowLeaving = useDiscardGuard(hasDrafts);
@@ -53,6 +58,7 @@ function UploadForm({ classRecord, isSyllabus }: UploadFormProps): ReactNode {
     } catch {
       return showToast({ message: t('common.saveFailed') });
     }
+    if (replacedId) await writeRecords((writer) => deleteMaterial(writer, replacedId));
     allowLeaving();
     if (isSingleSyllabus) router.replace(`/material/${newUploads[0]?.id}?isNew=true`);
     else router.dismissTo(`/class/${classRecord.id}?tab=materials`);
@@ -109,24 +115,30 @@ function UploadForm({ classRecord, isSyllabus }: UploadFormProps): ReactNode {
           action={{ label: t('common.openSettings'), onPress: session.services.openSystemSettings }}
         />
       )}
-      <View>
-        {hasDrafts && <SectionHeader title={t('uploads.addMore')} />}
-        <SourcePicker
-          canRecord={!isSyllabus && !hasDrafts}
-          isProminent={!hasDrafts}
-          onSelect={selectSource}
-        />
-      </View>
+      {hasDrafts ? (
+        <View>
+          <SectionHeader title={t('uploads.addMore')} />
+          <CompactSourcePicker onSelect={selectSource} />
+        </View>
+      ) : (
+        <SourcePicker canRecord={!isSyllabus} onSelect={selectSource} />
+      )}
     </ScrollScreen>
   );
 }
 
 export function UploadScreen(): ReactNode {
-  const { classId, kind } = useLocalSearchParams<{ classId: string; kind?: string }>();
+  const { classId, kind, replacedId } = useLocalSearchParams<{
+    classId: string;
+    kind?: string;
+    replacedId?: string;
+  }>();
   const query = useGetClassQuery(classId);
   if (!query.data) return <QueryFallbackScreen query={query} />;
   if (!query.data.isActive) return <Redirect href={`/class/${classId}?tab=materials`} />;
-  return <UploadForm classRecord={query.data} isSyllabus={kind === 'syllabus'} />;
+  return (
+    <UploadForm classRecord={query.data} isSyllabus={kind === 'syllabus'} replacedId={replacedId} />
+  );
 }
 
 const styles = StyleSheet.create({ classBadge: { alignSelf: 'flex-start' } });

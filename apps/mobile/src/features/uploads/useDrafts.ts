@@ -90,7 +90,7 @@ export function useDrafts(kind: MaterialKind | undefined): DraftsForm {
       const options = { maxFileBytes, kind, photosName: getDefaultName('photos') };
       const result = addPickedFiles(getValues('drafts'), files, options);
       setDrafts(result.drafts);
-      setRejectedFiles(result.rejectedFiles);
+      if (files.length > 0) setRejectedFiles(result.rejectedFiles);
     } catch {
       showToast({ message: t('uploads.pickFailed') });
     }

@@ -1,9 +1,9 @@
 export const uploads = {
   title: 'Add material',
   syllabusTitle: 'Add your syllabus',
-  intro: 'Notes, slides, readings or a lecture: I’ll turn them into cards, quizzes and answers.',
+  intro: 'I’ll turn it into flashcards, quizzes and answers.',
   syllabusIntro: 'I’ll find the deadlines in it. You check them before they go on your calendar.',
-  formats: 'PDF, PowerPoint, Word, text, images or audio, up to {{maxMegabytes}} MB each',
+  formats: 'PDF, PowerPoint, Word, text or images, up to {{maxMegabytes}} MB',
   sources: {
     files: 'Choose files',
     camera: 'Take photo',

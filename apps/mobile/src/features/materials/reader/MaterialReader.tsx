@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../components/layout';
@@ -10,6 +12,7 @@ import { Screen, ScreenFooter } from '../../../components/Screen';
 import { useIsOnline } from '../../../store/SessionContext';
 import { MaterialHeader } from '../MaterialHeader';
 import type { MaterialEntry } from '../materials.endpoints';
+import { needsReview } from '../materialStatus.rules';
 import { PlayerBar } from './PlayerBar';
 import { buildReaderDocument } from './readerRows.rules';
 import { RowList } from './RowList';
@@ -67,6 +70,18 @@ export function MaterialReader({ entry, passageId, snippet }: MaterialReaderProp
     );
   }
 
+  function renderFooter(): ReactNode {
+    if (search.query !== null) return search.query !== '' && <MatchNavigator search={search} />;
+    if (playback) return <PlayerBar playback={playback} />;
+    if (passageId || !needsReview(entry)) return null;
+    return (
+      <Button
+        label={t('materials.menu.review')}
+        onPress={() => router.navigate(`/material/${entry.id}/review`)}
+      />
+    );
+  }
+
   const header = (
     <MaterialHeader entry={entry} parts={content?.parts}>
       {content && (
@@ -77,13 +92,7 @@ export function MaterialReader({ entry, passageId, snippet }: MaterialReaderProp
   return (
     <Screen header={search.query === null ? header : <SearchHeader search={search} />}>
       {renderBody()}
-      <ScreenFooter>
-        {search.query ? (
-          <MatchNavigator search={search} />
-        ) : (
-          playback && <PlayerBar playback={playback} />
-        )}
-      </ScreenFooter>
+      <ScreenFooter>{renderFooter()}</ScreenFooter>
     </Screen>
   );
 }

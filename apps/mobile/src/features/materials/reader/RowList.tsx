@@ -1,6 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { layout } from '../../../components/layout';
 import { findRowAtTime, type ReaderRow, type TextRange } from './readerRows.rules';
 import { ReaderRowView } from './ReaderRowView';
@@ -35,6 +37,7 @@ async function scrollToRange(
 
 export function RowList({ rows, marks, target, playback }: RowListProps): ReactNode {
   const listRef = useRef<FlashListRef<ReaderRow>>(null);
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [scrollMutex] = useState(() => new Mutex());
 
@@ -65,6 +68,8 @@ export function RowList({ rows, marks, target, playback }: RowListProps): ReactN
           onPlay={(startSec) => playback?.playFrom(startSec)}
         />
       )}
+      // Lets a match in the last lines scroll above the keyboard.
+      ListFooterComponent={<View style={{ height: keyboardHeight }} />}
       onLoad={() => setIsListLoaded(true)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.listContent}

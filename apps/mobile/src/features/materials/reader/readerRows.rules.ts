@@ -8,12 +8,22 @@ export interface TextRange {
 
 export type TextBlock = Exclude<Block, { type: 'table' }>;
 
+export interface TableColumn {
+  index: number;
+  /** Null in a table without a header. */
+  label: string | null;
+  /** The lengths of the column's longest word and longest cell. */
+  wordLength: number;
+  textLength: number;
+}
+
 export interface TableLine {
   type: 'tableLine';
   location: SourceLocation | null;
   cells: string[];
-  /** The width of each of the table's columns, in characters. */
-  columnWidths: number[];
+  /** The table's columns, without the empty ones. */
+  columns: TableColumn[];
+  isHeader: boolean;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -32,27 +42,45 @@ export interface ReaderDocument {
   text: string;
 }
 
-const MAX_COLUMN_WIDTH = 16;
-/** The number of lines over which a column's longest cell is expected to wrap. */
-const CELL_LINE_COUNT = 2;
+/** A longer word, such as a URL, breaks across lines. */
+const MAX_WORD_LENGTH = 14;
+/** Blocks do not mark a header, so a first line of short cells without numbers counts as one. */
+const HEADER_CELL = /^\D{0,40}$/;
 
-function measureCell(cell: string): number {
-  const wordLength = cell.split(/\s/).reduce((longest, word) => Math.max(longest, word.length), 0);
-  return Math.min(MAX_COLUMN_WIDTH, Math.max(wordLength, cell.length / CELL_LINE_COUNT));
+function getMaxLength(texts: string[]): number {
+  return texts.reduce((maxLength, text) => Math.max(maxLength, text.length), 0);
+}
+
+function measureColumn(
+  rows: string[][],
+  index: number,
+): Pick<TableColumn, 'wordLength' | 'textLength'> {
+  const cells = rows.map((row) => row[index] ?? '');
+  const words = cells.flatMap((cell) => cell.split(/[\s-]/));
+  return {
+    wordLength: Math.min(MAX_WORD_LENGTH, getMaxLength(words)),
+    textLength: getMaxLength(cells),
+  };
 }
 
 /** Splits a table into its lines, so that a long one is virtualized too. */
 function splitBlock(block: Block): ReaderRow['content'][] {
   if (block.type !== 'table') return [block];
-  const columnWidths = block.rows.reduce<number[]>(
-    (widths, cells) => cells.map((cell, index) => Math.max(widths[index] ?? 0, measureCell(cell))),
-    [],
-  );
+  const [firstCells = []] = block.rows;
+  const hasHeader = block.rows.length > 1 && firstCells.every((cell) => HEADER_CELL.test(cell));
+  const columns = firstCells
+    .map((cell, index) => ({
+      index,
+      label: hasHeader ? cell : null,
+      ...measureColumn(block.rows, index),
+    }))
+    .filter((column) => column.textLength > 0);
   return block.rows.map((cells, index) => ({
     type: 'tableLine',
     location: block.location,
     cells,
-    columnWidths,
+    columns,
+    isHeader: hasHeader && index === 0,
     isFirst: index === 0,
     isLast: index === block.rows.length - 1,
   }));
