@@ -4,7 +4,7 @@ import { normalizeText } from './textMatching';
 /** The number of opening passages that `getMaterialTitle` reads. */
 export const TITLE_PASSAGE_COUNT = 2;
 const MAX_TITLE_LENGTH = 80;
-const COURSE_CODE = /^[A-Z]{2,4} ?\d{3,4}/;
+export const COURSE_CODE = /^[A-Z]{2,4} ?\d{3,4}/;
 const FILE_EXTENSION = /\.(?:pdf|docx|pptx|txt|md|jpe?g|png|aac|m4a|mp3|wav)$/i;
 const COPY_SUFFIX = /(?: \(\d+\)| copy)+$/i;
 const UNIT_NUMBER =

@@ -66,6 +66,8 @@ test('makes one concept of a term and its alias', async () => {
 });
 
 test.each([
+  ['a course code', [buildParagraph('GEOL 101 - rivers and lakes')]],
+  ['a note to self', [buildListItem('unsure about this - ask Ana')]],
   ['an opinion', [buildParagraph('Erosion is an important problem for farmers.')]],
   [
     'a person in an example',

@@ -54,11 +54,13 @@ function selectBestDefinitions(
     }));
 }
 
+function listAliasKeys({ term, alias }: Concept): string[] {
+  return alias && getTermKey(alias) !== getTermKey(term) ? [getTermKey(alias)] : [];
+}
+
 /** Keeps one card where a sentence gave two: for a term and its alias, or for two of its nouns. */
 function removeRedundantConcepts(sentenceConcepts: Concept[]): Concept[] {
-  const aliasKeys = sentenceConcepts.flatMap(({ term, alias }) =>
-    alias && getTermKey(alias) !== getTermKey(term) ? getTermKey(alias) : [],
-  );
+  const aliasKeys = sentenceConcepts.flatMap(listAliasKeys);
   const concepts = sentenceConcepts.filter(({ term }) => !aliasKeys.includes(getTermKey(term)));
   return concepts.filter(
     ({ evidence, text, importance }) =>
@@ -78,8 +80,14 @@ export async function selectConcepts(
   const concepts = await flatMapYielding([...definitionsByKey], ([key, candidates]) =>
     selectBestDefinitions(candidates.slice(0, MAX_CANDIDATE_COUNT), getSalience(key), style),
   );
+  // A term that another card gives as a synonym needs a real definition to get a card of its own.
+  const aliasKeys = new Set(concepts.flatMap(listAliasKeys));
+  const distinctConcepts = concepts.filter(
+    ({ term, evidence }) =>
+      !['subject', 'mention'].includes(evidence) || !aliasKeys.has(getTermKey(term)),
+  );
   return flatMapYielding(
-    [...groupBy(concepts, ({ source }) => source).values()],
+    [...groupBy(distinctConcepts, ({ source }) => source).values()],
     removeRedundantConcepts,
   );
 }

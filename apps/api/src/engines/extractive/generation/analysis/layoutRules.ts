@@ -1,5 +1,5 @@
 import { isSelfContained } from '../text/filters';
-import { FINITE_VERB, MODIFIED_NOUN } from '../text/phrases';
+import { ARTICLE, BE, FINITE_VERB, MODIFIED_NOUN, TERM } from '../text/phrases';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
 import { DEFINITION_LABELS } from '../text/vocabulary';
 import { countWords, getHeadStem, getStems, getTermKey, mentionsTerm } from '../text/words';
@@ -24,6 +24,7 @@ const REST_OF_SENTENCE = compilePattern(
   `^ (ADV? (${FINITE_VERB}|PAST) | CCONJ|ADP|SCONJ|PRON|COMMA|OPEN|SYM|vs | ANY{0,5} AUX)`,
 );
 const CLAIM = compilePattern('^ (?! ANY* (what|how|why|which)) ANY+ AUX');
+const OWN_DEFINITION = compilePattern(`^ ${ARTICLE}? ${TERM} ${BE} (${MODIFIED_NOUN} | ANY that)`);
 const COMMAND = compilePattern('^ VERB');
 const DEFINING_OPENING = compilePattern(`^ (${MODIFIED_NOUN} | when | how | whether)`);
 
@@ -118,7 +119,8 @@ const readNestedBullets: LayoutRule = (labelLine) => {
 function definesTitle(line: Line, title: string): boolean {
   if (namesEventOrTheory(title))
     return !isProse(line) && countWords(line.text) >= MIN_SLIDE_SENTENCE_WORDS;
-  if (!isDescription(line) || !isNounTerm(title)) return false;
+  if (!isDescription(line) || !isNounTerm(title) || matchesPattern(line.text, OWN_DEFINITION))
+    return false;
   const text = line.text.toLowerCase();
   const isSlideSentence = line.type === 'listItem' && countWords(text) >= MIN_SLIDE_SENTENCE_WORDS;
   return (

@@ -93,15 +93,17 @@ const isGeneralTerm: Signal = (
   salience,
   { isSpoken, isBrief, isGlossary, hasBoldKeyTerms },
 ) => {
-  const { term, source, line } = definition;
+  const { term, alias = '', source, line } = definition;
   const { mentionLines } = salience;
   const isSelective = ((isSpoken || hasBoldKeyTerms) && !isBrief) || line.isSpeakerNote;
+  if (isSelective && mentionLines.length < MIN_RECURRING_MENTION_COUNT) return false;
+  const isFirstName =
+    !isGlossary && /^\p{Lu}\p{Ll}+(?<!s)$/u.test(term) && isProperName(definition, salience);
+  if (isFirstName || source.includes(`${term} or ${alias}`)) return false;
+
   const isAside = /^(?:[,:—–]| \()/.test(source.slice(source.lastIndexOf(term) + term.length));
-  return (
-    mentionLines.length >= (isSelective ? MIN_RECURRING_MENTION_COUNT : 1) &&
-    (isGlossary || !/^\p{Lu}\p{Ll}+(?<!s)$/u.test(term) || !isProperName(definition, salience)) &&
-    (isAside && !term.includes(' ') ? mentionLines[0] === line : isGeneralReference(term, source))
-  );
+  if (!isAside || term.includes(' ')) return isGeneralReference(term, source);
+  return mentionLines[0] === line && (isBrief || mentionLines.length > 1);
 };
 
 /** "... zoning laws, which limit ...", at the first of several mentions. */

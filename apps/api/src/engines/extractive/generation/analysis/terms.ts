@@ -1,3 +1,4 @@
+import { COURSE_CODE } from '../../../titles';
 import { isBoilerplate } from '../text/filters';
 import { TERM } from '../text/phrases';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
@@ -25,7 +26,7 @@ const LABEL_WITH_ALIAS = /^(?<name>.+?) \((?<alias>[^()]{1,30})\)$/;
 const LABEL_DECORATION =
   /^(?:what(?: is| are|['’]s) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]*$/gi;
 const CLAUSE = compilePattern(
-  '(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | ADP $ | (VERB|PAST) DET',
+  '(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | (ADP|DET) $ | (VERB|PAST) DET',
 );
 const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|vs) ${TERM})? | ANY) $`);
 
@@ -59,6 +60,7 @@ export function isPlausibleTerm(term: string): boolean {
     !ANNOTATION_LABELS.has(getTermKey(term)) &&
     !DISCOURSE_NOUNS.has(getHeadStem(term)) &&
     !POSITION_LABEL.test(term) &&
+    !COURSE_CODE.test(term) &&
     !isBoilerplate(term)
   );
 }

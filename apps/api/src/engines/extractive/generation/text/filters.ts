@@ -31,6 +31,7 @@ const NON_ASSERTION_PATTERNS = Object.values({
 
 const ANAPHORA_PATTERNS = Object.values({
   opening: new RegExp(String.raw`^${ANAPHORS}\b`, 'i'),
+  pronounWithoutPlural: /^(?:\S*[^s ] ){1,8}(?<!(?:people|men|children) .*)them\.?$/,
   earlyDemonstrative: /^(?:\S+ ){0,5}?(?:this|these|those(?! who| that))\b/i,
   pronounAfterOpeningPhrase: new RegExp(`^(?!${SUBORDINATORS} )[^,]{1,70}, (?:they|these) `, 'i'),
 });

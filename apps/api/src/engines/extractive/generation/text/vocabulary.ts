@@ -79,9 +79,7 @@ export const THEORY_NOUNS = createWordSet(
   'fallacy hypothesis law paradox principle syndrome theorem theory',
 );
 
-export const DEFINITION_LABELS = createWordSet(
-  'criterion def defn definition description idea meaning',
-);
+export const DEFINITION_LABELS = createWordSet('criterion def defn definition description meaning');
 
 /** Plural nouns that announce a list worth memorizing: "Stages of grief". */
 export const LIST_NOUNS = createWordSet(`
