@@ -106,6 +106,12 @@ test('omits running headers and page numbers', async () => {
   expect(await extractTexts(...pages)).toEqual(Array(3).fill('Body text.'));
 });
 
+test('keeps body text that repeats on every page', async () => {
+  const pages = [1, 2].map((pageNumber) => drawLines([`Worksheet ${pageNumber}`], { y: 112 }));
+
+  expect(await extractTexts(...pages)).toEqual(['Worksheet 1', 'Worksheet 2']);
+});
+
 test('omits a diagonal watermark', async () => {
   const page = [
     { text: 'DRAFT', x: 150, y: 500, size: 80, angle: 45 },

@@ -2,7 +2,9 @@ import type { Line } from './lines';
 import { splitSequence } from './sequences';
 import type { TextRun } from './textRuns';
 
-const MARGIN_SHARE_OF_PAGE = 0.2;
+const MARGIN_SHARE_OF_PAGE = 0.12;
+/** LaTeX prints a page number far above the edge of the page. */
+const PAGE_NUMBER_MARGIN_SHARE_OF_PAGE = 0.2;
 const MIN_GAP_TO_BODY_EM = 0.6;
 const MAX_MARGIN_LINE_COUNT = 3;
 /** Left, center and right. A line with more segments is a table's repeated header. */
@@ -23,8 +25,10 @@ function getMarginLines({ lines, height }: PageLines): Line[] {
     lines,
     (line, previous) => line.top - previous.bottom > MIN_GAP_TO_BODY_EM * line.fontSize,
   );
-  const margin = MARGIN_SHARE_OF_PAGE * height;
-  const isInMargin = (line: Line): boolean => line.top < margin || line.bottom > height - margin;
+  const isInMargin = ({ text, top, bottom }: Line): boolean => {
+    const share = PAGE_NUMBER.test(text) ? PAGE_NUMBER_MARGIN_SHARE_OF_PAGE : MARGIN_SHARE_OF_PAGE;
+    return Math.min(top, height - bottom) < share * height;
+  };
   return groups
     .filter((group) => group.length <= MAX_MARGIN_LINE_COUNT && group.every(isInMargin))
     .flat()
