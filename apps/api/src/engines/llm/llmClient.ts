@@ -10,7 +10,7 @@ export interface LlmOptions {
   timeoutMs: number;
 }
 
-export interface LlmMessage {
+interface LlmMessage {
   role: 'user' | 'assistant';
   content: string;
 }
