@@ -93,6 +93,24 @@ test('a reminder that launches the app opens its item above Home', async ({ app,
   await expect(app.getText('Good morning')).toBeVisible();
 });
 
+test('the agenda names the month that it scrolls to, and leaves the selected day unchanged', async ({
+  app,
+  account,
+}) => {
+  await account.create();
+  await app.signIn(account);
+  await app.navigateTo('/calendar?view=agenda');
+  await app.getControl('heading', 'Tomorrow, Feb 10').hover();
+
+  await app.page.mouse.wheel(0, 1800);
+  await expect(app.getControl('heading', 'March')).toBeVisible();
+  await app.page.mouse.wheel(0, 600);
+  await app.selectTab('Month');
+  await app.pressButton('Add item');
+
+  await expect(app.getControl('button', 'Due date, Today')).toBeVisible();
+});
+
 test('the calendar follows a link, a swipe and the same link again', async ({ app, account }) => {
   await account.create();
   await app.signIn(account);

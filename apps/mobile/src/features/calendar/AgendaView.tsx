@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
@@ -15,8 +15,8 @@ const INITIAL_ITEM_COUNT = 60;
 const MAX_DATE = '2999-12-31';
 
 interface AgendaViewProps extends CalendarViewProps {
-  /** Called with the date that the list has scrolled to, or with null at its start and when it unmounts. */
-  onTopDateChange: (date: string | null) => void;
+  /** Called with the date that the list has scrolled to. */
+  onTopDateChange: (date: string) => void;
 }
 
 /** Lists every day with an entry, from the selected date on. */
@@ -39,7 +39,6 @@ export function AgendaView({ selection, onSelect, onTopDateChange }: AgendaViewP
       })),
     [clock, entriesByDate],
   );
-  useEffect(() => () => onTopDateChange(null), [onTopDateChange]);
   if (!query.data) return <QueryFallback query={query} />;
 
   function loadNextPage(): void {
@@ -52,7 +51,9 @@ export function AgendaView({ selection, onSelect, onTopDateChange }: AgendaViewP
       renderRow={(entry) => <EntryRow entry={entry} />}
       onEndReached={loadNextPage}
       // The first section can be later than the selected date, from which paging must continue.
-      onTopSectionChange={(date) => onTopDateChange(date === sections[0]?.key ? null : date)}
+      onTopSectionChange={(date) =>
+        onTopDateChange(date === sections[0]?.key ? selection.date : date)
+      }
       ListHeaderComponent={<BacklogChips selection={selection} onSelect={onSelect} />}
       ListEmptyComponent={
         <EmptyState

@@ -31,19 +31,20 @@ export function CalendarScreen(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { data: classRecords = [] } = useListClassesQuery();
   const [storedSelection, updateSelection] = useCalendarSelection();
-  // The agenda remounts at the selected date whenever the toolbar is used.
-  const [agendaKey, setAgendaKey] = useState(0);
-  const [agendaTopDate, setAgendaTopDate] = useState<string | null>(null);
+  const [toolbarPressCount, setToolbarPressCount] = useState(0);
+  const [agendaScroll, setAgendaScroll] = useState<{ key: string; topDate: string } | null>(null);
 
   // The filter ends when its class is deleted.
   const classId = classRecords.find(({ id }) => id === storedSelection.classId)?.id ?? null;
   const selection = { ...storedSelection, classId };
-  const visibleDate = agendaTopDate ?? selection.date;
+  // A new key remounts the agenda at the selected date. A list can report its position after it unmounts.
+  const agendaKey = `${selection.date} ${selection.backlogGroup} ${toolbarPressCount}`;
+  const visibleDate = agendaScroll?.key === agendaKey ? agendaScroll.topDate : selection.date;
   const isCurrentYear = visibleDate.slice(0, 4) === today.slice(0, 4);
 
   function selectFromToolbar(changes: Partial<CalendarSelection>): void {
     updateSelection(changes);
-    setAgendaKey(agendaKey + 1);
+    setToolbarPressCount(toolbarPressCount + 1);
   }
 
   function addItem(): void {
@@ -61,9 +62,9 @@ export function CalendarScreen(): ReactNode {
     if (group) return <BacklogView key={group} {...viewProps} group={group} />;
     return (
       <AgendaView
-        key={`${selection.date} ${agendaKey}`}
+        key={agendaKey}
         {...viewProps}
-        onTopDateChange={setAgendaTopDate}
+        onTopDateChange={(topDate) => setAgendaScroll({ key: agendaKey, topDate })}
       />
     );
   }
@@ -91,7 +92,7 @@ export function CalendarScreen(): ReactNode {
           options={CALENDAR_VIEWS}
           value={selection.view}
           getLabel={(view) => t(`calendar.views.${view}`)}
-          onChange={(view) => updateSelection({ view, backlogGroup: null })}
+          onChange={(view) => selectFromToolbar({ view, backlogGroup: null })}
         />
         <CalendarToolbar
           classRecords={classRecords}

@@ -4,6 +4,7 @@ import { NoClassesState } from '../classes/NoClassesState';
 import { DueCardsCard } from '../flashcards/DueCardsCard';
 import { PendingJobsSection } from '../jobs/PendingJobsSection';
 import { WeakTopicsSection } from '../progress/WeakTopicsSection';
+import { NextExamCard } from '../readiness/NextExamCard';
 import { NextBlockCard } from '../studyPlan/NextBlockCard';
 import { DeadlineHero, findFirstSetupClass } from './DeadlineHero';
 import { DueSection } from './DueSection';
@@ -49,6 +50,7 @@ export const HomeSections = memo(function HomeSections({
         listPath="/calendar?view=agenda"
       />
       <TodayBlocksSection />
+      <NextExamCard />
       <WeakTopicsSection />
       <EmptyClassesSection
         classRecords={summary.classesWithoutItems.filter((record) => record !== heroClass)}
