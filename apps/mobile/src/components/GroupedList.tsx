@@ -10,7 +10,7 @@ import { useSyncRefreshControl } from './useSyncRefreshControl';
 /** By default the list scrolls to follow its first visible row, also when that row moves to another section. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
-export interface ListSection<Row> {
+interface ListSection<Row> {
   key: string;
   title: string;
   rows: Row[];

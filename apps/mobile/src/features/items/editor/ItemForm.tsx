@@ -25,6 +25,7 @@ import { ItemTypeField } from '../ItemTypeField';
 import { ClassField } from './ClassField';
 import { DueFields } from './DueFields';
 import { itemFormSchema, type ItemFormValues, type ParsedItemForm } from './itemForm.rules';
+import { NumberField } from './NumberField';
 import { RepeatField } from './RepeatField';
 import { StatusFields } from './StatusFields';
 
@@ -120,26 +121,19 @@ export function ItemForm({
       {isNew && <RepeatField form={form} />}
       <StatusFields form={form} isDisabled={isReadOnly} />
       <View style={layout.columns}>
-        <View style={layout.fill}>
-          <FormInputField
-            control={control}
-            name="weightPct"
-            label={t('items.fields.weight')}
-            placeholder={t('items.fields.optional')}
-            keyboardType="decimal-pad"
-            readOnly={isReadOnly}
-          />
-        </View>
-        <View style={layout.fill}>
-          <FormInputField
-            control={control}
-            name="estHours"
-            label={t('items.fields.estHours')}
-            placeholder={String(DEFAULT_EST_HOURS[type])}
-            keyboardType="decimal-pad"
-            readOnly={isReadOnly}
-          />
-        </View>
+        <NumberField
+          control={control}
+          name="weightPct"
+          label={t('items.fields.weight')}
+          readOnly={isReadOnly}
+        />
+        <NumberField
+          control={control}
+          name="estHours"
+          label={t('items.fields.estHours')}
+          placeholder={String(DEFAULT_EST_HOURS[type])}
+          readOnly={isReadOnly}
+        />
       </View>
       {preferences && (
         <Controller

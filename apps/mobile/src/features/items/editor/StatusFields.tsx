@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ItemStatus } from '../../../api/generatedApi';
 import { Field } from '../../../components/Field';
-import { FormInputField } from '../../../components/InputField';
 import { layout } from '../../../components/layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Typography } from '../../../components/Typography';
 import { SPACING } from '../../../theme/tokens';
 import { ITEM_STATUSES, type ItemFormMethods } from './itemForm.rules';
+import { NumberField } from './NumberField';
 
 interface StatusFieldsProps {
   form: ItemFormMethods;
@@ -28,27 +28,19 @@ function ScoreFields({ form: { control }, isDisabled }: StatusFieldsProps): Reac
   return (
     <View style={layout.tightStack}>
       <View style={layout.columns}>
-        <View style={layout.fill}>
-          <FormInputField
-            control={control}
-            name="scoreEarned"
-            label={t('items.fields.score')}
-            placeholder={t('items.fields.optional')}
-            keyboardType="decimal-pad"
-            readOnly={isDisabled}
-            trailing={isPercentage && percentSign}
-          />
-        </View>
-        <View style={layout.fill}>
-          <FormInputField
-            control={control}
-            name="scorePossible"
-            label={t('items.fields.scorePossible')}
-            placeholder={t('items.fields.optional')}
-            keyboardType="decimal-pad"
-            readOnly={isDisabled}
-          />
-        </View>
+        <NumberField
+          control={control}
+          name="scoreEarned"
+          label={t('items.fields.score')}
+          readOnly={isDisabled}
+          trailing={isPercentage && percentSign}
+        />
+        <NumberField
+          control={control}
+          name="scorePossible"
+          label={t('items.fields.scorePossible')}
+          readOnly={isDisabled}
+        />
       </View>
       {!isDisabled && (
         <Typography variant="caption" color="textSecondary">
