@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { goBack } from '../../lib/navigation';
 import { calculateScore } from '../mastery/scores.rules';
 import { ScoreSummary } from '../mastery/ScoreSummary';
+import { useSnapshotArgument } from '../studySets/useSnapshotArgument';
 import { getFlashcardsHref } from './flashcardRoutes';
 import { listFirstOutcomes, type Round } from './round.rules';
 import { useDueCount } from './useDueCount';
@@ -20,14 +21,13 @@ interface RoundSummaryProps {
 
 export function RoundSummary({ round, undoButton }: RoundSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { cardCount } = useDueCount();
+  // A cached count could precede the round's last writes. A new query waits for them.
+  const { cardCount } = useDueCount(useSnapshotArgument({}));
   const outcomes = listFirstOutcomes(round);
   const { correctCount, totalCount } = calculateScore(outcomes);
-  // The round's last card counts as due until its review is written.
-  const hasMoreDueCards = cardCount > 1;
   const footer = (
     <>
-      {hasMoreDueCards && (
+      {cardCount > 0 && (
         <Button
           label={t('flashcards.due.action', { count: cardCount })}
           variant="secondary"

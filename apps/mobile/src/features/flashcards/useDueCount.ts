@@ -1,11 +1,14 @@
 import { sumBy } from '../../lib/collections';
 import { useClock } from '../../store/ClockContext';
-import { useListDueCountsQuery } from './flashcards.endpoints';
+import { useListDueCountsQuery, type CardScope } from './flashcards.endpoints';
 
 /** Counts what "Review due" offers in one class, or in every active class. */
-export function useDueCount(classId?: string): { cardCount: number; classCount: number } {
+export function useDueCount(scope: Pick<CardScope, 'classId'> = {}): {
+  cardCount: number;
+  classCount: number;
+} {
   const { today, timeZone } = useClock();
-  const { data: dueCounts = [] } = useListDueCountsQuery({ classId, today, timeZone });
+  const { data: dueCounts = [] } = useListDueCountsQuery({ ...scope, today, timeZone });
   return {
     cardCount: sumBy(dueCounts, ({ reviewCount, newCount }) => reviewCount + newCount),
     classCount: dueCounts.length,

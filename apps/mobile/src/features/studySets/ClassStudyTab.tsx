@@ -40,7 +40,7 @@ export function ClassStudyTab({
   const openStudySet = useOpenStudySet();
   const setsQuery = useListStudySetSummariesQuery({ classId, today, timeZone });
   const materialsQuery = useListMaterialEntriesQuery(classId);
-  const { cardCount: dueCount } = useDueCount(classId);
+  const { cardCount: dueCount } = useDueCount({ classId });
   const [isNamingSet, setIsNamingSet] = useState(false);
 
   async function createBlankSet(title: string): Promise<boolean> {
