@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAccount } from '../../../test/accounts';
+import { buildItem, buildSemester } from '../../../test/records';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+import { MINUTE_MS } from '../../lib/time';
+
+/** Today's block runs from 4:00 to 5:00 PM, which is 21:00 to 22:00 in UTC. */
+async function renderPlan(tier = 'premium') {
+  const semester = buildSemester();
+  const essay = buildItem({ classId: semester.classes[0].id });
+  const device = await renderApp('/study-plan', {
+    account: buildAccount(tier),
+    records: { ...semester, items: [essay] },
+  });
+  return { ...device, essay };
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+async function setTime({ services }, time: string) {
+  services.system.state.update({ clockOffsetMs: Date.parse(time) - Date.now() });
+  await advanceTime(MINUTE_MS);
+}
+
+test('is locked on the free tier', async () => {
+  await renderPlan('free');
+
+  expect(screen.getByRole('button', { name: 'Unlock with Premium' })).toBeOnTheScreen();
+});
+
+test('a block stays in place while its time is running', async () => {
+  await setTime(await renderPlan(), '2027-02-09T21:40:00.000Z');
+
+  expect(screen.getByText(/^4:00 – 5:00 PM/)).toBeOnTheScreen();
+});
+
+test('a missed block is planned again', async () => {
+  await setTime(await renderPlan(), '2027-02-09T22:05:00.000Z');
+
+  expect(screen.getByText(/^5:15 – 6:15 PM/)).toBeOnTheScreen();
+});
+
+test('Rebuild plans from the current time', async () => {
+  await setTime(await renderPlan(), '2027-02-09T21:40:00.000Z');
+
+  await pressButton('Rebuild');
+
+  expect(screen.getByText(/^4:45 – 5:45 PM/)).toBeOnTheScreen();
+});
+
+test('the plan follows a change to an item', async () => {
+  const { session, essay } = await renderPlan();
+
+  void session.writeRecords((writer) => writer.updateRecord('items', essay.id, { estHours: 5 }));
+  await advanceTime();
+
+  expect(screen.getByText('5 h scheduled')).toBeOnTheScreen();
+});
+
+test('a skipped block syncs', async () => {
+  const { server, essay } = await renderPlan();
+  await pressButton(/^Essay · 4:00/);
+
+  await pressButton('Skip this block');
+
+  expect(server.listRecords('studyBlocks')).toMatchObject([
+    { itemId: essay.id, status: 'skipped' },
+  ]);
+});
+
+test('Undo returns a done block to the plan', async () => {
+  const { server } = await renderPlan();
+  await pressButton(/^Essay · 4:00/);
+  await pressButton('Done');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText(/^4:00 – 5:00 PM/)).toBeOnTheScreen();
+  expect(server.listRecords('studyBlocks')).toEqual([]);
+});
