@@ -17,7 +17,7 @@ test('acceptance 7: the Study Plan reports overload', async ({ app, account }) =
   await expect(app.page.getByRole('slider')).toHaveCount(7);
   for (const slider of await app.page.getByRole('slider').all()) {
     const { width, height } = await slider.boundingBox();
-    await slider.click({ position: { x: width / 10, y: height / 2 } });
+    await slider.click({ position: { x: width / 7.5, y: height / 2 } });
   }
   await expect(app.getText(/^7 h a week/)).toBeVisible();
   await app.checkScreen('study-hours');

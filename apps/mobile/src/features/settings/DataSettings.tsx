@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useDeleteAccountMutation } from '../../api/generatedApi';
@@ -29,8 +29,11 @@ export function DataSettings(): ReactNode {
   const [deleteAccount, deletion] = useDeleteAccountMutation();
   const spinner = <ActivityIndicator aria-hidden color={useColors().primaryText} />;
 
+  const path = getAccountPath(session, t('settings.export.fileName'));
+  // The receiving app may read the zip after the share sheet closes, so the next visit deletes it.
+  useEffect(() => void session.services.files.deletePath(path), [path, session]);
+
   const dataExport = useAsyncAction(async () => {
-    const path = getAccountPath(session, t('settings.export.fileName'));
     await syncOrThrow(session);
     await downloadFromApi(session, '/me/export', path);
     await session.services.sharing.shareFile(path, 'application/zip');

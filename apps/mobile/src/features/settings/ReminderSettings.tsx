@@ -7,7 +7,8 @@ import { useAccount } from '../../store/account';
 import { ReminderOffsetsField } from '../reminders/ReminderOffsetsField';
 import { savePreferences, useGetPreferencesQuery } from './preferences';
 
-const FIELDS = [
+const LOCKED_FIELDS = [{ name: 'reminderOffsetsMin', labelKey: 'settings.reminders.all' }] as const;
+const CUSTOM_FIELDS = [
   { name: 'reminderOffsetsMin', labelKey: 'settings.reminders.deadlines' },
   { name: 'examReminderOffsetsMin', labelKey: 'settings.reminders.exams' },
 ] as const;
@@ -17,9 +18,10 @@ export function ReminderSettings(): ReactNode {
   const { id: userId, limits } = useAccount();
   const { data: preferences } = useGetPreferencesQuery();
   const writeRecords = useWriteRecords();
+  const fields = limits.hasCustomReminders ? CUSTOM_FIELDS : LOCKED_FIELDS;
   return (
     <View style={layout.stack}>
-      {FIELDS.map(({ name, labelKey }) => (
+      {fields.map(({ name, labelKey }) => (
         <ReminderOffsetsField
           key={name}
           label={t(labelKey)}

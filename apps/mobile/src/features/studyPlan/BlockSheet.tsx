@@ -26,23 +26,22 @@ import { useBlockActions } from './useBlockActions';
 import { useBlockTopics } from './useBlockTopics';
 import { WeakTopicsCard } from './WeakTopicsCard';
 
+type BlockAction = (block: PlanBlock) => unknown;
+
 interface BlockMenuProps {
   block: PlanBlock;
+  onSelect: (action: BlockAction) => void;
+  onMove: BlockAction;
   onClose: () => void;
 }
 
-function BlockMenu({ block, onClose, onMove }: BlockMenuProps & { onMove: () => void }): ReactNode {
+function BlockMenu({ block, onSelect, onMove, onClose }: BlockMenuProps): ReactNode {
   const { t } = useTranslation();
   const clock = useClock();
   const listTopics = useBlockTopics();
   const { skipBlock, resetBlock } = useBlockActions();
   const { classId, classRecord, itemId, itemTitle, itemType, dueAt, status } = block;
   const isPlanned = status === 'planned';
-
-  const createHandler = (action: (block: PlanBlock) => unknown) => (): void => {
-    onClose();
-    action(block);
-  };
 
   return (
     <>
@@ -60,21 +59,21 @@ function BlockMenu({ block, onClose, onMove }: BlockMenuProps & { onMove: () => 
           <ListRow
             title={t('studyPlan.block.move')}
             leading={<IconTile icon={CalendarClock} />}
-            onPress={createHandler(onMove)}
+            onPress={() => onSelect(onMove)}
           />
         )}
         {isPlanned && (
           <ListRow
             title={t('studyPlan.block.skip')}
             leading={<IconTile icon={SkipForward} />}
-            onPress={createHandler(skipBlock)}
+            onPress={() => onSelect(skipBlock)}
           />
         )}
         {block.isStored && (
           <ListRow
             title={t(`studyPlan.block.reset.${status}`)}
             leading={<IconTile icon={Undo2} />}
-            onPress={createHandler(resetBlock)}
+            onPress={() => onSelect(resetBlock)}
           />
         )}
         {itemTitle !== null && itemType !== null && (
@@ -83,40 +82,11 @@ function BlockMenu({ block, onClose, onMove }: BlockMenuProps & { onMove: () => 
             subtitle={dueAt && t('studyPlan.due', { time: clock.formatInstant(dueAt) })}
             leading={<IconTile icon={ITEM_TYPE_ICONS[itemType]} color={classRecord.color} />}
             hasChevron
-            onPress={createHandler(() => router.navigate(`/item/${itemId}`))}
+            onPress={() => onSelect(() => router.navigate(`/item/${itemId}`))}
           />
         )}
       </ListGroup>
     </>
-  );
-}
-
-function BlockButtons({ block, onClose }: BlockMenuProps): ReactNode {
-  const { t } = useTranslation();
-  const { completeBlock } = useBlockActions();
-  const { startTimer } = useFocusTimer();
-
-  function runAction(action: (block: PlanBlock) => unknown): void {
-    onClose();
-    action(block);
-  }
-
-  return (
-    <View style={layout.columns}>
-      <Button
-        variant="secondary"
-        icon={Check}
-        label={t('common.done')}
-        onPress={() => runAction(completeBlock)}
-        style={layout.fill}
-      />
-      <Button
-        icon={Play}
-        label={t('studyPlan.start')}
-        onPress={() => runAction(startTimer)}
-        style={layout.fill}
-      />
-    </View>
   );
 }
 
@@ -127,18 +97,49 @@ interface BlockSheetProps {
 }
 
 export function BlockSheet({ block, onClose }: BlockSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { completeBlock } = useBlockActions();
+  const { startTimer } = useFocusTimer();
   const [movingBlock, setMovingBlock] = useState<PlanBlock>();
   const closeMoveSheet = (): void => setMovingBlock(undefined);
+
+  function selectAction(action: BlockAction): void {
+    onClose();
+    if (block) action(block);
+  }
+
+  const footer = block?.status === 'planned' && (
+    <View style={layout.columns}>
+      <Button
+        variant="secondary"
+        icon={Check}
+        label={t('common.done')}
+        onPress={() => selectAction(completeBlock)}
+        style={layout.fill}
+      />
+      <Button
+        icon={Play}
+        label={t('studyPlan.start')}
+        onPress={() => selectAction(startTimer)}
+        style={layout.fill}
+      />
+    </View>
+  );
   return (
     <>
       <Sheet
         isVisible={block !== undefined}
         title={block?.title ?? ''}
         onClose={onClose}
-        footer={block?.status === 'planned' && <BlockButtons block={block} onClose={onClose} />}
+        footer={footer}
       >
         {block && (
-          <BlockMenu block={block} onClose={onClose} onMove={() => setMovingBlock(block)} />
+          <BlockMenu
+            block={block}
+            onSelect={selectAction}
+            onMove={setMovingBlock}
+            onClose={onClose}
+          />
         )}
       </Sheet>
       <Sheet

@@ -2,8 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { formatDuration } from '../../i18n/dateFormat';
 import { sumBy } from '../../lib/collections';
+import { formatShortDuration } from './formatPlan';
 import { useStudyPlan } from './StudyPlanProvider';
 
 /** Renders nothing while everything fits. */
@@ -13,7 +13,7 @@ export function OverloadBanner({ onAddHours }: { onAddHours?: () => void }): Rea
   const [firstOverload] = overloads;
   if (!firstOverload) return null;
   const otherCount = overloads.length - 1;
-  const duration = formatDuration(sumBy(overloads, ({ minutes }) => minutes));
+  const duration = formatShortDuration(sumBy(overloads, ({ minutes }) => minutes));
   return (
     <Banner
       tone="warning"

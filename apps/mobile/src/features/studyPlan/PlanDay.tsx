@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { Typography } from '../../components/Typography';
+import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import { formatWeekday } from '../../i18n/dateFormat';
 import { getWeekday } from '../../lib/time';
 import { SPACING } from '../../theme/tokens';
@@ -35,6 +37,7 @@ interface PlanDayProps {
 }
 
 export function PlanDay({ date, initialBlockId }: PlanDayProps): ReactNode {
+  const { t } = useTranslation();
   const { blocksByDate } = useStudyPlan();
   const listTopics = useBlockTopics();
   const [selectedBlockId, setSelectedBlockId] = useState(initialBlockId);
@@ -42,6 +45,7 @@ export function PlanDay({ date, initialBlockId }: PlanDayProps): ReactNode {
     ...block,
     topicIds: listTopics(block).map(({ id }) => id),
   }));
+  const isHintVisible = !useIsCompactScreen() && blocks.some(({ status }) => status === 'planned');
   return (
     <>
       {blocks.length === 0 ? (
@@ -54,6 +58,11 @@ export function PlanDay({ date, initialBlockId }: PlanDayProps): ReactNode {
           onPressBlock={({ id }) => setSelectedBlockId(id)}
         />
       )}
+      {isHintVisible && (
+        <Typography variant="caption" color="textSecondary" isCentered style={styles.hint}>
+          {t('studyPlan.hint')}
+        </Typography>
+      )}
       <BlockSheet
         block={blocks.find(({ id }) => id === selectedBlockId)}
         onClose={() => setSelectedBlockId(undefined)}
@@ -62,4 +71,7 @@ export function PlanDay({ date, initialBlockId }: PlanDayProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ emptyDay: { flexGrow: 1, paddingHorizontal: SPACING.screen } });
+const styles = StyleSheet.create({
+  emptyDay: { flexGrow: 1, paddingHorizontal: SPACING.screen },
+  hint: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.screen },
+});

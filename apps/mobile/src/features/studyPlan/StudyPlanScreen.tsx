@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,27 +15,33 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useShowToast } from '../../components/ToastProvider';
 import { Typography } from '../../components/Typography';
-import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import { formatDuration } from '../../i18n/dateFormat';
 import { sumBy } from '../../lib/collections';
+import { countDaysBetween } from '../../lib/time';
 import { useAccount } from '../../store/account';
 import { useClock } from '../../store/ClockContext';
-import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
 import { SPACING } from '../../theme/tokens';
 import { NoClassesState } from '../classes/NoClassesState';
 import { DayStrip } from './DayStrip';
+import { LockedPlanScreen } from './LockedPlanScreen';
 import { OverloadBanner } from './OverloadBanner';
 import { PlanDay } from './PlanDay';
+import { MAX_DAY_COUNT } from './planner/planStudyBlocks';
 import { getBlockMinutes } from './studyPlan.rules';
 import { useStudyPlan } from './StudyPlanProvider';
 
 const openAvailability = (): void => router.navigate('/study-plan/hours');
 
+/** The day strip reaches from `today` to the linked date, so a distant one is ignored. */
+function parseLinkedDate(text: string | undefined, today: string): string | undefined {
+  const date = z.iso.date().safeParse(text).data;
+  return date && Math.abs(countDaysBetween(today, date)) <= MAX_DAY_COUNT ? date : undefined;
+}
+
 function PlanFooter(): ReactNode {
   const { t } = useTranslation();
   const { rebuildPlan } = useStudyPlan();
   const showToast = useShowToast();
-  const isCompactScreen = useIsCompactScreen();
 
   async function rebuildAndConfirm(): Promise<void> {
     await rebuildPlan();
@@ -45,11 +50,6 @@ function PlanFooter(): ReactNode {
 
   return (
     <ScreenFooter>
-      {!isCompactScreen && (
-        <Typography variant="caption" color="textSecondary" isCentered>
-          {t('studyPlan.hint')}
-        </Typography>
-      )}
       <Button icon={RefreshCw} label={t('studyPlan.rebuild')} onPress={rebuildAndConfirm} />
     </ScreenFooter>
   );
@@ -88,22 +88,7 @@ function PlanHeader(): ReactNode {
 /** The states in which there is no plan to show. */
 function PlanFallback(): ReactNode {
   const { t } = useTranslation();
-  const { hasStudyPlan } = useAccount().limits;
   const { classes, isLoading, error, rebuildPlan } = useStudyPlan();
-  const openUpgradeSheet = useOpenUpgradeSheet();
-  if (!hasStudyPlan)
-    return (
-      <EmptyState
-        pose="thinking"
-        title={t('studyPlan.locked.title')}
-        message={t('studyPlan.locked.message')}
-        action={{
-          label: t('studyPlan.locked.action'),
-          icon: Sparkles,
-          onPress: () => openUpgradeSheet('studyPlan'),
-        }}
-      />
-    );
   if (error) return <ErrorState error={error} onRetry={rebuildPlan} />;
   if (isLoading) return <Skeleton />;
   if (classes.length === 0) return <NoClassesState />;
@@ -121,13 +106,15 @@ function PlanFallback(): ReactNode {
 }
 
 export function StudyPlanScreen(): ReactNode {
+  const { hasStudyPlan } = useAccount().limits;
   const { today } = useClock();
   const { blocks, overloads, error } = useStudyPlan();
   const params = useLocalSearchParams<{ date?: string; blockId?: string }>();
-  const [selectedDate = today, setSelectedDate] = useState(
-    () => z.iso.date().safeParse(params.date).data,
+  const [selectedDate = today, setSelectedDate] = useState(() =>
+    parseLinkedDate(params.date, today),
   );
 
+  if (!hasStudyPlan) return <LockedPlanScreen />;
   if (error || (blocks.length === 0 && overloads.length === 0))
     return (
       <ScrollScreen header={<PlanHeader />}>

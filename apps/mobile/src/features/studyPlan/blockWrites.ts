@@ -1,8 +1,17 @@
 import type { StudyBlock } from '../../db/records';
-import { addMinutes } from '../../lib/time';
+import { addMinutes, getLocalDate } from '../../lib/time';
+import type { Clock } from '../../store/ClockContext';
 import type { RecordWriter } from '../../sync/recordWriter';
+import type { VacatedDay } from './planner/plannerTypes';
 import { vacatedDaysValue } from './studyPlan.endpoints';
 import { getBlockMinutes, type PlanBlock } from './studyPlan.rules';
+
+async function updateVacatedDays(
+  { executor }: RecordWriter,
+  change: (days: VacatedDay[]) => VacatedDay[],
+): Promise<void> {
+  await vacatedDaysValue.write(executor, change(await vacatedDaysValue.read(executor)));
+}
 
 /** A block that the planner placed gets its record id when it is first stored. */
 export function assignRecordId(block: PlanBlock, createId: () => string): PlanBlock {
@@ -24,21 +33,28 @@ export async function storeMovedBlock(
   writer: RecordWriter,
   block: PlanBlock,
   start: string,
+  { today, timeZone }: Pick<Clock, 'today' | 'timeZone'>,
 ): Promise<void> {
   await storeBlock(writer, block, { start, end: addMinutes(start, getBlockMinutes(block)) });
-  await vacatedDaysValue.write(writer.executor, [
-    ...(await vacatedDaysValue.read(writer.executor)),
+  if (getLocalDate(start, timeZone) === block.date) return;
+  await updateVacatedDays(writer, (days) => [
+    ...days.filter(({ date }) => date >= today),
     { itemId: block.itemId, date: block.date },
   ]);
+}
+
+/** Undoes a change to `block`, which is the block as it was before, with its record id. */
+export async function restoreBlock(writer: RecordWriter, block: PlanBlock): Promise<void> {
+  if (block.isStored) await storeBlock(writer, block);
+  else await writer.deleteRecords('studyBlocks', [block.id]);
+  await updateVacatedDays(writer, (days) =>
+    days.filter(({ itemId, date }) => itemId !== block.itemId || date !== block.date),
+  );
 }
 
 /** Deletes a stored block, so that the planner places its minutes again. */
 export async function releaseBlock(writer: RecordWriter, block: PlanBlock): Promise<void> {
   await writer.deleteRecords('studyBlocks', [block.id]);
-  if (block.status !== 'planned') return;
-  const vacatedDays = await vacatedDaysValue.read(writer.executor);
-  await vacatedDaysValue.write(
-    writer.executor,
-    vacatedDays.filter(({ itemId }) => itemId !== block.itemId),
-  );
+  if (block.status === 'planned')
+    await updateVacatedDays(writer, (days) => days.filter(({ itemId }) => itemId !== block.itemId));
 }

@@ -4,6 +4,7 @@ import { defineDeviceValue } from '../../db/deviceValue';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import { deviceValues } from '../../db/schema/deviceValues';
 import { classes, items, preferences, studyBlocks, terms } from '../../db/schema/planner';
+import { findClass } from '../classes/classes.endpoints';
 import { readPreferences } from '../settings/preferences';
 import type { FocusTimer } from './focus/focusTimer.rules';
 import type { VacatedDay } from './planner/plannerTypes';
@@ -12,7 +13,13 @@ import type { PlanSource } from './studyPlan.rules';
 export const vacatedDaysValue = defineDeviceValue<VacatedDay[]>('vacatedDays', []);
 export const focusTimerValue = defineDeviceValue<FocusTimer | null>('focusTimer', null);
 
-export async function readPlanSource(executor: QueryExecutor): Promise<PlanSource> {
+/** The timer of a deleted or inactive class does not count. */
+export async function readFocusTimer(executor: QueryExecutor): Promise<FocusTimer | null> {
+  const timer = await focusTimerValue.read(executor);
+  return timer && (await findClass(executor, timer.block.classId))?.isActive ? timer : null;
+}
+
+async function readPlanSource(executor: QueryExecutor): Promise<PlanSource> {
   const isClassActive = eq(classes.isActive, true);
   return {
     preferences: await readPreferences(executor),
@@ -51,6 +58,6 @@ export const { useLazyGetPlanSourceQuery, useGetFocusTimerQuery } = localApi.inj
   endpoints: (build) => ({
     // StudyPlanProvider reloads this after a write to the other tables that it reads.
     getPlanSource: build.query(defineLocalQuery([studyBlocks, preferences], readPlanSource)),
-    getFocusTimer: build.query(defineLocalQuery([deviceValues], focusTimerValue.read)),
+    getFocusTimer: build.query(defineLocalQuery([deviceValues, classes], readFocusTimer)),
   }),
 });

@@ -6,7 +6,13 @@ import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
 import type { RecordWriter } from '../../sync/recordWriter';
 import { findMoveConflict } from './blockMove.rules';
-import { assignRecordId, releaseBlock, storeBlock, storeMovedBlock } from './blockWrites';
+import {
+  assignRecordId,
+  releaseBlock,
+  restoreBlock,
+  storeBlock,
+  storeMovedBlock,
+} from './blockWrites';
 import { getBlockMinutes, type PlanBlock } from './studyPlan.rules';
 import { useStudyPlan } from './StudyPlanProvider';
 
@@ -35,9 +41,8 @@ export function useBlockActions(): BlockActions {
   ): Promise<boolean> {
     const record = assignRecordId(block, createId);
     if (!(await writeRecords((writer) => writeChange(writer, record)))) return false;
-    const revertChange = block.isStored ? storeBlock : releaseBlock;
     const undoChange = (): Promise<boolean> =>
-      writeRecords((writer) => revertChange(writer, record));
+      writeRecords((writer) => restoreBlock(writer, record));
     showToast({ message, action: { label: t('common.undo'), onPress: undoChange } });
     return true;
   }
@@ -58,7 +63,7 @@ export function useBlockActions(): BlockActions {
       }
       const message = t('studyPlan.block.moved', { time: clock.formatInstant(start) });
       return changeBlock(block, message, (writer, record) =>
-        storeMovedBlock(writer, record, start),
+        storeMovedBlock(writer, record, start, clock),
       );
     },
     completeBlock(block) {

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -14,6 +13,7 @@ import { useIsOnline, useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
 import { saveActiveClasses } from './activeClasses';
 import { ClassChecklist } from './ClassChecklist';
+import { LinkRow } from './LinkRow';
 import { useListAcceptedClassesQuery } from './upgrade.endpoints';
 
 interface LapsePromptProps {
@@ -53,10 +53,10 @@ export function LapsePrompt({ isEnabled, onDismiss }: LapsePromptProps): ReactNo
         isLoading={isRunning}
         onPress={runAction}
       />
-      <View style={styles.links}>
+      <LinkRow>
         <TextButton label={t('upgrade.lapse.renew')} onPress={() => openUpgradeSheet('general')} />
         <TextButton label={t('common.notNow')} onPress={onDismiss} />
-      </View>
+      </LinkRow>
     </>
   );
   return (
@@ -76,7 +76,3 @@ export function LapsePrompt({ isEnabled, onDismiss }: LapsePromptProps): ReactNo
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', marginTop: -6 },
-});

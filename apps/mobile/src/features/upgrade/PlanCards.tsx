@@ -19,7 +19,7 @@ export function PlanCards({ plans, selectedPlanId, onSelect }: PlanCardsProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="radiogroup" style={layout.columns}>
+    <View role="radiogroup" style={[layout.columns, styles.cards]}>
       {plans.map(({ id, period, price, monthlyPrice }) => {
         const name = t(`upgrade.plans.${period}.name`);
         const note = t(`upgrade.plans.${period}.note`, { monthlyPrice });
@@ -49,6 +49,7 @@ export function PlanCards({ plans, selectedPlanId, onSelect }: PlanCardsProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  cards: { marginBottom: SPACING.xs },
   card: {
     flex: 1,
     paddingHorizontal: 14,

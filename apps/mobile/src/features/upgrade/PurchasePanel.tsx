@@ -4,13 +4,13 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Skeleton } from '../../components/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { useIsOnline } from '../../store/SessionContext';
+import { LinkRow } from './LinkRow';
 import { PlanCards } from './PlanCards';
 import { usePurchase } from './usePurchase';
 
@@ -61,7 +61,6 @@ export function PurchasePanel({ onClose }: { onClose: () => void }): ReactNode {
           isLoading={isRunning}
           isDisabled={!isOnline && !isRunning}
           onPress={() => buyPlan(planId)}
-          style={styles.buyButton}
         />
       </>
     );
@@ -72,7 +71,7 @@ export function PurchasePanel({ onClose }: { onClose: () => void }): ReactNode {
     <>
       {renderNotice()}
       {renderOffer()}
-      <View style={styles.links}>
+      <LinkRow>
         {canRestore && (
           <TextButton
             label={t('upgrade.restore')}
@@ -81,12 +80,7 @@ export function PurchasePanel({ onClose }: { onClose: () => void }): ReactNode {
           />
         )}
         <TextButton label={t(canRestore ? 'common.notNow' : 'common.close')} onPress={onClose} />
-      </View>
+      </LinkRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buyButton: { marginTop: 4 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', marginTop: -6 },
-});

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TextButton } from '../../components/TextButton';
@@ -10,6 +11,9 @@ import { useSession } from '../../store/SessionContext';
 import { upgradeSlice, type UpgradeReason } from '../../store/upgradeSlice';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PurchasePanel } from './PurchasePanel';
+
+/** With larger text the plans and buttons can outgrow the screen, so they scroll with the rest. */
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.2;
 
 interface UpgradeSheetProps {
   /** Null hides the sheet. */
@@ -21,6 +25,7 @@ export function UpgradeSheet({ reason, activeClassCount }: UpgradeSheetProps): R
   const { t } = useTranslation();
   const { store } = useSession();
   const { tier, limits } = useAccount();
+  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const isAtClassLimit = reason === 'classes' && activeClassCount >= limits.maxActiveClasses;
   const premiumHeadline = isAtClassLimit ? 'classLimit' : 'purchased';
   const headline = tier === 'premium' ? premiumHeadline : (reason ?? 'general');
@@ -49,12 +54,13 @@ export function UpgradeSheet({ reason, activeClassCount }: UpgradeSheetProps): R
       mascot={headline === 'classLimit' ? 'reading' : 'celebrating'}
       title={t(`upgrade.headlines.${headline}.title`)}
       onClose={closeSheet}
-      footer={renderFooter()}
+      footer={isFooterFixed && renderFooter()}
     >
       <Typography color="textSecondary" isCentered>
         {t(`upgrade.headlines.${headline}.message`, values)}
       </Typography>
       {headline !== 'classLimit' && <PremiumBenefits reason={reason ?? 'general'} />}
+      {!isFooterFixed && renderFooter()}
     </Sheet>
   );
 }

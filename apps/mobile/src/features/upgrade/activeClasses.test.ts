@@ -22,7 +22,7 @@ async function startPremiumDevice(previousTier: string) {
   return { session, setActiveClasses };
 }
 
-test('a renewal reactivates the classes of a term that has not ended', async () => {
+test('a renewal reactivates the classes of the current term only', async () => {
   const { session, setActiveClasses } = await startPremiumDevice('free');
 
   await reactivateClassesOnRenewal(session);

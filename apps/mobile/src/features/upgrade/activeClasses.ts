@@ -2,15 +2,14 @@ import { generatedApi } from '../../api/generatedApi';
 import type { QueryExecutor } from '../../db/database';
 import { defineDeviceValue } from '../../db/deviceValue';
 import type { ClassRecord } from '../../db/records';
-import { getLocalDate } from '../../lib/time';
 import { getAccount } from '../../store/account';
 import type { Session } from '../../store/session';
 import { syncOrThrow } from '../../store/syncOrThrow';
 import { listRejectedEntries, retryRejectedEntries } from '../../sync/outbox';
 import { listClasses } from '../classes/classes.endpoints';
-import { listTerms } from '../terms/terms.endpoints';
+import { findCurrentTerm } from '../terms/terms.endpoints';
 
-/** True from the time this device sees the free tier until it has reactivated the classes. */
+/** True from the time the server reports the free tier until this device has reactivated the classes. */
 const isRenewalAwaitedValue = defineDeviceValue<boolean>('isRenewalAwaited', false);
 
 /** Omits a new class that the server refused for exceeding the limit. */
@@ -34,23 +33,25 @@ export async function saveActiveClasses(session: Session, classIds: string[]): P
   await syncOrThrow(session);
 }
 
-/** Activates the classes of every term that has not ended, as far as the limit allows. */
+/** Activates the classes of the current term and of each term with an active class, up to the limit. */
 async function reactivateClasses(session: Session): Promise<void> {
-  const { database, services } = session;
-  const { limits, timeZone } = getAccount(session);
   await syncOrThrow(session);
-  const today = getLocalDate(services.getCurrentTime().toISOString(), timeZone);
-  const openTerms = (await database.read(listTerms)).filter(({ endDate }) => endDate >= today);
-  const selectedClasses = (await database.read(listAcceptedClasses))
-    .filter(({ isActive, termId }) => isActive || openTerms.some(({ id }) => id === termId))
+  const classRecords = await session.database.read(listAcceptedClasses);
+  const termIds = [
+    (await session.database.read(findCurrentTerm))?.id,
+    ...classRecords.filter(({ isActive }) => isActive).map(({ termId }) => termId),
+  ];
+  const selectedClasses = classRecords
+    .filter(({ termId }) => termIds.includes(termId))
     .sort((left, right) => Number(right.isActive) - Number(left.isActive))
-    .slice(0, limits.maxActiveClasses);
+    .slice(0, getAccount(session).limits.maxActiveClasses);
   const classIds = selectedClasses.map(({ id }) => id);
   if (selectedClasses.some(({ isActive }) => !isActive)) await saveActiveClasses(session, classIds);
 }
 
 export async function reactivateClassesOnRenewal(session: Session): Promise<void> {
-  const isFree = getAccount(session).tier === 'free';
+  // The effective tier is also free between an expiry and the pull that reports its renewal.
+  const isFree = session.store.getState().account.tier === 'free';
   if (isFree === (await session.database.read(isRenewalAwaitedValue.read))) return;
   try {
     if (!isFree) await reactivateClasses(session);

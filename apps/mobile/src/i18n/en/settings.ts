@@ -57,7 +57,11 @@ export const settings = {
     title: 'Course calendars',
     subtitle: 'Import from Canvas, Moodle and more',
   },
-  reminders: { deadlines: 'Assignments, quizzes and readings', exams: 'Exams' },
+  reminders: {
+    all: 'Every deadline',
+    deadlines: 'Assignments, quizzes and readings',
+    exams: 'Exams',
+  },
   themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   export: {
     title: 'Export everything',

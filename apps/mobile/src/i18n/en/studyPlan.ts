@@ -16,9 +16,13 @@ export const studyPlan = {
   focusTopics: 'Focus: {{names}}',
   locked: {
     title: 'A plan that builds itself',
-    message:
-      'Tell the Cat when you’re free. Every deadline becomes study blocks that fit around your classes.',
+    message: 'Tell the Cat when you’re free, and every deadline turns into short study blocks.',
     action: 'Unlock with Premium',
+    features: {
+      classes: { title: 'Fits around class', detail: 'Only in the hours you choose' },
+      exams: { title: 'Exam prep, spread out', detail: 'Weakest topics first' },
+      timer: { title: 'Counts every minute', detail: 'With a focus timer' },
+    },
   },
   empty: {
     title: 'Nothing to plan yet',
@@ -75,13 +79,16 @@ export const studyPlan = {
     open: 'Open timer',
     statuses: { running: 'Focusing now', paused: 'Paused', ended: 'Time’s up!' },
     remaining: '{{time}} left',
-    progress: '{{elapsed}} of {{duration}}',
     pause: 'Pause',
     resume: 'Resume',
     extend: '{{minutes}} min',
     finish: 'Finish',
     tooShort: 'That was too short to log.',
-    background: 'You can lock your screen. The timer keeps going.',
+    hints: {
+      running: 'It keeps going if you lock your screen.',
+      paused: 'Take your time. Breaks aren’t counted.',
+      ended: 'Finish to log it, or keep going.',
+    },
     discard: {
       action: 'Discard timer',
       title: 'Discard this timer?',

@@ -12,12 +12,12 @@ export const upgrade = {
     studyTools: { title: 'Walk in exam-ready', message: 'Go beyond flashcards. Premium adds:' },
     studyPlan: {
       title: 'Let the Cat plan it',
-      message: 'Always know what’s next. Premium adds:',
+      message: 'Know what’s next. Premium adds:',
     },
     reminders: { title: 'Reminders your way', message: 'Pick when you’re nudged. Premium adds:' },
     calendarSync: {
       title: 'One calendar for it all',
-      message: 'See deadlines beside your life. Premium adds:',
+      message: 'See deadlines everywhere. Premium adds:',
     },
     purchased: { title: 'Welcome to Premium', message: 'All of this is yours now:' },
     classLimit: {
@@ -76,7 +76,7 @@ export const upgrade = {
   },
   lapse: {
     title: 'Pick {{classCount}} active classes',
-    message: 'Your Premium has ended. The others become read-only, and come back when you renew.',
+    message: 'Your Premium has ended. Classes you don’t pick are read-only until you renew.',
     pickMore: 'Pick {{missingCount}} more',
     confirm: 'Keep these {{classCount}} active',
     renew: 'Renew Premium',

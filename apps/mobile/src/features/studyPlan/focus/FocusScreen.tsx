@@ -55,12 +55,17 @@ function ActiveTimer({ timer }: { timer: FocusTimer }): ReactNode {
   const showToast = useShowToast();
   const [nowMs, setNowMs] = useState(() => getCurrentTime().getTime());
   const { block } = timer;
-  const action = TIMER_ACTIONS[getTimerStatus(timer, nowMs)];
+  const status = getTimerStatus(timer, nowMs);
+  const action = TIMER_ACTIONS[status];
 
   useEffect(() => {
     const interval = setInterval(() => setNowMs(getCurrentTime().getTime()), TICK_MS);
     return () => clearInterval(interval);
   }, [getCurrentTime]);
+
+  useEffect(() => {
+    if (status === 'ended') playHaptic('success');
+  }, [playHaptic, status]);
 
   async function logMinutes(): Promise<void> {
     const interval = getLoggedInterval(timer, getCurrentTime().getTime());
@@ -116,7 +121,7 @@ function ActiveTimer({ timer }: { timer: FocusTimer }): ReactNode {
         </View>
         <TimerDial timer={timer} nowMs={nowMs} />
         <Typography variant="caption" color="textSecondary" isCentered>
-          {t('studyPlan.focus.background')}
+          {t(`studyPlan.focus.hints.${status}`)}
         </Typography>
       </View>
       <WeakTopicsCard classId={block.classId} topics={listTopics(block)} />

@@ -4,14 +4,14 @@ import { useServices } from '../../../services/ServicesContext';
 import { useAccount } from '../../../store/account';
 import type { RecordWriter } from '../../../sync/recordWriter';
 import { assignRecordId, storeBlock } from '../blockWrites';
-import { focusTimerValue, useGetFocusTimerQuery } from '../studyPlan.endpoints';
+import { focusTimerValue, readFocusTimer, useGetFocusTimerQuery } from '../studyPlan.endpoints';
 import type { PlanBlock } from '../studyPlan.rules';
 import { createTimer, getLoggedInterval, type FocusTimer } from './focusTimer.rules';
 
 interface FocusTimerControls {
   /** Undefined while loading. */
   timer: FocusTimer | null | undefined;
-  /** Logs the previous timer, if there is one, and opens the focus screen. */
+  /** Opens the focus screen. A timer of the same item continues, and one of another item is logged. */
   startTimer: (block: PlanBlock) => Promise<void>;
   /** These resolve with whether the write succeeded. A null result of `change` discards the timer. */
   updateTimer: (
@@ -27,7 +27,7 @@ export function useFocusTimer(): FocusTimerControls {
   const { data: timer } = useGetFocusTimerQuery(undefined, { skip: !hasStudyPlan });
 
   async function replaceTimer(writer: RecordWriter, nextTimer: FocusTimer | null): Promise<void> {
-    const storedTimer = await focusTimerValue.read(writer.executor);
+    const storedTimer = await readFocusTimer(writer.executor);
     const interval = storedTimer && getLoggedInterval(storedTimer, getCurrentTime().getTime());
     if (interval) await storeBlock(writer, storedTimer.block, { ...interval, status: 'done' });
     await focusTimerValue.write(writer.executor, nextTimer);
@@ -36,12 +36,13 @@ export function useFocusTimer(): FocusTimerControls {
   return {
     timer: hasStudyPlan ? timer : null,
     async startTimer(block) {
+      if (timer?.block.itemId === block.itemId) return router.navigate('/focus');
       const newTimer = createTimer(assignRecordId(block, createId), getCurrentTime().getTime());
       if (await writeRecords((writer) => replaceTimer(writer, newTimer))) router.navigate('/focus');
     },
     updateTimer: (change) =>
       writeRecords(async ({ executor }) => {
-        const storedTimer = await focusTimerValue.read(executor);
+        const storedTimer = await readFocusTimer(executor);
         if (storedTimer)
           await focusTimerValue.write(executor, change(storedTimer, getCurrentTime().getTime()));
       }),

@@ -1,11 +1,14 @@
+import { sumBy } from '../../../lib/collections';
 import { roundUpToStep, type DaySchedule } from './DaySchedule';
 import type { Interval } from './intervals';
 
 export const MIN_BLOCK_MINUTES = 25;
 const MAX_BLOCK_MINUTES = 90;
 
-export function canFitBlock(day: DaySchedule): boolean {
-  return day.getMaxLength() >= MIN_BLOCK_MINUTES;
+export interface StudyDay {
+  day: DaySchedule;
+  /** The minutes of the item's done and moved blocks on `day`. */
+  storedMinutes: number;
 }
 
 /** Turns one item's need into blocks on the days of its window. */
@@ -17,14 +20,21 @@ export class ItemAllocation {
     private readonly windowDays: DaySchedule[],
   ) {}
 
-  /** Gives each of `days` an equal share. The fullest go first, so the others absorb their excess. */
-  spreadOverDays(days: DaySchedule[]): void {
-    [...days]
-      .sort((left, right) => left.capacityMinutes - right.capacityMinutes)
-      .forEach((day, index) => {
-        const shareMinutes = roundUpToStep(this.remainingMinutes / (days.length - index));
-        this.fillDay(day, Math.max(MIN_BLOCK_MINUTES, shareMinutes));
-      });
+  /** Brings each day up to an equal share. The fullest go first, so the others absorb their excess. */
+  spreadOverDays(studyDays: StudyDay[]): void {
+    const getCapacity = ({ day, storedMinutes }: StudyDay): number =>
+      day.capacityMinutes + storedMinutes;
+    const sortedDays = [...studyDays].sort((left, right) => getCapacity(left) - getCapacity(right));
+    sortedDays.forEach(({ day, storedMinutes }, index) => {
+      const remainingDays = sortedDays.slice(index);
+      const totalMinutes =
+        this.remainingMinutes + sumBy(remainingDays, (other) => other.storedMinutes);
+      const shareMinutes = Math.max(
+        MIN_BLOCK_MINUTES,
+        roundUpToStep(totalMinutes / remainingDays.length),
+      );
+      this.fillDay(day, shareMinutes - storedMinutes);
+    });
   }
 
   fillDay(day: DaySchedule, maxMinutes = Infinity): void {

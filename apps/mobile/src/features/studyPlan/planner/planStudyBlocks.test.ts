@@ -117,17 +117,23 @@ test('plans skipped minutes again on other days', () => {
   expect(formatBlocks(plan)).toEqual(['10 16:00-17:30', '11 16:00-17:30']);
 });
 
-test('leaves the other blocks in place when one is marked done', () => {
-  const items = [essay, buildItem({ type: 'exam', estHours: 6, dueAt: buildInstant(15, '09:00') })];
+test.each([
+  ['one block a day', 15],
+  ['two blocks a day', 12],
+])('marking a block done leaves the others in place, for an exam with %s', (_title, dueDay) => {
+  const items = [
+    essay,
+    buildItem({ type: 'exam', estHours: 6, dueAt: buildInstant(dueDay, '09:00') }),
+  ];
   const { blocks } = runPlanner(items);
-  const doneBlock = blocks.findLast(({ date }) => date === '2027-02-09');
-  const storedBlocks = [{ ...doneBlock, itemId: doneBlock.item.id, status: 'done' }];
 
-  const plan = runPlanner(items, { storedBlocks });
+  for (const doneBlock of blocks) {
+    const storedBlocks = [{ ...doneBlock, itemId: doneBlock.item.id, status: 'done' }];
 
-  expect(formatBlocks(plan)).toEqual(
-    formatBlocks({ blocks: blocks.filter((block) => block !== doneBlock) }),
-  );
+    expect(formatBlocks(runPlanner(items, { storedBlocks }))).toEqual(
+      formatBlocks({ blocks: blocks.filter((block) => block !== doneBlock) }),
+    );
+  }
 });
 
 test('does not refill the day that a block was moved from', () => {

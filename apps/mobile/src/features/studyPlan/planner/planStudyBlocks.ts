@@ -1,36 +1,12 @@
-import { groupBy, sumBy } from '../../../lib/collections';
-import {
-  addDays,
-  countDaysBetween,
-  countMinutesBetween,
-  getLocalDate,
-  HOUR_MINUTES,
-} from '../../../lib/time';
+import { groupBy } from '../../../lib/collections';
+import { addDays, countDaysBetween, countMinutesBetween, getLocalDate } from '../../../lib/time';
+import { allocateItem } from './allocateItem';
 import { DaySchedule } from './DaySchedule';
-import { formatEpochMinute, parseEpochMinute } from './intervals';
-import { canFitBlock, ItemAllocation, MIN_BLOCK_MINUTES } from './ItemAllocation';
-import type {
-  PlannerInput,
-  PlannerItem,
-  PlannerOutput,
-  StoredBlock,
-  VacatedDay,
-} from './plannerTypes';
+import { formatEpochMinute } from './intervals';
+import type { PlannerInput, PlannerItem, PlannerOutput, QueuedItem } from './plannerTypes';
 
-/** An item gets one study day for each of these, as far as its window allows. */
-const TARGET_DAILY_MINUTES = 60;
 /** Bounds the work for an item with a mistyped year. */
-const MAX_DAY_COUNT = 366;
-
-interface DatedBlock extends StoredBlock {
-  date: string;
-  minutes: number;
-}
-
-interface QueuedItem<ItemInput extends PlannerItem = PlannerItem> {
-  item: ItemInput;
-  daysUntilDue: number;
-}
+export const MAX_DAY_COUNT = 366;
 
 function comparePriority(left: QueuedItem, right: QueuedItem): number {
   return (
@@ -40,72 +16,6 @@ function comparePriority(left: QueuedItem, right: QueuedItem): number {
     // The id makes the order the same on every device.
     (left.item.dueAt + left.item.id < right.item.dueAt + right.item.id ? -1 : 1)
   );
-}
-
-function calculateNeed(item: PlannerItem, countedBlocks: DatedBlock[]): number {
-  const minutes = Math.round(
-    item.estHours * HOUR_MINUTES - sumBy(countedBlocks, (block) => block.minutes),
-  );
-  return minutes > 0 ? Math.max(MIN_BLOCK_MINUTES, minutes) : 0;
-}
-
-/**
- * Cuts `windowDays` into equal periods, and picks the least loaded day of each. A period in which
- * the item has a done or moved block is complete, so storing a block leaves the others in place.
- */
-function selectStudyDays(
-  windowDays: DaySchedule[],
-  needMinutes: number,
-  currentBlocks: DatedBlock[],
-  isCandidate: (day: DaySchedule) => boolean,
-): DaySchedule[] {
-  const totalMinutes = needMinutes + sumBy(currentBlocks, (block) => block.minutes);
-  const periodCount = Math.min(windowDays.length, Math.ceil(totalMinutes / TARGET_DAILY_MINUTES));
-  const getBoundary = (index: number): number =>
-    Math.floor((index * windowDays.length) / periodCount);
-  return Array.from({ length: periodCount }, (_, index) =>
-    windowDays.slice(getBoundary(index), getBoundary(index + 1)),
-  )
-    .filter((period) => !currentBlocks.some(({ date }) => period.some((day) => day.date === date)))
-    .map((period) => period.filter(isCandidate))
-    .filter((period) => period.length > 0)
-    .map((period) =>
-      period.reduce((best, day) => (day.loadMinutes < best.loadMinutes ? day : best)),
-    );
-}
-
-function allocateItem(
-  { item, daysUntilDue }: QueuedItem,
-  days: DaySchedule[],
-  itemBlocks: DatedBlock[],
-  vacatedDays: VacatedDay[],
-): ItemAllocation {
-  const countedBlocks = itemBlocks.filter(({ status }) => status !== 'skipped');
-  const needMinutes = calculateNeed(item, countedBlocks);
-  const windowDays = days.slice(0, daysUntilDue);
-  const allocation = new ItemAllocation(needMinutes, windowDays);
-
-  // A stored block adds to the load only in its item's turn, as it did before it was stored.
-  const currentBlocks: DatedBlock[] = [];
-  for (const block of countedBlocks) {
-    const day = days.find(({ date }) => date === block.date);
-    if (!day) continue;
-    day.loadMinutes += block.minutes;
-    currentBlocks.push(block);
-  }
-
-  const [today] = days;
-  if (today && daysUntilDue === 0) {
-    today.planBeforeDeadline(parseEpochMinute(item.dueAt), () => allocation.fillDay(today));
-    return allocation;
-  }
-  // The item returns to a day that the student has already decided on only if nothing else fits.
-  const usedDates = new Set([...itemBlocks, ...vacatedDays].map(({ date }) => date));
-  const isCandidate = (day: DaySchedule): boolean => !usedDates.has(day.date) && canFitBlock(day);
-  allocation.spreadOverDays(selectStudyDays(windowDays, needMinutes, currentBlocks, isCandidate));
-  if (allocation.remainingMinutes > 0)
-    for (const day of [...windowDays.filter(isCandidate), ...windowDays]) allocation.fillDay(day);
-  return allocation;
 }
 
 /** Plans each item's remaining minutes around the stored blocks and the class meetings. */

@@ -4,6 +4,12 @@ export interface PlannerItem extends Pick<Item, 'id' | 'type' | 'weightPct' | 'e
   dueAt: string;
 }
 
+export interface QueuedItem {
+  item: PlannerItem;
+  /** The number of local days from today to the due date. */
+  daysUntilDue: number;
+}
+
 /** A class meets from the `startDate` to the `endDate` of its term. */
 export type PlannerClass = Pick<ClassRecord, 'meetings'> & Pick<Term, 'startDate' | 'endDate'>;
 
