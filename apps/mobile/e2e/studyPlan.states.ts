@@ -1,13 +1,19 @@
 import { buildItem } from '../test/records';
-import { buildAttempts, buildTopic } from '../test/studyRecords';
+import { buildAttempts, buildCard, buildStudySet, buildTopic } from '../test/studyRecords';
 import { expect, test } from './support/fixtures';
 
 async function openBusyPlan(app, account) {
   await account.create({ tier: 'premium', classCount: 4 });
   const [biology, economics, history] = account.semester.classes;
   const topics = ['Glycolysis', 'Osmosis'].map((name) => buildTopic(biology.id, name));
+  const snippet = 'Glycolysis splits glucose, and osmosis moves water across a membrane.';
+  const materialId = await account.uploadMaterial('notes', 'Cells.txt', snippet);
+  const citation = { materialId, passageId: crypto.randomUUID(), location: null, snippet };
+  const studySet = buildStudySet(biology.id);
   await account.pushChanges({
     topics,
+    studySets: [studySet],
+    cards: topics.map(({ id }) => buildCard(studySet, { topicId: id, citation })),
     attempts: topics.flatMap((topic, index) => buildAttempts(topic, [false, false, index > 0])),
     items: [
       {

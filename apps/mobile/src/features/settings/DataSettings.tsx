@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useDeleteAccountMutation } from '../../api/generatedApi';
 import { useAskConfirmation } from '../../components/ConfirmProvider';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconTile } from '../../components/IconTile';
@@ -23,10 +22,9 @@ export function DataSettings(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const { email, tier } = useAccount();
-  const { signOut } = useSessionManager();
+  const { deleteAccount } = useSessionManager();
   const askConfirmation = useAskConfirmation();
   const showToast = useShowToast();
-  const [deleteAccount, deletion] = useDeleteAccountMutation();
   const spinner = <ActivityIndicator aria-hidden color={useColors().primaryText} />;
 
   const path = getAccountPath(session, t('settings.export.fileName'));
@@ -39,6 +37,11 @@ export function DataSettings(): ReactNode {
     await session.services.sharing.shareFile(path, 'application/zip');
   });
 
+  const deletion = useAsyncAction(async () => {
+    await deleteAccount();
+    showToast({ message: t('settings.deletion.done') });
+  });
+
   async function confirmDeletion(): Promise<void> {
     const message = t('settings.deletion.message', { email });
     const isConfirmed = await askConfirmation({
@@ -48,9 +51,7 @@ export function DataSettings(): ReactNode {
       confirmLabel: t('settings.deletion.confirm'),
       isDestructive: true,
     });
-    if (!isConfirmed || (await deleteAccount()).error) return;
-    showToast({ message: t('settings.deletion.done') });
-    await signOut();
+    if (isConfirmed) await deletion.runAction();
   }
 
   return (
@@ -68,11 +69,11 @@ export function DataSettings(): ReactNode {
           onPress={dataExport.runAction}
         />
         <ListRow
-          title={t(deletion.isLoading ? 'settings.deletion.running' : 'settings.deletion.action')}
+          title={t(deletion.isRunning ? 'settings.deletion.running' : 'settings.deletion.action')}
           titleColor="dangerText"
           leading={<IconTile icon={Trash} tone="danger" />}
-          trailing={deletion.isLoading && spinner}
-          onPress={deletion.isLoading ? undefined : confirmDeletion}
+          trailing={deletion.isRunning && spinner}
+          onPress={deletion.isRunning ? undefined : confirmDeletion}
         />
       </ListGroup>
     </View>

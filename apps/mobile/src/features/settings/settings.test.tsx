@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildAccount } from '../../../test/accounts';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { MINUTE_MS } from '../../lib/time';
 import { savePreferences } from './preferences';
 
 async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await userEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await advanceTime();
 }
 
