@@ -56,7 +56,7 @@ async function findIosSourceId(): Promise<string | undefined> {
   const sources = (await getCalendars(EntityTypes.EVENT)).map(({ source }) => source);
   const source =
     sources.find(({ name }) => name === 'iCloud') ??
-    getSourcesSync().find(({ type }) => type === SourceType.LOCAL);
+    getSourcesSync().find(({ type }) => type === String(SourceType.LOCAL));
   return source?.id;
 }
 

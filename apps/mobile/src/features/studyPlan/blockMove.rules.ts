@@ -2,7 +2,7 @@ import { addDays, addMinutes, getLocalDate, getStartOfDay } from '../../lib/time
 import { listClassMeetings } from './planner/meetings';
 import { getBlockMinutes, type PlanBlock, type StudyPlan } from './studyPlan.rules';
 
-export type MoveConflict = 'past' | 'afterDeadline' | 'afterMidnight' | 'meeting' | 'block';
+type MoveConflict = 'past' | 'afterDeadline' | 'afterMidnight' | 'meeting' | 'block';
 
 /** Returns why `block` cannot start at `start`, or null if it can. */
 export function findMoveConflict(

@@ -7,7 +7,7 @@ import { getClassLabel } from '../classes/classes.rules';
 import type { PlannerClass, PlannerInput, PlannerItem } from './planner/plannerTypes';
 import { planStudyBlocks } from './planner/planStudyBlocks';
 
-export type PlanClass = ClassRecord & PlannerClass;
+type PlanClass = ClassRecord & PlannerClass;
 type PlanItem = PlannerItem & Pick<Item, 'classId' | 'title'>;
 
 interface SourceBlock extends Omit<StudyBlock, 'updatedAt'> {

@@ -81,3 +81,18 @@ test('Undo returns a done block to the plan', async () => {
   expect(screen.getByText(/^4:00 – 5:00 PM/)).toBeOnTheScreen();
   expect(server.listRecords('studyBlocks')).toEqual([]);
 });
+
+test('moving a block to another day through its menu leaves today empty', async () => {
+  const { server } = await renderPlan();
+  await pressButton(/^Essay · 4:00/);
+  await pressButton('Move to another time');
+  await advanceTime();
+  await pressButton(/^Day/);
+  await fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), '2027-02-12');
+  await pressButton('Set date');
+
+  await pressButton('Move block');
+
+  expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
+  expect(server.listRecords('studyBlocks')).toMatchObject([{ start: '2027-02-12T21:00:00.000Z' }]);
+});

@@ -1,7 +1,7 @@
 import { getInstant, getWeekday } from '../../../lib/time';
 import type { PlannerClass } from './plannerTypes';
 
-export interface ClassMeeting<ClassInput> {
+interface ClassMeeting<ClassInput> {
   classRecord: ClassInput;
   start: string;
   end: string;
