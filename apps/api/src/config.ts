@@ -5,7 +5,9 @@ const positiveIntegerSchema = z.coerce.number().int().positive();
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(20),
 });
+export type DatabaseConfig = z.infer<typeof databaseConfigSchema>;
 
 export const configSchema = databaseConfigSchema
   .extend({
@@ -24,6 +26,7 @@ export const configSchema = databaseConfigSchema
     S3_ACCESS_KEY_ID: z.string().default(''),
     S3_SECRET_ACCESS_KEY: z.string().default(''),
     ACCOUNT_STORAGE_MB: positiveIntegerSchema.default(20_480),
+    ACCOUNT_RECORDS_PER_TABLE: positiveIntegerSchema.default(500_000),
 
     EXTRACTION_PROCESS_COUNT: positiveIntegerSchema.default(2),
     RECOGNITION_PROCESS_COUNT: positiveIntegerSchema.default(2),

@@ -1,11 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import type { Config } from './config';
 import { connectDatabase } from './db/connection';
 import type { Adapters, Dependencies } from './dependencies';
 import { createWorkerPools } from './documents/workers/workerPools';
+import { startHttpServer } from './http/httpServer';
 import { startJobQueue } from './jobs/jobQueue';
 import { healthRoutes } from './modules/health/health.routes';
 import { createJobHandlers, ROUTES } from './modules/registry';
@@ -13,8 +12,6 @@ import { createDiskStore } from './storage/diskStore';
 import { createS3Store } from './storage/s3Store';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
-/** Long enough for a 50 MB upload at 250 kbit/s. Node's default is 5 minutes. */
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 export interface RunningServer {
   dependencies: Dependencies;
@@ -29,7 +26,7 @@ export async function startServer(
   routes = ROUTES,
 ): Promise<RunningServer> {
   const { logger } = adapters;
-  const database = connectDatabase(config.DATABASE_URL, logger);
+  const database = connectDatabase(config, logger);
   const jobQueue = await startJobQueue(config.DATABASE_URL, adapters);
   const fileStore = config.S3_BUCKET
     ? await createS3Store(config.S3_BUCKET, config)
@@ -42,15 +39,12 @@ export async function startServer(
   }
 
   const app = createApp(dependencies, config.PROCESS_ROLE === 'jobs' ? healthRoutes : routes);
-  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app).listen(config.PORT);
-  await once(httpServer, 'listening');
-  const { port } = httpServer.address() as AddressInfo;
+  const httpServer = await startHttpServer(app, config.PORT);
+  const { port } = httpServer;
   logger.info({ port, role: config.PROCESS_ROLE }, 'Server started');
 
   async function stopServer(): Promise<void> {
-    const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await once(httpServer.close(), 'close');
-    clearTimeout(timer);
+    await httpServer.stop(SHUTDOWN_TIMEOUT_MS);
     await jobQueue.stop(SHUTDOWN_TIMEOUT_MS);
     await Promise.all(Object.values(workerPools).map((pool) => pool.stop()));
     await database.$client.end();

@@ -10,7 +10,7 @@ export function createEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-export function createClient(server: TestServer, token: string) {
+export function createClient(server: { baseUrl: string }, token: string) {
   return supertest.agent(server.baseUrl).auth(token, { type: 'bearer' });
 }
 

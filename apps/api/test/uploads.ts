@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { TestAccount } from './accounts';
 import type { TestServer } from './testServer';
 
@@ -49,11 +49,14 @@ export async function getMaterial(account: TestAccount, materialId: string) {
 }
 
 /** Returns the material once it is ready or failed. */
-export async function waitForMaterial(account: TestAccount, materialId: string) {
-  await expect
-    .poll(async () => (await getMaterial(account, materialId)).status)
-    .toMatch(/ready|failed/);
-  return getMaterial(account, materialId);
+export function waitForMaterial(account: TestAccount, materialId: string) {
+  return vi.waitUntil(
+    async () => {
+      const material = await getMaterial(account, materialId);
+      return ['ready', 'failed'].includes(material.status) && material;
+    },
+    { timeout: 45_000, interval: 20 },
+  );
 }
 
 /** Uploads every part, and returns the material's id without waiting for its jobs. */

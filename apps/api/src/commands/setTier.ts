@@ -22,7 +22,7 @@ if (!parsedArguments.success) {
 
 const [email, tier, expiresAt] = parsedArguments.data;
 const database = connectDatabase(
-  readConfig(databaseConfigSchema, process.env).DATABASE_URL,
+  readConfig(databaseConfigSchema, process.env),
   createLogger('error'),
 );
 try {

@@ -1,7 +1,10 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { QueryExecutor } from './connection';
+import type { Transaction } from './connection';
+
+/** Serializing a batch blocks the event loop, so a large material is sent in several. */
+const BATCH_SIZE = 1000;
 
 function joinWithCommas(fragments: SQL[]): SQL {
   return sql.join(fragments, sql`, `);
@@ -12,12 +15,12 @@ function quoteColumn(field: string): SQL {
 }
 
 /**
- * Inserts any number of rows through one JSON parameter. Drizzle's `values()` binds one parameter
+ * Inserts each batch of rows through one JSON parameter. Drizzle's `values()` binds one parameter
  * a value, which is slow for thousands of rows and fails above 65,535 values. An omitted field
  * takes its column's constant default. On an `id` conflict, `overwrittenFields` are updated.
  */
 export async function insertInBulk<Table extends PgTable>(
-  executor: QueryExecutor,
+  transaction: Transaction,
   table: Table,
   rows: Table['$inferInsert'][],
   overwrittenFields: string[] = [],
@@ -27,7 +30,6 @@ export async function insertInBulk<Table extends PgTable>(
     ([, column]) => !column.generated,
   );
   const defaults = Object.fromEntries(columns.map(([field, column]) => [field, column.default]));
-  const rowsJson = JSON.stringify(rows.map((row) => ({ ...defaults, ...row })));
 
   const columnNames = columns.map(([field]) => quoteColumn(field));
   const fieldTypes = columns.map(
@@ -37,9 +39,13 @@ export async function insertInBulk<Table extends PgTable>(
     (field) => sql`${quoteColumn(field)} = excluded.${quoteColumn(field)}`,
   );
 
-  await executor.execute(sql`
-    insert into ${table} (${joinWithCommas(columnNames)})
-    select * from json_to_recordset(${rowsJson}::json) as new_rows (${joinWithCommas(fieldTypes)})
-    ${sql`on conflict (id) do update set ${joinWithCommas(assignments)}`.if(assignments.length > 0)}
-  `);
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
+    const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
+    const rowsJson = JSON.stringify(batch.map((row) => ({ ...defaults, ...row })));
+    await transaction.execute(sql`
+      insert into ${table} (${joinWithCommas(columnNames)})
+      select * from json_to_recordset(${rowsJson}::json) as new_rows (${joinWithCommas(fieldTypes)})
+      ${sql`on conflict (id) do update set ${joinWithCommas(assignments)}`.if(assignments.length > 0)}
+    `);
+  }
 }

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+const MAX_REPORTED_ISSUES = 10;
+const MAX_MESSAGE_LENGTH = 1000;
+
 const STATUS_BY_CODE = {
   invalid_request: 400,
   invalid_code: 400,
@@ -50,4 +53,10 @@ export class ApiError extends Error {
     super(message);
     this.status = STATUS_BY_CODE[code];
   }
+}
+
+/** Describes a validation failure. The length does not grow with the input. */
+export function formatIssues({ issues }: z.ZodError): string {
+  const reportedIssues = issues.slice(0, MAX_REPORTED_ISSUES);
+  return z.prettifyError({ issues: reportedIssues }).slice(0, MAX_MESSAGE_LENGTH);
 }

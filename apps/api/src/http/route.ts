@@ -1,12 +1,11 @@
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { User } from '../db/schema/accounts';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from './errors';
+import { ApiError, formatIssues } from './errors';
 
-const readPublicBody = promisify(express.json({ limit: '16kb' }));
-const readAuthenticatedBody = promisify(express.json({ limit: '10mb' }));
+const DEFAULT_MAX_BODY_BYTES = 128 * 1024;
 
 export interface RouteDefinition<
   Params = unknown,
@@ -22,6 +21,8 @@ export interface RouteDefinition<
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
+  /** The size limit of a JSON body, if it differs from DEFAULT_MAX_BODY_BYTES. */
+  maxBodyBytes?: number;
   /** Replaces `body` in the OpenAPI document when the handler validates the details itself. */
   documentedBody?: z.ZodType;
   /** Content type of a request body that the handler reads as a stream. */
@@ -51,7 +52,7 @@ interface RouteInput<Params, Query, Body> extends RequestContext {
   body: Body;
 }
 
-type Authenticate = (dependencies: Dependencies, request: Request) => Promise<Session>;
+export type Authenticate = (request: Request) => Promise<Session>;
 
 export interface Route {
   definition: RouteDefinition;
@@ -62,7 +63,7 @@ export interface Route {
 function parseInput<Output>(schema: z.ZodType<Output> | undefined, value: unknown): Output {
   if (!schema) return undefined as Output;
   const result = schema.safeParse(value);
-  if (!result.success) throw new ApiError('invalid_request', z.prettifyError(result.error));
+  if (!result.success) throw new ApiError('invalid_request', formatIssues(result.error));
   return result.data;
 }
 
@@ -73,6 +74,10 @@ async function runHandler<Params, Query, Body, Result>(
 ): Promise<void> {
   const { request, response } = context;
   response.set('Cache-Control', 'no-store');
+  if (definition.body) {
+    const readBody = express.json({ limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES });
+    await promisify(readBody)(request, response);
+  }
   const result = await handler({
     ...context,
     params: parseInput(definition.params, request.params),
@@ -95,8 +100,7 @@ export function defineRoute<Params, Query, Body, Result = void>(
     definition,
     isPublic: false,
     async handle(context, authenticate) {
-      const session = await authenticate(context.dependencies, context.request);
-      if (definition.body) await readAuthenticatedBody(context.request, context.response);
+      const session = await authenticate(context.request);
       await runHandler(definition, context, (input) => handler({ ...input, ...session }));
     },
   };
@@ -109,9 +113,6 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
   return {
     definition,
     isPublic: true,
-    async handle(context) {
-      if (definition.body) await readPublicBody(context.request, context.response);
-      await runHandler(definition, context, handler);
-    },
+    handle: (context) => runHandler(definition, context, handler),
   };
 }

@@ -20,8 +20,8 @@ export const timeSchema = z.iso.time({ precision: -1 });
 /** Normalized to UTC with milliseconds, so that two instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, 'Expected a year from 1970 to 2999')
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(hasSupportedYear, 'Expected a year from 1970 to 2999');
 
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
-import { users, type Tier, type User } from '../../db/schema/accounts';
+import { runTransaction, type Database } from '../../db/connection';
+import { signInCodes, users, type Tier, type User } from '../../db/schema/accounts';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
 import type { AccountUpdate } from './account.schemas';
@@ -43,9 +43,10 @@ export async function setTier(
   return user;
 }
 
-/** Foreign keys cascade from `users` to every row of the account. */
+/** Foreign keys cascade from `users` to every row of the account, except its sign-in code. */
 export async function deleteUser({ database, jobQueue }: Dependencies, user: User): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
+    await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await transaction.delete(users).where(eq(users.id, user.id));
     await jobQueue.enqueue(transaction, 'delete_files', { keyPrefix: user.id });
   });

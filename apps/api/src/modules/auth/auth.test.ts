@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createAccount, createClient, createEmail } from '../../../test/accounts';
 import { startTestServer } from '../../../test/testServer';
 import { sessions, signInCodes } from '../../db/schema/accounts';
@@ -68,6 +68,15 @@ describe('sign-in codes', () => {
       expect((await verifyCode(credentials)).status).toBe(expectedStatus);
     },
   );
+
+  test('keeps the earlier code when a later mail cannot be sent', async () => {
+    const credentials = await requestCode();
+    vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+
+    await server.request.post('/auth/magic').send(credentials).expect(503);
+
+    await verifyCode(credentials).expect(200);
+  });
 
   test('stores a code only as a hash', async () => {
     const { code } = await requestCode();

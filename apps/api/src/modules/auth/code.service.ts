@@ -20,7 +20,7 @@ async function deleteExpiredRows({ database, getCurrentTime }: Dependencies): Pr
   await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
 }
 
-/** Replaces any earlier code for `email`. */
+/** Replaces any earlier code for `email`, unless the mail cannot be sent. */
 export async function sendSignInCode(dependencies: Dependencies, email: string): Promise<void> {
   const { database, mailer, logger, getCurrentTime } = dependencies;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -29,18 +29,17 @@ export async function sendSignInCode(dependencies: Dependencies, email: string):
     attemptCount: 0,
     expiresAt: addMinutes(getCurrentTime(), CODE_LIFETIME_MINUTES).toISOString(),
   };
-  await deleteExpiredRows(dependencies);
-  await database
-    .insert(signInCodes)
-    .values({ email, ...values })
-    .onConflictDoUpdate({ target: signInCodes.email, set: values });
-
   try {
     await mailer.sendMail(buildSignInMail(email, code, CODE_LIFETIME_MINUTES));
   } catch (error) {
     logger.error({ error }, 'Sending the sign-in mail failed');
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message');
   }
+  await database
+    .insert(signInCodes)
+    .values({ email, ...values })
+    .onConflictDoUpdate({ target: signInCodes.email, set: values });
+  await deleteExpiredRows(dependencies);
 }
 
 export async function verifySignInCode(

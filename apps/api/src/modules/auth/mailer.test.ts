@@ -22,12 +22,11 @@ const socketServer = smtpServer.listen(0, '127.0.0.1');
 await once(socketServer, 'listening');
 afterAll(() => smtpServer.close());
 
-const server = await startTestServer({
-  mailer: createSmtpMailer(
-    `smtp://127.0.0.1:${socketServer.address().port}`,
-    'syllacat@example.com',
-  ),
-});
+const mailer = createSmtpMailer(
+  `smtp://127.0.0.1:${socketServer.address().port}`,
+  'syllacat@example.com',
+);
+const server = await startTestServer({ mailer });
 
 test('sends the code in the subject over SMTP', async () => {
   await server.request.post('/auth/magic').send({ email: 'ada@example.com' });
@@ -39,6 +38,20 @@ test('returns mail_unavailable when the SMTP server refuses the message', async 
   const { body } = await server.request.post('/auth/magic').send({ email: REFUSED_EMAIL });
 
   expect(body.error.code).toBe('mail_unavailable');
+});
+
+test('returns mail_unavailable when the SMTP server resets the connection', async () => {
+  socketServer.once('connection', (socket) => socket.resetAndDestroy());
+
+  const { body } = await server.request.post('/auth/magic').send({ email: 'ada@example.com' });
+
+  expect(body.error.code).toBe('mail_unavailable');
+});
+
+test("reports a refusal without the SMTP server's reply", async () => {
+  const delivery = mailer.sendMail(buildSignInMail(REFUSED_EMAIL, '01234567', 15));
+
+  await expect(delivery).rejects.toThrow(/with code EENVELOPE and responseCode 550$/);
 });
 
 test('encodes the address in the app link', () => {

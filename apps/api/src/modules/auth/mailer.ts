@@ -13,6 +13,15 @@ export interface Mailer {
   sendMail: (message: MailMessage) => Promise<void>;
 }
 
+/** The SMTP server's reply can quote the recipient's address, so only its codes are kept. */
+function throwSendError(error: unknown): never {
+  const { code = 'none', responseCode = 'none' } = error as {
+    code?: string;
+    responseCode?: number;
+  };
+  throw new Error(`Sending to SMTP_URL failed with code ${code} and responseCode ${responseCode}`);
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
@@ -22,7 +31,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail(message) {
-      await transport.sendMail({ ...message, from });
+      await transport.sendMail({ ...message, from }).catch(throwSendError);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hash, hashSync, verify } from '@node-rs/argon2';
 import { and, eq, ne } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
+import { runTransaction, type Database } from '../../db/connection';
 import { sessions, users, type User } from '../../db/schema/accounts';
 import { ApiError } from '../../http/errors';
 import type { Session } from '../../http/route';
@@ -35,7 +35,7 @@ export async function setPassword(
   password: string,
 ): Promise<void> {
   const passwordHash = await hash(normalizePassword(password));
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction.update(users).set({ passwordHash }).where(eq(users.id, user.id));
     await transaction
       .delete(sessions)

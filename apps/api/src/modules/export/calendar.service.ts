@@ -14,7 +14,10 @@ export async function formatCalendar(database: Database, userId: string): Promis
     .select({ block: studyBlocks, className: classes.name, itemTitle: items.title })
     .from(studyBlocks)
     .innerJoin(classes, eq(classes.id, studyBlocks.classId))
-    .leftJoin(items, and(eq(items.id, studyBlocks.itemId), isNull(items.deletedAt)))
+    .leftJoin(
+      items,
+      and(eq(items.id, studyBlocks.itemId), eq(items.userId, userId), isNull(items.deletedAt)),
+    )
     .where(
       and(
         eq(studyBlocks.userId, userId),

@@ -1,10 +1,9 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { createAccount, pushChanges, type TestAccount } from '../../../test/accounts';
 import { buildAac } from '../../../test/audioFiles';
-import { buildItem, buildRecord, buildTombstone } from '../../../test/records';
-import { createGeneratedSet, GEOLOGY_NOTES } from '../../../test/studySets';
+import { createPopulatedAccount } from '../../../test/populatedAccounts';
+import { buildRecord, buildTombstone } from '../../../test/records';
 import { startTestServer } from '../../../test/testServer';
-import { sendMessage } from '../../../test/tutorMessages';
 import {
   createMaterial,
   listStoredFiles,
@@ -12,9 +11,9 @@ import {
   uploadPart,
   waitForIdleQueue,
 } from '../../../test/uploads';
-import { getBlockText } from '../../documents/blocks';
+import { sendSignInCode } from '../auth/code.service';
 
-const NOTES = GEOLOGY_NOTES.map((block) => `- ${getBlockText(block)}`).join('\n');
+const NOTES = 'Tides rise twice a day.';
 const server = await startTestServer();
 const { database, fileStore, workerPools } = server.dependencies;
 
@@ -46,16 +45,19 @@ async function dumpTables() {
 }
 
 async function createAccountWithContent() {
-  const account = await createAccount(server);
-  const material = await uploadMaterial(account, [NOTES]);
-  await uploadMaterial(account, ['Essay due March 3'], { kind: 'syllabus' });
+  const account = await createPopulatedAccount(server);
   await uploadMaterial(account, [buildAac(32)], { kind: 'recording' });
-  await pushChanges(account, { items: [buildItem(account.classId)] });
-  for (const type of ['flashcards', 'questions'])
-    await createGeneratedSet(account, material.id, { type });
-  await sendMessage(account, { text: 'What is basalt?' });
+  await sendSignInCode(server.dependencies, account.email);
   return account;
 }
+
+test('deleting a class leaves none of its text in the tombstones', async () => {
+  const account = await createPopulatedAccount(server);
+
+  await pushChanges(account, { classes: account.classes.map(buildTombstone) });
+
+  expect((await account.request.get('/sync')).text).not.toMatch(/biology|essay|basalt|rock/i);
+});
 
 test("deleting an account leaves none of its rows or files, and all of another's", async () => {
   const otherAccount = await createAccountWithContent();

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import type { Transaction } from '../../db/connection';
+import { runTransaction, type Transaction } from '../../db/connection';
 import { insertInBulk } from '../../db/insertInBulk';
 import { users, type User } from '../../db/schema/accounts';
 import type { Dependencies } from '../../dependencies';
@@ -98,7 +98,7 @@ export function writeToAccount<Result>(
   userId: string,
   write: (writer: AccountWriter) => Promise<Result>,
 ): Promise<Result> {
-  return dependencies.database.transaction(async (transaction) => {
+  return runTransaction(dependencies.database, async (transaction) => {
     const [user] = await transaction
       .select()
       .from(users)

@@ -1,9 +1,12 @@
-import { inArray, sql } from 'drizzle-orm';
+import { isInList } from '../../db/conditions';
 import { getColumn, type AccountWriter } from './accountWriter';
 import { TABLE_NAMES, type TableName } from './syncedTable';
 import { SYNCED_TABLES } from './syncedTables';
 
-/** Deletes every descendant of the records `deletedIds` of `tableName`. */
+/**
+ * Deletes every descendant of the records `deletedIds` of `tableName`. Their `updatedAt` stays, so
+ * that an edit that moved one to another parent still wins when it arrives after the deletion.
+ */
 export async function cascadeDeletion(
   writer: AccountWriter,
   tableName: TableName,
@@ -13,16 +16,13 @@ export async function cascadeDeletion(
   await SYNCED_TABLES[tableName].deleteDependents?.(writer, deletedIds);
 
   for (const childName of TABLE_NAMES) {
-    const { table, parents = {} } = SYNCED_TABLES[childName];
+    const { table, parents = {}, tombstoneValues } = SYNCED_TABLES[childName];
     const parentField = Object.keys(parents).find((field) => parents[field] === tableName);
     if (!parentField) continue;
     const childIds = await writer.updateRows(
       table,
-      inArray(getColumn(table, parentField), deletedIds),
-      {
-        deletedAt: writer.timestamp,
-        updatedAt: sql`greatest(${table.updatedAt}, ${writer.timestamp})`,
-      },
+      isInList(getColumn(table, parentField), deletedIds),
+      { ...tombstoneValues, deletedAt: writer.timestamp },
     );
     await cascadeDeletion(writer, childName, childIds);
   }

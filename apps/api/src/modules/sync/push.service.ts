@@ -1,40 +1,18 @@
-import { inArray } from 'drizzle-orm';
-import { z } from 'zod';
+import { eq } from 'drizzle-orm';
+import { isInList } from '../../db/conditions';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, type ErrorCode } from '../../http/errors';
 import { SIZE_LIMITS } from '../account/account.rules';
 import { listClasses } from '../account/activeClasses.service';
 import { writeToAccount, type AccountWriter, type SyncedPgTable } from './accountWriter';
 import { cascadeDeletion } from './cascade.service';
+import { parseRecords } from './parseRecords';
 import type { SyncedRecord } from './records/base.schemas';
 import { createReferenceValidator } from './references.service';
 import { resolveConflict } from './sync.rules';
 import type { PushedChanges, Rejection } from './sync.schemas';
 import { TABLE_NAMES, type PushContext, type SyncedTable, type TableName } from './syncedTable';
 import { SYNCED_TABLES } from './syncedTables';
-
-function parseRecords(
-  tableName: TableName,
-  inputs: { id: string }[],
-): { records: SyncedRecord[]; rejections: Rejection[] } {
-  const schema = SYNCED_TABLES[tableName].push?.schema ?? z.never(`${tableName} is read-only`);
-  const records: SyncedRecord[] = [];
-  const rejections: Rejection[] = [];
-  for (const input of inputs) {
-    const result = schema.safeParse(input);
-    if (result.success) records.push(result.data);
-    else
-      rejections.push({
-        table: tableName,
-        id: input.id,
-        code: 'invalid_request',
-        message: z.prettifyError(result.error),
-      });
-  }
-  // Deletions go first, so that one push can replace a class on an account that is at its limit.
-  records.sort((left, right) => Number(left.deletedAt === null) - Number(right.deletedAt === null));
-  return { records, rejections };
-}
 
 /** Includes other accounts' rows, so that a push cannot overwrite them. */
 async function loadStoredRows(
@@ -46,7 +24,7 @@ async function loadStoredRows(
   const rows = (await writer.transaction
     .select()
     .from(table)
-    .where(inArray(table.id, ids))) as SyncedRecord[];
+    .where(isInList(table.id, ids))) as SyncedRecord[];
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -63,49 +41,70 @@ function checkStoredRow(
     : null;
 }
 
+async function loadPushContext({ transaction, user, limits }: AccountWriter): Promise<PushContext> {
+  const classRows = await listClasses(transaction, user.id);
+  const activeClassIds = new Set(classRows.filter((row) => row.isActive).map((row) => row.id));
+  return { userId: user.id, limits, activeClassIds };
+}
+
+async function isTableFull(
+  { transaction, user }: AccountWriter,
+  table: SyncedPgTable,
+  maxRowCount: number,
+): Promise<boolean> {
+  // Each row has its own version, so most accounts need no count.
+  if (user.syncVersion < maxRowCount) return false;
+  return (await transaction.$count(table, eq(table.userId, user.id))) >= maxRowCount;
+}
+
 async function pushRecords(
   writer: AccountWriter,
-  context: PushContext,
   tableName: TableName,
-  records: SyncedRecord[],
+  inputs: unknown[],
+  maxRowCount: number,
 ): Promise<Rejection[]> {
   const syncedTable = SYNCED_TABLES[tableName];
-  const { table, push, isDeletionFinal } = syncedTable;
-  if (!push || records.length === 0) return [];
+  const { table, push, isDeletionFinal, tombstoneValues } = syncedTable;
+  if (!push || inputs.length === 0) return [];
 
+  const { records, rejections } = parseRecords(tableName, push.schema, inputs);
+  // Deletions go first, so that one push can replace a class on an account that is at its limit.
+  records.sort((left, right) => Number(left.deletedAt === null) - Number(right.deletedAt === null));
+  const context = await loadPushContext(writer);
   const storedRows = await loadStoredRows(writer, table, records);
   const validateReferences = await createReferenceValidator(writer, syncedTable, records);
+  const isFull = await isTableFull(writer, table, maxRowCount);
+
   const acceptedRows = new Map<string, SyncedRecord>();
-  const rejections: Rejection[] = [];
   for (const record of records) {
     const stored = acceptedRows.get(record.id) ?? storedRows.get(record.id);
     const code =
       checkStoredRow(syncedTable, record, stored, context.userId) ??
       validateReferences(record) ??
-      push.findViolation?.(record, stored, context);
+      push.findViolation?.(record, stored, context) ??
+      (isFull && !stored ? 'storage_limit_reached' : null);
     if (code) {
       rejections.push({ table: tableName, id: record.id, code });
       continue;
     }
     // A stored record that wins is written again with a new version, so that the sender pulls it.
-    acceptedRows.set(record.id, {
-      ...resolveConflict(record, stored, isDeletionFinal),
+    const row = resolveConflict(record, stored, isDeletionFinal);
+    acceptedRows.set(row.id, {
+      ...row,
+      ...(row.deletedAt && tombstoneValues),
       userId: context.userId,
     });
-    if (tableName === 'classes' && !stored) context.activeClassIds.add(record.id);
-    if (tableName === 'classes' && record.deletedAt) context.activeClassIds.delete(record.id);
+    if (tableName === 'classes' && !stored) context.activeClassIds.add(row.id);
+    if (tableName === 'classes' && row.deletedAt) context.activeClassIds.delete(row.id);
   }
 
   const rows = [...acceptedRows.values()];
-  await writer.insertRows(table, rows, [...Object.keys(push.schema.shape), 'version']);
-  const deletedRows = rows.filter(
-    (row) => row.deletedAt && storedRows.get(row.id)?.deletedAt === null,
-  );
-  await cascadeDeletion(
-    writer,
-    tableName,
-    deletedRows.map((row) => row.id),
-  );
+  const writtenFields = Object.keys({ ...push.schema.shape, ...tombstoneValues });
+  await writer.insertRows(table, rows, [...writtenFields, 'version']);
+  const deletedIds = rows
+    .filter((row) => row.deletedAt && storedRows.get(row.id)?.deletedAt === null)
+    .map((row) => row.id);
+  await cascadeDeletion(writer, tableName, deletedIds);
   return rejections;
 }
 
@@ -122,18 +121,12 @@ export async function pushChanges(
     );
   }
 
+  const maxRowCount = dependencies.config.ACCOUNT_RECORDS_PER_TABLE;
   return writeToAccount(dependencies, userId, async (writer) => {
-    const classRows = await listClasses(writer.transaction, userId);
-    const activeClassIds = new Set(classRows.filter((row) => row.isActive).map((row) => row.id));
-    const context = { userId, limits: writer.limits, activeClassIds };
-
     const rejections: Rejection[] = [];
     for (const tableName of TABLE_NAMES) {
-      const parsed = parseRecords(tableName, changes[tableName] ?? []);
-      rejections.push(
-        ...parsed.rejections,
-        ...(await pushRecords(writer, context, tableName, parsed.records)),
-      );
+      const inputs = changes[tableName] ?? [];
+      rejections.push(...(await pushRecords(writer, tableName, inputs, maxRowCount)));
     }
     return rejections;
   });

@@ -1,15 +1,23 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { isInList } from '../../db/conditions';
+import type { Transaction } from '../../db/connection';
+import { passages } from '../../db/schema/passages';
+import { groupBy } from '../../engines/collections';
 import type { ErrorCode } from '../../http/errors';
 import type { AccountWriter } from './accountWriter';
 import type { SyncedRecord } from './records/base.schemas';
-import type { SyncedTable, TableName } from './syncedTable';
+import type { ReferencedTableName, SyncedTable } from './syncedTable';
 import { SYNCED_TABLES } from './syncedTables';
 
 interface Reference {
-  tableName: TableName;
+  tableName: ReferencedTableName;
   id: string;
   isParent: boolean;
 }
+
+type ReferencedRow = Record<'tableName' | 'id' | 'userId', string> &
+  Record<'classId' | 'deletedAt', string | null>;
 
 function listReferences({ parents = {}, push }: SyncedTable, record: SyncedRecord): Reference[] {
   const parentReferences = Object.entries(parents).map(([field, tableName]) => ({
@@ -25,33 +33,49 @@ function listReferences({ parents = {}, push }: SyncedTable, record: SyncedRecor
   );
 }
 
+function selectReferencedRows(tableName: ReferencedTableName, references: Reference[]): SQL {
+  const table = tableName === 'passages' ? passages : SYNCED_TABLES[tableName].table;
+  const { classId = null, deletedAt = null } = getTableColumns<PgTable>(table);
+  const ids = [...new Set(references.map(({ id }) => id))];
+  return sql`
+    select ${tableName}::text as "tableName", id, user_id as "userId",
+      ${classId}::uuid as "classId", ${deletedAt}::text as "deletedAt"
+    from ${table} where ${isInList(table.id, ids)}
+  `;
+}
+
+async function loadReferencedRows(
+  transaction: Transaction,
+  references: Reference[],
+): Promise<ReferencedRow[]> {
+  if (references.length === 0) return [];
+  const queries = [...groupBy(references, ({ tableName }) => tableName)].map(
+    ([tableName, tableReferences]) => selectReferencedRows(tableName, tableReferences),
+  );
+  return (await transaction.execute<ReferencedRow>(sql.join(queries, sql` union all `))).rows;
+}
+
 /** Loads what `records` reference, and returns a function that validates one record's references. */
 export async function createReferenceValidator(
   { transaction, user }: AccountWriter,
   syncedTable: SyncedTable,
   records: SyncedRecord[],
 ): Promise<(record: SyncedRecord) => ErrorCode | null> {
-  const references = records.flatMap((record) => listReferences(syncedTable, record));
-  const rowsByKey = new Map<string, { userId: unknown; deletedAt: unknown }>();
-  for (const tableName of new Set(references.map((reference) => reference.tableName))) {
-    const { table } = SYNCED_TABLES[tableName];
-    const ids = new Set(
-      references.filter((reference) => reference.tableName === tableName).map(({ id }) => id),
-    );
-    const rows = await transaction
-      .select({ id: sql<string>`${table.id}`, userId: table.userId, deletedAt: table.deletedAt })
-      .from(table)
-      .where(sql`${table.id} = any(${sql.param([...ids])})`);
-    for (const row of rows) rowsByKey.set(`${tableName}/${row.id}`, row);
-  }
+  const referencesByRecord = new Map(
+    records.map((record) => [record, listReferences(syncedTable, record)]),
+  );
+  const rows = await loadReferencedRows(transaction, [...referencesByRecord.values()].flat());
+  const rowsByKey = new Map(rows.map((row) => [`${row.tableName}/${row.id}`, row]));
 
   return (record) => {
-    for (const { tableName, id, isParent } of listReferences(syncedTable, record)) {
+    for (const { tableName, id, isParent } of referencesByRecord.get(record) ?? []) {
       const row = rowsByKey.get(`${tableName}/${id}`);
       if (row && row.userId !== user.id) return 'not_found';
       // Only a parent must exist: an attempt stays valid when its card was deleted before any push.
-      if (isParent && !row) return 'not_found';
-      if (isParent && row?.deletedAt) return 'parent_deleted';
+      if (!isParent) continue;
+      if (!row) return 'not_found';
+      if (row.deletedAt) return 'parent_deleted';
+      if (row.classId && row.classId !== record.classId) return 'invalid_request';
     }
     return null;
   };

@@ -10,6 +10,9 @@ import {
   pushResponseSchema,
 } from './sync.schemas';
 
+/** Holds maxPushRecords cards of the maximum length. */
+const MAX_PUSH_BYTES = 10 * 1024 ** 2;
+
 export const syncRoutes: Route[] = [
   defineRoute(
     {
@@ -18,6 +21,7 @@ export const syncRoutes: Route[] = [
       method: 'post',
       path: '/sync',
       body: pushEnvelopeSchema,
+      maxBodyBytes: MAX_PUSH_BYTES,
       documentedBody: pushRequestSchema,
       response: pushResponseSchema,
     },

@@ -17,7 +17,7 @@ function createChangesSchema<Schema extends z.ZodType>(
 
 /** Checks the envelope only, so that one invalid record does not fail the request. */
 export const pushEnvelopeSchema = z.object({
-  changes: createChangesSchema(() => z.looseObject({ id: z.string() })),
+  changes: createChangesSchema(() => z.unknown()),
 });
 export type PushedChanges = z.infer<typeof pushEnvelopeSchema>['changes'];
 

@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import { createAccount, pullRecords, pushChanges } from '../../../test/accounts';
 import {
+  buildCard,
   buildClass,
   buildItem,
+  buildRecord,
   buildTerm,
   buildTombstone,
   editRecord,
@@ -143,6 +145,57 @@ test('rejects a write that would restore a deleted class', async () => {
   });
 
   expect(rejected).toMatchObject([{ code: 'parent_deleted' }]);
+});
+
+test('keeps an item that was moved out of a class before the class was deleted', async () => {
+  const account = await createAccount(server, { classCount: 2 });
+  const [deletedClass, keptClass] = account.classes;
+  const item = buildItem(deletedClass.id, { updatedAt: OLD_TIME });
+  await pushChanges(account, { items: [item] });
+  const movedItem = editRecord(item, { classId: keptClass.id });
+
+  await pushChanges(account, { classes: [buildTombstone(deletedClass)], items: [movedItem] });
+
+  expect(await pullRecords(account, 'items')).toMatchObject([movedItem]);
+});
+
+test("accepts a new class at the limit when the same push deletes the others' term", async () => {
+  const account = await createAccount(server, { classCount: 2 });
+  const newTerm = buildTerm();
+  const terms = [buildTombstone(buildTerm({ id: account.termId })), newTerm];
+
+  const rejected = await pushChanges(account, { terms, classes: [buildClass(newTerm.id)] });
+
+  expect(rejected).toEqual([]);
+});
+
+test('erases the text of a deleted record', async () => {
+  const { account, item } = await createAccountWithItem();
+
+  await pushChanges(account, { items: [buildTombstone(item)] });
+
+  expect(await pullRecords(account, 'items')).toMatchObject([{ title: '-' }]);
+});
+
+test('restores a deleted item with its text', async () => {
+  const { account, item } = await createAccountWithItem();
+  const tombstone = buildTombstone(item);
+  await pushChanges(account, { items: [tombstone] });
+  const restoredItem = editRecord(tombstone, { deletedAt: null });
+
+  await pushChanges(account, { items: [restoredItem] });
+
+  expect(await pullRecords(account, 'items')).toMatchObject([restoredItem]);
+});
+
+test("rejects a card whose class is not its study set's", async () => {
+  const account = await createAccount(server, { classCount: 2 });
+  const studySet = buildRecord({ classId: account.classId, title: 'Rocks', createdAt: OLD_TIME });
+  const card = buildCard(account.classes[1].id, studySet.id);
+
+  const rejected = await pushChanges(account, { studySets: [studySet], cards: [card] });
+
+  expect(rejected).toEqual([{ table: 'cards', id: card.id, code: 'invalid_request' }]);
 });
 
 test('returns every record once across pages', async () => {

@@ -22,6 +22,7 @@ export const TABLE_NAMES = [
   'chatMessages',
 ] as const;
 export type TableName = (typeof TABLE_NAMES)[number];
+export type ReferencedTableName = TableName | 'passages';
 
 export interface PushContext {
   userId: string;
@@ -35,7 +36,9 @@ export interface PushRules<Pushed = SyncedRecord> {
   /** True if only a route or a job creates the records. */
   isUpdateOnly?: boolean;
   /** Ids, other than the parents', that must belong to the account. Their records may be deleted. */
-  getReferences?(record: Pushed): Partial<Record<TableName, (string | null | undefined)[]>>;
+  getReferences?(
+    record: Pushed,
+  ): Partial<Record<ReferencedTableName, (string | null | undefined)[]>>;
   /** Returns the reason to reject `record`, or null. */
   findViolation?(
     record: Pushed,
@@ -52,6 +55,8 @@ export interface SyncedTable<Pushed = SyncedRecord> {
   parents?: Record<string, TableName>;
   /** True if a deletion overrides every other write, earlier or later. */
   isDeletionFinal?: boolean;
+  /** Overwrites the student's content in a deleted record, whose row stays so that it syncs. */
+  tombstoneValues?: Record<string, unknown>;
   /** Removes what the deleted records own outside the synced tables. */
   deleteDependents?: (writer: AccountWriter, deletedIds: string[]) => Promise<void>;
   /** Omitted if clients cannot write the table. */

@@ -32,10 +32,14 @@ import {
 import { checkClassIsActive, checkClassLimit, checkReminderOffsets } from './sync.rules';
 import { defineSyncedTable, type SyncedTable, type TableName } from './syncedTable';
 
+/** Not empty, so that a tombstone still matches its record schema. */
+const ERASED_TEXT = '-';
+
 export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   terms: defineSyncedTable({
     table: terms,
     schema: termSchema,
+    tombstoneValues: { name: ERASED_TEXT },
     isDeletionFinal: true,
     push: {
       schema: termSchema.refine(
@@ -63,6 +67,7 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   classes: defineSyncedTable({
     table: classes,
     schema: classSchema,
+    tombstoneValues: { name: ERASED_TEXT, code: null, meetings: [], targetGradePct: null },
     parents: { termId: 'terms' },
     isDeletionFinal: true,
     push: {
@@ -73,6 +78,7 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   materials: defineSyncedTable({
     table: materials,
     schema: materialSchema,
+    tombstoneValues: { fileName: ERASED_TEXT },
     parents: { classId: 'classes' },
     isDeletionFinal: true,
     deleteDependents: deleteMaterialContent,
@@ -84,6 +90,13 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   items: defineSyncedTable({
     table: items,
     schema: itemSchema,
+    tombstoneValues: {
+      title: ERASED_TEXT,
+      sourceTitle: null,
+      calendarUid: null,
+      scoreEarned: null,
+      scorePossible: null,
+    },
     parents: { classId: 'classes' },
     push: {
       schema: itemSchema.partial({
@@ -102,12 +115,14 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   topics: defineSyncedTable({
     table: topics,
     schema: topicSchema,
+    tombstoneValues: { name: ERASED_TEXT },
     parents: { classId: 'classes' },
     push: { schema: topicSchema },
   }),
   studySets: defineSyncedTable({
     table: studySets,
     schema: studySetSchema,
+    tombstoneValues: { title: ERASED_TEXT, content: null },
     parents: { classId: 'classes' },
     isDeletionFinal: true,
     push: {
@@ -127,14 +142,30 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   cards: defineSyncedTable<z.infer<typeof cardSchema>>({
     table: cards,
     schema: cardSchema,
+    tombstoneValues: { front: ERASED_TEXT, back: ERASED_TEXT, citation: null },
     parents: { classId: 'classes', studySetId: 'studySets' },
     push: {
       schema: cardSchema,
-      getReferences: (card) => ({ topics: [card.topicId], materials: [card.citation?.materialId] }),
+      getReferences: (card) => ({
+        topics: [card.topicId],
+        materials: [card.citation?.materialId],
+        passages: [card.citation?.passageId],
+      }),
       findViolation: checkClassIsActive,
     },
   }),
-  questions: { table: questions, schema: questionSchema, parents: { studySetId: 'studySets' } },
+  questions: {
+    table: questions,
+    schema: questionSchema,
+    tombstoneValues: {
+      prompt: ERASED_TEXT,
+      choices: null,
+      answer: ERASED_TEXT,
+      explanation: ERASED_TEXT,
+      citation: null,
+    },
+    parents: { studySetId: 'studySets' },
+  },
   attempts: defineSyncedTable({
     table: attempts,
     schema: attemptSchema,
@@ -151,6 +182,7 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   studySessions: defineSyncedTable({
     table: studySessions,
     schema: studySessionSchema,
+    tombstoneValues: { scorePct: null },
     parents: { classId: 'classes' },
     push: {
       schema: studySessionSchema,
@@ -174,6 +206,7 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   chatThreads: defineSyncedTable({
     table: chatThreads,
     schema: chatThreadSchema,
+    tombstoneValues: { title: ERASED_TEXT },
     parents: { classId: 'classes' },
     isDeletionFinal: true,
     push: { schema: chatThreadSchema.pick(SYNCED_FIELDS), isUpdateOnly: true },
@@ -181,6 +214,7 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
   chatMessages: {
     table: chatMessages,
     schema: chatMessageSchema,
+    tombstoneValues: { text: ERASED_TEXT, citations: [] },
     parents: { threadId: 'chatThreads' },
   },
 };

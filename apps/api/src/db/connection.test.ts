@@ -1,0 +1,81 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { createAccount } from '../../test/accounts';
+import { startTestServer } from '../../test/testServer';
+import {
+  createMaterial,
+  getPassages,
+  listStoredFiles,
+  uploadMaterial,
+  uploadPart,
+  waitForMaterial,
+} from '../../test/uploads';
+import { runTransaction } from './connection';
+
+const NOTES = 'Tides rise twice a day.';
+const server = await startTestServer();
+const { database, jobQueue } = server.dependencies;
+
+afterEach(() => vi.restoreAllMocks());
+
+/** Ends every other connection to this file's own database, and waits until they are gone. */
+async function dropConnections() {
+  const { rows } = await database.$client.query(`
+    select pid, pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`);
+  const processIds = rows.map(({ pid }) => pid);
+  await expect
+    .poll(() =>
+      database.$client.query('select from pg_stat_activity where pid = any($1)', [processIds]),
+    )
+    .toMatchObject({ rowCount: 0 });
+}
+
+/** Drops the connections in the middle of the next transaction that enqueues `jobName`. */
+function dropConnectionsOnEnqueue(jobName: string) {
+  const { enqueue } = jobQueue;
+  const dropOnce = vi.fn().mockImplementationOnce(dropConnections);
+  vi.spyOn(jobQueue, 'enqueue').mockImplementation(async (transaction, name, ...parameters) => {
+    await enqueue(transaction, name, ...parameters);
+    if (name === jobName) await dropOnce();
+  });
+}
+
+test('processes an upload after the idle connections are dropped', async () => {
+  const account = await createAccount(server);
+
+  await dropConnections();
+
+  expect(await uploadMaterial(account, [NOTES])).toMatchObject({ status: 'ready' });
+});
+
+test('stores a repeated upload once after its first transaction is dropped', async () => {
+  const account = await createAccount(server);
+  const materialId = await createMaterial(account);
+  dropConnectionsOnEnqueue('extract');
+  await uploadPart(account, materialId, NOTES).expect(500);
+
+  await uploadPart(account, materialId, NOTES).expect(200);
+  await waitForMaterial(account, materialId);
+
+  expect(await listStoredFiles(server, account)).toHaveLength(1);
+});
+
+test("stores a job's result once after its first transaction is dropped", async () => {
+  const account = await createAccount(server);
+  dropConnectionsOnEnqueue('syllabus_parse');
+
+  const material = await uploadMaterial(account, [NOTES], { kind: 'syllabus' });
+
+  expect(await getPassages(account, material.id)).toMatchObject([{ text: NOTES }]);
+});
+
+test('releases a client whose connection ends before BEGIN', async () => {
+  const client = await database.$client.connect();
+  const release = vi.spyOn(client, 'release');
+  await client.end();
+  vi.spyOn(database.$client, 'connect').mockResolvedValueOnce(client);
+
+  await expect(runTransaction(database, vi.fn())).rejects.toThrow('begin');
+
+  expect(release).toHaveBeenCalledOnce();
+});
