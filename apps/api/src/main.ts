@@ -1,6 +1,16 @@
 import { createProductionAdapters } from './adapters';
 import { configSchema, readConfig } from './config';
+import { warmUpWorkerPools } from './documents/workers/workerPools';
 import { startServer, stopOnSignal } from './server';
 
 const config = readConfig(configSchema, process.env);
-stopOnSignal(await startServer(config, createProductionAdapters(config)));
+const server = await startServer(config, createProductionAdapters(config));
+stopOnSignal(server);
+
+const { logger, workerPools } = server.dependencies;
+try {
+  await warmUpWorkerPools(workerPools, config);
+  logger.info('Worker pools ready');
+} catch (error) {
+  logger.warn({ error }, 'Warming up the worker pools failed');
+}

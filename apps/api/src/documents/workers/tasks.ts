@@ -7,6 +7,8 @@ export const TASK_LOADERS = {
   recognizePage: async () => (await import('../recognition/recognizePage')).recognizePage,
   cutAudioClip: async () => (await import('../audio/splitAudio')).cutAudioClip,
   convertAacToM4a: async () => (await import('../audio/splitAudio')).convertAacToM4a,
+  warmUpInspection: async () => (await import('./warmUp')).warmUpInspection,
+  warmUpExtraction: async () => (await import('./warmUp')).warmUpExtraction,
 };
 
 export type TaskName = keyof typeof TASK_LOADERS;

@@ -32,3 +32,17 @@ export function createWorkerPools(config: Config): WorkerPools {
     }),
   };
 }
+
+/**
+ * Starts the processes that every upload waits for, and loads their libraries. Recognition
+ * processes start with the first scan, which takes far longer than their start.
+ */
+export async function warmUpWorkerPools(pools: WorkerPools, config: Config): Promise<void> {
+  const inspectionCount = config.PROCESS_ROLE === 'jobs' ? 0 : INSPECTION_PROCESS_COUNT;
+  const extractionCount = config.PROCESS_ROLE === 'http' ? 0 : config.EXTRACTION_PROCESS_COUNT;
+  // Concurrent tasks each start a process.
+  await Promise.all([
+    ...Array.from({ length: inspectionCount }, () => pools.inspection.runTask('warmUpInspection')),
+    ...Array.from({ length: extractionCount }, () => pools.extraction.runTask('warmUpExtraction')),
+  ]);
+}
