@@ -5,11 +5,10 @@ import type { Dependencies } from './dependencies';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler';
 import { createRequestLogger } from './http/requestLogger';
 import type { Route } from './http/route';
-import { createAuthenticator } from './modules/auth/session.service';
+import { authenticateRequest } from './modules/auth/session.service';
 
 export function createApp(dependencies: Dependencies, routes: Route[]): Express {
-  const { config, database, logger } = dependencies;
-  const authenticateRequest = createAuthenticator(database);
+  const { config, logger } = dependencies;
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 /** Drizzle's error message lists the query parameters, which hold user text. Its cause does not. */
 function serializeError(error: unknown): object {
@@ -9,6 +9,9 @@ function serializeError(error: unknown): object {
 }
 
 /** Log an error under the `error` key, so that `serializeError` applies. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: string,
+  destination: DestinationStream = createDestination({ sync: false }),
+): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }

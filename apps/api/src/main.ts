@@ -1,3 +1,5 @@
+// `npm start` limits V8's young generation and heap growth. With their defaults, garbage takes up
+// about half of this process's memory.
 import { createProductionAdapters } from './adapters';
 import { configSchema, readConfig } from './config';
 import { warmUpWorkerPools } from './documents/workers/workerPools';

@@ -1,7 +1,8 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseConfig } from '../config';
+import { memoize } from './memoize';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
@@ -23,6 +24,9 @@ export function connectDatabase(config: DatabaseConfig, logger: Logger): Databas
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** A Drizzle instance caches its column names, so each client keeps one. */
+const getClientDatabase = memoize((client: PoolClient) => drizzle(client, DRIZZLE_OPTIONS));
+
 /**
  * Replaces `database.transaction`, which never releases its client if BEGIN fails. Each dropped
  * connection could then shrink the pool for good.
@@ -33,7 +37,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(runQueries);
+    return await getClientDatabase(client).transaction(runQueries);
   } finally {
     client.release();
   }

@@ -1,17 +1,14 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { escapeIdentifier } from 'pg';
 import type { Transaction } from './connection';
 
 /** Serializing a batch blocks the event loop, so a large material is sent in several. */
 const BATCH_SIZE = 1000;
 
-function joinWithCommas(fragments: SQL[]): SQL {
-  return sql.join(fragments, sql`, `);
-}
-
-function quoteColumn(field: string): SQL {
-  return sql`${sql.identifier(toSnakeCase(field))}`;
+function quoteColumn(field: string): string {
+  return escapeIdentifier(toSnakeCase(field));
 }
 
 /**
@@ -31,21 +28,21 @@ export async function insertInBulk<Table extends PgTable>(
   );
   const defaults = Object.fromEntries(columns.map(([field, column]) => [field, column.default]));
 
-  const columnNames = columns.map(([field]) => quoteColumn(field));
-  const fieldTypes = columns.map(
-    ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
-  );
-  const assignments = overwrittenFields.map(
-    (field) => sql`${quoteColumn(field)} = excluded.${quoteColumn(field)}`,
-  );
+  const columnNames = columns.map(([field]) => quoteColumn(field)).join();
+  const fieldTypes = columns
+    .map(([field, column]) => `${escapeIdentifier(field)} ${column.getSQLType()}`)
+    .join();
+  const assignments = overwrittenFields
+    .map((field) => `${quoteColumn(field)} = excluded.${quoteColumn(field)}`)
+    .join();
 
   for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
     const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
     const rowsJson = JSON.stringify(batch.map((row) => ({ ...defaults, ...row })));
     await transaction.execute(sql`
-      insert into ${table} (${joinWithCommas(columnNames)})
-      select * from json_to_recordset(${rowsJson}::json) as new_rows (${joinWithCommas(fieldTypes)})
-      ${sql`on conflict (id) do update set ${joinWithCommas(assignments)}`.if(assignments.length > 0)}
+      insert into ${table} (${sql.raw(columnNames)})
+      select * from json_to_recordset(${rowsJson}::json) as new_rows (${sql.raw(fieldTypes)})
+      ${sql`on conflict (id) do update set ${sql.raw(assignments)}`.if(assignments !== '')}
     `);
   }
 }

@@ -52,7 +52,7 @@ interface RouteInput<Params, Query, Body> extends RequestContext {
   body: Body;
 }
 
-export type Authenticate = (request: Request) => Promise<Session>;
+type Authenticate = (dependencies: Dependencies, request: Request) => Promise<Session>;
 
 export interface Route {
   definition: RouteDefinition;
@@ -100,7 +100,7 @@ export function defineRoute<Params, Query, Body, Result = void>(
     definition,
     isPublic: false,
     async handle(context, authenticate) {
-      const session = await authenticate(context.request);
+      const session = await authenticate(context.dependencies, context.request);
       await runHandler(definition, context, (input) => handler({ ...input, ...session }));
     },
   };

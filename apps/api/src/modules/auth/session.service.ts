@@ -1,10 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Request } from 'express';
 import type { Database } from '../../db/connection';
+import { memoize } from '../../db/memoize';
 import { sessions, users, type User } from '../../db/schema/accounts';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
-import type { Authenticate } from '../../http/route';
+import type { Session } from '../../http/route';
 import { describeAccount } from '../account/account.rules';
 import type { SignInResult } from './auth.schemas';
 
@@ -28,22 +30,25 @@ export async function deleteSession(database: Database, tokenHash: string): Prom
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
-export function createAuthenticator(database: Database): Authenticate {
-  // Prepared once, because nearly every request runs it.
-  const userQuery = database
+/** Prepared once, because nearly every request runs it. */
+const prepareUserQuery = memoize((database: Database) =>
+  database
     .select(getTableColumns(users))
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_user_by_token_hash');
+    .prepare('find_user_by_token_hash'),
+);
 
-  return async (request) => {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (!token) throw new ApiError('unauthorized', 'The Authorization header has no Bearer token');
+export async function authenticateRequest(
+  { database }: Dependencies,
+  request: Request,
+): Promise<Session> {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new ApiError('unauthorized', 'The Authorization header has no Bearer token');
 
-    const tokenHash = hashToken(token);
-    const [user] = await userQuery.execute({ tokenHash });
-    if (!user) throw new ApiError('unauthorized', 'The Bearer token is unknown or revoked');
-    return { user, tokenHash };
-  };
+  const tokenHash = hashToken(token);
+  const [user] = await prepareUserQuery(database).execute({ tokenHash });
+  if (!user) throw new ApiError('unauthorized', 'The Bearer token is unknown or revoked');
+  return { user, tokenHash };
 }

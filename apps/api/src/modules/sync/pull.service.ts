@@ -1,6 +1,7 @@
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/connection';
+import { memoize } from '../../db/memoize';
 import type { User } from '../../db/schema/accounts';
 import { getColumn } from './accountWriter';
 import type { PullPage } from './sync.schemas';
@@ -9,12 +10,6 @@ import { SYNCED_TABLES } from './syncedTables';
 
 const PAGE_SIZE = 1000;
 
-interface VersionRange {
-  userId: string;
-  since: number;
-  until: number;
-}
-
 export function getRecordColumns(tableName: TableName): Record<string, PgColumn> {
   const { table, schema } = SYNCED_TABLES[tableName];
   return Object.fromEntries(
@@ -22,41 +17,46 @@ export function getRecordColumns(tableName: TableName): Record<string, PgColumn>
   );
 }
 
-function matchVersionRange(
-  tableName: TableName,
-  { userId, since, until }: VersionRange,
-): SQL | undefined {
+/** Has the placeholders `userId`, `since` (exclusive) and `until` (inclusive). */
+function matchVersionRange(tableName: TableName): SQL | undefined {
   const { table } = SYNCED_TABLES[tableName];
-  return and(eq(table.userId, userId), gt(table.version, since), lte(table.version, until));
+  return and(
+    eq(table.userId, sql.placeholder('userId')),
+    gt(table.version, sql.placeholder('since')),
+    lte(table.version, sql.placeholder('until')),
+  );
 }
 
-/** Finds the tables that hold the first PAGE_SIZE versions in `range`, and the page's last version. */
-async function findPageBounds(
-  database: Database,
-  range: VersionRange,
-): Promise<{ tableNames: TableName[]; cursor: number }> {
-  const versionQueries = TABLE_NAMES.map((tableName) => {
-    const { table } = SYNCED_TABLES[tableName];
-    return sql`(
-      select ${tableName}::text as name, version from ${table}
-      where ${matchVersionRange(tableName, range)} order by version limit ${PAGE_SIZE}
-    )`;
-  });
-  const { rows } = await database.execute<{
-    name: TableName;
-    rowCount: number;
-    maxVersion: string;
-  }>(sql`
-    select name, count(*)::int as "rowCount", max(version) as "maxVersion"
-    from (${sql.join(versionQueries, sql` union all `)} order by version limit ${PAGE_SIZE}) as page
-    group by name
-  `);
-  const isFullPage = rows.reduce((total, row) => total + row.rowCount, 0) === PAGE_SIZE;
-  return {
-    tableNames: rows.map((row) => row.name),
-    cursor: isFullPage ? Math.max(...rows.map((row) => Number(row.maxVersion))) : range.until,
-  };
-}
+/** Groups the first PAGE_SIZE versions of a range by table. */
+const preparePageQuery = memoize((database: Database) => {
+  const firstVersions = sql.raw(`order by version limit ${PAGE_SIZE}`);
+  const versionQueries = TABLE_NAMES.map(
+    (tableName) => sql`(
+      select ${tableName}::text as name, version from ${SYNCED_TABLES[tableName].table}
+      where ${matchVersionRange(tableName)} ${firstVersions}
+    )`,
+  );
+  return database
+    .select({
+      tableName: sql<TableName>`name`,
+      rowCount: sql`count(*)`.mapWith(Number),
+      maxVersion: sql`max(version)`.mapWith(Number),
+    })
+    .from(sql`(${sql.join(versionQueries, sql` union all `)} ${firstVersions}) as page`)
+    .groupBy(sql`name`)
+    .prepare('pull_page');
+});
+
+const prepareRecordQueries = memoize((database: Database) =>
+  TABLE_NAMES.map((tableName) => ({
+    tableName,
+    query: database
+      .select(getRecordColumns(tableName))
+      .from(SYNCED_TABLES[tableName].table)
+      .where(matchVersionRange(tableName))
+      .prepare(`pull_${tableName}`),
+  })),
+);
 
 /**
  * Needs no snapshot: every version up to `user.syncVersion` is committed, and a row that changes
@@ -73,13 +73,14 @@ export async function pullChanges(
   // A cursor above `syncVersion` predates a database restore, so the client starts again.
   const since = requestedSince > user.syncVersion ? 0 : requestedSince;
   const range = { userId: user.id, since, until: user.syncVersion };
-  const { tableNames, cursor } = await findPageBounds(database, range);
+  const pageTables = await preparePageQuery(database).execute(range);
+  const isFullPage = pageTables.reduce((total, row) => total + row.rowCount, 0) === PAGE_SIZE;
+  const cursor = isFullPage ? Math.max(...pageTables.map((row) => row.maxVersion)) : range.until;
+
   const changes: PullPage['changes'] = {};
-  for (const tableName of tableNames) {
-    changes[tableName] = await database
-      .select(getRecordColumns(tableName))
-      .from(SYNCED_TABLES[tableName].table)
-      .where(matchVersionRange(tableName, { ...range, until: cursor }));
+  for (const { tableName, query } of prepareRecordQueries(database)) {
+    if (pageTables.some((row) => row.tableName === tableName))
+      changes[tableName] = await query.execute({ ...range, until: cursor });
   }
   return { changes, cursor, hasMore: cursor < user.syncVersion };
 }
