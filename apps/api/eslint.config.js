@@ -7,6 +7,10 @@ const INFRASTRUCTURE_IMPORTS = {
   regex: '^(express|drizzle-orm|pg)$|\\./(modules|db|http|jobs)/',
   message: 'documents/ and engines/ must not depend on HTTP or SQL.',
 };
+const DRIZZLE_TRANSACTIONS = {
+  selector: 'CallExpression[callee.property.name="transaction"]',
+  message: 'Use runTransaction, which releases its client even if BEGIN fails.',
+};
 
 export default defineConfig(
   eslint.configs.recommended,
@@ -29,6 +33,10 @@ export default defineConfig(
     files: ['src/**'],
     ignores: ['**/*.test.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+  },
+  {
+    files: ['src/modules/**'],
+    rules: { 'no-restricted-syntax': ['error', DRIZZLE_TRANSACTIONS] },
   },
   {
     files: ['src/documents/**', 'src/engines/**'],

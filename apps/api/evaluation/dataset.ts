@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { z } from 'zod';
-import { extractBlocks } from '../src/documents/extractBlocks';
 import { splitIntoPassages } from '../src/documents/passages';
 import { decodeText } from '../src/documents/text/decodeText';
 import type { StudySetRequest } from '../src/engines/studyEngine';
+import { extractBlocks } from './extractBlocks';
 import {
   courseLabelsSchema,
   syllabusLabelsSchema,

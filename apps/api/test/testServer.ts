@@ -7,6 +7,8 @@ import type { Adapters } from '../src/dependencies';
 import { startServer } from '../src/server';
 
 export const TEST_TIME = '2027-02-01T15:00:00.000Z';
+/** A small pool keeps parallel test files within PostgreSQL's default of 100 connections. */
+const TEST_ENVIRONMENT = { LOG_LEVEL: 'silent', DATABASE_POOL_SIZE: '5' };
 
 /** Starts a server on its own database for one test file. Call it at the top level of the file. */
 export async function startTestServer(
@@ -15,7 +17,7 @@ export async function startTestServer(
 ) {
   const mailer = createFakeMailer();
   let currentTime = TEST_TIME;
-  const server = await startTemporaryServer({ LOG_LEVEL: 'silent', ...environment }, (config) =>
+  const server = await startTemporaryServer({ ...TEST_ENVIRONMENT, ...environment }, (config) =>
     startServer(config, {
       ...createProductionAdapters(config),
       mailer,

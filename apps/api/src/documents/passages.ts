@@ -54,7 +54,7 @@ function splitRows(rows: string[][]): string[][][] {
   return groups;
 }
 
-function splitLongBlock(block: Block): Block[] {
+export function splitLongBlock(block: Block): Block[] {
   if (block.type === 'table') return splitRows(block.rows).map((rows) => ({ ...block, rows }));
   if (!('boldTerms' in block) || block.text.length <= MAX_PARAGRAPH_LENGTH) return [block];
   const boldTerms = [...new Set(block.boldTerms)];

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { planAudioSegments } from './audio/splitAudio';
 import type { ExtractedDocument } from './blocks';
-import { extractDocument } from './extractBlocks';
+import { extractDocument } from './extractDocument';
 import { FILE_FORMATS, type FileFormat } from './fileFormats';
+import { splitLongBlock } from './passages';
 import { measurePhoto } from './recognition/pageImages';
 import type { Segment, SegmentPlan } from './segments';
 
@@ -35,7 +36,9 @@ export async function planSegments(
   switch (FILE_FORMATS[format].category) {
     case 'document': {
       const document = await extractDocument(await readFile(filePath), format);
-      return { segments: splitAtScannedPages(document), durationSec: null };
+      // Splitting a huge paragraph is slow, so it happens here instead of in the server's process.
+      const blocks = document.blocks.flatMap(splitLongBlock);
+      return { segments: splitAtScannedPages({ ...document, blocks }), durationSec: null };
     }
     case 'image': {
       await measurePhoto(filePath);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { extractBlocks } from '../../../evaluation/extractBlocks';
 import { buildHeading, buildListItem, buildParagraph, buildTable } from '../../../test/blocks';
 import { buildDocx } from '../../../test/officeFiles';
-import { extractBlocks } from '../extractBlocks';
 
 function buildRunXml(text: string, properties = '') {
   return `<w:r><w:rPr>${properties}</w:rPr><w:t xml:space="preserve">${text}</w:t></w:r>`;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { extractBlocks } from '../../../evaluation/extractBlocks';
 import { buildPptx } from '../../../test/officeFiles';
-import { extractBlocks } from '../extractBlocks';
 
 function buildParagraphXml(text: string, properties = '') {
   const runsXml = text.split('\n').map((line) => `<a:r><a:t>${line}</a:t></a:r>`);

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
+import { extractBlocks } from '../../../evaluation/extractBlocks';
 import { buildHeading, buildListItem, buildParagraph, buildTable } from '../../../test/blocks';
 import { getBlockText } from '../blocks';
-import { extractBlocks } from '../extractBlocks';
 import { normalizeBlocks } from '../normalizeBlocks';
 import { parseText } from './parseText';
 

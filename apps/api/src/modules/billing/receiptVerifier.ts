@@ -1,6 +1,6 @@
 import type { Tier } from '../../db/schema/accounts';
 
-export interface Entitlement {
+interface Entitlement {
   tier: Tier;
   expiresAt: string | null;
 }

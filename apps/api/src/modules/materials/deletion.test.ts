@@ -59,15 +59,23 @@ test('deleting a class leaves none of its text in the tombstones', async () => {
   expect((await account.request.get('/sync')).text).not.toMatch(/biology|essay|basalt|rock/i);
 });
 
-test("deleting an account leaves none of its rows or files, and all of another's", async () => {
-  const otherAccount = await createAccountWithContent();
+test("deleting an account leaves none of its rows, and all of another's", async () => {
+  await createAccountWithContent();
   const expectedRows = await dumpTables();
+  const account = await createAccountWithContent();
+
+  await account.request.delete('/me').expect(204);
+
+  expect(await dumpTables()).toEqual(expectedRows);
+});
+
+test("deleting an account leaves none of its files, and all of another's", async () => {
+  const otherAccount = await createAccountWithContent();
   const account = await createAccountWithContent();
 
   await account.request.delete('/me').expect(204);
   await waitForIdleQueue(server);
 
-  expect(await dumpTables()).toEqual(expectedRows);
   expect(await listStoredFiles(server, account)).toEqual([]);
   expect(await listStoredFiles(server, otherAccount)).toHaveLength(3);
 });

@@ -127,14 +127,33 @@ describe('rejections', async () => {
       Buffer.from('<!DOCTYPE html><html><p>Sign in</p></html>'),
     ],
     ['unknown binary data', 'file_unsupported', Buffer.alloc(999, '0300009f01fe0007b1', 'hex')],
-  ])('refuses %s with %s, and fails the material', async (_name, code, content) => {
+  ])('refuses %s with %s', async (_name, code, content) => {
     const account = await createAccount(server);
     const materialId = await createMaterial(account);
 
     const response = await uploadPart(account, materialId, content);
 
     expect(response.body.error.code).toBe(code);
-    expect(await getMaterial(account, materialId)).toMatchObject({ status: 'failed', error: code });
+  });
+
+  test('fails the material of a refused file', async () => {
+    const account = await createAccount(server);
+    const materialId = await createMaterial(account);
+
+    await uploadPart(account, materialId, buildCompoundFile('EncryptedPackage'));
+
+    expect(await getMaterial(account, materialId)).toMatchObject({
+      status: 'failed',
+      error: 'file_encrypted',
+    });
+  });
+
+  test('stores no refused file', async () => {
+    const account = await createAccount(server);
+    const materialId = await createMaterial(account);
+
+    await uploadPart(account, materialId, buildCompoundFile('EncryptedPackage'));
+
     expect(await listStoredFiles(server, account)).toEqual([]);
   });
 

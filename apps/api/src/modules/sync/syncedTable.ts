@@ -30,7 +30,7 @@ export interface PushContext {
   activeClassIds: Set<string>;
 }
 
-export interface PushRules<Pushed = SyncedRecord> {
+interface PushRules<Pushed = SyncedRecord> {
   /** The fields that a client may write. All others are ignored. */
   schema: z.ZodType<Pushed> & Pick<z.ZodObject, 'shape'>;
   /** True if only a route or a job creates the records. */

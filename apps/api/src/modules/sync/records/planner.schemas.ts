@@ -16,7 +16,7 @@ import { classChildSchema, syncedRecordSchema } from './base.schemas';
 
 const DAY_MINUTES = 24 * 60;
 
-export const itemTypeSchema = z.enum(ITEM_TYPES).meta({ id: 'ItemType' });
+const itemTypeSchema = z.enum(ITEM_TYPES).meta({ id: 'ItemType' });
 
 const reminderOffsetsSchema = z
   .array(

@@ -1,5 +1,4 @@
-import type { Block, ExtractedDocument } from './blocks';
-import { detectFormat } from './detectFormat';
+import type { ExtractedDocument } from './blocks';
 import { DocumentError } from './documentError';
 import type { FileFormat } from './fileFormats';
 import { normalizeBlocks } from './normalizeBlocks';
@@ -30,9 +29,4 @@ export async function extractDocument(
 ): Promise<ExtractedDocument> {
   const { blocks, scannedPageNumbers } = await parseDocument(bytes, format);
   return { blocks: normalizeBlocks(blocks), scannedPageNumbers };
-}
-
-/** Reads a PDF, DOCX, PPTX or text file in the calling process, without text recognition. */
-export async function extractBlocks(bytes: Uint8Array): Promise<Block[]> {
-  return (await extractDocument(bytes, await detectFormat(bytes))).blocks;
 }
