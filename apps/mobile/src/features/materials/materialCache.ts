@@ -25,7 +25,7 @@ export async function loadMaterialContent(
   // The store is bypassed, because it would freeze and retain megabytes of text.
   const response = await sendRequest(session, { url: `/materials/${materialId}/passages` });
   const content = (await response.json()) as MaterialContent;
-  session.database
+  await session.database
     .write((executor) =>
       executor.insert(materialContents).values({ materialId, content }).onConflictDoNothing(),
     )

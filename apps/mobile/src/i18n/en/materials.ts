@@ -127,6 +127,8 @@ export const materials = {
   reader: {
     page: 'Page {{value}}',
     slide: 'Slide {{value}}',
+    showEarlier: 'Show earlier text',
+    goToStart: 'Go to the start',
     speakerNotes: 'Speaker notes',
     search: 'Search this material',
     matchPosition: 'Match {{number}} of {{total}}',

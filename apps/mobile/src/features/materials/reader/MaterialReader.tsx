@@ -19,7 +19,7 @@ import { RowList } from './RowList';
 import { MatchNavigator, SearchHeader } from './SearchHeader';
 import { findCitedRange, type TextMark } from './textMarks.rules';
 import { useMaterialContent } from './useMaterialContent';
-import { usePlayback, type RecordingPlayback } from './usePlayback';
+import { usePlayback } from './usePlayback';
 import { useTextSearch } from './useTextSearch';
 
 interface MaterialReaderProps {

@@ -1,9 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { Mutex } from 'async-mutex';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { layout } from '../../../components/layout';
+import { TextButton } from '../../../components/TextButton';
 import { findRowAtTime, type ReaderRow, type TextRange } from './readerRows.rules';
 import { ReaderRowView } from './ReaderRowView';
 import { hasOverlap, type TextMark } from './textMarks.rules';
@@ -11,6 +20,8 @@ import type { RecordingPlayback } from './usePlayback';
 
 /** Keeps a few lines of context above the target. */
 const TARGET_TOP_MARGIN = 90;
+const CONTEXT_ROW_COUNT = 3;
+const SECTION_ROW_COUNT = 20;
 
 interface RowListProps {
   rows: ReaderRow[];
@@ -35,7 +46,13 @@ async function scrollToRange(
   await list.scrollToIndex({ index, viewOffset: offsetInRow - TARGET_TOP_MARGIN });
 }
 
-export function RowList({ rows, marks, target, playback }: RowListProps): ReactNode {
+function ScrollingRows({
+  rows,
+  marks,
+  target,
+  playback,
+  children,
+}: PropsWithChildren<RowListProps>): ReactNode {
   const listRef = useRef<FlashListRef<ReaderRow>>(null);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const [isListLoaded, setIsListLoaded] = useState(false);
@@ -59,6 +76,8 @@ export function RowList({ rows, marks, target, playback }: RowListProps): ReactN
     <FlashList
       ref={listRef}
       data={rows}
+      keyExtractor={(row) => String(row.start)}
+      ListHeaderComponent={<>{children}</>}
       getItemType={(row) => row.content.type}
       renderItem={({ item: row }) => (
         <ReaderRowView
@@ -74,5 +93,37 @@ export function RowList({ rows, marks, target, playback }: RowListProps): ReactN
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.listContent}
     />
+  );
+}
+
+/**
+ * FlashList estimates the heights of the rows that it skips, so a long jump misses its target. The
+ * list therefore restarts a few rows before each target, with buttons that lead to the rows above.
+ */
+export function RowList({ rows, target, ...listProps }: RowListProps): ReactNode {
+  const { t } = useTranslation();
+  const [position, setPosition] = useState({ target, anchor: target });
+  if (target !== position.target) setPosition({ target, anchor: target ?? position.anchor });
+
+  const { anchor } = position;
+  const anchorIndex = anchor ? rows.findIndex((row) => hasOverlap(row, anchor)) : 0;
+  const contextIndex = Math.max(0, anchorIndex - CONTEXT_ROW_COUNT);
+  const firstIndex = contextIndex - (contextIndex % SECTION_ROW_COUNT);
+  const listedRows = useMemo(() => rows.slice(firstIndex), [rows, firstIndex]);
+  return (
+    <ScrollingRows key={firstIndex} {...listProps} rows={listedRows} target={anchor}>
+      {firstIndex > 0 && (
+        <View style={layout.rowBetween}>
+          <TextButton
+            label={t('materials.reader.showEarlier')}
+            onPress={() => setPosition({ target, anchor: listedRows[0] })}
+          />
+          <TextButton
+            label={t('materials.reader.goToStart')}
+            onPress={() => setPosition({ target, anchor: undefined })}
+          />
+        </View>
+      )}
+    </ScrollingRows>
   );
 }
