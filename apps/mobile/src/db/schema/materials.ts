@@ -1,9 +1,10 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type {
-  MaterialContent,
   MaterialError,
   MaterialKind,
+  MaterialPart,
   MaterialStage,
+  Passage,
 } from '../../api/generatedApi';
 import { classChildColumns } from '../columns';
 import type { Material } from '../records';
@@ -25,8 +26,13 @@ export const materials = sqliteTable('materials', {
   createdAt: text().notNull(),
 });
 
+export interface CachedContent {
+  passages: Pick<Passage, 'id' | 'blocks'>[];
+  parts: MaterialPart[];
+}
+
 /** Device-only: the text of each ready material that has been opened, for reading offline. */
 export const materialContents = sqliteTable('materialContents', {
   materialId: text().primaryKey(),
-  content: text({ mode: 'json' }).$type<MaterialContent>().notNull(),
+  content: text({ mode: 'json' }).$type<CachedContent>().notNull(),
 });

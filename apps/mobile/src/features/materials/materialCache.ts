@@ -3,7 +3,7 @@ import type { MaterialContent, MaterialPart } from '../../api/generatedApi';
 import { sendRequest } from '../../api/sendRequest';
 import { isInList } from '../../db/bulk';
 import type { Material } from '../../db/records';
-import { materialContents, materials } from '../../db/schema/materials';
+import { materialContents, materials, type CachedContent } from '../../db/schema/materials';
 import type { Session } from '../../store/session';
 import { downloadFromApi, getAccountPath } from '../uploads/accountFiles';
 import { getPartUrl } from '../uploads/sendUpload';
@@ -16,7 +16,7 @@ const MAX_BASE_NAME_LENGTH = 60;
 export async function loadMaterialContent(
   session: Session,
   materialId: string,
-): Promise<MaterialContent> {
+): Promise<CachedContent> {
   const [row] = await session.database.read((executor) =>
     executor.select().from(materialContents).where(eq(materialContents.materialId, materialId)),
   );
@@ -24,7 +24,9 @@ export async function loadMaterialContent(
 
   // The store is bypassed, because it would freeze and retain megabytes of text.
   const response = await sendRequest(session, { url: `/materials/${materialId}/passages` });
-  const content = (await response.json()) as MaterialContent;
+  const { passages, parts } = (await response.json()) as MaterialContent;
+  // A passage's text repeats its blocks, and would double the stored size.
+  const content = { parts, passages: passages.map(({ id, blocks }) => ({ id, blocks })) };
   await session.database
     .write((executor) =>
       executor.insert(materialContents).values({ materialId, content }).onConflictDoNothing(),

@@ -86,7 +86,7 @@ function splitBlock(block: Block): ReaderRow['content'][] {
   }));
 }
 
-export function buildReaderDocument(passages: Passage[]): ReaderDocument {
+export function buildReaderDocument(passages: Pick<Passage, 'id' | 'blocks'>[]): ReaderDocument {
   const rows: ReaderRow[] = [];
   const rowTexts: string[] = [];
   for (const { id: passageId, blocks } of passages) {

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import type { MaterialContent } from '../../../api/generatedApi';
+import type { CachedContent } from '../../../db/schema/materials';
 import { useIsOnline, useSession } from '../../../store/SessionContext';
 import { loadMaterialContent } from '../materialCache';
 
 interface ContentResult {
-  data?: MaterialContent;
+  data?: CachedContent;
   error?: unknown;
 }
 
