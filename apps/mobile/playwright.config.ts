@@ -41,7 +41,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export:preview && npx expo serve dev --port ${EXPORT_PORT}`,
+        command: `npm run export:preview && npx expo serve dev/dist --port ${EXPORT_PORT}`,
         port: EXPORT_PORT,
         timeout: 600_000,
         env: { EXPO_OFFLINE: '1' },

@@ -1,1 +1,0 @@
-export { disableCalendarSync as removeExportedCalendar } from './calendarExport';
