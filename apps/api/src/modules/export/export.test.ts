@@ -91,13 +91,14 @@ test("omits deleted records and other accounts' content", async () => {
 test('holds each uploaded file and its extracted text', async () => {
   const account = await createAccount(server);
   await uploadMaterial(account, ['# Tides'], { fileName: 'Week 1.txt' });
-  await uploadMaterial(account, [await buildM4a(1), await buildM4a(2)], { fileName: 'Lecture' });
+  const recordingParts = [await buildM4a(1), await buildM4a(2)];
+  await uploadMaterial(account, recordingParts, { fileName: 'Lecture' });
 
   expect(await exportAccount(account)).toMatchObject({
     'files/Cell Biology/Week 1.txt': '# Tides',
     'text/Cell Biology/Week 1.txt': 'Tides',
-    'files/Cell Biology/Lecture/1.m4a': strFromU8(await buildM4a(1)),
-    'files/Cell Biology/Lecture/2.m4a': strFromU8(await buildM4a(2)),
+    'files/Cell Biology/Lecture/1.m4a': strFromU8(recordingParts[0]),
+    'files/Cell Biology/Lecture/2.m4a': strFromU8(recordingParts[1]),
   });
 });
 
