@@ -45,6 +45,20 @@ test("corrects updatedAt by the offset to the server's clock", async () => {
   expect(await client.listOutbox()).toMatchObject([{ record: { updatedAt: TEST_TIME } }]);
 });
 
+test('does not backdate edits after the app was suspended during a pull', async () => {
+  const { server, item } = await createSyncedClient();
+  const resumeTime = '2030-01-01T00:00:00.000Z';
+  let deviceTime = TEST_TIME;
+  const client = await createSyncClient(server, () => new Date(deviceTime));
+  await client.runSync({
+    pullChanges: (since) => server.pullChanges(since).finally(() => (deviceTime = resumeTime)),
+  });
+
+  await client.writeRecords((writer) => writer.updateRecord('items', item.id, { title: 'Later' }));
+
+  expect(await client.listOutbox()).toMatchObject([{ record: { updatedAt: resumeTime } }]);
+});
+
 test('keeps an edit that is made during a pull', async () => {
   const { server, item, runSync, renameItem, listItems } = await createSyncedClient();
   await server.pushChanges({ items: [item] });

@@ -10,6 +10,8 @@ import { SYNCED_TABLES, TABLE_NAMES } from './syncedTables';
 import { readSyncState, updateSyncState } from './syncState';
 
 const PUSH_BATCH_SIZE = 500;
+/** A later response may have waited while the app was suspended, so its `serverTime` is stale. */
+const MAX_ROUND_TRIP_MS = 30_000;
 
 type Changes = Partial<Record<TableName, RemoteRecord[]>>;
 
@@ -120,8 +122,10 @@ async function pullPage(
   getCurrentTime: () => Date,
 ): Promise<boolean> {
   const { cursor: since } = await database.read(readSyncState);
+  const requestTimeMs = getCurrentTime().getTime();
   const { changes, cursor, hasMore, serverTime } = await transport.pullChanges(since);
-  const clockOffsetMs = Date.parse(serverTime) - getCurrentTime().getTime();
+  const responseTimeMs = getCurrentTime().getTime();
+  const isServerTimeStale = responseTimeMs - requestTimeMs > MAX_ROUND_TRIP_MS;
   return database.write(async (executor) => {
     const state = await readSyncState(executor);
     // The cursor was reset during the request, so this page no longer continues from it.
@@ -129,7 +133,9 @@ async function pullPage(
     await applyPulledChanges(executor, changes);
     await updateSyncState(executor, {
       cursor,
-      clockOffsetMs,
+      clockOffsetMs: isServerTimeStale
+        ? state.clockOffsetMs
+        : Date.parse(serverTime) - responseTimeMs,
       hasCompletedPull: state.hasCompletedPull || !hasMore,
     });
     return hasMore;
