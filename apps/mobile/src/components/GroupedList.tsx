@@ -12,7 +12,7 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface ListSection<Row> {
   key: string;
-  title: string;
+  title?: string;
   rows: Row[];
 }
 
@@ -20,7 +20,7 @@ type Cell<Row> = { key: string; sectionKey: string } & (
   { type: 'header'; title: string } | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean }
 );
 
-interface GroupedListProps<Row> extends Pick<
+export interface GroupedListProps<Row> extends Pick<
   FlashListProps<unknown>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached'
 > {
@@ -35,21 +35,19 @@ function listCells<Row extends { id: string }>({
   title,
   rows,
 }: ListSection<Row>): Cell<Row>[] {
-  if (rows.length === 0) return [];
-  return [
-    { type: 'header', key, sectionKey: key, title },
-    ...rows.map((row, index) => ({
-      type: 'row' as const,
-      key: row.id,
-      sectionKey: key,
-      row,
-      isFirst: index === 0,
-      isLast: index === rows.length - 1,
-    })),
-  ];
+  const rowCells = rows.map((row, index) => ({
+    type: 'row' as const,
+    key: row.id,
+    sectionKey: key,
+    row,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }));
+  if (title === undefined || rows.length === 0) return rowCells;
+  return [{ type: 'header', key, sectionKey: key, title }, ...rowCells];
 }
 
-/** A screen's virtualized list of titled cards, which syncs when it is pulled down. */
+/** A screen's virtualized list with one card a section, which syncs when it is pulled down. */
 export function GroupedList<Row extends { id: string }>({
   sections,
   renderRow,
@@ -81,6 +79,7 @@ export function GroupedList<Row extends { id: string }>({
         topCell && onTopSectionChange?.(topCell.item.sectionKey)
       }
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={layout.listContent}
     />
