@@ -6,6 +6,7 @@ import { RADIUS, SPACING, TONES, type Tone } from '../theme/tokens';
 import { layout } from './layout';
 import { TextButton, type Action } from './TextButton';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -24,13 +25,14 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors();
   const { fill, text } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
       <Icon size={22} color={colors[text]} />
-      <View style={layout.fill}>
+      <View accessible style={layout.fill}>
         {Boolean(title) && (
           <Typography variant="bodyStrong" color={text}>
             {title}

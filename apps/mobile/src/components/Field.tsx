@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Typography } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -13,6 +14,7 @@ export interface FieldProps {
 /** A form control with its label above, and its hint or error below. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Typography variant="caption" color="textSecondary">

@@ -10,6 +10,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../theme/theme';
 import { SPACING, TEXT_STYLES } from '../theme/tokens';
 import { Field, useFieldStyles, type FieldProps } from './Field';
+import { useTextInputColors } from './useTextInputColors';
 
 interface InputFieldProps extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   icon?: LucideIcon;
@@ -28,6 +29,7 @@ export function InputField({
 }: InputFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const colors = useColors();
+  const inputColors = useTextInputColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
@@ -42,8 +44,7 @@ export function InputField({
         {Icon && <Icon size={20} color={colors.textSecondary} />}
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primaryText}
+          {...inputColors}
           maxFontSizeMultiplier={2}
           {...inputProps}
           onFocus={() => setIsFocused(true)}

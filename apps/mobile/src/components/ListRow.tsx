@@ -43,10 +43,12 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const colors = useColors();
+  // A screen reader cannot reach a control inside a group, and `children` may hold one.
+  const isTextGrouped = !onPress && !children;
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View accessible={isTextGrouped} style={styles.text}>
         <Typography
           variant="bodyStrong"
           color={isCompleted ? 'textSecondary' : titleColor}

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,8 +12,11 @@ import { SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Mascot, type MascotPose } from './Mascot';
+import { SheetBody } from './SheetBody';
+import { ToastOutlet } from './ToastProvider';
 import { Typography } from './Typography';
 import { useIsCompactScreen } from './useIsCompactScreen';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { ModalLockContext, useModalLock } from './useModalLock';
 
 const ANIMATION_MS = 200;
@@ -61,14 +64,7 @@ function SheetPanel({ title, mascot, onClose, footer, children }: SheetProps): R
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
       )}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        style={styles.scrollArea}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <SheetBody>{children}</SheetBody>
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </View>
   );
@@ -79,9 +75,12 @@ const StableSheetPanel = memo(SheetPanel, (_previous, next) => !next.isVisible);
 
 /** A bottom sheet. Its children mount each time it opens. Render a sheet that opens on top of it as its child. */
 export function Sheet(props: SheetProps): ReactNode {
-  const { isVisible, title, onClose } = props;
+  const { title, onClose } = props;
+  // A tapped reminder or link can open a screen at any time, and a modal would stay above it.
+  const isVisible = useIsScreenFocused() && props.isVisible;
   const styles = useStyles();
   const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
   const { isHeld, releaseLock } = useModalLock(isVisible);
   const [nestedLock] = useState(() => new Mutex());
@@ -105,12 +104,18 @@ export function Sheet(props: SheetProps): ReactNode {
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={layout.fill} onAccessibilityEscape={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={layout.fill}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
         <ModalLockContext value={nestedLock}>
           <StableSheetPanel {...props} />
         </ModalLockContext>
       </KeyboardAvoidingView>
+      {isVisible && <ToastOutlet edge="top" />}
     </Modal>
   );
 }
@@ -135,7 +140,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.xs,
   },
   mascotTitle: { fontSize: 26, lineHeight: 32 },
-  scrollArea: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
 }));

@@ -1,4 +1,13 @@
-import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,39 +26,44 @@ interface Toast {
   action?: Action;
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+interface ToastState {
+  toast: Toast | null;
+  hideToast: () => void;
+  topOutletId: string | undefined;
+  setOutletIds: Dispatch<SetStateAction<string[]>>;
+}
+
+interface ToastOutletProps {
+  edge: 'top' | 'bottom';
+}
+
+const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastStateContext = createContext<ToastState | null>(null);
 
 export function useShowToast(): (toast: Toast) => void {
-  return useRequiredContext(ToastContext, 'ToastContext');
+  return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
 function ToastView({
   toast,
-  setToast,
-}: {
-  toast: Toast;
-  setToast: (toast: null) => void;
-}): ReactNode {
+  edge,
+  onHide,
+}: ToastOutletProps & { toast: Toast; onHide: () => void }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), VISIBLE_MS);
-    return () => clearTimeout(timer);
-  }, [toast, setToast]);
+  const position =
+    edge === 'top'
+      ? { top: insets.top + SPACING.sm }
+      : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
 
   function runAction(): void {
-    setToast(null);
+    onHide();
     toast.action?.onPress();
   }
 
   return (
-    <View
-      role="status"
-      style={[styles.toast, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}
-    >
+    <View role="status" style={[styles.toast, position]}>
       <Typography variant="label" color="background" numberOfLines={3} style={styles.message}>
         {toast.message}
       </Typography>
@@ -65,13 +79,42 @@ function ToastView({
   );
 }
 
+/** A modal covers the app's views, so each has its own outlet. The one mounted last shows the toast. */
+export function ToastOutlet({ edge }: ToastOutletProps): ReactNode {
+  const outletId = useId();
+  const { toast, hideToast, topOutletId, setOutletIds } = useRequiredContext(
+    ToastStateContext,
+    'ToastStateContext',
+  );
+
+  useEffect(() => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  if (!toast || outletId !== topOutletId) return null;
+  return <ToastView toast={toast} edge={edge} onHide={hideToast} />;
+}
+
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const hideToast = (): void => setToast(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, VISIBLE_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} setToast={setToast} />}
-    </ToastContext>
+    <ShowToastContext value={setToast}>
+      <ToastStateContext value={{ toast, hideToast, topOutletId: outletIds.at(-1), setOutletIds }}>
+        {children}
+        <ToastOutlet edge="bottom" />
+      </ToastStateContext>
+    </ShowToastContext>
   );
 }
 

@@ -1,6 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createContext, use, useEffect, useState } from 'react';
 
+/** iOS dismisses a modal after React has unmounted it, and until then refuses to present the next. */
+const DISMISSAL_MS = 100;
+
 /** iOS presents one modal from a view at a time. A modal provides a new lock to those nested in it. */
 export const ModalLockContext = createContext(new Mutex());
 
@@ -25,7 +28,7 @@ export function useModalLock(isVisible: boolean): ModalLock {
     return () => {
       isCancelled = true;
       setIsHeld(false);
-      void acquisition.then((release) => release());
+      void acquisition.then((release) => setTimeout(release, DISMISSAL_MS));
     };
   }, [isRequested, mutex]);
 

@@ -1,13 +1,16 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Mutex } from 'async-mutex';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from '../components/ConfirmProvider';
 import { ToastProvider } from '../components/ToastProvider';
+import { ModalLockContext } from '../components/useModalLock';
 import { createSessionManager, type SessionManager } from '../features/auth/sessionManager';
 import { SessionManagerContext } from '../features/auth/SessionManagerContext';
 import { i18n } from '../i18n/i18n';
+import type { Observable } from '../lib/observable';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { AppearanceProvider, loadThemePreference } from '../theme/AppearanceProvider';
@@ -17,7 +20,7 @@ import { SESSION_CLEANUP } from './sessionCleanup';
 interface AppState {
   services: Services;
   sessionManager: SessionManager;
-  themePreference: ThemePreference;
+  themePreference: Observable<ThemePreference>;
 }
 
 export async function loadAppState(services: Services): Promise<AppState> {
@@ -34,16 +37,19 @@ export function AppProviders({
   themePreference,
   children,
 }: PropsWithChildren<AppState>): ReactNode {
+  const [modalLock] = useState(() => new Mutex());
   return (
     <ServicesContext value={services}>
       <SessionManagerContext value={sessionManager}>
         <I18nextProvider i18n={i18n}>
-          <AppearanceProvider initialPreference={themePreference}>
+          <AppearanceProvider themePreference={themePreference}>
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
                   <ToastProvider>
-                    <ConfirmProvider>{children}</ConfirmProvider>
+                    <ModalLockContext value={modalLock}>
+                      <ConfirmProvider>{children}</ConfirmProvider>
+                    </ModalLockContext>
                   </ToastProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>

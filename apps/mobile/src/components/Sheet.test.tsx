@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
+import { router, Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { useState } from 'react';
+import { AccessibilityInfo, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import '../i18n/i18n';
+import { ConfirmProvider, useAskConfirmation } from './ConfirmProvider';
+import { InputField } from './InputField';
+import { Sheet } from './Sheet';
+import { TextButton } from './TextButton';
+import { ToastProvider, useShowToast } from './ToastProvider';
+import { ModalLockContext } from './useModalLock';
+
+function FormScreen() {
+  const [isVisible, setIsVisible] = useState(true);
+  const [error, setError] = useState();
+  const showToast = useShowToast();
+  const askConfirmation = useAskConfirmation();
+
+  function confirmDeletion() {
+    setIsVisible(false);
+    void askConfirmation({ title: 'Delete the card?', message: '', confirmLabel: 'Yes' });
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title="Edit card" onClose={() => setIsVisible(false)}>
+      <InputField label="Front" error={error} />
+      <TextButton label="Validate" onPress={() => setError('Enter a term')} />
+      <TextButton label="Save" onPress={() => showToast({ message: 'Not saved' })} />
+      <TextButton label="Delete" onPress={confirmDeletion} />
+    </Sheet>
+  );
+}
+
+const advanceTime = (durationMs = 500) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+async function renderOpenSheet() {
+  const modalLock = new Mutex();
+  await renderRouter(
+    { _layout: () => <Stack />, index: FormScreen, other: () => null },
+    {
+      wrapper: ({ children }) => (
+        <ModalLockContext value={modalLock}>
+          <ToastProvider>
+            <ConfirmProvider>{children}</ConfirmProvider>
+          </ToastProvider>
+        </ModalLockContext>
+      ),
+    },
+  );
+  await advanceTime();
+}
+
+test('shows a toast inside the open sheet', async () => {
+  await renderOpenSheet();
+
+  await pressButton('Save');
+
+  const [modal] = screen.getAllByLabelText('Edit card');
+  expect(within(modal).getByText('Not saved')).toBe(screen.getByText('Not saved'));
+});
+
+test('keeps a toast after the sheet closes', async () => {
+  await renderOpenSheet();
+  await pressButton('Save');
+
+  await pressButton('Close');
+  await advanceTime();
+
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
+
+test('opens the next sheet only after the native dismissal of the previous one', async () => {
+  await renderOpenSheet();
+
+  await pressButton('Delete');
+  while (screen.queryByText('Edit card')) await advanceTime(10);
+
+  expect(screen.queryByText('Delete the card?')).toBeNull();
+  expect(await screen.findByText('Delete the card?')).toBeOnTheScreen();
+});
+
+test('hides while another screen covers its own', async () => {
+  await renderOpenSheet();
+
+  await act(() => router.push('/other'));
+  await advanceTime();
+
+  expect(screen.queryByText('Edit card', { includeHiddenElements: true })).toBeNull();
+});
+
+test('opens again on return to its screen', async () => {
+  await renderOpenSheet();
+  await act(() => router.push('/other'));
+  await advanceTime();
+
+  await act(() => router.back());
+
+  expect(await screen.findByText('Edit card')).toBeOnTheScreen();
+});
+
+test('scrolls to the focused input when the keyboard appears', async () => {
+  await renderOpenSheet();
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValueOnce({ measureLayout: (_ancestor, onSuccess) => onSuccess(0, 300) });
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 252 });
+});
+
+test("announces a field's error to a screen reader", async () => {
+  await renderOpenSheet();
+
+  await pressButton('Validate');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a term');
+});
