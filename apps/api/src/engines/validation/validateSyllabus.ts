@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createCitationValidator } from '../citations';
 import { SYLLABUS_FLAGS, type SyllabusItem, type SyllabusRequest } from '../studyEngine';
+import { assertWithinSyllabusLimit } from './syllabusLimits';
 
 const MAX_TITLE_LENGTH = 200;
-const MAX_ITEM_COUNT = 1000;
 /** PostgreSQL cannot store NUL or an unpaired surrogate, which truncation can leave. */
 const SPACE_OR_UNSTORABLE = /[\s\0\p{Surrogate}]+/gu;
 const NOT_ALPHANUMERIC = /[^\p{L}\p{N}.]+/gu;
@@ -61,5 +61,7 @@ export function validateSyllabus(items: SyllabusItem[], request: SyllabusRequest
     .filter((item) => isValidCitation(item.citation))
     .map((item) => normalizeItem(item, request.term))
     .filter((item) => item.title !== '');
-  return mergeDuplicates(validItems).slice(0, MAX_ITEM_COUNT).sort(compareByDueDate);
+  const uniqueItems = mergeDuplicates(validItems);
+  assertWithinSyllabusLimit('itemCount', uniqueItems.length);
+  return uniqueItems.sort(compareByDueDate);
 }

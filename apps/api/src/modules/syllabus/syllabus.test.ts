@@ -112,6 +112,14 @@ test('fails the material after four failed attempts', async () => {
   expect(parseSyllabus).toHaveBeenCalledTimes(4);
 });
 
+test('fails a syllabus with more items than the limit', async () => {
+  const text = 'Essay due March 5\n'.repeat(1001);
+
+  const material = await uploadSyllabus(await createAccount(server), text);
+
+  expect(material).toMatchObject({ status: 'failed', error: 'too_complex' });
+});
+
 test('stores the items once when the job runs twice', async () => {
   const account = await createAccount(server);
   const job = { userId: account.userId, materialId: await createUnparsedSyllabus(account) };

@@ -1,3 +1,4 @@
+import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import { isSpecificName, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { parseNumber } from '../tokens/numbers';
@@ -23,9 +24,6 @@ import {
   SINGLE_ITEM_FAMILIES,
 } from '../vocabulary/words';
 import type { Candidate } from './candidate';
-
-/** Bounds the matching for a document that is not a syllabus. */
-const MAX_COMPONENT_COUNT = 200;
 
 /** A part of the course grade: one item, or a group such as "Quizzes". */
 export interface GradeComponent {
@@ -82,7 +80,9 @@ function parseComponent(mention: Mention): GradeComponent | null {
 }
 
 export function findGradeComponents(mentions: Mention[]): GradeComponent[] {
-  return mentions.flatMap((mention) => parseComponent(mention) ?? []).slice(0, MAX_COMPONENT_COUNT);
+  const components = mentions.flatMap((mention) => parseComponent(mention) ?? []);
+  assertWithinSyllabusLimit('gradeComponentCount', components.length);
+  return components;
 }
 
 function isSingleGradedItem(mention: Mention): boolean {

@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, getDistanceToTerm, type Term } from '../../../syllabusDates';
+import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import { isSpecificName, type ItemName } from '../mentions/itemName';
 import {
   canBeSameItem,
@@ -9,8 +10,6 @@ import {
 import type { Candidate } from './candidate';
 import { isWholePhrase } from './deadlineRules';
 
-/** Bounds the pairwise comparison for a document that is not a syllabus. */
-const MAX_CANDIDATE_COUNT = 1000;
 const MAX_DAYS_FROM_TERM = 400;
 const EXAM_PERIOD_DAY_COUNT = 10;
 
@@ -80,9 +79,10 @@ function isDuplicate(candidate: Candidate, kept: Candidate, term: Term): boolean
 
 /** Merges the candidates that describe one item, even under two names. */
 export function mergeCandidates(candidates: Candidate[], term: Term): Candidate[] {
+  assertWithinSyllabusLimit('itemCount', candidates.length);
   const merged: Candidate[] = [];
-  const rankedCandidates = omitCitationDates(candidates.slice(0, MAX_CANDIDATE_COUNT), term).sort(
-    (first, second) => compareBy(RELIABILITY_CRITERIA, first, second),
+  const rankedCandidates = omitCitationDates(candidates, term).sort((first, second) =>
+    compareBy(RELIABILITY_CRITERIA, first, second),
   );
   for (const candidate of rankedCandidates) {
     const original = merged.find((kept) => isDuplicate(candidate, kept, term));

@@ -4,6 +4,7 @@ import {
   type EpochDay,
   type Term,
 } from '../../../syllabusDates';
+import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import { createMemberName } from '../mentions/itemName';
 import { canBeSameItem, isFinalExam } from '../mentions/nameMatching';
 import type { Line } from '../schedule/line';
@@ -109,6 +110,7 @@ export function expandSeries(
         mention,
       });
     }
+    assertWithinSyllabusLimit('itemCount', listedItems.length + series.length);
   }
   return series;
 }

@@ -1,3 +1,4 @@
+import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import type { ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { canBeSameItem, isInstanceOf } from '../mentions/nameMatching';
@@ -17,9 +18,6 @@ import {
   RELEASE_WORDS,
   ROUTINE_WORK_FAMILIES,
 } from '../vocabulary/words';
-
-/** Bounds the matching for a document that is not a syllabus. */
-const MAX_RULE_COUNT = 50;
 
 /** A statement about every item of a kind, such as "Homework is due on Fridays at 5 pm". */
 export interface StandingRule {
@@ -71,7 +69,9 @@ function parseStandingRule(mention: Mention): StandingRule | null {
 }
 
 export function findStandingRules(mentions: Mention[]): StandingRule[] {
-  return mentions.flatMap((mention) => parseStandingRule(mention) ?? []).slice(0, MAX_RULE_COUNT);
+  const rules = mentions.flatMap((mention) => parseStandingRule(mention) ?? []);
+  assertWithinSyllabusLimit('standingRuleCount', rules.length);
+  return rules;
 }
 
 /** True if `general` is a collective name for `name`: "assignments", or "homework" for problem sets. */

@@ -1,5 +1,6 @@
 import type { Block, HeadingBlock, TableBlock } from '../../../../documents/blocks';
 import type { Passage } from '../../../studyEngine';
+import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import { detectDateContext, type DateContext } from '../tokens/dates';
 import { isProse } from '../tokens/sentences';
 import { hasKind, omitWords, takeWhile, type Token } from '../tokens/token';
@@ -17,8 +18,6 @@ import { getEntryPrefix } from './periods';
 import type { ScheduleCursor } from './scheduleCursor';
 import { TableReader } from './tableLines';
 
-/** About 150 pages. Parsing a textbook that was uploaded as a syllabus would block the process. */
-const MAX_CHARACTER_COUNT = 500_000;
 const MAX_LINES_UNDER_DATE = 30;
 const MAX_LINES_UNDER_PENDING_DATE = 2;
 const MAX_LABEL_TOKEN_COUNT = 6;
@@ -147,18 +146,10 @@ class LineReader {
   }
 }
 
-function limitLength(passages: Passage[]): Passage[] {
-  let characterCount = 0;
-  return passages.filter(({ heading, text }) => {
-    characterCount += (heading?.length ?? 0) + text.length;
-    return characterCount <= MAX_CHARACTER_COUNT;
-  });
-}
-
 /** Flattens the document into tokenized lines, each with the period of its row or dated heading. */
-export function readLines(allPassages: Passage[], cursor: ScheduleCursor): Line[] {
-  const passages = limitLength(allPassages);
+export function readLines(passages: Passage[], cursor: ScheduleCursor): Line[] {
   const fullText = passages.map(({ heading, text }) => `${heading ?? ''}\n${text}`).join('\n');
+  assertWithinSyllabusLimit('characterCount', fullText.length);
   const context = detectDateContext(fullText, cursor.term);
   const sources = passages.flatMap((passage) =>
     passage.blocks.map((block) => ({ block, passage })),

@@ -13,12 +13,16 @@ import {
 } from './periods';
 import type { ScheduleCursor } from './scheduleCursor';
 import { isTransposed, parseHeader, type Column } from './tableHeaders';
-import { getCellTokens, parseRow, type Cell, type CellParagraph } from './tableRows';
+import {
+  getCellTokens,
+  omitExcessCells,
+  parseRow,
+  type Cell,
+  type CellParagraph,
+} from './tableRows';
 
 const MAX_ROW_SNIPPET_LENGTH = 120;
 const MAX_HEADER_ROW_INDEX = 2;
-/** A wider table is a spreadsheet of data. The bound keeps the work for each row small. */
-const MAX_COLUMN_COUNT = 20;
 
 interface DatedCell extends Cell {
   /** The period that each paragraph starts with. */
@@ -99,7 +103,7 @@ export class TableReader {
 
   /** `headingPeriod` is the period of the dated heading that the table is under. */
   readTable(table: TableBlock, passage: Passage, headingPeriod: Period | null): Line[] {
-    const rows = table.rows.map((row) => row.slice(0, MAX_COLUMN_COUNT));
+    const rows = table.rows.map((row) => omitExcessCells(row, this.context));
     if (isTransposed(rows, this.context)) return this.readColumns(rows, passage);
     const isContinuation = rows[0]?.length === this.columns.length;
     if (!isContinuation) this.startTable([]);

@@ -1,3 +1,4 @@
+import { assertWithinSyllabusLimit, SYLLABUS_LIMITS } from '../../../validation/syllabusLimits';
 import type { DateContext } from '../tokens/dates';
 import { splitSentences } from '../tokens/sentences';
 import { hasKind, isWordOrNoun, omitWords, type Token } from '../tokens/token';
@@ -116,6 +117,15 @@ function appendAttributes(cell: Cell, attributeTexts: string[], context: DateCon
       : `${paragraph.text}, ${attributes}`;
     paragraph.tokens = tokenize(paragraph.text, context);
   }
+}
+
+/** Omits the cells after `scheduleColumnCount`. Throws if one of them has an item or a date. */
+export function omitExcessCells(row: string[], context: DateContext): string[] {
+  const excessCells = row.slice(SYLLABUS_LIMITS.scheduleColumnCount);
+  if (excessCells.some((text) => hasKind(tokenize(text, context), 'noun', 'due', 'date'))) {
+    assertWithinSyllabusLimit('scheduleColumnCount', row.length);
+  }
+  return row.slice(0, SYLLABUS_LIMITS.scheduleColumnCount);
 }
 
 /** Tokenizes a row, so that "Essay 1 | Oct 5 | 20%" under "Due" reads "Essay 1 due Oct 5, 20%". */
