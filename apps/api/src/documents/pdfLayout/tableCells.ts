@@ -1,7 +1,7 @@
 import { getBounds, getWidth, type Box } from './geometry';
 import { buildLines, type Line } from './lines';
 import { isWrappedLine, joinWrappedText } from './lineWrapping';
-import { isRowKey } from './scheduleText';
+import { isNumericDate, isRowKey } from './scheduleText';
 import { splitSequence } from './sequences';
 import type { TextRun } from './textRuns';
 
@@ -44,10 +44,21 @@ function splitStackedRows(row: Cell[]): Cell[][] {
   );
 }
 
+/** A word processor breaks a date that is wider than its cell, as in "10/2" above "1". */
+function joinSplitDates(lines: Line[], textWidth: number): Line[] {
+  const continuesDate = (line: Line, previous: Line): boolean =>
+    textWidth - getWidth(previous) < line.fontSize && isNumericDate(previous.text + line.text);
+  return splitSequence(lines, (line, previous) => !continuesDate(line, previous)).map((parts) => ({
+    ...parts[0],
+    ...getBounds(parts),
+    text: parts.map((part) => part.text).join(''),
+  }));
+}
+
 function getCellText({ runs, width }: Cell, compoundWords: Set<string>): string {
   const textWidth = Math.max(width, getWidth(getBounds(runs)));
   const paragraphs = splitSequence(
-    buildLines(runs),
+    joinSplitDates(buildLines(runs), textWidth),
     (line, previous) =>
       line.top - previous.bottom > MAX_LINE_GAP_EM * line.fontSize ||
       (isRowKey(line.text) && isRowKey(previous.text)) ||

@@ -46,6 +46,15 @@ test('splits a ruled row that has a line for each date', async () => {
   ]);
 });
 
+test('joins a date that a narrow cell breaks between its digits', async () => {
+  const rows = await extractRows([
+    drawGrid([70, 110, 320, 450], [200, 240]),
+    drawRow(['10/2\n1', 'Cells', 'Quiz 1'], [75, 125, 325], 215),
+  ]);
+
+  expect(rows).toEqual([['10/21', 'Cells', 'Quiz 1']]);
+});
+
 test('rebuilds a table without rules from the alignment of its text', async () => {
   const rows = await extractRows([
     drawRow(['Date', 'Topic', 'Due'], TEXT_XS, 200),

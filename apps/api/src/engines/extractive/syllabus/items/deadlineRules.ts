@@ -27,11 +27,13 @@ import {
   DATE_PREPOSITIONS,
   DEADLINE_PREPOSITIONS,
   FUNCTION_WORDS,
+  INDEFINITE_DETERMINERS,
   INSTRUCTION_WORDS,
   READING_WORDS,
   RELEASE_WORDS,
   SAME_DAY_WORDS,
   SESSION_FAMILIES,
+  SESSION_WORDS,
   TITLE_PREPOSITIONS,
   TOPIC_LINKS,
 } from '../vocabulary/words';
@@ -92,6 +94,11 @@ export function isPolicy({ name, sentence, line }: Mention): boolean {
 export function isListLabel({ name, after }: Mention): boolean {
   const isBare = name.type === 'assignment' && name.headNoun !== null && !isSpecificName(name);
   return isBare && after.at(-1)?.text === ':' && !after.some(isWordOrNoun);
+}
+
+/** True for "Review, Exam 1". */
+export function isExamAfterReview({ name, before }: Mention): boolean {
+  return name.type === 'exam' && hasOneOf(before, SESSION_WORDS);
 }
 
 export function isWholePhrase({ before, after }: Mention): boolean {
@@ -157,6 +164,8 @@ function isListedAssignment(mention: Mention): boolean {
   // "Immune Response II" is the second lecture on a topic.
   if (name.number !== null) return name.isConventional || DIGIT.test(name.title);
   if (!name.isConventional) return false;
+  // "Giving an oral presentation" is a lecture on how to do it.
+  if (isOneOf(mention.before.at(-1), INDEFINITE_DETERMINERS)) return false;
   if (role === 'event') return isWholePhrase(mention) || isSpecificName(name);
   return isWholePhrase(mention) && isSpecificName(name) && !name.isPlural;
 }

@@ -25,6 +25,7 @@ test.each([
   'Immune Response II',
   'Project management',
   'Lab 3',
+  'Giving an oral presentation',
 ])('finds no deadline in the row "%s"', async (cell) => {
   expect(await listDeadlines([buildSchedule(`Sep 15 | ${cell}`)])).toEqual([]);
 });
@@ -36,6 +37,8 @@ test.each([
   ['Essay 1 and Quiz 2 are due Oct 8.', ['10-08 Essay 1', '10-08 Quiz 2']],
   ['Exam 1: Oct 6 (9 am) to Oct 8', ['10-08 Exam 1']],
   ['We have quizzes on Sep 4 and 18.', ['09-04 Quiz 1', '09-18 Quiz 2']],
+  ['Journal due Sep 4, Oct 2 and Nov 6', ['09-04 Journal 1', '10-02 Journal 2', '11-06 Journal 3']],
+  ['The tentative midterm date is Oct 8.', ['10-08 Midterm']],
   ['9/4 Quiz 1, 9/18 Quiz 2', ['09-04 Quiz 1', '09-18 Quiz 2']],
   ['Quiz 1 9/4 Quiz 2 9/18', ['09-04 Quiz 1', '09-18 Quiz 2']],
   ['Quiz 1 and Quiz 2 are on 9/4 and 9/18, respectively.', ['09-04 Quiz 1', '09-18 Quiz 2']],
@@ -69,9 +72,16 @@ test.each([
     ['Topic | Homework | Due', 'Limits | Ch. 2: #4, 9 | 9/15'],
     '09-15 Homework',
   ],
+  ['a name that continues after its noun', ['Final Map | 9/15 | 5%'], '09-15 Final Map'],
   ['columns for out and due', ['Date | Out | Due', '9/15 | HW 2 | HW 1'], '09-15 HW 1'],
 ])('reads a table with %s', async (_, rows, expected) => {
   expect(await listDeadlines([buildSchedule(...rows)])).toEqual([expected]);
+});
+
+test('infers the second meeting of a row for an exam after a review', async () => {
+  const items = await parseItems([buildSchedule('Oct 6, 8 | Review, Exam 1')]);
+
+  expect(items).toMatchObject([{ dueDate: '2026-10-08', flags: ['inferred'] }]);
 });
 
 test('reads the dates on the line after "Test dates"', async () => {

@@ -23,6 +23,7 @@ import {
   DETERMINERS,
   ENUMERATION_WORDS,
   EXCEPTION_WORDS,
+  PAIRING_WORDS,
   RELEASE_WORDS,
   SERIES_END_WORDS,
   SERIES_START_WORDS,
@@ -31,6 +32,7 @@ import type { Candidate } from './candidate';
 import {
   isAdministrative,
   isDatedBy,
+  isExamAfterReview,
   isListedDeadline,
   isListLabel,
   isPolicy,
@@ -44,6 +46,10 @@ import { findSubtitle } from './subtitles';
 
 /** A longer range beside a final exam is the university's exam period. */
 const MAX_EXAM_WINDOW_DAYS = 4;
+/** A row for Monday and Wednesday, or for Tuesday and Thursday. */
+const TWO_MEETING_DAY_COUNT = 3;
+/** Two dates for one item are usually alternatives, or two parts of it. */
+const MAX_DATES_PER_ITEM = 2;
 
 interface ScheduleFacts {
   cursor: ScheduleCursor;
@@ -92,6 +98,9 @@ function selectDate(mention: Mention, period: Period, facts: ScheduleFacts): Res
   }
   if (weekdayBefore) return selectWeekday(period, weekdayBefore.weekday).first;
   if (countDays(period) === 1) return first;
+  if (countDays(period) === TWO_MEETING_DAY_COUNT && isExamAfterReview(mention)) {
+    return { day: period.last.day, flags: ['inferred'] };
+  }
 
   const [weekday, ...otherWeekdays] =
     findUsualWeekdays(mention.name, facts.standingRules) ?? facts.meetingWeekdays;
@@ -102,7 +111,13 @@ function selectDate(mention: Mention, period: Period, facts: ScheduleFacts): Res
 
 /** Returns the dates of "quizzes on Oct 5 and Oct 19", or of "the first on …, the second on …". */
 function listMemberDates({ name, after }: Mention): ResolvedDate[] {
-  if (!name.isPlural && !hasOneOf(after, ENUMERATION_WORDS)) return [];
+  const dateCount = findToken(after, 'date')?.dates.length ?? 0;
+  const isRepeated =
+    name.number === null &&
+    name.type !== 'exam' &&
+    dateCount > MAX_DATES_PER_ITEM &&
+    !hasOneOf(after, PAIRING_WORDS);
+  if (!name.isPlural && !isRepeated && !hasOneOf(after, ENUMERATION_WORDS)) return [];
   return filterTokens(after, 'date').flatMap((token) =>
     token.isRange ? token.dates.slice(-1) : token.dates,
   );
@@ -122,8 +137,7 @@ function selectStatedDate(
     .map(({ text }) => text)
     .join(' ');
   if (WEEK_START_LABEL.test(label)) return selectDate(mention, createWeekPeriod(first), facts);
-  const isOneDateEach = mention.after.some(({ lowerText }) => lowerText === 'respectively');
-  if (isOneDateEach) return token.dates[mention.indexInSentence] ?? last;
+  if (hasOneOf(mention.after, PAIRING_WORDS)) return token.dates[mention.indexInSentence] ?? last;
   if (!token.isRange) return first;
 
   const isOpenForRange = hasKind(prefix, 'due') || hasOneOf(prefix, RELEASE_WORDS);

@@ -16,6 +16,7 @@ import {
   type TokenOfKind,
 } from '../tokens/token';
 import {
+  COMPARISON_WORDS,
   FUNCTION_WORDS,
   GENERIC_WORDS,
   MAJOR_WORK_FAMILIES,
@@ -70,7 +71,8 @@ function parseComponent(mention: Mention): GradeComponent | null {
   const [total] = percentages;
   if (!total) return null;
   const context = mention.sentence.slice(0, mention.sentence.indexOf(total) + 2);
-  if (hasOneOf(context, PENALTY_WORDS)) return null;
+  const isScore = isOneOf(getTokensBefore(context, total).at(-1), COMPARISON_WORDS);
+  if (isScore || hasOneOf(context, PENALTY_WORDS)) return null;
 
   const perItem = percentages.find((percentage) => isPerItem(percentage, mention));
   if (perItem) return { mention, percent: perItem.percent, isPerItem: true };

@@ -10,6 +10,7 @@ test.each([
   ['Essays: 20% (10% each)', [10, 10, null]],
   ['Two essays: 30%', [15, 15, null]],
   ['Essays: 30%', [null, null, null]],
+  ['Essay 1 needs a score over 60%.', [null, null, null]],
   ['Essay 1 will be penalized 10% a day.', [null, null, null]],
 ])('assigns the weights in "%s"', async (text, expected) => {
   const items = await parseItems([text, ...SCHEDULE]);
@@ -24,6 +25,12 @@ test('reads a bare number under a weight header', async () => {
   ]);
 
   expect(items.at(-1).weightPct).toBe(40);
+});
+
+test('reads a cell that multiplies a count by a weight', async () => {
+  const items = await parseItems([buildSchedule('Essays | 2 x 15%'), ...SCHEDULE]);
+
+  expect(items.map((item) => item.weightPct)).toEqual([15, 15, null]);
 });
 
 test('lists a graded paper that the schedule omits', async () => {

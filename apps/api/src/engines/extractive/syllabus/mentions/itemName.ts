@@ -4,6 +4,7 @@ import {
   filterTokens,
   getTokensAfter,
   isOneOf,
+  isTitleToken,
   isWordOrNoun,
   takeWhile,
   type Token,
@@ -89,10 +90,7 @@ export function createItemName(nameTokens: Token[]): ItemName {
   const isQualifier = lastNoun?.noun.type === 'exam' && nextWord && !isOneOf(nextWord, PART_WORDS);
   const head = isQualifier ? undefined : lastNoun;
   return {
-    title: formatTitle(
-      nameTokens.filter((token) => isWordOrNoun(token) || token.text === '/'),
-      false,
-    ),
+    title: formatTitle(nameTokens.filter(isTitleToken), false),
     singularTitle: formatTitle(
       tokens.filter((token) => parseNumber(token.text) === null),
       true,

@@ -3,6 +3,7 @@ import {
   hasOneOf,
   isNumeral,
   isOneOf,
+  isTitleToken,
   isWordOrNoun,
   omitParentheses,
   omitWords,
@@ -65,10 +66,7 @@ function findPhraseBefore(tokens: Token[], cueIndex: number): Span | null {
   const lastWord = omitWords(precedingTokens, PROSE_WORDS).findLast(isWordOrNoun);
   const subject = lastWord ? tokens.slice(0, tokens.indexOf(lastWord) + 1) : [];
   if (isProse(subject)) return null;
-  return createPhraseSpan(
-    tokens,
-    takeLastWhile(subject, (token) => isWordOrNoun(token) || token.text === '/'),
-  );
+  return createPhraseSpan(tokens, takeLastWhile(subject, isTitleToken));
 }
 
 /** Returns the span of the words after "Due:" or "Due Oct 5:". */
@@ -81,11 +79,17 @@ function findPhraseAfterLabel(tokens: Token[], cueIndex: number): Span | null {
   return colonIndex < 0 ? null : findPhraseAfter(tokens, cueIndex + colonIndex);
 }
 
+/** True for "Final documentation, Oct 5, 10%", whose only words are the run at its start. */
+function isTitleWithValues(tokens: Token[]): boolean {
+  const title = takeWhile(tokens, isTitleToken);
+  return !tokens.slice(title.length).some(isWordOrNoun);
+}
+
 /** Returns the phrase that the token at `index` marks as an item, if that token is a cue. */
 function findCuedPhrase(tokens: Token[], index: number, isFirstName: boolean): Span | null {
   const cue = tokens[index];
   // After another name, a cue that is set off by punctuation is about that name.
-  if (!isFirstName && !isWordOrNoun(tokens[index - 1])) return null;
+  if (!isFirstName && !isWordOrNoun(tokens[index - 1]) && !isTitleWithValues(tokens)) return null;
   if (cue?.kind === 'percent') return isProse(tokens) ? null : findPhraseBefore(tokens, index);
   if (cue?.kind !== 'due') return null;
   if (cue.isVerb) {

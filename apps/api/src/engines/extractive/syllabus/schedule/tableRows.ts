@@ -1,10 +1,10 @@
 import { assertWithinSyllabusLimit, SYLLABUS_LIMITS } from '../../../validation/syllabusLimits';
 import type { DateContext } from '../tokens/dates';
 import { splitSentences } from '../tokens/sentences';
-import { hasKind, isWordOrNoun, omitWords, type Token } from '../tokens/token';
+import { hasKind, isNumeral, isWordOrNoun, omitWords, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { ASSIGNMENT_LABEL, DUE_LABEL, READING_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
-import { FUNCTION_WORDS, GENERIC_WORDS } from '../vocabulary/words';
+import { FUNCTION_WORDS, GENERIC_WORDS, PER_ITEM_WORDS } from '../vocabulary/words';
 import { getEntryPrefix, omitEntryPrefix } from './periods';
 import { applyHeader, type Column } from './tableHeaders';
 
@@ -52,10 +52,17 @@ function parseCell(cellText: string, column: Column, context: DateContext): Cell
   return { ...column, paragraphs };
 }
 
+/** True for "3 x 10%" and "3 x 10% each = 30%". */
+function isWeightFormula(tokens: Token[]): boolean {
+  const words = omitWords(tokens, PER_ITEM_WORDS).filter(isWordOrNoun);
+  return hasKind(tokens, 'percent') && words.every(isNumeral) && !hasKind(tokens, 'date');
+}
+
 /** Returns the texts of a cell that only gives the date, time or weight of an item in its row. */
 function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
   const tokens = getCellTokens(cell).filter((token) => token.kind !== 'punctuation');
   const texts = cell.paragraphs.slice(0, MAX_ATTRIBUTE_COUNT).map((paragraph) => paragraph.text);
+  if (isWeightFormula(tokens)) return texts;
   const hasDay = hasKind(tokens, 'date', 'weekday', 'week', 'undated');
   const [firstToken] = omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS);
   if (!firstToken || isWordOrNoun(firstToken) || hasKind(tokens, 'noun')) return [];

@@ -10,6 +10,9 @@ const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split('
 /** Indexed by weekday. "R" is Thursday in class timetables. */
 const WEEKDAY_PREFIXES = [/^su/i, /^m/i, /^t(?!h)/i, /^w/i, /^(?:th|r)/i, /^f/i, /^sa/i];
 const CENTURY = 2000;
+const MIN_COUNTER_STEP_SHARE = 0.75;
+/** A larger number before a month is rarely the number of an item, as in "Quiz 2 Oct 14". */
+const MAX_USUAL_ITEM_NUMBER = 12;
 const NUMBERS = /\d+/g;
 const RANGE_DASH = /[-–]/;
 
@@ -22,12 +25,16 @@ export const WEEKDAY_CODE = '(?:sun?|sat?|mo?|tu?|we?|th|r|fr?)';
 
 const WEEKDAY = `(?:${WEEKDAY_NAME}|${WEEKDAY_CODE})`;
 const WEEKDAY_BEFORE = String.raw`(?:(?<weekday>${WEEKDAY})\b[.,]{0,2} ?(?:[-–] |the )?)`;
-const WEEKDAY_AFTER = String.raw`(?: ?\((?<weekdayInParentheses>${WEEKDAY})\.?\)|,? (?<weekdayAfter>${WEEKDAY_NAME})\b(?![.,]{0,2} (?:${MONTH}|\d\d?/|\d\d? ${MONTH})))?`;
+const WEEKDAY_IN_PARENTHESES = String.raw` ?\((?<weekdayInParentheses>${WEEKDAY})\.?\)`;
+const NO_DATE_FOLLOWS = String.raw`(?![.,]{0,2} (?:${MONTH}|\d\d?/|\d\d? ${MONTH}))`;
+const WEEKDAY_AFTER = String.raw`(?:${WEEKDAY_IN_PARENTHESES}|,? (?<weekdayAfter>${WEEKDAY_NAME})\b${NO_DATE_FOLLOWS})?`;
 const DAY = String.raw`\d\d?(?!\d)(?: ?(?:st|nd|rd|th)\b)?`;
 const NOT_A_QUANTITY = String.raw`(?![:.]\d| ?(?:%|[ap]\.?m\b|noon|points|pts|pages|min))`;
 const DAY_RANGE_END = String.raw` ?[-–] ?${DAY}${NOT_A_QUANTITY}(?!/| ${MONTH})`;
 const LIST_SEPARATOR = '(?:,? (?:and|&) |, ?| ?[/&] ?)';
-const DAY_LIST_END = String.raw`(?:${LIST_SEPARATOR}${DAY}${NOT_A_QUANTITY}(?! ?(?:[-–]|to) ?(?:\d|noon))){1,12}`;
+/** In "Sep 14, 7-9 pm", the 7 starts a time. */
+const NOT_A_RANGE_START = String.raw`(?! ?(?:[-–]|to) ?(?:\d|noon))`;
+const DAY_LIST_END = `(?:${LIST_SEPARATOR}${DAY}${NOT_A_QUANTITY}${NOT_A_RANGE_START}){1,12}`;
 const DAYS = `(?<days>${DAY}${NOT_A_QUANTITY}(?:${DAY_RANGE_END}|${DAY_LIST_END})?)`;
 const DAYS_BEFORE_MONTH = `(?<days>${DAY}(?:(?: ?[-–] ?|${LIST_SEPARATOR})${DAY}){0,4})`;
 const YEAR = String.raw`(?:\.?,? ?(?<year>(?:19|20)\d\d)\b)?`;
@@ -55,6 +62,10 @@ export const DATE_FORMATS = [
   String.raw`(?<weekday>${WEEKDAY_NAME})[.,]{0,2} (?<first>\d\d?)\.(?<second>\d\d?)\.(?!\d)`,
 ].map((format) => format + WEEKDAY_AFTER);
 
+/** "14 Sep 26" or "14 Sep 3", where the last number may be a year or a week number. */
+export const MONTH_BETWEEN_NUMBERS = String.raw`${WEEKDAY_BEFORE}?(?<days>${DAY}) ?(?<month>${MONTH})\.? ?(?<lastNumber>\d\d?)\b${NOT_A_QUANTITY}`;
+const MONTH_BETWEEN_NUMBERS_PATTERN = new RegExp(String.raw`\b${MONTH_BETWEEN_NUMBERS}`, 'gi');
+
 const NUMERIC_DATE_PATTERNS = DATE_FORMATS.filter((format) => format.includes('<first>')).map(
   (format) => new RegExp(String.raw`(?<![\w/.])${format}`, 'gi'),
 );
@@ -63,7 +74,10 @@ type DateGroups = Partial<Record<string, string>>;
 
 export interface DateContext {
   term: Term;
+  /** True if "4/9" is 4 September. */
   isDayFirst: boolean;
+  /** True if "4 Sep 26" is 4 September. */
+  isDayBeforeMonthName: boolean;
 }
 
 export function parseMonth(text: string): number {
@@ -92,7 +106,10 @@ function parsePrintedDates(groups: DateGroups, isDayFirst: boolean): PrintedDate
 }
 
 /** Converts a match of one of `DATE_FORMATS`. Dates that do not exist are omitted. */
-export function parseDates(groups: DateGroups, { term, isDayFirst }: DateContext): ResolvedDate[] {
+export function parseDates(
+  groups: DateGroups,
+  { term, isDayFirst }: Pick<DateContext, 'term' | 'isDayFirst'>,
+): ResolvedDate[] {
   return parsePrintedDates(groups, isDayFirst).flatMap(
     (printed) => resolvePrintedDate(printed, term) ?? [],
   );
@@ -103,7 +120,7 @@ export function isDayRange({ days = '', nextDay = '' }: DateGroups): boolean {
 }
 
 /** Chooses the order in which more numeric dates exist, match their weekday and are in the term. */
-export function detectDateContext(text: string, term: Term): DateContext {
+function detectDayFirst(text: string, term: Term): boolean {
   const matches = NUMERIC_DATE_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]);
   const getScore = (isDayFirst: boolean): number => {
     const dates = matches.flatMap((match) => parseDates(match.groups ?? {}, { term, isDayFirst }));
@@ -112,5 +129,33 @@ export function detectDateContext(text: string, term: Term): DateContext {
       dates.filter((date) => getDistanceToTerm(date.day, term) === 0).length
     );
   };
-  return { term, isDayFirst: getScore(true) > getScore(false) };
+  return getScore(true) > getScore(false);
+}
+
+/** True if `numbers` mostly repeat or count up by one, as years and week numbers do. */
+function isCounter(numbers: number[]): boolean {
+  const steps = numbers.slice(1).map((number, index) => number - (numbers[index] ?? 0));
+  const counterSteps = steps.filter((step) => step === 0 || step === 1);
+  return counterSteps.length > MIN_COUNTER_STEP_SHARE * steps.length;
+}
+
+/** With a number on each side of the month names, the days are on the side that is no counter. */
+function detectDayBeforeMonthName(text: string): boolean {
+  const matches = [...text.matchAll(MONTH_BETWEEN_NUMBERS_PATTERN)];
+  const firstNumbers = matches.map((match) => parseInt(match.groups?.days ?? '', 10));
+  const lastNumbers = matches.map((match) => Number(match.groups?.lastNumber));
+  return (
+    isCounter(lastNumbers) &&
+    !isCounter(firstNumbers) &&
+    firstNumbers.some((number) => number > MAX_USUAL_ITEM_NUMBER)
+  );
+}
+
+/** Settles the order of day and month once for the whole of `text`. */
+export function detectDateContext(text: string, term: Term): DateContext {
+  return {
+    term,
+    isDayFirst: detectDayFirst(text, term),
+    isDayBeforeMonthName: detectDayBeforeMonthName(text),
+  };
 }

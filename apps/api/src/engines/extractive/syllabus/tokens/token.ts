@@ -56,6 +56,10 @@ export function isWordOrNoun(token: Token | undefined): boolean {
   return token?.kind === 'word' || token?.kind === 'noun';
 }
 
+export function isTitleToken(token: Token): boolean {
+  return isWordOrNoun(token) || token.text === '/';
+}
+
 export function isNumeral(token: Token): boolean {
   return token.kind === 'word' && !LETTER.test(token.text);
 }

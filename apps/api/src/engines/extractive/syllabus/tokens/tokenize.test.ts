@@ -60,6 +60,14 @@ test.each([
   expect(listDates(text)[0]).toBe('11-10');
 });
 
+test.each([
+  ['a short year after each date', '14 Sep 26; 21 Sep 26; 5 Oct 26'],
+  ['a week number after each date', '14 Sep 4; 21 Sep 5; 5 Oct 6'],
+  ['a class number before each date', '13 Sep 14; 14 Sep 21; 15 Oct 5'],
+])('finds the days in a document with %s', (_, text) => {
+  expect(listDates(text)).toEqual(['09-14', '09-21', '10-05']);
+});
+
 test('reads an ambiguous date month first', () => {
   expect(listDates('10/11')).toEqual(['10-11']);
 });

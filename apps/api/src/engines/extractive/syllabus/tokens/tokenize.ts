@@ -5,6 +5,7 @@ import {
   DATE_FORMATS,
   DAY_FIRST_DATE_END,
   isDayRange,
+  MONTH_BETWEEN_NUMBERS,
   parseDates,
   parseWeekday,
   WEEKDAY_CODE,
@@ -20,14 +21,20 @@ const SKIPPED_CHARACTERS = ' *_`';
 const TYPOGRAPHIC_HYPHENS = /[\u2010-\u2012\u2212]/g;
 const LETTER_OR_DIGIT = String.raw`[\p{L}\p{N}]`;
 const WORD_END = `(?!${LETTER_OR_DIGIT})`;
-const URL = String.raw`(?:https?://|www\.)\S+`;
-const WORD = String.raw`n/a\b|${LETTER_OR_DIGIT}+(?:(?:[-'’&](?=\p{L})(?!due)|[-.](?=\d))${LETTER_OR_DIGIT}+)*`;
+const WEB_ADDRESS = String.raw`(?:https?://|www\.)\S+`;
+/** The punctuation inside "take-home", "Q&A" and "2.1", but not in "Essay-due". */
+const WORD_JOINER = String.raw`(?:[-'’&](?=\p{L})(?!due)|[-.](?=\d))`;
+const WORD = String.raw`n/a\b|${LETTER_OR_DIGIT}+(?:${WORD_JOINER}${LETTER_OR_DIGIT}+)*`;
 
+/** "Exam II" and "Essay Two", but not "the exam I will give" or "the essay two weeks later". */
 const SPELLED_NUMBER = `(?:${[...CARDINALS, ...ROMAN_NUMERALS].join('|')})(?!-?\\p{L}|['’]| (?:will|weeks?|days?|of)\\b)`;
 /** A number that starts a date, a time or a quantity is not an item's number. */
 const NOT_ANOTHER_VALUE = String.raw`(?![/:.]\d|-\d\d?-\d| ?(?:%|[ap]\.?m\b)|[- ](?:points?|pts|pages?|percent|min\w*|hours?)\b|${DAY_FIRST_DATE_END})`;
 const DIGITS = String.raw`\d\d?(?:\.\d\d?|[a-d])?${WORD_END}${NOT_ANOTHER_VALUE}`;
-const ITEM_NUMBER = String.raw`(?: ?# ?| no\. ?|[- ])?(?<number>${DIGITS}(?:(?:-| ?& ?| and )${DIGITS})?|(?<=[-# ])${SPELLED_NUMBER})`;
+const NUMBER_PREFIX = String.raw`(?: ?# ?| no\. ?|[- ])`;
+/** "2", "2-3" or "2 and 3". */
+const ONE_OR_TWO_NUMBERS = `${DIGITS}(?:(?:-| ?& ?| and )${DIGITS})?`;
+const ITEM_NUMBER = `${NUMBER_PREFIX}?(?<number>${ONE_OR_TWO_NUMBERS}|(?<=[-# ])${SPELLED_NUMBER})`;
 const NOUN_SPELLINGS = ITEM_NOUNS.map((noun) => noun.spellings).join('|');
 const NOUN = `(?<singular>${NOUN_SPELLINGS})(?<plural>s|(?<=z)z?es)?(?:${ITEM_NUMBER}|${WORD_END})`;
 const NOUN_PATTERNS = ITEM_NOUNS.map((noun) => ({
@@ -66,7 +73,10 @@ function parseNounToken({ 0: text, groups = {} }: RegExpExecArray): TokenValue |
 
 /** In order of precedence. */
 const TOKEN_RULES = [
-  defineRule(URL, () => ({ kind: 'punctuation' })),
+  defineRule(WEB_ADDRESS, () => ({ kind: 'punctuation' })),
+  defineRule(MONTH_BETWEEN_NUMBERS, (match, context) =>
+    context.isDayBeforeMonthName ? parseDateToken(match, context) : null,
+  ),
   ...DATE_FORMATS.map((format) => defineRule(format, parseDateToken)),
   defineRule(TIME_FORMAT, parseTimeToken),
   defineRule(String.raw`\d{1,3}(?:\.\d{1,3})? ?(?:%|per ?cent\b)`, ([text]) => ({

@@ -36,7 +36,7 @@ export const ITEM_NOUNS: ItemNoun[] = [
 
   // Text that is pasted from a PDF has the "fi" ligature.
   { family: 'final', spellings: 'final|\uFB01nal', type: 'exam', role: 'event', isAmbiguous: true },
-  { family: 'practical', spellings: 'lab practical', type: 'exam', role: 'event' },
+  { family: 'practical', spellings: 'lab practic(?:al|um)', type: 'exam', role: 'event' },
   { family: 'quiz', spellings: 'quiz', type: 'quiz', role: 'event' },
   { family: 'presentation', spellings: 'presentation', type: 'assignment', role: 'event' },
   { family: 'speech', spellings: 'speech', type: 'assignment', role: 'event', isAmbiguous: true },

@@ -39,7 +39,7 @@ export const MODAL_VERBS = createWordSet('will shall must should may can cannot 
 /** Words that make a line a sentence, as opposed to a schedule entry. */
 export const PROSE_WORDS = createWordSet(
   MODAL_VERBS,
-  `is are was were be been has have had do does you we they it there that which who when if what
+  `is are was were be been has have had do does you we they it there that which who whose when if what
   how why you'll we'll you’ll we’ll please`,
 );
 
@@ -53,7 +53,7 @@ export const FUNCTION_WORDS = createWordSet(
   no not also then now today tonight tomorrow these those its his her me us only other another
   next worth count counts counting account accounts contribute contributes constitutes plus take
   reminder note following last electronically bring complete finish write through throughout
-  either toward towards`,
+  either toward towards tentative best lowest`,
 );
 
 /** Before a noun: the item does not exist, or is not the graded one. */
@@ -128,6 +128,9 @@ export const PENALTY_WORDS = createWordSet(
   'late penalty penalized deducted deduction docked lose reduced below above least minimum bonus if',
 );
 
+/** Directly before a percentage: it is a score to reach, not a weight. */
+export const COMPARISON_WORDS = createWordSet('over under than');
+
 /** Words that may precede the date of a schedule entry, as in "Class 4: Sep 9". */
 export const ENTRY_LABELS = createWordSet(
   'week wk class lecture lec session meeting day date dates unit module lesson seminar part of',
@@ -163,6 +166,9 @@ export const TOPIC_LINKS = createWordSet('of for and');
 
 /** After a singular name: several items are dated, as in "exam dates" or "and the second". */
 export const ENUMERATION_WORDS = createWordSet('dates second another other');
+
+/** After a list of dates: each date belongs to one name of the sentence. */
+export const PAIRING_WORDS = createWordSet('respectively');
 
 /** With a number, these words continue a name, as in "Project Phase 2". */
 export const PART_WORDS = createWordSet('part phase step stage entry');
