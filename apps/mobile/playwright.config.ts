@@ -37,6 +37,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: ['*.spec.ts', '*.states.ts'], timeout: 300_000 },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
   webServer: previewUrl
     ? undefined

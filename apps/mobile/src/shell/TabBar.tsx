@@ -4,7 +4,7 @@ import Cat from 'lucide-react-native/icons/cat';
 import Chart from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '../components/Tappable';
@@ -20,10 +20,25 @@ const TABS = [
   { name: 'progress', Icon: Chart },
 ] as const;
 
+/** Rendered one by one after Home, so that their first opening is instant. */
+const PRELOAD_DELAYS_MS = { calendar: 2000, classes: 2500, tutor: 3000, progress: 3500 };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+
+  useEffect(() => {
+    const timers = Object.entries(PRELOAD_DELAYS_MS).map(([name, delayMs]) =>
+      setTimeout(() => {
+        const { routes, index } = navigation.getState();
+        const route = routes.find((candidate) => candidate.name === name);
+        if (route !== routes[index]) navigation.preload(name, route?.params);
+      }, delayMs),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+
   return (
     <View
       role="tablist"

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoClassesState } from '../classes/NoClassesState';
 import { DueCardsCard } from '../flashcards/DueCardsCard';
@@ -22,6 +22,8 @@ export const HomeSections = memo(function HomeSections({
   onToggle,
 }: HomeSectionsProps): ReactNode {
   const { t } = useTranslation();
+  // What is due now is painted first, and the sections further down follow.
+  const showsLaterSections = useDeferredValue(true, false);
   if (summary.activeClasses.length === 0) return <NoClassesState />;
   const heroClass = findFirstSetupClass(summary);
   const sectionProps = { classRecords: summary.activeClasses, onToggle };
@@ -42,19 +44,23 @@ export const HomeSections = memo(function HomeSections({
         preview={summary.dueToday}
         listPath="/calendar?view=agenda"
       />
-      <PendingJobsSection />
-      <DueSection
-        {...sectionProps}
-        title={t('home.nextSevenDays')}
-        preview={summary.dueInSevenDays}
-        listPath="/calendar?view=agenda"
-      />
-      <TodayBlocksSection />
-      <NextExamCard />
-      <WeakTopicsSection />
-      <EmptyClassesSection
-        classRecords={summary.classesWithoutItems.filter((record) => record !== heroClass)}
-      />
+      {showsLaterSections && (
+        <>
+          <PendingJobsSection />
+          <DueSection
+            {...sectionProps}
+            title={t('home.nextSevenDays')}
+            preview={summary.dueInSevenDays}
+            listPath="/calendar?view=agenda"
+          />
+          <TodayBlocksSection />
+          <NextExamCard />
+          <WeakTopicsSection />
+          <EmptyClassesSection
+            classRecords={summary.classesWithoutItems.filter((record) => record !== heroClass)}
+          />
+        </>
+      )}
     </>
   );
 });
