@@ -20,7 +20,6 @@ export type Preferences = LocalRecords['preferences'];
 export type ClassRecord = LocalRecords['classes'];
 export type Material = LocalRecords['materials'];
 export type Item = LocalRecords['items'];
-export type Topic = LocalRecords['topics'];
 export type StudySet = LocalRecords['studySets'];
 export type Flashcard = LocalRecords['cards'];
 export type Question = LocalRecords['questions'];

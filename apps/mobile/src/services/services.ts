@@ -20,7 +20,7 @@ export interface Connectivity {
 
 export type SqliteValue = string | number | null;
 
-export interface SqliteConnection {
+interface SqliteConnection {
   /** Runs one statement, and returns its rows as arrays of column values. */
   execute: (statement: string, parameters: SqliteValue[]) => Promise<unknown[][]>;
   close: () => Promise<void>;
