@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { InputField } from '../../components/InputField';
 import { ListGroup } from '../../components/ListGroup';
@@ -12,7 +14,6 @@ import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextButton } from '../../components/TextButton';
-import { useShowToast } from '../../components/ToastProvider';
 import { Typography } from '../../components/Typography';
 import { useSession } from '../../store/SessionContext';
 import { getCalendarErrorMessage } from './calendarError';
@@ -27,10 +28,10 @@ const CALENDAR_MIME_TYPES = ['text/calendar', 'application/octet-stream'];
 export function CourseCalendarsScreen(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const showToast = useShowToast();
   const { data: links = [] } = useListCalendarLinksQuery();
   const [linkText, setLinkText] = useState('');
   const [linkError, setLinkError] = useState<string>();
+  const [fileError, setFileError] = useState<string>();
   const [isImporting, setIsImporting] = useState(false);
 
   async function importLink(): Promise<void> {
@@ -46,6 +47,7 @@ export function CourseCalendarsScreen(): ReactNode {
   }
 
   async function importFile(): Promise<void> {
+    setFileError(undefined);
     try {
       const [file] = await session.services.pickers.pickDocuments({
         mimeTypes: CALENDAR_MIME_TYPES,
@@ -53,7 +55,7 @@ export function CourseCalendarsScreen(): ReactNode {
       });
       if (file) router.navigate(`/course-calendar/${await importCalendarFile(session, file)}`);
     } catch (error) {
-      showToast({ message: getCalendarErrorMessage(error) });
+      setFileError(getCalendarErrorMessage(error));
     }
   }
 
@@ -86,6 +88,7 @@ export function CourseCalendarsScreen(): ReactNode {
         onSubmitEditing={importLink}
       />
       <TextButton label={t('courseCalendar.importFile')} onPress={importFile} />
+      {fileError !== undefined && <Banner tone="danger" icon={CircleAlert} message={fileError} />}
       {links.length > 0 && (
         <View>
           <SectionHeader title={t('courseCalendar.savedLinks')} />

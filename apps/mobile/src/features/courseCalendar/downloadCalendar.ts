@@ -16,10 +16,12 @@ export function assertCalendarSize(sizeBytes: number): void {
 /** Returns the https URL of a pasted https: or webcal: link. */
 export function parseCalendarLink(text: string): URL {
   const link = text.trim();
-  try {
-    return new URL(CALENDAR_LINK.test(link) ? link.replace(CALENDAR_LINK, 'https://') : '');
-  } catch {
+  if (!CALENDAR_LINK.test(link))
     throw new CalendarError('invalid_link', 'The link is not an https or webcal URL');
+  try {
+    return new URL(link.replace(CALENDAR_LINK, 'https://'));
+  } catch {
+    throw new CalendarError('invalid_link', 'The link is a malformed URL');
   }
 }
 

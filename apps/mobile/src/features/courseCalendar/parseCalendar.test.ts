@@ -96,6 +96,17 @@ test('stops an endless recurrence after 200 days', () => {
   ).toHaveLength(200);
 });
 
+test.each([
+  'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30',
+  'FREQ=DAILY;INTERVAL=7;BYDAY=MO',
+  'FREQ=SECONDLY;BYMONTH=4;BYMONTHDAY=31',
+  'FREQ=DAILY;INTERVAL=999999999',
+])('lists only the start of an event whose rule %s matches no date', (rule) => {
+  expect(listDueTimes(buildEvent('1', 'Essay', START, `RRULE:${rule}`))).toEqual([
+    '2027-02-12 23:59',
+  ]);
+});
+
 test('marks a cancelled event', () => {
   expect(parseParts(buildEvent('1', 'Essay', START, 'STATUS:CANCELLED'))).toMatchObject([
     { isCancelled: true },

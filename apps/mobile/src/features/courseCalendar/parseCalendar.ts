@@ -4,22 +4,13 @@ import { groupBy } from '../../lib/collections';
 import { addDays, countDaysBetween, DAY_MS, getInstant, getLocalDateTime } from '../../lib/time';
 import { CalendarError } from './calendarError';
 import { parseSummary } from './eventText.rules';
+import { listOccurrences, type Occurrence } from './listOccurrences';
 
-/** Occurrences are listed within this many days of today. */
-const RECURRENCE_WINDOW_DAYS = 200;
-const MAX_OCCURRENCE_COUNT = 2000;
 const MAX_UID_LENGTH = 400;
 
 interface ParseContext {
   today: string;
   timeZone: string;
-}
-
-interface Occurrence {
-  uid: string;
-  item: ICAL.Event;
-  startDate: ICAL.Time;
-  endDate: ICAL.Time;
 }
 
 function readText(component: ICAL.Component, propertyName: string): string {
@@ -63,39 +54,6 @@ function getDueDateAndTime(
   return { dueDate: date, dueTime: time };
 }
 
-/** `components` share one UID: an event, and any changed occurrences of it. */
-function listOccurrences(uid: string, components: ICAL.Component[], today: string): Occurrence[] {
-  const exceptions = components.filter((component) => component.hasProperty('recurrence-id'));
-  const series = components.find(
-    (component) =>
-      !exceptions.includes(component) &&
-      (component.hasProperty('rrule') || component.hasProperty('rdate')),
-  );
-  if (!series) {
-    return components.map((component, index) => {
-      const item = new ICAL.Event(component, { exceptions: [] });
-      return {
-        uid: index === 0 ? uid : `${uid}/${index}`,
-        item,
-        startDate: item.startDate,
-        endDate: item.endDate,
-      };
-    });
-  }
-
-  const event = new ICAL.Event(series, { exceptions });
-  const iterator = event.iterator();
-  const occurrences: Occurrence[] = [];
-  for (let index = 0; index < MAX_OCCURRENCE_COUNT; index += 1) {
-    const start = iterator.next() as ICAL.Time | undefined;
-    const daysFromToday = start ? countDaysBetween(today, start.toString().slice(0, 10)) : Infinity;
-    if (!start || daysFromToday > RECURRENCE_WINDOW_DAYS) break;
-    if (daysFromToday >= -RECURRENCE_WINDOW_DAYS)
-      occurrences.push({ ...event.getOccurrenceDetails(start), uid: `${uid}/${start.toString()}` });
-  }
-  return occurrences;
-}
-
 function listEvents(calendar: ICAL.Component, { today, timeZone }: ParseContext): CourseEvent[] {
   // Brightspace (D2L) names the course in LOCATION, and Moodle in CATEGORIES.
   const courseProperty = readText(calendar, 'prodid').includes('D2L') ? 'location' : 'categories';
@@ -115,16 +73,9 @@ function listEvents(calendar: ICAL.Component, { today, timeZone }: ParseContext)
         readText(component, courseProperty),
       );
       const isCancelled = readText(component, 'status').toUpperCase() === 'CANCELLED';
-      return summary
-        ? [
-            {
-              uid: occurrence.uid,
-              ...summary,
-              ...getDueDateAndTime(occurrence, timeZone),
-              isCancelled,
-            },
-          ]
-        : [];
+      if (!summary) return [];
+      const due = getDueDateAndTime(occurrence, timeZone);
+      return [{ uid: occurrence.uid, ...summary, ...due, isCancelled }];
     });
 }
 
