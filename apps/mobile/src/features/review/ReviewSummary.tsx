@@ -18,13 +18,16 @@ export function ReviewSummary({
   const { t } = useTranslation();
   const unchangedCount = initialRows.filter((row) => row.change === 'unchanged').length;
   const deadlineCount = initialRows.filter((row) => row.type !== 'reading').length;
+  const readingCount = initialRows.length - deadlineCount;
 
   function getHeadline(): string {
     if (initialRows.some((row) => row.change !== 'new'))
       return t('review.foundChanges', { count: initialRows.length - unchangedCount });
-    return t(deadlineCount > 0 ? 'review.found' : 'review.foundReadings', {
-      count: initialRows.length,
-    });
+    const deadlines = t('review.deadlineCount', { count: deadlineCount });
+    const readings = t('review.readingCount', { count: readingCount });
+    if (deadlineCount > 0 && readingCount > 0)
+      return t('review.foundBoth', { deadlines, readings });
+    return t('review.found', { items: deadlineCount > 0 ? deadlines : readings });
   }
 
   const sentences = [

@@ -1,8 +1,12 @@
 import type { ClassRecord, Item, Term } from '../../db/records';
+import { groupBy } from '../../lib/collections';
 import { getInstant, getLocalDateTime } from '../../lib/time';
 import { getDefaultDueTime } from '../items/itemDefaults';
+import { getSeriesTitle } from '../items/seriesTitle';
 import type { Deadline } from './deadline';
 import { matchDeadlines } from './matching.rules';
+
+const MIN_SERIES_LENGTH = 3;
 
 export interface ReviewContext {
   classes: ClassRecord[];
@@ -49,7 +53,7 @@ export function getFlag(
   return flags.find((flag) => flag === 'weekday_mismatch' || flag === 'inferred') ?? null;
 }
 
-function describeItem(item: Item, timeZone: string): Deadline {
+function convertToDeadline(item: Item, timeZone: string): Deadline {
   const { classId, title, type, weightPct, calendarUid, dueAt } = item;
   const due = dueAt ? getLocalDateTime(dueAt, timeZone) : null;
   return {
@@ -67,7 +71,7 @@ function describeItem(item: Item, timeZone: string): Deadline {
 
 /** What the source leaves out keeps the item's value, and so do the student's title and type. */
 function compareWithItem(deadline: Deadline, item: Item, context: ReviewContext): ReviewRow {
-  const current = describeItem(item, context.timeZone);
+  const current = convertToDeadline(item, context.timeZone);
   const dueDate = deadline.dueDate ?? current.dueDate;
   const hasDefaultTime = current.dueTime === getDueTime({ ...current, dueTime: null }, context);
   const keptTime = hasDefaultTime && dueDate !== current.dueDate ? null : current.dueTime;
@@ -91,6 +95,25 @@ function compareWithItem(deadline: Deadline, item: Item, context: ReviewContext)
     sourceTitle: deadline.title,
     isChecked: isChanged,
   };
+}
+
+/** Numbers each new series of one title, such as a weekly quiz. `sourceTitle` stays, for later matching. */
+function numberSeries(rows: ReviewRow[]): ReviewRow[] {
+  const getSeriesKey = ({ classId, title }: ReviewRow): string => `${classId} ${title}`;
+  const unnumberedRows = rows
+    .filter(
+      ({ type, title, dueDate }) => type !== 'reading' && dueDate !== null && !/\d/.test(title),
+    )
+    .sort((left, right) => String(left.dueDate).localeCompare(String(right.dueDate)));
+  const seriesByKey = groupBy(unnumberedRows, getSeriesKey);
+  return rows.map((row) => {
+    const series = seriesByKey.get(getSeriesKey(row)) ?? [];
+    const isNewSeries =
+      series.length >= MIN_SERIES_LENGTH && series.every(({ change }) => change === 'new');
+    return isNewSeries && series.includes(row)
+      ? { ...row, title: getSeriesTitle(row.title, series.indexOf(row)) }
+      : row;
+  });
 }
 
 interface ReviewInput {
@@ -123,14 +146,14 @@ export function buildReviewRows(
   const removedRows = items
     .filter((item) => !matchedItems.has(item) && isRemovable(item))
     .map((item): ReviewRow => ({
-      ...describeItem(item, context.timeZone),
+      ...convertToDeadline(item, context.timeZone),
       id: item.id,
       change: 'removed',
       existingItem: item,
       sourceTitle: item.sourceTitle,
       isChecked: false,
     }));
-  return [...deadlineRows, ...removedRows];
+  return [...numberSeries(deadlineRows), ...removedRows];
 }
 
 export function createBlankRow(id: string, classId: string): ReviewRow {

@@ -24,6 +24,12 @@ function buildDeadline(fields = {}) {
   };
 }
 
+function buildWeeklyDeadlines(fields = {}) {
+  return ['2027-02-12', '2027-02-19', '2027-02-26'].map((dueDate) =>
+    buildDeadline({ ...fields, dueDate }),
+  );
+}
+
 function buildSyllabusItem(fields = {}) {
   return buildItem({ classId, source: 'syllabus', ...fields });
 }
@@ -111,6 +117,19 @@ describe('a first review', () => {
     ).toHaveLength(1);
   });
 
+  test('numbers a series with one title in date order', () => {
+    const rows = buildRows(buildWeeklyDeadlines().reverse());
+
+    expect(rows.map((row) => row.title)).toEqual(['Essay 3', 'Essay 2', 'Essay 1']);
+  });
+
+  test.each([{ title: 'Lab 2' }, { title: 'Hamlet', type: 'reading' }])(
+    'does not number a repeated $title',
+    (fields) => {
+      expect(buildRows(buildWeeklyDeadlines(fields)).at(-1).title).toBe(fields.title);
+    },
+  );
+
   test('saves no unchecked row', async () => {
     const [row] = buildRows([buildDeadline()]);
 
@@ -148,6 +167,17 @@ describe('a revision', () => {
 
     expect(items).toMatchObject([
       { ...keptFields, id: item.id, dueAt: '2027-02-20T04:59:00.000Z' },
+    ]);
+  });
+
+  test('offers only the dropped occurrence of a numbered series for removal', async () => {
+    const deadlines = buildWeeklyDeadlines();
+    const items = await confirmRows(buildRows(deadlines));
+
+    expect(buildRows(deadlines.slice(1), items)).toMatchObject([
+      { title: 'Essay 2', change: 'unchanged' },
+      { title: 'Essay 3', change: 'unchanged' },
+      { title: 'Essay 1', change: 'removed' },
     ]);
   });
 

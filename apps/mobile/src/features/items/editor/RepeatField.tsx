@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { addDays, WEEK_DAYS } from '../../../lib/time';
 import { useGetCurrentTermQuery } from '../../terms/terms.endpoints';
-import { countSeriesItems, getSeriesTitle, type ItemFormMethods } from './itemForm.rules';
+import { getSeriesTitle } from '../seriesTitle';
+import { countSeriesItems, type ItemFormMethods } from './itemForm.rules';
 
 /** Renders nothing until the form has a due date. */
 export function RepeatField({ form: { control } }: { form: ItemFormMethods }): ReactNode {

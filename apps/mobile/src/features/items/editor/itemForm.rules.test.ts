@@ -1,9 +1,9 @@
 import { buildItem, TEST_TIME_ZONE } from '../../../../test/records';
+import { getSeriesTitle } from '../seriesTitle';
 import {
   getBlankFormValues,
   getChangedFields,
   getFormValues,
-  getSeriesTitle,
   itemFormSchema,
   listNewItemFields,
 } from './itemForm.rules';

@@ -12,8 +12,9 @@ import {
   WEEK_DAYS,
 } from '../../../lib/time';
 import { DEFAULT_EST_HOURS, getDefaultDueTime } from '../itemDefaults';
-import { itemTitleSchema, itemWeightSchema, MAX_TITLE_LENGTH } from '../itemFieldSchemas';
+import { itemTitleSchema, itemWeightSchema } from '../itemFieldSchemas';
 import { ITEM_TYPES } from '../itemTypes';
+import { getSeriesTitle } from '../seriesTitle';
 
 export const ITEM_STATUSES = ['todo', 'in_progress', 'done'] as const;
 
@@ -22,8 +23,6 @@ const MAX_SCORE = 100_000;
 /** Leaves room for extra credit. */
 const MAX_SCORE_PCT = 150;
 const MAX_SERIES_LENGTH = 53;
-/** Two digits at most, so that a year or a course number is not continued. */
-const TRAILING_NUMBER = /^(.*[a-z#] ?)(\d{1,2})$/i;
 
 /** The number of weekly items from `dueDate` through `repeatUntil`. */
 export function countSeriesItems({
@@ -141,13 +140,6 @@ export function getChangedFields(
         JSON.stringify(value) !== JSON.stringify(initialFields[name as keyof ItemFields]),
     ),
   );
-}
-
-/** "Quiz" gives "Quiz 1", "Quiz 2" and so on. "Quiz 3" continues from 3. */
-export function getSeriesTitle(title: string, index: number): string {
-  const [, prefix = `${title} `, firstNumber = '1'] = TRAILING_NUMBER.exec(title) ?? [];
-  const suffix = String(Number(firstNumber) + index).padStart(firstNumber.length, '0');
-  return prefix.slice(0, MAX_TITLE_LENGTH - suffix.length) + suffix;
 }
 
 /** Returns one item, or a numbered weekly series whose items share their local time. */
