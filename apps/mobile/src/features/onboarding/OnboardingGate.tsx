@@ -11,6 +11,7 @@ import { syncState } from '../../db/schema/sync';
 import { useIsOnline, useSession } from '../../store/SessionContext';
 import { readSyncState } from '../../sync/syncState';
 import { findCurrentTerm } from '../terms/terms.endpoints';
+import { SignOutButton } from './SignOutButton';
 
 /** Until the first pull ends, a missing term may only be missing from this device. */
 async function getSetupStatus(
@@ -36,7 +37,7 @@ export function OnboardingGate({ children }: PropsWithChildren): ReactNode {
   if (status === 'needsTerm') return <Redirect href="/onboarding" />;
 
   return (
-    <ScrollScreen>
+    <ScrollScreen footer={status === 'unknown' && <SignOutButton />}>
       {error && <ErrorState error={error} onRetry={refetch} />}
       {status === 'unknown' && isOnline && (
         <EmptyState

@@ -10,11 +10,22 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
+import { addDays } from '../../lib/time';
 import { useServices } from '../../services/ServicesContext';
+import { useClock } from '../../store/ClockContext';
+import { END_OF_DAY } from '../items/itemDefaults';
+import { formatReminderBody } from '../reminders/formatReminderBody';
 
 export function RemindersStep({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const { notifications } = useServices();
+  const { today, formatTime } = useClock();
+  const sampleBody = formatReminderBody(
+    t('onboarding.reminders.sampleClass'),
+    'assignment',
+    { date: addDays(today, 1), time: END_OF_DAY },
+    formatTime,
+  );
   const footer = (
     <>
       <Button
@@ -48,7 +59,7 @@ export function RemindersStep({ onDone }: { onDone: () => void }): ReactNode {
             <ListRow
               leading={<IconTile icon={BellRing} />}
               title={t('onboarding.reminders.sampleTitle')}
-              subtitle={t('onboarding.reminders.sampleMessage')}
+              subtitle={sampleBody}
             />
           </ListGroup>
         </View>

@@ -10,22 +10,20 @@ import { MascotBubble } from '../../components/MascotBubble';
 import { PickerField } from '../../components/PickerField';
 import { ScrollScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import { getLocalDate } from '../../lib/time';
 import { useClock } from '../../store/ClockContext';
 import { useSession } from '../../store/SessionContext';
-import { useSessionManager } from '../auth/SessionManagerContext';
 import { TermFields } from '../terms/TermFields';
 import { suggestTerm, termFormSchema } from '../terms/terms.rules';
 import { getTimeZoneCity } from '../terms/timeZones.rules';
 import { TimeZoneSheet } from '../terms/TimeZoneSheet';
+import { SignOutButton } from './SignOutButton';
 
 export function TermStep({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const { services, setAccount } = useSession();
-  const { signOut } = useSessionManager();
   const { now, deviceTimeZone } = useClock();
   const writeRecords = useWriteRecords();
   const [updateAccount, { error }] = useUpdateAccountMutation();
@@ -41,12 +39,10 @@ export function TermStep({ onDone }: { onDone: () => void }): ReactNode {
     const { data: account } = await updateAccount({ body: { timeZone } });
     if (!account) return;
     await setAccount(account);
-    if (
-      await writeRecords((writer) =>
-        writer.saveRecords('terms', [{ ...term, id: services.createId() }]),
-      )
-    )
-      onDone();
+    const isSaved = await writeRecords((writer) =>
+      writer.saveRecords('terms', [{ ...term, id: services.createId() }]),
+    );
+    if (isSaved) onDone();
   });
 
   const header = (
@@ -54,7 +50,7 @@ export function TermStep({ onDone }: { onDone: () => void }): ReactNode {
       overline={t('onboarding.step', { stepNumber: 1 })}
       title={t('onboarding.term.title')}
     >
-      <TextButton label={t('onboarding.signOut')} color="textSecondary" onPress={signOut} />
+      <SignOutButton />
     </TabHeader>
   );
   const footer = (

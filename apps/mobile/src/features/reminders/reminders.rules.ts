@@ -1,11 +1,10 @@
 import type { ItemType, Limits } from '../../api/generatedApi';
 import type { ClassRecord, Item, Preferences } from '../../db/records';
-import { createDateFormat, formatDate } from '../../i18n/dateFormat';
-import { i18n } from '../../i18n/i18n';
-import { joinDetails } from '../../i18n/joinDetails';
-import { getLocalDateTime, MINUTE_MS } from '../../lib/time';
+import { createDateFormat } from '../../i18n/dateFormat';
+import { getLocalDate, getLocalDateTime, MINUTE_MS } from '../../lib/time';
 import type { Reminder, ScheduledReminder } from '../../services/notifications';
 import { getClassLabel } from '../classes/classes.rules';
+import { formatReminderBody } from './formatReminderBody';
 
 /** iOS keeps 64 pending notifications. */
 const MAX_REMINDER_COUNT = 60;
@@ -42,26 +41,14 @@ function getOffsets(item: ReminderItem, { limits, preferences }: ReminderSetting
   return customOffsets ?? getDefaultOffsets(item.type, limits, preferences);
 }
 
-/** Names the date, because "tomorrow" is wrong for a student who reads an 11:59 PM reminder in the morning. */
-function formatBody(item: ReminderItem, dueAt: string, settings: ReminderSettings): string {
-  const { date, time } = getLocalDateTime(dueAt, settings.timeZone);
-  const { formatTime } = createDateFormat(date, settings.timeZone, settings.uses24HourClock);
-  const wording = item.type === 'exam' ? 'exam' : 'due';
-  return joinDetails(
-    getClassLabel(item.classRecord),
-    i18n.t(`reminders.notification.${wording}`, {
-      day: formatDate(date, 'EEE, MMM d'),
-      time: formatTime(time),
-    }),
-  );
-}
-
 /** Returns the soonest reminders of `openItems` that are still in the future. */
 export function listExpectedReminders(
   openItems: ReminderItem[],
   settings: ReminderSettings,
 ): Reminder[] {
-  const nowMs = Date.parse(settings.now);
+  const { now, timeZone, uses24HourClock } = settings;
+  const { formatTime } = createDateFormat(getLocalDate(now, timeZone), timeZone, uses24HourClock);
+  const nowMs = Date.parse(now);
   return openItems
     .flatMap((item) => {
       const { dueAt } = item;
@@ -81,7 +68,12 @@ export function listExpectedReminders(
       itemId: item.id,
       fireAt: new Date(fireTimeMs).toISOString(),
       title: item.title,
-      body: formatBody(item, dueAt, settings),
+      body: formatReminderBody(
+        getClassLabel(item.classRecord),
+        item.type,
+        getLocalDateTime(dueAt, timeZone),
+        formatTime,
+      ),
     }));
 }
 

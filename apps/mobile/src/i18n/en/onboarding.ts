@@ -1,6 +1,5 @@
 export const onboarding = {
   step: 'Step {{stepNumber}} of 2',
-  signOut: 'Sign out',
   firstSync: { title: 'Fetching your semester', message: 'This only takes a moment.' },
   term: {
     title: 'Your term',
@@ -12,7 +11,7 @@ export const onboarding = {
     headline: 'Never miss a deadline',
     message: 'I’ll nudge you the day before something is due, even when you have no signal.',
     sampleTitle: 'Problem Set 5',
-    sampleMessage: 'Due tomorrow, 11:59 PM',
+    sampleClass: 'ECON 201',
     enable: 'Turn on reminders',
   },
 };
