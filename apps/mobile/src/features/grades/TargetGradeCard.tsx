@@ -49,6 +49,16 @@ export function TargetGradeCard({
     missing: formatGrade(grade.missingWeight),
   };
 
+  if (grade.totalWeight === 0)
+    return (
+      <Banner
+        icon={Scale}
+        tone="primary"
+        title={t('grades.noWeights.title')}
+        message={t('grades.noWeights.message')}
+      />
+    );
+
   function setTargetGrade(targetGradePct: number): void {
     void writeRecords((writer) => writer.updateRecord('classes', id, { targetGradePct }));
   }

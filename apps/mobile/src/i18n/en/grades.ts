@@ -30,6 +30,10 @@ export const grades = {
       message: 'That’s more than 100%, so I can’t work it out. Tap an item to fix its weight.',
     },
   },
+  noWeights: {
+    title: 'No weights yet',
+    message: 'Tap an item and enter how much of your grade it’s worth.',
+  },
   missingWeight: {
     title: 'Weights add up to only {{total}}',
     message:
