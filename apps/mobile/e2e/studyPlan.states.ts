@@ -59,7 +59,7 @@ test('the plan of a free account, and an empty plan', async ({ app, account }) =
 test('a busy day and the menu of a block', async ({ app, account }) => {
   await openBusyPlan(app, account);
   await app.pressButton(/^Problem Set 5/);
-  await app.pressButton('Done');
+  await app.pressButton('Mark done');
   await expect(app.getText('Done · 45 min')).toBeVisible();
   await expect(app.getControl('button', 'Undo')).toBeHidden();
   await app.checkScreen('study-plan');

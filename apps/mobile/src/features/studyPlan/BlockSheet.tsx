@@ -113,7 +113,7 @@ export function BlockSheet({ block, onClose }: BlockSheetProps): ReactNode {
       <Button
         variant="secondary"
         icon={Check}
-        label={t('common.done')}
+        label={t('studyPlan.block.markDone')}
         onPress={() => selectAction(completeBlock)}
         style={layout.fill}
       />

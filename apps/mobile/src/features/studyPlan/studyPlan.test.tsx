@@ -74,7 +74,7 @@ test('a skipped block syncs', async () => {
 test('Undo returns a done block to the plan', async () => {
   const { server } = await renderPlan();
   await pressButton(/^Essay · 4:00/);
-  await pressButton('Done');
+  await pressButton('Mark done');
 
   await pressButton('Undo');
 

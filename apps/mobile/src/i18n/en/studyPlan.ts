@@ -52,6 +52,7 @@ export const studyPlan = {
     startEarlier: 'Blocks end by midnight. Start earlier to use all your hours.',
   },
   block: {
+    markDone: 'Mark done',
     markedDone: '{{duration}} logged. Nice work!',
     skip: 'Skip this block',
     skipped: 'Skipped. That time goes back in your plan.',
