@@ -36,8 +36,7 @@ test('a purchase unlocks a third class', async ({ app, account }) => {
     tier: 'premium',
     tierExpiresAt: expect.stringMatching(/^2027-03-11/),
   });
-  await app.pressButton('Continue');
-  await app.pressButton('Add class');
+  await app.pressButton('Add your next class');
   await expect(app.getControl('textbox', 'Class name')).toBeVisible();
 });
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { getAccount } from '../../store/account';
 import type { Session } from '../../store/session';
-import { listClasses } from '../classes/classes.endpoints';
+import { listActiveClasses } from '../classes/classes.endpoints';
 import { listTerms } from '../terms/terms.endpoints';
 import {
   calendarSyncStatusValue,
@@ -27,7 +27,7 @@ async function exportTerms(session: Session): Promise<CalendarSyncStatus> {
   const { database } = session;
   if (!(await hasPermission(session))) return 'denied';
   const exportedCalendars = await database.read(exportedCalendarsValue.read);
-  const activeClasses = (await database.read(listClasses)).filter(({ isActive }) => isActive);
+  const activeClasses = await database.read(listActiveClasses);
   for (const term of await database.read(listTerms)) {
     if (term.id in exportedCalendars || activeClasses.some(({ termId }) => termId === term.id))
       await exportTerm(session, term);

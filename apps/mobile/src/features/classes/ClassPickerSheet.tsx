@@ -2,7 +2,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../components/IconTile';
 import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
-import { useListClassesQuery } from './classes.endpoints';
+import { useActiveClasses } from './useActiveClasses';
 
 interface ClassPickerSheetProps {
   isVisible: boolean;
@@ -21,7 +21,7 @@ export function ClassPickerSheet({
   onSelect,
   ...sheetProps
 }: ClassPickerSheetProps): ReactNode {
-  const { data: classRecords = [] } = useListClassesQuery();
+  const activeClasses = useActiveClasses();
 
   function createOption(
     id: string | null,
@@ -38,9 +38,9 @@ export function ClassPickerSheet({
     };
   }
 
-  const classOptions = classRecords
-    .filter(({ isActive }) => isActive)
-    .map(({ id, name, code, color }) => createOption(id, name, code, color));
+  const classOptions = activeClasses.map(({ id, name, code, color }) =>
+    createOption(id, name, code, color),
+  );
   return (
     <OptionSheet {...sheetProps} options={[createOption(null, nullOptionTitle), ...classOptions]} />
   );

@@ -14,6 +14,7 @@ import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useAccount } from '../../store/account';
 import { useClock } from '../../store/ClockContext';
+import { TermEndedBanner } from '../terms/TermEndedBanner';
 import { useListTermsQuery } from '../terms/terms.endpoints';
 import { ClassCard } from './ClassCard';
 import { useListClassSummariesQuery, type ClassSummary } from './classes.endpoints';
@@ -76,6 +77,7 @@ export function ClassesScreen(): ReactNode {
 
   return (
     <ScrollScreen header={header} refreshControl={refreshControl}>
+      <TermEndedBanner />
       {activeClasses.length === 0 ? <NoClassesState /> : activeClasses.map(renderClass)}
       {inactiveClasses.length > 0 && (
         <SectionHeader

@@ -25,11 +25,11 @@ export function DeleteClassButton({ classRecord, onDeleted }: DeleteClassButtonP
       confirmLabel: t('classes.delete.action'),
       isDestructive: true,
     });
-    if (
-      !isConfirmed ||
-      !(await writeRecords((writer) => writer.deleteRecords('classes', [classRecord.id])))
-    )
-      return;
+    if (!isConfirmed) return;
+    const isDeleted = await writeRecords((writer) =>
+      writer.deleteRecords('classes', [classRecord.id]),
+    );
+    if (!isDeleted) return;
     onDeleted?.();
     router.dismissTo('/classes');
   }

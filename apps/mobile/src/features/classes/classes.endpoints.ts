@@ -16,6 +16,10 @@ export function listClasses(executor: QueryExecutor): Promise<ClassRecord[]> {
   return executor.select().from(classes).orderBy(BY_NAME);
 }
 
+export function listActiveClasses(executor: QueryExecutor): Promise<ClassRecord[]> {
+  return executor.select().from(classes).where(eq(classes.isActive, true)).orderBy(BY_NAME);
+}
+
 export async function findClass(
   executor: QueryExecutor,
   classId: string,

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { useAccount } from '../../store/account';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
-import { useListClassesQuery } from './classes.endpoints';
+import { useActiveClasses } from './useActiveClasses';
 
 /** Returns a function that reports whether another class fits, and opens the upgrade sheet if not. */
 export function useCheckClassLimit(): () => boolean {
   const { limits } = useAccount();
-  const { data: classRecords = [] } = useListClassesQuery();
+  const activeClasses = useActiveClasses();
   const openUpgradeSheet = useOpenUpgradeSheet();
   return () => {
-    const isBelowLimit =
-      classRecords.filter(({ isActive }) => isActive).length < limits.maxActiveClasses;
+    const isBelowLimit = activeClasses.length < limits.maxActiveClasses;
     if (!isBelowLimit) openUpgradeSheet('classes');
     return isBelowLimit;
   };

@@ -20,7 +20,7 @@ import { useSession } from '../../store/SessionContext';
 import { useListClassesQuery } from '../classes/classes.endpoints';
 import { TermFields } from '../terms/TermFields';
 import { useGetCurrentTermQuery } from '../terms/terms.endpoints';
-import { suggestTerm, termFormSchema, type TermFormValues } from '../terms/terms.rules';
+import { suggestNextTerm, termFormSchema, type TermFormValues } from '../terms/terms.rules';
 import { saveActiveClasses } from '../upgrade/activeClasses';
 
 function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
@@ -41,7 +41,7 @@ function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
-    defaultValues: suggestTerm(today > currentTerm.endDate ? today : currentTerm.endDate),
+    defaultValues: suggestNextTerm(currentTerm.endDate, today),
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 

@@ -11,15 +11,14 @@ import { ListRow } from '../../components/ListRow';
 import { formatDate } from '../../i18n/dateFormat';
 import { useAccount } from '../../store/account';
 import { CalendarSyncRow } from '../calendarSync/CalendarSyncRow';
-import { useListClassesQuery } from '../classes/classes.endpoints';
+import { useActiveClasses } from '../classes/useActiveClasses';
 import { useGetCurrentTermQuery } from '../terms/terms.endpoints';
 
 export function SemesterSettings(): ReactNode {
   const { t } = useTranslation();
   const maxClassCount = useAccount().limits.maxActiveClasses;
   const { data: term } = useGetCurrentTermQuery();
-  const { data: classRecords = [] } = useListClassesQuery();
-  const classCount = classRecords.filter(({ isActive }) => isActive).length;
+  const classCount = useActiveClasses().length;
   return (
     <ListGroup>
       {term && (

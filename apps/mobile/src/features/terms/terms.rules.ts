@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { i18n } from '../../i18n/i18n';
 import { createTextSchema } from '../../i18n/textSchema';
+import { addDays } from '../../lib/time';
 
 const MAX_NAME_LENGTH = 60;
+/** Skips the rest of a season that a term ends a few weeks early. */
+const NEXT_TERM_OFFSET_DAYS = 30;
 
 /** Typical US semesters as MM-DD. Each is suggested until shortly before it ends. */
 const SEASONS = [
@@ -33,4 +36,13 @@ export function suggestTerm(today: string): TermFormValues {
     startDate: `${year}-${start}`,
     endDate: `${year}-${end}`,
   };
+}
+
+/** The suggestion starts after `currentEndDate`, also where terms do not follow SEASONS. */
+export function suggestNextTerm(currentEndDate: string, today: string): TermFormValues {
+  const dateInNextTerm = addDays(currentEndDate, NEXT_TERM_OFFSET_DAYS);
+  const term = suggestTerm(today > dateInNextTerm ? today : dateInNextTerm);
+  return term.startDate > currentEndDate
+    ? term
+    : { ...term, startDate: addDays(currentEndDate, 1) };
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { subscribeToForeground } from '../../lib/foreground';
 import { useAccount } from '../../store/account';
 import { useIsOnline, useStoreSelector } from '../../store/SessionContext';
-import { useListClassesQuery } from '../classes/classes.endpoints';
+import { useActiveClasses } from '../classes/useActiveClasses';
 import { LapsePrompt } from './LapsePrompt';
 import { UpgradeSheet } from './UpgradeSheet';
 
@@ -10,9 +10,8 @@ export function TierSheets(): ReactNode {
   const { limits } = useAccount();
   const isOnline = useIsOnline();
   const reason = useStoreSelector((state) => state.upgrade.reason);
-  const { data: classRecords = [] } = useListClassesQuery();
   const [isPromptDismissed, setIsPromptDismissed] = useState(false);
-  const activeClassCount = classRecords.filter(({ isActive }) => isActive).length;
+  const activeClassCount = useActiveClasses().length;
   const exceedsClassLimit = activeClassCount > limits.maxActiveClasses;
 
   // A dismissed prompt returns with the app, but only when the choice can be saved.

@@ -32,17 +32,22 @@ export function UpgradeSheet({ reason, activeClassCount }: UpgradeSheetProps): R
   const values = { classCount: limits.maxActiveClasses, messageCount: limits.tutorMessagesPerDay };
   const closeSheet = (): void => void store.dispatch(upgradeSlice.actions.closeUpgradeSheet());
 
-  function openActiveClasses(): void {
+  function openScreen(path: string): void {
     closeSheet();
-    router.navigate('/settings/active-classes');
+    router.navigate(path);
   }
 
   function renderFooter(): ReactNode {
     if (tier === 'free') return <PurchasePanel onClose={closeSheet} />;
-    if (!isAtClassLimit) return <Button label={t('common.continue')} onPress={closeSheet} />;
+    if (reason !== 'classes') return <Button label={t('common.continue')} onPress={closeSheet} />;
+    if (!isAtClassLimit)
+      return <Button label={t('upgrade.addClass')} onPress={() => openScreen('/class/new')} />;
     return (
       <>
-        <Button label={t('upgrade.activeClasses.manage')} onPress={openActiveClasses} />
+        <Button
+          label={t('upgrade.activeClasses.manage')}
+          onPress={() => openScreen('/settings/active-classes')}
+        />
         <TextButton label={t('common.notNow')} onPress={closeSheet} />
       </>
     );

@@ -6,58 +6,78 @@ import { getAccount } from '../../store/account';
 import type { Session } from '../../store/session';
 import { syncOrThrow } from '../../store/syncOrThrow';
 import { listRejectedEntries, retryRejectedEntries } from '../../sync/outbox';
-import { listClasses } from '../classes/classes.endpoints';
+import { listActiveClasses, listClasses } from '../classes/classes.endpoints';
 import { findCurrentTerm } from '../terms/terms.endpoints';
 
-/** True from the time the server reports the free tier until this device has reactivated the classes. */
-const isRenewalAwaitedValue = defineDeviceValue<boolean>('isRenewalAwaited', false);
+/** The classes that are inactive only because of the free tier's limit. A renewal reactivates them. */
+const suspendedClassIdsValue = defineDeviceValue<string[]>('suspendedClassIds', []);
 
-/** Omits a new class that the server refused for exceeding the limit. */
+/** Omits a new class that the server rejected for exceeding the limit. */
 export async function listAcceptedClasses(executor: QueryExecutor): Promise<ClassRecord[]> {
-  const refusedIds = (await listRejectedEntries(executor))
+  const rejectedIds = (await listRejectedEntries(executor))
     .filter(({ rejectionCode }) => rejectionCode === 'class_limit_reached')
     .map(({ recordId }) => recordId);
-  return (await listClasses(executor)).filter(({ id }) => !refusedIds.includes(id));
+  return (await listClasses(executor)).filter(({ id }) => !rejectedIds.includes(id));
+}
+
+/** A class that is left out although the limit has room for it was deactivated on purpose. */
+function updateSuspendedClasses(
+  session: Session,
+  previousIds: string[],
+  selectedIds: string[],
+): Promise<void> {
+  const { tier, limits } = getAccount(session);
+  const isAtFreeLimit = tier === 'free' && selectedIds.length === limits.maxActiveClasses;
+  return session.database.write(async (executor) => {
+    const storedIds = await suspendedClassIdsValue.read(executor);
+    const candidateIds = isAtFreeLimit ? [...storedIds, ...previousIds] : storedIds;
+    const suspendedIds = candidateIds.filter((id) => !selectedIds.includes(id));
+    await suspendedClassIdsValue.write(executor, suspendedIds);
+  });
 }
 
 /** Makes exactly `classIds` active and pulls the result, or throws an EndpointError. */
 export async function saveActiveClasses(session: Session, classIds: string[]): Promise<void> {
   await syncOrThrow(session);
+  const previousIds = (await session.database.read(listActiveClasses)).map(({ id }) => id);
   await session.store
     .dispatch(
       generatedApi.endpoints.setActiveClasses.initiate({ body: { classIds } }, { track: false }),
     )
     .unwrap();
-  // Changes that were refused for a read-only class or the class limit may be accepted now.
+  await updateSuspendedClasses(session, previousIds, classIds);
+  // Changes that were rejected for a read-only class or the class limit may be accepted now.
   await session.database.write(retryRejectedEntries);
   await syncOrThrow(session);
 }
 
-/** Activates the classes of the current term and of each term with an active class, up to the limit. */
-async function reactivateClasses(session: Session): Promise<void> {
+/** Activates the suspended classes of the current term and of each term with an active class, up to the limit. */
+async function reactivateClasses(session: Session, suspendedIds: string[]): Promise<void> {
+  const { database } = session;
   await syncOrThrow(session);
-  const classRecords = await session.database.read(listAcceptedClasses);
-  const termIds = [
-    (await session.database.read(findCurrentTerm))?.id,
-    ...classRecords.filter(({ isActive }) => isActive).map(({ termId }) => termId),
-  ];
-  const selectedClasses = classRecords
-    .filter(({ termId }) => termIds.includes(termId))
-    .sort((left, right) => Number(right.isActive) - Number(left.isActive))
-    .slice(0, getAccount(session).limits.maxActiveClasses);
-  const classIds = selectedClasses.map(({ id }) => id);
-  if (selectedClasses.some(({ isActive }) => !isActive)) await saveActiveClasses(session, classIds);
+  const classRecords = await database.read(listAcceptedClasses);
+  const currentTerm = await database.read(findCurrentTerm);
+  const activeClasses = classRecords.filter(({ isActive }) => isActive);
+  const termIds = [currentTerm?.id, ...activeClasses.map(({ termId }) => termId)];
+  const suspendedClasses = classRecords.filter(
+    ({ id, termId, isActive }) =>
+      !isActive && suspendedIds.includes(id) && termIds.includes(termId),
+  );
+  if (suspendedClasses.length === 0) return;
+
+  const classIds = [...activeClasses, ...suspendedClasses].map(({ id }) => id);
+  await saveActiveClasses(session, classIds.slice(0, getAccount(session).limits.maxActiveClasses));
 }
 
 export async function reactivateClassesOnRenewal(session: Session): Promise<void> {
-  // The effective tier is also free between an expiry and the pull that reports its renewal.
-  const isFree = session.store.getState().account.tier === 'free';
-  if (isFree === (await session.database.read(isRenewalAwaitedValue.read))) return;
+  if (getAccount(session).tier === 'free') return;
+  const suspendedIds = await session.database.read(suspendedClassIdsValue.read);
+  if (suspendedIds.length === 0) return;
   try {
-    if (!isFree) await reactivateClasses(session);
+    await reactivateClasses(session, suspendedIds);
   } catch {
-    // The stored value stays, so the next call tries again.
+    // The stored ids stay, so the next call tries again.
     return;
   }
-  await session.database.write((executor) => isRenewalAwaitedValue.write(executor, isFree));
+  await session.database.write((executor) => suspendedClassIdsValue.write(executor, []));
 }

@@ -6,12 +6,12 @@ export const classes = {
   search: 'Search this class',
   progress: '{{percentage}}% of work done',
   noItems: 'No deadlines yet',
-  addSyllabus: 'Add your syllabus',
   upcoming: '{{upcomingCount}} upcoming',
   empty: {
     title: 'Nothing to chase yet',
     message: 'Add a class and its syllabus, and every deadline lands on your calendar.',
-    action: 'Add your first class',
+    addFirst: 'Add your first class',
+    addAnother: 'Add a class',
   },
   readOnly: {
     title: 'Read-only',
@@ -27,7 +27,6 @@ export const classes = {
     code: 'Code (optional)',
     codePlaceholder: 'BIOL 110',
     color: 'Color',
-    previewName: 'Your class',
     meetings: 'Meeting times',
     meetingsHint: 'Optional. They show on your calendar and give exams the right time.',
     addMeeting: 'Add meeting time',

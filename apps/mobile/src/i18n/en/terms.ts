@@ -6,6 +6,7 @@ export const terms = {
   endDateHint: 'Include finals week.',
   endBeforeStart: 'The last day can’t be before the first day.',
   suggestedName: { spring: 'Spring {{year}}', summer: 'Summer {{year}}', fall: 'Fall {{year}}' },
+  ended: { title: '{{name}} is over', message: 'Ready for the next one?', action: 'New term' },
   timeZone: {
     label: 'Time zone',
     search: 'Search for a city',

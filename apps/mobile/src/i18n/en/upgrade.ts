@@ -41,6 +41,7 @@ export const upgrade = {
   buy: 'Get Premium',
   waiting: 'Waiting for the store',
   activate: 'Activate Premium',
+  addClass: 'Add your next class',
   restore: 'Restore purchase',
   offline: 'Reconnect to get Premium.',
   notices: {
