@@ -41,6 +41,10 @@ export function formatDay(day: EpochDay): string {
   return convertToDate(day).toISOString().slice(0, 10);
 }
 
+export function getYear(day: EpochDay): number {
+  return convertToDate(day).getUTCFullYear();
+}
+
 export function getWeekday(day: EpochDay): number {
   return convertToDate(day).getUTCDay();
 }
@@ -67,7 +71,7 @@ export function getDistanceToTerm(day: EpochDay, term: Term): number {
  * the date does not exist.
  */
 export function resolvePrintedDate(printed: PrintedDate, term: Term): ResolvedDate | null {
-  const termYear = convertToDate(term.firstDay).getUTCFullYear();
+  const termYear = getYear(term.firstDay);
   const years = printed.year === null ? [termYear, termYear + 1, termYear - 1] : [printed.year];
   const [day] = years
     .filter((year) => isExists(year, printed.month - 1, printed.dayOfMonth))

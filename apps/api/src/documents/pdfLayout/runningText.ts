@@ -10,6 +10,7 @@ const MAX_MARGIN_LINE_COUNT = 3;
 /** Left, center and right. A line with more segments is a table's repeated header. */
 const MAX_SEGMENT_COUNT = 3;
 const MIN_REPEAT_COUNT = 3;
+/** "3", "- iii -", "p. 3" or "Page 3 of 9". */
 const PAGE_NUMBER =
   /^[-– ]*(?:page |p\. ?)?(?:\d{1,4}|[ivx]{1,5})(?: ?(?:of|\/) ?\d{1,4})?[-– ]*$/i;
 

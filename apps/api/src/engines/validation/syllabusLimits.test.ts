@@ -5,8 +5,8 @@ test.each([
   ['characterCount', Array(6000).fill('Rivers carry sediment. '.repeat(4))],
   ['itemCount', Array(1001).fill('Essay due Oct 5')],
   ['itemCount', Array.from({ length: 1001 }, (_, index) => `Oct 5: Read page ${index}`)],
-  ['gradeComponentCount', Array(501).fill('Essay: 10%')],
-  ['standingRuleCount', Array(501).fill('Essays are due at noon.')],
+  ['gradeComponentCount', Array(201).fill('Essay: 10%')],
+  ['standingRuleCount', Array(201).fill('Essays are due at noon.')],
   ['scheduleColumnCount', [buildSchedule(`Oct 5 ${'| Rivers '.repeat(19)}| Quiz 1`)]],
 ])('rejects a syllabus that exceeds %s (case %#)', async (limitName, content) => {
   await expect(parseItems(content)).rejects.toMatchObject({

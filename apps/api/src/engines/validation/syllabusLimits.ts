@@ -5,8 +5,8 @@ export const SYLLABUS_LIMITS = {
   // About 150 pages.
   characterCount: 500_000,
   itemCount: 1000,
-  gradeComponentCount: 500,
-  standingRuleCount: 500,
+  gradeComponentCount: 200,
+  standingRuleCount: 200,
   scheduleColumnCount: 20,
 };
 

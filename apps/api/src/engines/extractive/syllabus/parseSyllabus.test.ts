@@ -33,7 +33,7 @@ test('cites one sentence of a long paragraph', async () => {
   expect(item.citation.snippet).toBe('The midterm is on Oct 8');
 });
 
-test('returns items with verbatim citations, and never throws, for arbitrary blocks', async () => {
+test('returns only verbatim citations for arbitrary blocks', async () => {
   const fragment = fc.oneof(
     { arbitrary: fc.constantFrom(...FRAGMENTS), weight: 12 },
     { arbitrary: fc.string({ unit: 'binary', maxLength: 4 }), weight: 1 },

@@ -1,5 +1,6 @@
 import { isSpecificName, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
+import { isAssignmentLabel, isMixedLabel } from '../schedule/labels';
 import { omitEntryPrefix } from '../schedule/periods';
 import { isProse } from '../tokens/sentences';
 import {
@@ -15,13 +16,7 @@ import {
   takeWhile,
   type Token,
 } from '../tokens/token';
-import {
-  ASSIGNMENT_LABEL,
-  DUE_LABEL,
-  READING_LABEL,
-  RELEASE_LABEL,
-  TOPIC_LABEL,
-} from '../vocabulary/phrases';
+import { DUE_LABEL, READING_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
 import {
   ADMINISTRATIVE_WORDS,
   DATE_PREPOSITIONS,
@@ -60,9 +55,9 @@ export function isStatedDue(mention: Mention): boolean {
 }
 
 export function isUnderDueLabel({ line, name }: Mention): boolean {
-  const isMixedColumn = READING_LABEL.test(line.label) || TOPIC_LABEL.test(line.label);
   return (
-    DUE_LABEL.test(line.label) && (!isMixedColumn || name.number !== null || name.isConventional)
+    DUE_LABEL.test(line.label) &&
+    (!isMixedLabel(line.label) || name.number !== null || name.isConventional)
   );
 }
 
@@ -123,8 +118,7 @@ function isQuoted({ before, after }: Mention): boolean {
 }
 
 function isGraded({ after, line: { label } }: Mention): boolean {
-  const isInAssignmentColumn = ASSIGNMENT_LABEL.test(label) && !READING_LABEL.test(label);
-  return isInAssignmentColumn || hasKind(after, 'percent', 'points');
+  return isAssignmentLabel(label) || hasKind(after, 'percent', 'points');
 }
 
 /** True for "Requests to move the midterm are due Sep 15" and "If an essay is due Sep 15". */

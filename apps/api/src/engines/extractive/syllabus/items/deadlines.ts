@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, findWeekdayOnOrAfter, type ResolvedDate } from '../../../syllabusDates';
-import { createMemberName } from '../mentions/itemName';
+import { createMemberName, isGenericAssignment } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { isFinalExam } from '../mentions/nameMatching';
 import type { Period } from '../schedule/line';
@@ -11,6 +11,7 @@ import {
   getTokensBefore,
   hasKind,
   hasOneOf,
+  hasWord,
   isOneOf,
   omitWords,
   type Token,
@@ -51,7 +52,7 @@ const TWO_MEETING_DAY_COUNT = 3;
 /** Two dates for one item are usually alternatives, or two parts of it. */
 const MAX_DATES_PER_ITEM = 2;
 
-interface ScheduleFacts {
+interface ScheduleContext {
   cursor: ScheduleCursor;
   standingRules: StandingRule[];
   meetingWeekdays: number[];
@@ -86,7 +87,11 @@ function createCandidate(
 }
 
 /** Returns null if `period` has several days and nothing says which one applies. */
-function selectDate(mention: Mention, period: Period, facts: ScheduleFacts): ResolvedDate | null {
+function selectDate(
+  mention: Mention,
+  period: Period,
+  context: ScheduleContext,
+): ResolvedDate | null {
   const { first } = period;
   const weekdayAfter = filterTokens(mention.after, 'weekday').at(-1);
   const weekdayBefore = filterTokens(mention.before, 'weekday').at(-1);
@@ -103,7 +108,7 @@ function selectDate(mention: Mention, period: Period, facts: ScheduleFacts): Res
   }
 
   const [weekday, ...otherWeekdays] =
-    findUsualWeekdays(mention.name, facts.standingRules) ?? facts.meetingWeekdays;
+    findUsualWeekdays(mention.name, context.standingRules) ?? context.meetingWeekdays;
   if (weekday === undefined || otherWeekdays.length > 0) return null;
   const lastWeekStart = Math.max(first.day, period.last.day - DAYS_PER_WEEK + 1);
   return { day: findWeekdayOnOrAfter(lastWeekStart, weekday), flags: ['inferred'] };
@@ -127,7 +132,7 @@ function listMemberDates({ name, after }: Mention): ResolvedDate[] {
 function selectStatedDate(
   mention: Mention,
   token: TokenOfKind<'date'>,
-  facts: ScheduleFacts,
+  context: ScheduleContext,
 ): ResolvedDate | null {
   const [first, last] = [token.dates[0], token.dates.at(-1)];
   if (!first || !last) return null;
@@ -136,7 +141,7 @@ function selectStatedDate(
     .slice(-2)
     .map(({ text }) => text)
     .join(' ');
-  if (WEEK_START_LABEL.test(label)) return selectDate(mention, createWeekPeriod(first), facts);
+  if (WEEK_START_LABEL.test(label)) return selectDate(mention, createWeekPeriod(first), context);
   if (hasOneOf(mention.after, PAIRING_WORDS)) return token.dates[mention.indexInSentence] ?? last;
   if (!token.isRange) return first;
 
@@ -148,12 +153,12 @@ function selectStatedDate(
 function findByStatedDate(
   mention: Mention,
   token: TokenOfKind<'date'>,
-  facts: ScheduleFacts,
+  context: ScheduleContext,
 ): Candidate[] {
   const isDeadline = isStatedDue(mention) || isUnderDueLabel(mention) || isDatedBy(mention, token);
   if (!isDeadline || isAdministrative(mention, token)) return [];
   const candidate = {
-    ...createCandidate(mention, selectStatedDate(mention, token, facts), true),
+    ...createCandidate(mention, selectStatedDate(mention, token, context), true),
     dueTime: findStatedTime(mention, token),
   };
   const memberDates = listMemberDates(mention);
@@ -171,10 +176,9 @@ function findDateSubstitute(mention: Mention): Token | undefined {
   const { name, after, line } = mention;
   const token = findToken(after, 'week') ?? findToken(after, 'undated');
   if (!token || name.isPlural || isAdministrative(mention, token)) return undefined;
-  if (name.keywords.join() === 'assignment' && name.number === null) return undefined;
+  if (isGenericAssignment(name) && name.number === null) return undefined;
   const prefix = getTokensBefore(after, token);
-  const isAboutDetail =
-    hasOneOf(prefix, DETAIL_WORDS) && !prefix.some(({ lowerText }) => lowerText === 'date');
+  const isAboutDetail = hasOneOf(prefix, DETAIL_WORDS) && !hasWord(prefix, 'date');
   if (isAboutDetail && line.period) return undefined;
 
   // In a schedule, "Quiz 2: week 3" says what the quiz covers.
@@ -184,7 +188,7 @@ function findDateSubstitute(mention: Mention): Token | undefined {
   return hasKind(prefix, 'due') || isDatedBy(mention, token) ? token : undefined;
 }
 
-function findBySchedule(mention: Mention, facts: ScheduleFacts): Candidate | null {
+function findBySchedule(mention: Mention, context: ScheduleContext): Candidate | null {
   const { name, line } = mention;
   const isExplicit = isStatedDue(mention) || isUnderDueLabel(mention);
   if (isRecurring(mention) || isListLabel(mention) || isPolicy(mention)) return null;
@@ -194,30 +198,30 @@ function findBySchedule(mention: Mention, facts: ScheduleFacts): Candidate | nul
     const isPending = line.isDatePending && (name.headNoun !== null || isStatedDue(mention));
     return isPending || isUndatedExamRow ? createCandidate(mention, null, false) : null;
   }
-  const candidate = createCandidate(mention, selectDate(mention, line.period, facts), isExplicit);
+  const candidate = createCandidate(mention, selectDate(mention, line.period, context), isExplicit);
   return { ...candidate, dueTime: candidate.dueTime ?? line.period.time };
 }
 
-function findCandidates(mention: Mention, facts: ScheduleFacts): Candidate[] {
+function findCandidates(mention: Mention, context: ScheduleContext): Candidate[] {
   if (
     isRecurring(mention) &&
     hasOneOf(mention.sentence, SERIES_START_WORDS, SERIES_END_WORDS, EXCEPTION_WORDS)
   )
     return [];
   const dateToken = findStatedDate(mention);
-  if (dateToken) return findByStatedDate(mention, dateToken, facts);
+  if (dateToken) return findByStatedDate(mention, dateToken, context);
   if (isReleased(mention) && !isStatedDue(mention)) return [];
 
   const substitute = findDateSubstitute(mention);
   if (substitute) {
-    const week = substitute.kind === 'week' ? facts.cursor.getWeek(substitute.weekNumber) : null;
-    return [createCandidate(mention, week && selectDate(mention, week, facts), false)];
+    const week = substitute.kind === 'week' ? context.cursor.getWeek(substitute.weekNumber) : null;
+    return [createCandidate(mention, week && selectDate(mention, week, context), false)];
   }
-  const candidate = findBySchedule(mention, facts);
+  const candidate = findBySchedule(mention, context);
   return candidate ? [candidate] : [];
 }
 
 /** Decides which mentions are deadlines, and dates each from its sentence or its schedule entry. */
-export function findDeadlines(mentions: Mention[], facts: ScheduleFacts): Candidate[] {
-  return shareConjoinedDetails(mentions).flatMap((mention) => findCandidates(mention, facts));
+export function findDeadlines(mentions: Mention[], context: ScheduleContext): Candidate[] {
+  return shareConjoinedDetails(mentions).flatMap((mention) => findCandidates(mention, context));
 }

@@ -42,11 +42,11 @@ function isInferred({ date }: Candidate): boolean {
 
 /** A date years from the term is a citation's, unless the whole syllabus is that old. */
 function omitCitationDates(candidates: Candidate[], term: Term): Candidate[] {
-  const isFar = ({ date }: Candidate): boolean =>
+  const isFarFromTerm = ({ date }: Candidate): boolean =>
     date !== null && getDistanceToTerm(date.day, term) > MAX_DAYS_FROM_TERM;
   const datedCandidates = candidates.filter(({ date }) => date !== null);
-  const isOldSyllabus = datedCandidates.filter(isFar).length > datedCandidates.length / 2;
-  return isOldSyllabus ? candidates : candidates.filter((candidate) => !isFar(candidate));
+  const isOldSyllabus = datedCandidates.filter(isFarFromTerm).length > datedCandidates.length / 2;
+  return isOldSyllabus ? candidates : candidates.filter((candidate) => !isFarFromTerm(candidate));
 }
 
 /** False for a name that several items can share, such as "Quiz". */

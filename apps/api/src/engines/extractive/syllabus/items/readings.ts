@@ -11,13 +11,16 @@ import { citeMention, type Candidate } from './candidate';
 
 const MAX_TITLE_LENGTH = 70;
 const MAX_CITATION_LENGTH = 50;
+/** "Read", "Reading 2:" or "Required readings:", at the start of a line or a clause. */
 const READ_INSTRUCTION =
   /(?:^|\t|[.;:–—-] )(?:(?:required )?readings?(?: due)?(?: \d\d?)?:|read\b:?)\s?/i;
 const CHAPTER_OR_PAGES = /\b(?:chapters?|chaps?|chs?|pp|pgs?|pages)\b\.? ?\d/i;
 const CHAPTER_LABEL = /^ch/i;
 const MIXED_LABEL = /topic|activit/i;
 const QUOTED_TITLE = /["“]([^"“”]{8,200})["”]/;
+/** The start of a citation: Okafor, “River Towns”. */
 const AUTHOR_BEFORE_TITLE = /^\p{Lu}[^"“:]{1,80}[,.] ["“]/u;
+/** A placeholder such as "none" or "Labor Day", a label, or only punctuation. */
 const NO_READING = /^(?:none|no|n\/a|review|catch[- ]?up|\w+ day$)\b|:$|^[^\p{L}\p{N}]*$/iu;
 const LEADING_PUNCTUATION = /^[^\p{L}\p{N}"“§]+/u;
 const TRAILING_PUNCTUATION = /[\s,;:.(–-]{1,5}$/;

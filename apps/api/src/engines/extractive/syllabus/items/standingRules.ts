@@ -1,5 +1,5 @@
 import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
-import type { ItemName } from '../mentions/itemName';
+import { isGenericAssignment, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { canBeSameItem, isInstanceOf } from '../mentions/nameMatching';
 import {
@@ -30,12 +30,15 @@ export interface StandingRule {
 export function isRecurring({ sentence, line }: Mention): boolean {
   const weekdays = filterTokens(sentence, 'weekday');
   if (weekdays.length === 0) return false;
-  const repeats = (token: Token): boolean =>
+  const followsRecurrenceWord = (token: Token): boolean =>
     hasOneOf(getTokensBefore(sentence, token).slice(-2), RECURRENCE_WORDS);
   const isWeekly = (token: Token): boolean =>
     (token.lowerText === 'weekly' && line.period === null) ||
-    (token.lowerText === 'week' && repeats(token));
-  return weekdays.some((token) => token.isPlural || repeats(token)) || sentence.some(isWeekly);
+    (token.lowerText === 'week' && followsRecurrenceWord(token));
+  return (
+    weekdays.some((token) => token.isPlural || followsRecurrenceWord(token)) ||
+    sentence.some(isWeekly)
+  );
 }
 
 /** Returns the first run of weekdays, as in "Tuesday and Thursday". */
@@ -78,8 +81,7 @@ export function findStandingRules(mentions: Mention[]): StandingRule[] {
 export function isCollectiveName(general: ItemName, name: ItemName): boolean {
   const isRoutineWork = ({ headNoun }: ItemName): boolean =>
     ROUTINE_WORK_FAMILIES.has(headNoun?.family ?? '');
-  const isAllAssignments = general.keywords.join() === 'assignment';
-  if (isAllAssignments) return name.type !== 'exam' && name.headNoun?.role !== 'event';
+  if (isGenericAssignment(general)) return name.type !== 'exam' && name.headNoun?.role !== 'event';
   return (
     (isRoutineWork(general) && isRoutineWork(name)) ||
     (general.isPlural && general.type !== 'exam' && general.headNoun === name.headNoun)

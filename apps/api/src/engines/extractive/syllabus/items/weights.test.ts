@@ -8,6 +8,7 @@ test.each([
   ['10% Essay 1, 15% Essay 2, 40% final exam', [10, 15, 40]],
   ['Each essay is worth 10% of your grade.', [10, 10, null]],
   ['Essays: 20% (10% each)', [10, 10, null]],
+  ['Essay 1: 7,5%; final exam: 42,5 %', [7.5, null, 42.5]],
   ['Two essays: 30%', [15, 15, null]],
   ['Essays: 30%', [null, null, null]],
   ['Essay 1 needs a score over 60%.', [null, null, null]],
@@ -31,6 +32,12 @@ test('reads a cell that multiplies a count by a weight', async () => {
   const items = await parseItems([buildSchedule('Essays | 2 x 15%'), ...SCHEDULE]);
 
   expect(items.map((item) => item.weightPct)).toEqual([15, 15, null]);
+});
+
+test('reads a weight in the cell before its item', async () => {
+  const items = await parseItems([buildSchedule('40% | Final exam'), ...SCHEDULE]);
+
+  expect(items.at(-1).weightPct).toBe(40);
 });
 
 test('lists a graded paper that the schedule omits', async () => {

@@ -120,6 +120,11 @@ export function createStageName(stage: ItemName, work: ItemName): ItemName {
   };
 }
 
+/** True if the only word of `name` is "assignment", which can stand for any work. */
+export function isGenericAssignment({ keywords }: ItemName): boolean {
+  return keywords.length === 1 && keywords[0] === 'assignment';
+}
+
 /** False for a bare noun such as "Essay". */
 export function isSpecificName(name: ItemName): boolean {
   return name.number !== null || name.keywords.length > 1;

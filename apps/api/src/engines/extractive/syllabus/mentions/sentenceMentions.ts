@@ -1,16 +1,18 @@
 import type { Line } from '../schedule/line';
+import { isMixedLabel } from '../schedule/labels';
 import { getEntryPrefix } from '../schedule/periods';
 import { isProse } from '../tokens/sentences';
 import {
   hasKind,
   hasOneOf,
+  hasWord,
   isOneOf,
   isWordOrNoun,
   omitWords,
   takeLastWhile,
   type Token,
 } from '../tokens/token';
-import { DUE_LABEL, READING_LABEL, TOPIC_LABEL } from '../vocabulary/phrases';
+import { DUE_LABEL } from '../vocabulary/phrases';
 import {
   CONJUNCTIONS,
   DETERMINERS,
@@ -76,14 +78,13 @@ function isDescription({ name, before }: Mention, { name: previous }: Mention): 
 
 /** True for the second name in "review of the homework and quiz". */
 function isBareConjunct({ name, before, after }: Mention): boolean {
-  const links = omitWords(before, DETERMINERS).map((token) => token.lowerText);
-  return links.join() === 'and' && !isSpecificName(name) && after.length === 0;
+  const links = omitWords(before, DETERMINERS);
+  return links.length === 1 && hasWord(links, 'and') && !isSpecificName(name) && after.length === 0;
 }
 
 /** Every entry under a label such as "Due" names an item, whatever its words. */
 function findLabelledSpans(sentence: Token[], { label }: Line): Span[] {
-  const listsOnlyItems =
-    DUE_LABEL.test(label) && !READING_LABEL.test(label) && !TOPIC_LABEL.test(label);
+  const listsOnlyItems = DUE_LABEL.test(label) && !isMixedLabel(label);
   if (!listsOnlyItems || isProse(sentence)) return [];
   const span = findPhraseAfter(sentence, getEntryPrefix(sentence).length);
   return span ? [span] : [];

@@ -5,6 +5,7 @@ import { isProse } from '../tokens/sentences';
 import {
   hasKind,
   hasOneOf,
+  hasWord,
   isOneOf,
   isWordOrNoun,
   omitWords,
@@ -44,8 +45,7 @@ export interface Subject {
 
 function createSubject(name: ItemName, line: Line): Subject {
   // "Quiz dates" introduces several quizzes.
-  const hasDates =
-    !isSpecificName(name) && line.tokens.some(({ lowerText }) => lowerText === 'dates');
+  const hasDates = !isSpecificName(name) && hasWord(line.tokens, 'dates');
   return {
     name: { ...name, isPlural: name.isPlural || hasDates },
     line,

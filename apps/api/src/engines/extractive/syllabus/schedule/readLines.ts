@@ -3,7 +3,7 @@ import type { Passage } from '../../../studyEngine';
 import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import { detectDateContext, type DateContext } from '../tokens/dates';
 import { isProse } from '../tokens/sentences';
-import { hasKind, omitWords, takeWhile, type Token } from '../tokens/token';
+import { hasKind, hasWord, omitWords, takeWhile, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import {
   ASSIGNMENT_LABEL,
@@ -21,6 +21,7 @@ import { TableReader } from './tableLines';
 const MAX_LINES_UNDER_DATE = 30;
 const MAX_LINES_UNDER_PENDING_DATE = 2;
 const MAX_LABEL_TOKEN_COUNT = 6;
+const MAX_POLICY_LABEL_TOKEN_COUNT = 3;
 const MIN_SECTION_TEXT_LENGTH = 120;
 const LIST_LABELS = [DUE_LABEL, ASSIGNMENT_LABEL, READING_LABEL, OPTIONAL_LABEL];
 const DIGIT = /\d/;
@@ -50,7 +51,7 @@ function isListLabel(text: string, tokens: Token[]): boolean {
 /** True for "Grading" as a heading, or as the label that starts a paragraph. */
 function startsPolicy(block: TextBlock, tokens: Token[]): boolean {
   const label = takeWhile(tokens, (token) => token.text !== ':');
-  if (block.type !== 'heading' && label.length > MAX_LABEL_TOKEN_COUNT / 2) return false;
+  if (block.type !== 'heading' && label.length > MAX_POLICY_LABEL_TOKEN_COUNT) return false;
   return POLICY_HEADING.test(block.text.slice(0, label.at(-1)?.end));
 }
 
@@ -91,8 +92,7 @@ class LineReader {
   }
 
   private closeFinishedEntry(block: TextBlock, tokens: Token[], blockIndex: number): void {
-    const isAboutGrades =
-      this.isAfterPercentage || tokens.some(({ lowerText }) => lowerText === 'grade');
+    const isAboutGrades = this.isAfterPercentage || hasWord(tokens, 'grade');
     const isGradeList = isAboutGrades && hasKind(tokens, 'percent') && !hasKind(tokens, 'due');
     this.isAfterPercentage = hasKind(tokens, 'percent');
     const isSection = block.type === 'heading' && this.startsSection(block, blockIndex);

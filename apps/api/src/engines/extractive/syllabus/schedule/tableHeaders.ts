@@ -22,8 +22,10 @@ const HEADER_LABELS = [
   WEIGHT_LABEL,
 ];
 const LEADING_DIGIT = /^\d/;
-const PLAIN_NUMBER = /^\d\d?(?:\.\d\d?)?$/;
+const PLAIN_NUMBER = /^\d\d?(?:[.,]\d\d?)?$/;
+/** "9-14" or "Mon 14.9.". */
 const DATE_WITHOUT_SLASH = /^(\p{L}{1,9}[.,]? )?(\d\d?)[-.](\d\d?)\.?$/u;
+/** "#2", "II", "2: Arrays" or "2 due". */
 const LEADING_ITEM_NUMBER = /^(?:#\d|(?:\d\d?|[IV]{1,3})(?:$|:| \(| [Dd]ue))/;
 /** "Ch. 2: #4, 9" or "2.1: 4, 9". */
 const PROBLEM_LIST =
@@ -83,14 +85,14 @@ export function isTransposed(
   [names = [], ...otherRows]: string[][],
   context: DateContext,
 ): boolean {
-  const allContain = (row: string[], kind: Token['kind']): boolean =>
+  const hasKindInEveryCell = (row: string[], kind: Token['kind']): boolean =>
     row.slice(1).every((text) => hasKind(tokenize(text, context), kind));
   const isDated = names.some((text) => hasKind(tokenize(text, context), 'date', 'weekday'));
   return (
     names.length > 2 &&
     otherRows.length < names.length &&
     !isDated &&
-    allContain(names, 'noun') &&
-    otherRows.some((row) => allContain(row, 'date'))
+    hasKindInEveryCell(names, 'noun') &&
+    otherRows.some((row) => hasKindInEveryCell(row, 'date'))
   );
 }

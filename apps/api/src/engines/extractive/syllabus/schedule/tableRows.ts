@@ -3,8 +3,9 @@ import type { DateContext } from '../tokens/dates';
 import { splitSentences } from '../tokens/sentences';
 import { hasKind, isNumeral, isWordOrNoun, omitWords, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
-import { ASSIGNMENT_LABEL, DUE_LABEL, READING_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
+import { DUE_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
 import { FUNCTION_WORDS, GENERIC_WORDS, PER_ITEM_WORDS } from '../vocabulary/words';
+import { isAssignmentLabel } from './labels';
 import { getEntryPrefix, omitEntryPrefix } from './periods';
 import { applyHeader, type Column } from './tableHeaders';
 
@@ -52,8 +53,8 @@ function parseCell(cellText: string, column: Column, context: DateContext): Cell
   return { ...column, paragraphs };
 }
 
-/** True for "3 x 10%" and "3 x 10% each = 30%". */
-function isWeightFormula(tokens: Token[]): boolean {
+/** True for "10%" and "3 x 10% each = 30%". */
+function isWeightOnly(tokens: Token[]): boolean {
   const words = omitWords(tokens, PER_ITEM_WORDS).filter(isWordOrNoun);
   return hasKind(tokens, 'percent') && words.every(isNumeral) && !hasKind(tokens, 'date');
 }
@@ -62,7 +63,7 @@ function isWeightFormula(tokens: Token[]): boolean {
 function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
   const tokens = getCellTokens(cell).filter((token) => token.kind !== 'punctuation');
   const texts = cell.paragraphs.slice(0, MAX_ATTRIBUTE_COUNT).map((paragraph) => paragraph.text);
-  if (isWeightFormula(tokens)) return texts;
+  if (isWeightOnly(tokens)) return texts;
   const hasDay = hasKind(tokens, 'date', 'weekday', 'week', 'undated');
   const [firstToken] = omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS);
   if (!firstToken || isWordOrNoun(firstToken) || hasKind(tokens, 'noun')) return [];
@@ -89,8 +90,6 @@ function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined 
     omitEntryPrefix(getCellTokens(cell)).some(isWordOrNoun),
   );
   const hasNoun = (cell: Cell): boolean => hasKind(getCellTokens(cell), 'noun');
-  const isItemColumn = ({ label }: Cell): boolean =>
-    ASSIGNMENT_LABEL.test(label) && !READING_LABEL.test(label);
 
   // In a table of assessments, the first cell names the item and the others describe it.
   const titleCell = namedCells[0] === precedingCells[0] ? namedCells[0] : undefined;
@@ -100,7 +99,7 @@ function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined 
   if (numberedCell) return numberedCell;
   if (titleCell && hasNoun(titleCell)) return titleCell;
   return (
-    namedCells.find(isItemColumn) ??
+    namedCells.find(({ label }) => isAssignmentLabel(label)) ??
     (isDue ? (titleCell ?? namedCells.at(-1)) : (namedCells.findLast(hasNoun) ?? titleCell))
   );
 }
@@ -126,6 +125,13 @@ function appendAttributes(cell: Cell, attributeTexts: string[], context: DateCon
   }
 }
 
+/** In "20% | Essay 1", the weight precedes its item. */
+function appendLeadingWeight([firstCell, ...otherCells]: Cell[], context: DateContext): void {
+  if (!firstCell || !isWeightOnly(getCellTokens(firstCell))) return;
+  const itemCell = findItemCell(otherCells, false);
+  if (itemCell) appendAttributes(itemCell, getAttributeTexts(firstCell, []), context);
+}
+
 /** Omits the cells after `scheduleColumnCount`. Throws if one of them has an item or a date. */
 export function omitExcessCells(row: string[], context: DateContext): string[] {
   const excessCells = row.slice(SYLLABUS_LIMITS.scheduleColumnCount);
@@ -147,5 +153,6 @@ export function parseRow(row: string[], columns: Column[], context: DateContext)
     // A due date belongs to its item alone. Any other date also dates the rest of the row.
     cells.push(itemCell && isDue ? { ...cell, paragraphs: [] } : cell);
   }
+  appendLeadingWeight(cells, context);
   return cells;
 }

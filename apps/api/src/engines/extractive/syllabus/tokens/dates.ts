@@ -1,5 +1,6 @@
 import {
   getDistanceToTerm,
+  getYear,
   resolvePrintedDate,
   type PrintedDate,
   type ResolvedDate,
@@ -10,7 +11,7 @@ const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split('
 /** Indexed by weekday. "R" is Thursday in class timetables. */
 const WEEKDAY_PREFIXES = [/^su/i, /^m/i, /^t(?!h)/i, /^w/i, /^(?:th|r)/i, /^f/i, /^sa/i];
 const CENTURY = 2000;
-const MIN_COUNTER_STEP_SHARE = 0.75;
+const MIN_COUNTER_STEP_SHARE = 0.6;
 /** A larger number before a month is rarely the number of an item, as in "Quiz 2 Oct 14". */
 const MAX_USUAL_ITEM_NUMBER = 12;
 const NUMBERS = /\d+/g;
@@ -136,17 +137,18 @@ function detectDayFirst(text: string, term: Term): boolean {
 function isCounter(numbers: number[]): boolean {
   const steps = numbers.slice(1).map((number, index) => number - (numbers[index] ?? 0));
   const counterSteps = steps.filter((step) => step === 0 || step === 1);
-  return counterSteps.length > MIN_COUNTER_STEP_SHARE * steps.length;
+  return counterSteps.length > MIN_COUNTER_STEP_SHARE * numbers.length;
 }
 
-/** With a number on each side of the month names, the days are on the side that is no counter. */
-function detectDayBeforeMonthName(text: string): boolean {
+/** In "14 Sep 26", the first number is the day if the last is the year or a counter. */
+function detectDayBeforeMonthName(text: string, term: Term): boolean {
   const matches = [...text.matchAll(MONTH_BETWEEN_NUMBERS_PATTERN)];
   const firstNumbers = matches.map((match) => parseInt(match.groups?.days ?? '', 10));
   const lastNumbers = matches.map((match) => Number(match.groups?.lastNumber));
+  const endsWithYear = lastNumbers.every((number) => CENTURY + number === getYear(term.firstDay));
+  const endsWithCounter = isCounter(lastNumbers) && !isCounter(firstNumbers);
   return (
-    isCounter(lastNumbers) &&
-    !isCounter(firstNumbers) &&
+    (endsWithYear || endsWithCounter) &&
     firstNumbers.some((number) => number > MAX_USUAL_ITEM_NUMBER)
   );
 }
@@ -156,6 +158,6 @@ export function detectDateContext(text: string, term: Term): DateContext {
   return {
     term,
     isDayFirst: detectDayFirst(text, term),
-    isDayBeforeMonthName: detectDayBeforeMonthName(text),
+    isDayBeforeMonthName: detectDayBeforeMonthName(text, term),
   };
 }

@@ -23,7 +23,8 @@ export function splitSentences(tokens: Token[]): Token[][] {
   const sentences = [sentence];
   let isInParentheses = false;
   for (const [index, token] of tokens.entries()) {
-    if ('()'.includes(token.text)) isInParentheses = token.text === '(';
+    if (token.text === '(') isInParentheses = true;
+    if (token.text === ')') isInParentheses = false;
     const isBoundary =
       (isOneOf(token, SEPARATORS) && !isInParentheses) ||
       endsSentence(tokens[index - 1], token, tokens[index + 1]);

@@ -2,6 +2,8 @@ import type { ResolvedDate } from '../../../syllabusDates';
 import type { ItemNoun } from '../vocabulary/itemNouns';
 
 const LETTER = /\p{L}/u;
+const OPENING_BRACKETS = new Set(['(', '[']);
+const CLOSING_BRACKETS = new Set([')', ']']);
 
 export type TokenValue =
   | { kind: 'date'; dates: ResolvedDate[]; isRange: boolean }
@@ -52,6 +54,10 @@ export function hasOneOf(tokens: Token[], ...wordSets: Set<string>[]): boolean {
   return tokens.some((token) => isOneOf(token, ...wordSets));
 }
 
+export function hasWord(tokens: Token[], lowerText: string): boolean {
+  return tokens.some((token) => token.lowerText === lowerText);
+}
+
 export function isWordOrNoun(token: Token | undefined): boolean {
   return token?.kind === 'word' || token?.kind === 'noun';
 }
@@ -90,8 +96,9 @@ export function omitParentheses(tokens: Token[]): Token[] {
   const keptTokens: Token[] = [];
   const openIndexes: number[] = [];
   for (const token of tokens) {
-    if ('(['.includes(token.text)) openIndexes.push(keptTokens.length);
-    else if (')]'.includes(token.text)) keptTokens.splice(openIndexes.pop() ?? keptTokens.length);
+    if (isOneOf(token, OPENING_BRACKETS)) openIndexes.push(keptTokens.length);
+    else if (isOneOf(token, CLOSING_BRACKETS))
+      keptTokens.splice(openIndexes.pop() ?? keptTokens.length);
     else keptTokens.push(token);
   }
   return keptTokens;

@@ -36,7 +36,8 @@ const NUMBER_PREFIX = String.raw`(?: ?# ?| no\. ?|[- ])`;
 const ONE_OR_TWO_NUMBERS = `${DIGITS}(?:(?:-| ?& ?| and )${DIGITS})?`;
 const ITEM_NUMBER = `${NUMBER_PREFIX}?(?<number>${ONE_OR_TWO_NUMBERS}|(?<=[-# ])${SPELLED_NUMBER})`;
 const NOUN_SPELLINGS = ITEM_NOUNS.map((noun) => noun.spellings).join('|');
-const NOUN = `(?<singular>${NOUN_SPELLINGS})(?<plural>s|(?<=z)z?es)?(?:${ITEM_NUMBER}|${WORD_END})`;
+const NOUN_WORD = `(?<singular>${NOUN_SPELLINGS})(?<plural>s|(?<=z)z?es)?`;
+const NOUN = `${NOUN_WORD}(?:${ITEM_NUMBER}|${WORD_END})`;
 const NOUN_PATTERNS = ITEM_NOUNS.map((noun) => ({
   noun,
   pattern: new RegExp(`^(?:${noun.spellings})`, 'iu'),
@@ -79,9 +80,9 @@ const TOKEN_RULES = [
   ),
   ...DATE_FORMATS.map((format) => defineRule(format, parseDateToken)),
   defineRule(TIME_FORMAT, parseTimeToken),
-  defineRule(String.raw`\d{1,3}(?:\.\d{1,3})? ?(?:%|per ?cent\b)`, ([text]) => ({
+  defineRule(String.raw`\d{1,3}(?:\.\d{1,3}|,\d)? ?(?:%|per ?cent\b)`, ([text]) => ({
     kind: 'percent',
-    percent: parseFloat(text),
+    percent: parseFloat(text.replace(',', '.')),
   })),
   defineRule(String.raw`\d{1,4} ?(?:points|pts|marks)\b`, () => ({ kind: 'points' })),
   defineRule(String.raw`(?:week|wk)\.? ?#?(${DIGITS}|${SPELLED_NUMBER})`, ([, number = '']) => ({
@@ -101,6 +102,9 @@ const TOKEN_RULES = [
   defineRule(`(?:${UNDATED_PHRASES.join('|')})${WORD_END}`, () => ({ kind: 'undated' })),
   defineRule(`(?:${DUE_PHRASES.join('|')})${WORD_END}`, () => ({ kind: 'due', isVerb: false })),
   defineRule(`(?:${SUBMISSION_VERBS.join('|')})${WORD_END}`, () => ({ kind: 'due', isVerb: true })),
+  defineRule(`${NOUN_WORD}(?= ${MONTH_BETWEEN_NUMBERS})`, (match, context) =>
+    context.isDayBeforeMonthName ? parseNounToken(match) : null,
+  ),
   defineRule(NOUN, parseNounToken),
   defineRule(`take home|in class(?= (?:${NOUN_SPELLINGS}))|make up|${WORD}`, () => ({
     kind: 'word',

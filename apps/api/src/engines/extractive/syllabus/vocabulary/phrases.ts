@@ -1,13 +1,16 @@
 // Sources of case-insensitive regular expressions.
 
 export const DUE_PHRASES = [
+  // "Due to" gives a cause, unless a recipient follows.
   'due(?! (?:process|diligence|course))(?! to (?!me|us|canvas|blackboard|moodle|gradescope))(?: dates?)?',
   'deadlines?',
   'closes',
-  '(?<=^)deliverables?(?=:)',
+  '^deliverables?(?=:)',
   'no later than',
   '(?:submitted|uploaded|(?:turned|handed) in)(?= (?:by|on|before|no later|online|electronically|via|through|in class))',
-  'submission(?! (?!on|by|due|date|deadline)[a-z])',
+  // "Essay submission" and "submission by Friday", but not "submission guidelines".
+  'submission(?! [a-z])',
+  'submission(?= (?:on|by|due|date|deadline))',
 ];
 
 /** These precede the item, as in "submit Essay 1". */
