@@ -15,6 +15,12 @@ const PADDING =
 const SMALL_TALK = [
   {
     pattern:
+      /\b(whats|what is|what do i have|is anything) due( (today|tomorrow|soon|(this|next) week|next))?\b|\b(whens|when is|whats|what is) (the|my|our) next (exam|test|quiz|assignment|homework|hw|deadline)( due)?\b/g,
+    reply:
+      'Home and Calendar show what’s coming up. Here, ask me about one item by name, like “When is quiz 2?”',
+  },
+  {
+    pattern:
       /\b(can (you|u) )?((quiz|test) me|make (me )?(some )?flashcards|summari[sz]e (the |my |this )?(chapter|lecture|week|unit|notes|slides|class)( \d+)?)\b/g,
     reply:
       'For a summary, flashcards or a quiz, open your class’s Study tab and tap Generate. Here, ask me about one topic at a time.',

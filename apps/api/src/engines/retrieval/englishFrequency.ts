@@ -34,9 +34,9 @@ export function isEnglishWord(word: string): boolean {
   return usualSpellingByWord.has(word);
 }
 
-/** False for a proper noun, and for a word that is not in the corpus. */
-export function isUsuallyLowerCase(word: string): boolean {
-  return usualSpellingByWord.get(word.toLowerCase()) === word.toLowerCase();
+/** True for a proper noun. False for a word that is not in the corpus. */
+export function isUsuallyCapitalized(word: string): boolean {
+  return /^\p{Lu}/u.test(usualSpellingByWord.get(word.toLowerCase()) ?? '');
 }
 
 export function isEverydayWord(word: string): boolean {

@@ -13,6 +13,10 @@ export function listAllTerms({ terms, relatedTerms }: Keyword): string[] {
   return [...terms, ...relatedTerms];
 }
 
+export function listRequiredKeywords(keywords: Keyword[]): Keyword[] {
+  return keywords.filter(({ role }) => role !== 'optional');
+}
+
 export function isInMaterial(keyword: Keyword): boolean {
   return listAllTerms(keyword).length > 0;
 }

@@ -8,6 +8,7 @@ import { countPassages, type PassageIndex, type WeightedTerms } from './passageI
 import { markAsEmphasized } from './passageTerms';
 import { scorePassage } from './scorePassage';
 import { listSubjects } from './subjects';
+import { FACT_HEADING } from './syllabusPatterns';
 
 /** Bounds the passages that the index scores, whatever the size of the account. */
 const MAX_SELECTED_PASSAGES = 1500;
@@ -90,7 +91,7 @@ export async function retrievePassages(
     .flatMap(({ passages }) => passages.map((passage, rank) => ({ passage, rank })))
     .sort((left, right) => left.rank - right.rank)
     .map(({ passage }) => passage)
-    .filter(({ text }) => text !== '');
+    .filter(({ text, heading }) => text !== '' || FACT_HEADING.test(heading ?? ''));
   return {
     subjects: matches.map(({ keywords }) => keywords),
     passages: removeDuplicates(interleavedPassages, ({ id }) => id).slice(0, PASSAGE_COUNT),

@@ -19,7 +19,8 @@ test.each([
   ['what is the sample mean', 'sample mean'],
   ['how much is the final worth', 'final exam worth'],
   ['what’s the late policy', 'late'],
-  ['who is the professor', 'professor'],
+  ['where is the professor', 'professor'],
+  ['who is the professor', 'instructorname'],
 ])('finds the subject of "%s"', (question, expected) => {
   expect(listWords(question, 'own')).toEqual([expected]);
 });

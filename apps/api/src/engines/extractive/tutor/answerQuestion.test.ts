@@ -1,8 +1,15 @@
 import * as fastCheck from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildHeading, buildListItem, buildParagraph, buildTable } from '../../../../test/blocks';
-import { askQuestions } from '../../../../test/tutorEngine';
+import {
+  buildHeading,
+  buildListItem,
+  buildParagraph,
+  buildPassages,
+  buildTable,
+} from '../../../../test/blocks';
+import { askQuestions, buildIndex } from '../../../../test/tutorEngine';
 import { NOT_COVERED_ANSWER } from '../../tutorReplies';
+import { suggestStarters } from './starters';
 
 const NOTES = [
   buildHeading('Field Trip'),
@@ -82,6 +89,42 @@ describe('course content', () => {
   });
 });
 
+describe('a paragraph of definitions', () => {
+  const GLOSSARY = [
+    buildParagraph(
+      'Weathering is the breakdown of rock. Erosion is the removal of soil. Mass wasting is the fall of debris. Slopes need roots because mass wasting strips bare ground.',
+    ),
+  ];
+
+  test('answers with the one definition, its term in bold', async () => {
+    expect((await askQuestions(GLOSSARY, 'what is erosion')).text).toBe(
+      '**Erosion** is the removal of soil.',
+    );
+  });
+
+  test('gives each compared term a paragraph, in the order asked', async () => {
+    expect((await askQuestions(GLOSSARY, 'erosion vs weathering')).text).toBe(
+      '**Erosion** is the removal of soil.\n\n**Weathering** is the breakdown of rock.',
+    );
+  });
+
+  test('cites the passage of both compared terms once', async () => {
+    expect((await askQuestions(GLOSSARY, 'erosion vs weathering')).citations).toHaveLength(1);
+  });
+
+  test('leads with the reason', async () => {
+    expect((await askQuestions(GLOSSARY, 'why do slopes need roots')).text).toMatch(/^Slopes need/);
+  });
+
+  test('suggests starters for terms that are not bold', async () => {
+    expect(await suggestStarters(buildIndex(GLOSSARY), buildPassages(GLOSSARY), false)).toEqual([
+      'What is weathering?',
+      'What is erosion?',
+      'What is mass wasting?',
+    ]);
+  });
+});
+
 describe('follow-ups', () => {
   test('answers "why is that" with a reason', async () => {
     const { text } = await askQuestions(NOTES, 'what is a geyser', 'why is that?');
@@ -120,6 +163,7 @@ describe('abstention', () => {
     ['an absent subject', 'what is a tsunami'],
     ['an absent name among known words', 'why did the Krakatoa volcano erupt'],
     ['a name whose words only occur apart', 'what is the carbon cycle'],
+    ['a name that is only mentioned in passing', 'what is a channel'],
     ['a comparison with one absent side', 'lava vs tephra'],
     ['a follow-up without an earlier question', 'why is that?'],
   ])('declines %s', async (_case, question) => {

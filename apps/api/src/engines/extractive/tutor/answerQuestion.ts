@@ -1,4 +1,5 @@
 import { createCitation } from '../../citations';
+import { removeDuplicates } from '../../collections';
 import type { TutorAnswer, TutorRequest } from '../../studyEngine';
 import { NOT_COVERED_ANSWER } from '../../tutorReplies';
 import { findExcerpts, type Findings } from './findExcerpts';
@@ -11,8 +12,8 @@ function composeAnswer({ excerpts, isDirectAnswer }: Findings): TutorAnswer {
   return {
     text: isDirectAnswer ? text : `${INDIRECT_ANSWER_NOTICE}\n\n${text}`,
     isCovered: true,
-    citations: excerpts.map(({ passage, bestSentence }) =>
-      createCitation(passage, bestSentence.text),
+    citations: removeDuplicates(excerpts, ({ passage }) => passage.id).map(
+      ({ passage, bestSentence }) => createCitation(passage, bestSentence.text),
     ),
   };
 }

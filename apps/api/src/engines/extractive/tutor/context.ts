@@ -8,8 +8,16 @@ const MAX_OUTLINE_LENGTH = 400;
 
 /** A paragraph is one level above the list or table that follows it. */
 export function getDepth({ block }: Sentence): number {
-  if (block.type === 'paragraph') return -1;
+  if (block.type === 'paragraph' || block.type === 'heading') return -1;
   return block.type === 'listItem' ? block.depth : Infinity;
+}
+
+export function isListed({ block, cells }: Sentence): boolean {
+  return block.type === 'listItem' || cells !== undefined;
+}
+
+export function isProse(sentence: Sentence): boolean {
+  return !isListed(sentence) && /(?<![ap]\.m)[.!?]\W*$/.test(sentence.text);
 }
 
 /** False for a table row or a line such as "Email: ...", which starts a record of its own. */

@@ -1,9 +1,15 @@
 import { isEverydayWord } from '../../retrieval/englishFrequency';
-import { getMatchStrength, getWeightedMean, isInMaterial } from '../../retrieval/matching';
+import {
+  getMatchStrength,
+  getWeightedMean,
+  isInMaterial,
+  listRequiredKeywords,
+} from '../../retrieval/matching';
 import { normalizeQuestion } from '../../retrieval/questionWords';
 import type { Keyword } from '../../studyEngine';
 import { getCoverage } from './coverage';
-import type { QuestionType } from './questionTypes';
+import { getDefinitionStrength } from './definitions';
+import { getQuestionType, type QuestionType } from './questionTypes';
 import { hasAnswerType } from './rankSentences';
 import type { Sentence } from './sentences';
 
@@ -16,8 +22,12 @@ const MIN_DIRECT_ANSWER_COVERAGE = 0.5;
 const MIN_DIRECT_FACT_COVERAGE = 0.72;
 const MAX_NAME_SPAN = 3;
 
+/** A name after at most this many terms is taken as the sentence's grammatical subject. */
+const MAX_SUBJECT_OFFSET = 1;
+const MAX_PASSING_MENTION_COUNT = 2;
+
 const NAME_QUESTION =
-  /^(?:what (?:is|are|was|were)|whats|define|explain) (?:the |an? )?(\S+ \S+(?: \S+)?)$/;
+  /^(?:(?:what (?:is|are|was|were)|whats|define|explain) |how (?:does|do) (?=.* work$)|what did (?=.* do$))(?:the |an? )?(\S+(?: \S+){0,2}?)(?: work| do)?$/;
 
 /** True if much of the question is nowhere in the material. A technical word is rarely a paraphrase. */
 function isOffTopic(keywords: Keyword[]): boolean {
@@ -42,12 +52,35 @@ function coversKeywords(sentence: Sentence, keywords: Keyword[]): boolean {
   );
 }
 
+function asksForName(question: string, keywords: Keyword[]): boolean {
+  if (getQuestionType(question)?.maxFactCount) return false;
+  const name = NAME_QUESTION.exec(normalizeQuestion(question))?.[1];
+  return (
+    name ===
+    listRequiredKeywords(keywords)
+      .map(({ word }) => word)
+      .join(' ')
+  );
+}
+
 /** The first two words identify a name. The material may omit a third, such as "theory". */
+function includesName(terms: string[], keywords: Keyword[]): boolean {
+  return keywords.slice(0, 2).every((keyword) => getMatchStrength(keyword, terms) > 0);
+}
+
 function hasName({ terms, headingTerms }: Sentence, keywords: Keyword[]): boolean {
-  return terms.some((_term, index) => {
-    const nearbyTerms = [...headingTerms, ...terms.slice(index, index + MAX_NAME_SPAN)];
-    return keywords.slice(0, 2).every((keyword) => getMatchStrength(keyword, nearbyTerms) > 0);
-  });
+  return terms.some((_term, index) =>
+    includesName([...headingTerms, ...terms.slice(index, index + MAX_NAME_SPAN)], keywords),
+  );
+}
+
+/** False for a sentence that mentions the name while it is about something else. */
+function isAboutName(sentence: Sentence, keywords: Keyword[]): boolean {
+  return (
+    includesName(sentence.headingTerms, keywords) ||
+    includesName(sentence.terms.slice(0, keywords.length + MAX_SUBJECT_OFFSET), keywords) ||
+    getDefinitionStrength(sentence, keywords) > 0
+  );
 }
 
 /** True if one of the sentences has enough of the question to show that the material covers it. */
@@ -56,15 +89,17 @@ export function hasEvidence(sentences: Sentence[], keywords: Keyword[], question
   const inheritedKeywords = keywords.filter(({ role }) => role === 'inherited');
   if (isOffTopic(ownKeywords) || isOffTopic(inheritedKeywords)) return false;
 
-  // "What is the cell cycle" is not covered by a sentence about some other cycle in a cell.
-  const asksForName =
-    NAME_QUESTION.exec(normalizeQuestion(question))?.[1] ===
-    ownKeywords.map(({ word }) => word).join(' ');
-  return sentences.some(
+  const matches = sentences.filter(
     (sentence) =>
-      coversKeywords(sentence, ownKeywords) &&
-      coversKeywords(sentence, inheritedKeywords) &&
-      (!asksForName || hasName(sentence, ownKeywords)),
+      coversKeywords(sentence, ownKeywords) && coversKeywords(sentence, inheritedKeywords),
+  );
+  if (!asksForName(question, keywords)) return matches.length > 0;
+
+  // "What is the cell cycle" is not covered by a sentence about some other cycle in a cell.
+  const mentions = matches.filter((sentence) => hasName(sentence, ownKeywords));
+  return (
+    mentions.length > MAX_PASSING_MENTION_COUNT ||
+    mentions.some((sentence) => isAboutName(sentence, ownKeywords))
   );
 }
 
@@ -72,17 +107,17 @@ export function hasEvidence(sentences: Sentence[], keywords: Keyword[], question
 export function isDirectAnswer(
   sentence: Sentence,
   keywords: Keyword[],
+  question: string,
   type?: QuestionType,
 ): boolean {
+  if (asksForName(question, keywords) && !isAboutName(sentence, keywords)) return false;
+
   const ownKeywords = keywords.filter(({ role }) => role === 'own');
   const hasKeyword = (keyword: Keyword): boolean =>
     getCoverage(sentence, [{ ...keyword, relatedTerms: [] }]) > 0;
   if (ownKeywords.length > 0 && !ownKeywords.some(hasKeyword)) return false;
 
-  const coverage = getCoverage(
-    sentence,
-    keywords.filter(({ role }) => role !== 'optional'),
-  );
+  const coverage = getCoverage(sentence, listRequiredKeywords(keywords));
   // The date of a similar item is worse than no date, so a fact needs the closer match.
   return type?.maxFactCount
     ? coverage >= MIN_DIRECT_FACT_COVERAGE && hasAnswerType(sentence, keywords, type)

@@ -1,10 +1,13 @@
 import { changesSubject, findEarlierQuestion } from '../../retrieval/followUp';
 import type { Keyword, TutorRequest, TutorTurn } from '../../studyEngine';
+import { findCourseFact } from './courseFacts';
 import { hasEvidence, isDirectAnswer } from './evidence';
-import { groupIntoExcerpts, type Excerpt } from './excerpts';
+import { emphasizeSubject, groupIntoExcerpts, type Excerpt } from './excerpts';
 import { isQuotedIn } from './formatExcerpts';
 import { getQuestionType, type QuestionType } from './questionTypes';
-import { rankSentences } from './rankSentences';
+import { rankSentences, type RankedSentence } from './rankSentences';
+import { selectComparison } from './selectComparison';
+import { selectClosestLines, selectStatements, type CourseFact } from './selectCourseFact';
 import { selectExplanation, selectFacts } from './selectSentences';
 import { splitIntoSentences, type Sentence } from './sentences';
 
@@ -41,40 +44,56 @@ function removeQuotedSentences(sentences: Sentence[], history: TutorTurn[]): Sen
   return newSentences.length > 0 ? newSentences : sentences;
 }
 
-function selectSentences(
+function selectExcerpts(
   sentences: Sentence[],
   keywords: Keyword[],
-  maxLength: number,
   type?: QuestionType,
-): Sentence[] {
+): Excerpt[] {
   const ranking = rankSentences(sentences, keywords, type);
-  return type?.maxFactCount
-    ? selectFacts(ranking.slice(0, type.maxFactCount), keywords, maxLength)
-    : selectExplanation(ranking, keywords, maxLength);
+  if (type?.maxFactCount)
+    return groupIntoExcerpts(selectFacts(ranking, keywords, MAX_ANSWER_LENGTH, type));
+
+  const excerpts = groupIntoExcerpts(selectExplanation(ranking, keywords, MAX_ANSWER_LENGTH, type));
+  const asksForTerm = type?.prefersDefinition && keywords.every(({ role }) => role === 'own');
+  return asksForTerm ? emphasizeSubject(excerpts, keywords) : excerpts;
+}
+
+function findCourseFactExcerpts(ranking: RankedSentence[], fact: CourseFact): Findings | null {
+  const sentences = ranking.map(({ sentence }) => sentence);
+  const statements = selectStatements(sentences, fact);
+  if (statements.length > 0)
+    return { excerpts: groupIntoExcerpts(statements), isDirectAnswer: true };
+
+  const closestLines = selectClosestLines(sentences, fact);
+  return closestLines.length > 0
+    ? { excerpts: groupIntoExcerpts(closestLines), isDirectAnswer: false }
+    : null;
 }
 
 /** Selects the sentences that answer a question, or returns null if the passages do not cover it. */
 export function findExcerpts(request: ExcerptRequest): Findings | null {
   const { question, history, passages, subjects } = request;
   const sentences = passages.flatMap(splitIntoSentences);
-  if (!subjects.every((keywords) => hasEvidence(sentences, keywords, question))) return null;
-
   const type = getRequestType(request);
+  const keywords = subjects.flat();
+  const courseFact = findCourseFact(keywords, type);
+  if (courseFact)
+    return findCourseFactExcerpts(rankSentences(sentences, keywords, type), courseFact);
+  if (!subjects.every((subject) => hasEvidence(sentences, subject, question))) return null;
+
   const candidates =
     asksForMore(request) && !type?.maxFactCount
       ? removeQuotedSentences(sentences, history)
       : sentences;
-  const selection: Sentence[] = [];
-  for (const keywords of subjects) {
-    const unselected = candidates.filter((sentence) => !selection.includes(sentence));
-    selection.push(
-      ...selectSentences(unselected, keywords, MAX_ANSWER_LENGTH / subjects.length, type),
-    );
-  }
+  const excerpts =
+    subjects.length > 1
+      ? selectComparison(candidates, subjects, type)
+      : selectExcerpts(candidates, keywords, type);
+  const selection = excerpts.flatMap((excerpt) => excerpt.sentences);
   return {
-    excerpts: groupIntoExcerpts(selection),
-    isDirectAnswer: subjects.every((keywords) =>
-      selection.some((sentence) => isDirectAnswer(sentence, keywords, type)),
+    excerpts,
+    isDirectAnswer: subjects.every((subject) =>
+      selection.some((sentence) => isDirectAnswer(sentence, subject, question, type)),
     ),
   };
 }

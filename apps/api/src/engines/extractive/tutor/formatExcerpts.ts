@@ -1,10 +1,11 @@
 import { escapeMarkdown } from '../../markdown';
 import { sumBy } from '../../retrieval/matching';
-import { continuesPrevious, getDepth } from './context';
+import { continuesPrevious, getDepth, isListed, isProse } from './context';
 import type { Excerpt } from './excerpts';
 import type { Sentence } from './sentences';
 
 const MAX_HEADING_LENGTH = 90;
+const MAX_HEADING_DISTANCE = 3;
 const MAX_PARAGRAPH_LENGTH = 320;
 /** Up to five words, before any punctuation or abbreviation. */
 const TERM_WORDS = /^[\p{L}\p{N}]+([ ’'-][\p{L}\p{N}]+){0,4}(?=\W*$| \()/u;
@@ -23,12 +24,16 @@ export function removeSectionNumber(heading: string): string {
 /** Emphasizes whole words only, since CommonMark may ignore `**` next to punctuation. */
 function emphasizeTerm(markdown: string, boldTerm = ''): string {
   const words = TERM_WORDS.exec(boldTerm)?.[0];
-  return words ? markdown.replace(new RegExp(`${words}\\p{L}*`, 'u'), '**$&**') : markdown;
+  return words
+    ? markdown.replace(new RegExp(`(?<!\\p{L})${words}\\p{L}*`, 'u'), '**$&**')
+    : markdown;
 }
 
 function formatSentence({ text, cells, boldTerms }: Sentence, followsPrevious: boolean): string {
   if (cells) {
-    const fields = cells.map((cell) => (cell.header ? `${cell.header}: ${cell.text}` : cell.text));
+    const fields = cells.map((cell) =>
+      cell.header ? `${cell.header.replace(/:$/, '')}: ${cell.text}` : cell.text,
+    );
     return escapeMarkdown(fields.join(' · ').replaceAll(': · ', ': '));
   }
   const standaloneText = followsPrevious
@@ -37,16 +42,12 @@ function formatSentence({ text, cells, boldTerms }: Sentence, followsPrevious: b
   return emphasizeTerm(escapeMarkdown(standaloneText.replace(FIGURE_REFERENCE, '')), boldTerms[0]);
 }
 
+function normalizeMarkdown(markdown: string): string {
+  return markdown.replaceAll('**', '').toLowerCase();
+}
+
 export function isQuotedIn(markdown: string, sentence: Sentence): boolean {
-  return markdown.toLowerCase().includes(formatSentence(sentence, false).toLowerCase());
-}
-
-function isListed({ block, cells }: Sentence): boolean {
-  return block.type === 'listItem' || cells !== undefined;
-}
-
-function isProse(sentence: Sentence): boolean {
-  return !isListed(sentence) && /[.!?]\W*$/.test(sentence.text);
+  return normalizeMarkdown(markdown).includes(normalizeMarkdown(formatSentence(sentence, false)));
 }
 
 /** A line is one list item, or adjacent sentences of prose that make a short paragraph. */
@@ -82,10 +83,18 @@ function getLinePrefix(sentence: Sentence, { sentences }: Excerpt): string {
 }
 
 /** Prose names its own subject. A slide, a list or a table depends on the heading above it. */
-function formatHeading({ passage, bestSentence }: Excerpt): string {
+function needsHeading(sentence: Sentence): boolean {
+  const { passage, label, index } = sentence;
+  if (passage.location?.kind === 'slide' || isListed(sentence)) return true;
+  // A distant heading, such as "Office hours" above "Midterm: Feb 17", belongs to other lines.
+  return !isProse(sentence) && (label === null || index <= MAX_HEADING_DISTANCE);
+}
+
+function formatHeading({ passage, sentences, bestSentence }: Excerpt): string {
   const [firstBlock] = passage.blocks;
   if (firstBlock?.type !== 'heading' || firstBlock.text.length > MAX_HEADING_LENGTH) return '';
-  if (isProse(bestSentence) && passage.location?.kind !== 'slide') return '';
+  if (sentences.some(({ block }) => block === firstBlock)) return '';
+  if (!needsHeading(bestSentence)) return '';
   return `**${escapeMarkdown(removeSectionNumber(firstBlock.text))}**`;
 }
 

@@ -1,20 +1,23 @@
 import { normalizeQuestion } from '../../retrieval/questionWords';
-import { EMAIL_ADDRESS } from '../../retrieval/syllabusPatterns';
+import { EMAIL_ADDRESS, GRADE_SHARE } from '../../retrieval/syllabusPatterns';
 
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
-const DATE_OR_TIME = new RegExp(
+export const CALENDAR_DATE = new RegExp(
   [
-    String.raw`\b(1\d|20)\d\d\b`,
-    String.raw`\d ?[ap]\.?m\b|\d[:/]\d`,
+    String.raw`\d/\d|\d[.-]\d\d?[.-]\d`,
     String.raw`\b(mon|tues|wednes|thurs|fri|satur|sun)day`,
-    String.raw`\b${MONTH}\.? ?\d|\d[ -]${MONTH}`,
-    String.raw`\btb[ad]\b|by appointment`,
+    String.raw`\b${MONTH}\.? ?\d|\d(st|nd|rd|th)?[ -]${MONTH}`,
+    String.raw`\btb[ad]\b|\bweek \d`,
   ].join('|'),
+  'i',
+);
+const DATE_OR_TIME = new RegExp(
+  String.raw`${CALENDAR_DATE.source}|\b(1\d|20)\d\d\b|\d ?[ap]\.?m\b|\d:\d|by appointment`,
   'i',
 );
 
 const PROPER_NAME = /\p{Lu}[\p{Ll}.]+ \p{Lu}\p{Ll}|\p{Ll} \(?\p{Lu}\p{Ll}/u;
-const SHARE = /\d ?(%|percent|points|pts)/i;
+export const SHARE = new RegExp(GRADE_SHARE, 'i');
 
 export interface QuestionType {
   name: string;
@@ -66,7 +69,7 @@ const QUESTION_TYPES: QuestionType[] = [
   {
     name: 'time',
     questionPattern:
-      /^(and |so )?(whens|when (is|are|was|were|did|will))\b|\bwhat (year|time|day|date)\b|\b(date|when|classtime|office hours)$/,
+      /^(and |so )?(whens|when (is|are|was|were|did|will))\b|\bwhat (year|time|day|date)\b|\b(date|when|due|deadline|classtime|office hours)$|\b(deadline|date) (for|of)\b/,
     answerPattern: DATE_OR_TIME,
     maxFactCount: 3,
   },
@@ -85,8 +88,7 @@ const QUESTION_TYPES: QuestionType[] = [
   },
   {
     name: 'staff',
-    questionPattern:
-      /^(whos|who is|who are) (the|my|our) (prof|professor|instructor|teacher|ta)s?$/,
+    questionPattern: /\b(assistantname|instructorname)$/,
     answerPattern: PROPER_NAME,
     maxFactCount: 2,
     prefersDefinition: true,

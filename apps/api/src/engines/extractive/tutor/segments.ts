@@ -1,4 +1,5 @@
 import { getRowText, type Block, type TableBlock } from '../../../documents/blocks';
+import { FACT_HEADING } from '../../retrieval/syllabusPatterns';
 import { nlp } from '../nlp';
 
 /** Keeps the "D." of "Ph. D." in its sentence. */
@@ -76,6 +77,6 @@ function splitTable({ rows }: TableBlock): Segment[] {
 }
 
 export function splitBlock(block: Block): Segment[] {
-  if (block.type === 'heading') return [];
+  if (block.type === 'heading') return FACT_HEADING.test(block.text) ? [{ text: block.text }] : [];
   return block.type === 'table' ? splitTable(block) : splitText(block.text);
 }

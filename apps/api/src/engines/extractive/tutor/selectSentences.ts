@@ -1,7 +1,14 @@
-import { getMatchStrength, getWeightedMean, sumBy } from '../../retrieval/matching';
+import {
+  getMatchStrength,
+  getWeightedMean,
+  listRequiredKeywords,
+  sumBy,
+} from '../../retrieval/matching';
 import type { Keyword } from '../../studyEngine';
 import { continuesPrevious, listContext, listShortOutline } from './context';
-import type { RankedSentence } from './rankSentences';
+import { definesOtherTerm, definesSubject, isHeadingTopic } from './definitions';
+import type { QuestionType } from './questionTypes';
+import { hasAnswerType, type RankedSentence } from './rankSentences';
 import type { Sentence } from './sentences';
 
 const MAX_PICK_COUNT = 6;
@@ -73,11 +80,38 @@ function getCohesionBonus(sentence: Sentence, selection: Sentence[]): number {
   );
 }
 
+/** True if the sentence, or one that it depends on, would turn the answer to another term. */
+function changesTopic(sentence: Sentence, best: Sentence, keywords: Keyword[]): boolean {
+  const hasOtherTerm = [sentence, ...listContext(sentence)].some(
+    (other) => other !== best && definesOtherTerm(other, keywords),
+  );
+  // The definitions in a section make up the answer to a question about its heading.
+  return hasOtherTerm && (definesSubject(best, keywords) || !isHeadingTopic(sentence, keywords));
+}
+
+/** Returns the sentences that may join `best`. Nothing precedes a definition or a reason. */
+function listCandidates(
+  ranking: RankedSentence[],
+  best: Sentence,
+  keywords: Keyword[],
+  type?: QuestionType,
+): RankedSentence[] {
+  const mustLead =
+    definesSubject(best, keywords) ||
+    (type?.name === 'reason' && hasAnswerType(best, keywords, type));
+  return ranking.filter(({ sentence }) => {
+    if (getNewKeywordShare(sentence, [best], listRequiredKeywords(keywords)) > 0) return true;
+    const precedesBest = sentence.passage === best.passage && sentence.index < best.index;
+    return !(mustLead && precedesBest) && !changesTopic(sentence, best, keywords);
+  });
+}
+
 /** Picks the best sentence, then those that add most to it, each with the context that it needs. */
 export function selectExplanation(
   ranking: RankedSentence[],
   keywords: Keyword[],
   maxLength: number,
+  type?: QuestionType,
 ): Sentence[] {
   const [best] = ranking;
   if (!best) return [];
@@ -88,8 +122,9 @@ export function selectExplanation(
     maxLength,
   );
 
+  const candidates = listCandidates(ranking, best.sentence, keywords, type);
   for (let pickCount = 1; pickCount < MAX_PICK_COUNT; pickCount += 1) {
-    const [pick] = ranking
+    const [pick] = candidates
       .filter(({ sentence }) => canAppend(selection, sentence, maxLength))
       .map(({ sentence, score }) => ({
         sentence,
@@ -110,10 +145,14 @@ export function selectFacts(
   ranking: RankedSentence[],
   keywords: Keyword[],
   maxLength: number,
+  type: QuestionType,
 ): Sentence[] {
-  const minScore = MIN_FACT_PRIORITY * (ranking[0]?.score ?? 0);
+  const topRanking = ranking.slice(0, type.maxFactCount);
+  const facts = topRanking.filter(({ sentence }) => hasAnswerType(sentence, keywords, type));
+  const candidates = facts.length > 0 ? facts : topRanking;
+  const minScore = MIN_FACT_PRIORITY * (candidates[0]?.score ?? 0);
   const selection: Sentence[] = [];
-  for (const { sentence } of ranking.filter(({ score }) => score >= minScore)) {
+  for (const { sentence } of candidates.filter(({ score }) => score >= minScore)) {
     const { siblings, index, text, cells } = sentence;
     const neighbors = siblings
       .slice(Math.max(0, index - 1), index + 2)

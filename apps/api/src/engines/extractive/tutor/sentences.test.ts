@@ -40,6 +40,10 @@ test("returns a table's rows without its header", () => {
   expect(listTexts(table)).toEqual(['Basalt | Igneous | Black']);
 });
 
+test('omits a promise to explain something later', () => {
+  expect(listTexts(buildParagraph('Ice flows. We will soon see why.'))).toEqual(['Ice flows.']);
+});
+
 test('omits learning objectives but keeps the text under their heading', () => {
   const blocks = [
     buildHeading('Learning Objectives'),

@@ -8,6 +8,8 @@ const HAS_CONTENT = /[\p{L}\p{N}].*[\p{L}\p{N}]/u;
 /** A task repeats a question's words without answering it. */
 const TASK =
   /^(Analyze|Compare and contrast|Define|Describe|Differentiate|Discuss|Distinguish|Explain|Summarize)\b|\b[Yy]ou (will|should)( now)? be able to:/;
+/** A promise to explain something later. */
+const FORWARD_REFERENCE = /^We( will|['’]ll) (shortly|soon|later|come back|return|talk about)\b/;
 const OBJECTIVES_HEADING = /^learning objectives/i;
 const LABEL = /^(\D.{1,40}?)(?::| [-–—=|]) /;
 
@@ -29,7 +31,7 @@ function canAnswer({ text }: Segment, { heading }: Passage): boolean {
   // A section's first paragraphs often follow its objectives without a heading of their own.
   const isObjective =
     TASK.test(text) || (OBJECTIVES_HEADING.test(heading ?? '') && /[\p{L};]$/u.test(text));
-  return HAS_CONTENT.test(text) && !isObjective;
+  return HAS_CONTENT.test(text) && !isObjective && !FORWARD_REFERENCE.test(text);
 }
 
 export function splitIntoSentences(passage: Passage): Sentence[] {

@@ -1,8 +1,9 @@
-import { isUsuallyLowerCase } from '../../retrieval/englishFrequency';
+import { isUsuallyCapitalized } from '../../retrieval/englishFrequency';
 import type { PassageIndex } from '../../retrieval/passageIndex';
 import { listBoldTerms } from '../../retrieval/passageTerms';
 import { retrievePassages } from '../../retrieval/retrievePassages';
 import type { Passage } from '../../studyEngine';
+import { parseDefinition } from './definitions';
 import { findExcerpts } from './findExcerpts';
 import { removeSectionNumber } from './formatExcerpts';
 
@@ -19,24 +20,35 @@ const SYLLABUS_QUESTIONS = [
 ];
 
 const NAME = String.raw`\p{L}[\p{L}’'-]{2,}(?: [\p{L}’'-]{2,}){0,2}`;
-const DEFINITION = new RegExp(
-  String.raw`(?<=^|[.\n] ?)(An? |The )?(${NAME}?) (is|are|was|were) `,
-  'gu',
-);
+const SENTENCE_BOUNDARY = /\. |\n/;
 const NAMING_PHRASE = new RegExp(`(?<=\\b(?:called|known as) )(?:the |an? )?${NAME}(?=[.,])`, 'gu');
+const COMMON_NOUN_SUFFIX = /(sis|ion|ism|ity|ogy|ment|ing)$/;
 const TOPIC = new RegExp(`^${NAME}$`, 'u');
 const STRUCTURAL_WORD =
   /\b(agenda|outline|overview|introduction|summary|review|revision|recap|conclusions?|objectives|goals|contents|references|readings?|examples?|exercises?|questions|definitions?|notes?|announcements|today|next|last|what|how|why|we|you|our|your|this|that)\b/i;
 
+/** Removes the capital that `name` has only because it starts a sentence of `text`. */
+function restoreCase(name: string, text: string): string {
+  return name.replace(/^\p{Lu}\p{Ll}+\b(?!.*\p{Lu}|['’]s)/u, (word) =>
+    isUsuallyCapitalized(word) &&
+    !COMMON_NOUN_SUFFIX.test(word) &&
+    !text.includes(word.toLowerCase())
+      ? word
+      : word.toLowerCase(),
+  );
+}
+
 /** Turns "A **ribosome** is ..." into "What is a ribosome?". */
-function listDefinitionQuestions({ blocks, text }: Passage): string[] {
+function listDefinitionQuestions({ blocks, text }: Passage, hasBoldTerms: boolean): string[] {
   const boldTerms = blocks.flatMap(listBoldTerms);
-  return [...text.matchAll(DEFINITION)]
-    .filter(([, , name = '']) => boldTerms.includes(name))
-    .map(([, article = '', name = '', verb = '']) => {
-      const subject = (article + name).replace(/^\p{Lu}\p{Ll}*\b/u, (word) =>
-        isUsuallyLowerCase(word) || text.includes(word.toLowerCase()) ? word.toLowerCase() : word,
-      );
+  const definitions = text
+    .split(SENTENCE_BOUNDARY)
+    .flatMap((sentence) => parseDefinition(sentence, boldTerms) ?? []);
+  // Where the material marks its key terms, an unmarked name is not one.
+  return definitions
+    .filter(({ name }) => (hasBoldTerms ? boldTerms.includes(name) : !STRUCTURAL_WORD.test(name)))
+    .map(({ article, name, verb }) => {
+      const subject = article ? article.toLowerCase() + name : restoreCase(name, text);
       return `What ${verb} ${subject}?`;
     });
 }
@@ -76,10 +88,11 @@ export async function suggestStarters(
   topicPassages: Passage[],
   hasSyllabus: boolean,
 ): Promise<string[]> {
+  const hasBoldTerms = topicPassages.some(({ blocks }) => blocks.flatMap(listBoldTerms).length > 0);
   const topicStarters = await selectAnswerable(
     index,
     [
-      ...topicPassages.flatMap(listDefinitionQuestions),
+      ...topicPassages.flatMap((passage) => listDefinitionQuestions(passage, hasBoldTerms)),
       ...topicPassages.flatMap(listTopics).map((topic) => `Explain ${topic}`),
     ],
     hasSyllabus ? STARTER_COUNT - 1 : STARTER_COUNT,
