@@ -57,6 +57,8 @@ export interface StudySetRequest {
   size: number | null;
   /** The topics that a drill is restricted to. Empty for the other types. */
   topicNames: string[];
+  /** Cards that the class already has. They supply the wrong choices that `materials` lack. */
+  classCards?: Pick<GeneratedCard, 'front' | 'back'>[];
 }
 
 export interface GeneratedCard {

@@ -1,13 +1,16 @@
-import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/connection';
 import { materials, type MaterialRow } from '../../db/schema/materials';
 import { passages } from '../../db/schema/passages';
-import { topics, type StudySetRow } from '../../db/schema/study';
+import { cards, topics, type StudySetRow } from '../../db/schema/study';
 import { groupBy } from '../../engines/collections';
-import type { StudySetRequest } from '../../engines/studyEngine';
+import type { StudySetRequest, StudySetType } from '../../engines/studyEngine';
 import { getMaterialTitle, TITLE_PASSAGE_COUNT } from '../../engines/titles';
 import { ApiError } from '../../http/errors';
 import { listPassages } from '../materials/passages.service';
+
+const QUESTION_SET_TYPES: StudySetType[] = ['questions', 'practice_exam', 'drill'];
+const MAX_CLASS_CARD_COUNT = 200;
 
 type SourceIds = Pick<StudySetRow, 'classId' | 'sourceMaterialIds' | 'topicIds'>;
 
@@ -83,6 +86,18 @@ export function assertSourcesReady(
   }
 }
 
+function listRecentCards(
+  executor: QueryExecutor,
+  classId: string,
+): Promise<StudySetRequest['classCards']> {
+  return executor
+    .select({ front: cards.front, back: cards.back })
+    .from(cards)
+    .where(and(eq(cards.classId, classId), isNull(cards.deletedAt)))
+    .orderBy(desc(cards.updatedAt))
+    .limit(MAX_CLASS_CARD_COUNT);
+}
+
 export async function loadStudySetRequest(
   executor: QueryExecutor,
   studySet: StudySetRow,
@@ -92,6 +107,9 @@ export async function loadStudySetRequest(
   for (const { id, fileName } of sources.materials) {
     loadedMaterials.push({ id, fileName, passages: await listPassages(executor, id) });
   }
-  const { type, size } = studySet;
-  return { type, size, materials: loadedMaterials, topicNames: sources.topicNames };
+  const { type, size, classId } = studySet;
+  const classCards = QUESTION_SET_TYPES.includes(type)
+    ? await listRecentCards(executor, classId)
+    : [];
+  return { type, size, materials: loadedMaterials, topicNames: sources.topicNames, classCards };
 }

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createAccount, pullRecords, pushChanges } from '../../../test/accounts';
+import { buildListItem } from '../../../test/blocks';
 import { createReadyMaterial } from '../../../test/readyMaterials';
 import { buildTombstone, editRecord } from '../../../test/records';
 import {
@@ -12,6 +13,8 @@ import { startTestServer } from '../../../test/testServer';
 import { generateStudySet } from '../../engines/extractive/generation/generateStudySet';
 import { setTier } from '../account/account.service';
 import { createStudySetJobs } from './studySets.jobs';
+
+const ONE_TERM_NOTE = [buildListItem('Slate: a gray rock that splits into thin flat sheets')];
 
 const studyEngine = {
   generateStudySet: vi.fn(generateStudySet),
@@ -50,6 +53,27 @@ async function createPendingJob() {
   };
   return { account, materialId, studySet, runJob };
 }
+
+test("a source with one term gets wrong choices from the class's cards", async () => {
+  const { account, materialId } = await createAccountWithNotes();
+  await createGeneratedSet(account, materialId);
+  const noteId = await createReadyMaterial(server, account, ONE_TERM_NOTE);
+
+  const { questions } = await createGeneratedSet(account, noteId, { type: 'questions' });
+
+  expect(questions[0].choices).toHaveLength(4);
+});
+
+test("another class's cards supply no wrong choices", async () => {
+  const other = await createAccountWithNotes();
+  await createGeneratedSet(other.account, other.materialId);
+  const account = await createAccount(server, { tier: 'premium' });
+  const noteId = await createReadyMaterial(server, account, ONE_TERM_NOTE);
+
+  const { questions } = await createGeneratedSet(account, noteId, { type: 'questions' });
+
+  expect(questions).toMatchObject([{ kind: 'short' }]);
+});
 
 test('a set fails on its third failed attempt', async () => {
   const { studySet } = await createFailedSet();

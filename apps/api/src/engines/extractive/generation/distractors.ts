@@ -1,4 +1,7 @@
 import { rankBy, removeDuplicates } from '../../collections';
+import type { GeneratedCard } from '../../studyEngine';
+import { isListLabel } from './analysis/labels';
+import { parseLabel } from './analysis/terms';
 import type { ConceptItem } from './studyItems';
 import { EVENT_NOUNS, THEORY_NOUNS } from './text/vocabulary';
 import { getFirstWord, getHeadStem, getTermKey, getWordOverlap, mentionsTerm } from './text/words';
@@ -19,8 +22,24 @@ const TERM_FORMS = [
   /[^siu]s$/i,
 ];
 
+/** A term that is read from a stored card has no topic and no line. */
+export type DefinedTerm = Pick<ConceptItem, 'term' | 'alias' | 'text' | 'form' | 'isProperName'> &
+  Partial<Pick<ConceptItem, 'topicName' | 'line'>>;
+
+/** Returns no term for a card whose front is a question or a sentence. */
+export function readCardTerms({
+  front,
+  back,
+}: Pick<GeneratedCard, 'front' | 'back'>): DefinedTerm[] {
+  const name = isListLabel(front) ? null : parseLabel(front.replace('(or ', '('));
+  if (!name) return [];
+  const [text = ''] = back.split('\n');
+  const form = mentionsTerm(text, name.term) ? 'statement' : 'phrase';
+  return [{ ...name, text, form, isProperName: / \p{Lu}\p{Ll}\S*$/u.test(name.term) }];
+}
+
 /** A year is offered only against years, a person against persons, and so on. */
-function getTermCategory({ term, text, isProperName }: ConceptItem): string {
+function getTermCategory({ term, text, isProperName }: DefinedTerm): string {
   if (/^\d+s?$/.test(term)) return 'number';
   const headStem = getHeadStem(term);
   const isTitleCase = /^\p{Lu}.* \p{Lu}/u.test(term);
@@ -31,16 +50,16 @@ function getTermCategory({ term, text, isProperName }: ConceptItem): string {
   return isProperName && !THEORY_NOUNS.has(headStem) ? 'name' : 'common';
 }
 
-function getTermForm({ term }: ConceptItem): number {
+function getTermForm({ term }: DefinedTerm): number {
   return TERM_FORMS.findIndex((form) => form.test(term.replace(/ of .*/, '')));
 }
 
-function listNames({ term, alias }: ConceptItem): string[] {
+function listNames({ term, alias }: DefinedTerm): string[] {
   return alias ? [term, alias] : [term];
 }
 
 /** True for a synonym, a broader or narrower term, or a term that either definition relies on. */
-function couldAlsoBeCorrect(answer: ConceptItem, candidate: ConceptItem): boolean {
+function couldAlsoBeCorrect(answer: DefinedTerm, candidate: DefinedTerm): boolean {
   const namesOverlap = listNames(answer).some((name) =>
     listNames(candidate).some((other) => mentionsTerm(name, other) || mentionsTerm(other, name)),
   );
@@ -62,28 +81,35 @@ function couldAlsoBeCorrect(answer: ConceptItem, candidate: ConceptItem): boolea
   );
 }
 
-function getPlausibility(answer: ConceptItem, candidate: ConceptItem): number {
+function getPlausibility(answer: DefinedTerm, candidate: DefinedTerm): number {
   return (
     1.5 * Number(getTermForm(answer) === getTermForm(candidate)) +
     Number(answer.topicName === candidate.topicName) +
-    Number(answer.line.parent === candidate.line.parent) +
+    Number(answer.line?.parent === candidate.line?.parent) +
     4 * getWordOverlap(answer.term, candidate.term) +
     4 * getWordOverlap(answer.text, candidate.text)
   );
 }
 
-/** Returns the `candidates` that are most easily confused with `answer` and surely wrong. */
-export function selectDistractors(answer: ConceptItem, candidates: ConceptItem[]): ConceptItem[] {
-  const wrongCandidates = candidates.filter(
+function rankWrongTerms(answer: DefinedTerm, candidates: DefinedTerm[]): DefinedTerm[] {
+  const category = getTermCategory(answer);
+  const wrongTerms = candidates.filter(
     (candidate) =>
-      getTermCategory(candidate) === getTermCategory(answer) &&
-      !couldAlsoBeCorrect(answer, candidate),
+      getTermCategory(candidate) === category && !couldAlsoBeCorrect(answer, candidate),
   );
-  const rankedCandidates = rankBy(wrongCandidates, (candidate) =>
-    getPlausibility(answer, candidate),
-  );
-  return removeDuplicates(rankedCandidates, ({ term }) => getTermKey(term)).slice(
-    0,
-    DISTRACTOR_COUNT,
-  );
+  return rankBy(wrongTerms, (candidate) => getPlausibility(answer, candidate));
+}
+
+/**
+ * Returns the terms that are most easily confused with `answer` and surely wrong. `classTerms` fill
+ * in if `sourceTerms` has too few.
+ */
+export function selectDistractors(
+  answer: DefinedTerm,
+  sourceTerms: DefinedTerm[],
+  classTerms: DefinedTerm[],
+): DefinedTerm[] {
+  const wrongTerms = rankWrongTerms(answer, sourceTerms);
+  if (wrongTerms.length < DISTRACTOR_COUNT) wrongTerms.push(...rankWrongTerms(answer, classTerms));
+  return removeDuplicates(wrongTerms, ({ term }) => getTermKey(term)).slice(0, DISTRACTOR_COUNT);
 }

@@ -60,6 +60,26 @@ describe('questions', () => {
     expect(choices?.toSorted()).toEqual(ROCKS);
   });
 
+  test('offer no term of the class while the sources have enough', async () => {
+    const classCards = [{ front: 'Obsidian', back: 'A dark glass that forms when lava cools.' }];
+
+    const { questions } = await generateSet(GEOLOGY_NOTES, { type: 'questions', classCards });
+
+    expect(questions.flatMap(({ choices }) => choices)).not.toContain('Obsidian');
+  });
+
+  test('offer no card front that is not a term', async () => {
+    const classCards = [
+      { front: 'Slate', back: 'A rock that splits into sheets.' },
+      { front: 'Chalk', back: 'A soft white limestone.' },
+      { front: 'Why does pumice float?', back: 'It traps gas' },
+    ];
+
+    const { questions } = await generateSet([GEOLOGY_NOTES[2]], { type: 'questions', classCards });
+
+    expect(questions[0].choices?.toSorted()).toEqual(['Basalt', 'Chalk', 'Slate']);
+  });
+
   test('offer only years against a year', async () => {
     const events = ['1815 - Tambora erupts', '1883 - Krakatoa erupts', '1902 - Pelée erupts'];
     const blocks = [

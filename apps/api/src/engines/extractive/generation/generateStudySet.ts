@@ -10,6 +10,7 @@ import type {
 import { analyzeMaterial, type MaterialAnalysis } from './analysis/analyzeMaterial';
 import { buildCard } from './cards';
 import { buildGuide, buildSummary } from './content';
+import { readCardTerms } from './distractors';
 import { buildQuestion } from './questions';
 import { listItemsBySection, type StudyItem } from './studyItems';
 import { getTermKey } from './text/words';
@@ -49,6 +50,7 @@ async function buildQuestions(
     requestedItems,
     (item) => item.importance + Math.random() * IMPORTANCE_JITTER,
   );
+  const classTerms = await flatMapYielding(request.classCards ?? [], readCardTerms);
   const questions: GeneratedQuestion[] = [];
   for (const item of interleaveTopics(rankedItems)) {
     if (questions.length >= getMaxEntryCount(request)) break;
@@ -57,7 +59,11 @@ async function buildQuestions(
       Math.max(0, index - NEIGHBOR_DISTANCE),
       index + NEIGHBOR_DISTANCE,
     );
-    const question = buildQuestion(item, neighbors, questions.length);
+    const question = buildQuestion(item, {
+      neighbors,
+      classTerms,
+      questionIndex: questions.length,
+    });
     if (question) questions.push(question);
     await setImmediate();
   }

@@ -4,7 +4,7 @@ import { MAX_SHORT_ANSWER_WORDS } from '../../validation/validateStudySet';
 import { countInformativeWords } from './analysis/informativeness';
 import { citeFinding } from './analysis/lines';
 import { formatStatement, formatTerm } from './cards';
-import { DISTRACTOR_COUNT, selectDistractors } from './distractors';
+import { DISTRACTOR_COUNT, selectDistractors, type DefinedTerm } from './distractors';
 import type { ConceptItem, StudyItem } from './studyItems';
 import { BLANK, maskTerm } from './text/blanks';
 import { formatSentence } from './text/sentences';
@@ -17,8 +17,19 @@ const ROOT_LENGTH = 6;
 const NOTE_AFTER_BLANK = new RegExp(String.raw`(?<=${BLANK}) \([^)]*\)`, 'g');
 
 type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
-type QuestionFormat = (concept: ConceptItem, neighbors: ConceptItem[]) => QuestionContent | null;
+type QuestionFormat = (
+  concept: ConceptItem,
+  sourceTerms: DefinedTerm[],
+  classTerms: DefinedTerm[],
+) => QuestionContent | null;
 type FactItem = Exclude<StudyItem, ConceptItem>;
+
+interface QuestionContext {
+  /** The nearby items of the set's sources, which supply the wrong choices. */
+  neighbors: StudyItem[];
+  classTerms: DefinedTerm[];
+  questionIndex: number;
+}
 
 function buildMultipleChoice(
   prompt: string,
@@ -57,10 +68,10 @@ function writeTermPrompt({ term, alias, context, text, form }: ConceptItem): str
   return `${question}\n${formatSentence(clue)}`;
 }
 
-const askToChooseTerm: QuestionFormat = (concept, neighbors) => {
+const askToChooseTerm: QuestionFormat = (concept, sourceTerms, classTerms) => {
   const prompt = writeTermPrompt(concept);
   if (!prompt) return null;
-  const distractors = selectDistractors(concept, neighbors).map(({ term }) => term);
+  const distractors = selectDistractors(concept, sourceTerms, classTerms).map(({ term }) => term);
   return buildMultipleChoice(prompt, concept.term, distractors);
 };
 
@@ -75,12 +86,16 @@ const askToTypeTerm: QuestionFormat = (concept) => {
   return prompt ? buildShortAnswer(prompt, concept.term) : null;
 };
 
-const askToChooseDefinition: QuestionFormat = (concept, neighbors) => {
-  const isUsableChoice = ({ term, text, form }: ConceptItem): boolean =>
+const askToChooseDefinition: QuestionFormat = (concept, sourceTerms, classTerms) => {
+  const isUsableChoice = ({ term, text, form }: DefinedTerm): boolean =>
     form === 'phrase' && text.length <= MAX_CHOICE_LENGTH && !revealsTerm(text, term);
   if (!isUsableChoice(concept)) return null;
   const formatChoice = ({ text }: ConceptItem): string => text.replace(/\.$/, '');
-  const distractors = selectDistractors(concept, neighbors.filter(isUsableChoice));
+  const distractors = selectDistractors(
+    concept,
+    sourceTerms.filter(isUsableChoice),
+    classTerms.filter(isUsableChoice),
+  );
   const prompt = `Which of these best describes “${formatTerm(concept)}”?`;
   return buildMultipleChoice(prompt, formatChoice(concept), distractors.map(formatChoice));
 };
@@ -90,14 +105,13 @@ const FORMAT_CYCLE = [askToChooseTerm, askToChooseDefinition, askToChooseTerm, a
 
 function askAboutConcept(
   concept: ConceptItem,
-  neighbors: StudyItem[],
-  questionIndex: number,
+  { neighbors, classTerms, questionIndex }: QuestionContext,
 ): QuestionContent | null {
   if (!concept.isTestable) return null;
   const neighborConcepts = neighbors.filter((neighbor) => neighbor.kind === 'concept');
   const preferredFormat = FORMAT_CYCLE[questionIndex % FORMAT_CYCLE.length] ?? askToChooseTerm;
   for (const askQuestion of new Set([preferredFormat, askToChooseTerm, askToTypeTerm])) {
-    const content = askQuestion(concept, neighborConcepts);
+    const content = askQuestion(concept, neighborConcepts, classTerms);
     if (content) return content;
   }
   return null;
@@ -125,12 +139,9 @@ function askToChooseAnswer(
   return buildMultipleChoice(prompt, answer, [...new Set(distractors)].slice(0, DISTRACTOR_COUNT));
 }
 
-function askAboutItem(
-  item: StudyItem,
-  neighbors: StudyItem[],
-  questionIndex: number,
-): QuestionContent | null {
-  if (item.kind === 'concept') return askAboutConcept(item, neighbors, questionIndex);
+function askAboutItem(item: StudyItem, context: QuestionContext): QuestionContent | null {
+  if (item.kind === 'concept') return askAboutConcept(item, context);
+  const { neighbors, questionIndex } = context;
   if (item.kind === 'list') return askToCompleteList(item, questionIndex);
   if (item.kind === 'property')
     return askToChooseAnswer(`Which of these matches “${item.prompt}”?`, item, neighbors);
@@ -148,15 +159,11 @@ function writeExplanation(item: StudyItem): string {
 }
 
 /**
- * Returns null if `item` allows no fair question. Wrong choices come from `neighbors`, and the
- * correct choice is first until the validator shuffles them.
+ * Returns null if `item` allows no fair question. The correct choice is first until the validator
+ * shuffles them.
  */
-export function buildQuestion(
-  item: StudyItem,
-  neighbors: StudyItem[],
-  questionIndex: number,
-): GeneratedQuestion | null {
-  const content = askAboutItem(item, neighbors, questionIndex);
+export function buildQuestion(item: StudyItem, context: QuestionContext): GeneratedQuestion | null {
+  const content = askAboutItem(item, context);
   if (!content) return null;
   return {
     ...content,
