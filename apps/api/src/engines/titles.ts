@@ -10,7 +10,7 @@ const COPY_SUFFIX = /(?: \(\d+\)| copy)+$/i;
 const UNIT_NUMBER =
   /^(?:[a-z]{2,4} ?\d{3,4}.{1,80}?\b)?(?:chapter|ch|lecture|lec|lesson|module|part|section|session|topic|unit|week|wk)\.? ?(?:\d+(?:\.\d+)*|[IVX]+\b)\W*/i;
 const SECTION_PREFIX = /^(?:\d+(?:\.\d+)+\.?|\d{1,2}[.:)]|[IVX]+\.|(?:Review|Revision|Recap):) /;
-const CONTINUATION_SUFFIX =
+export const CONTINUATION_SUFFIX =
   /[ ,–-]*(?:\((?:\d+(?: ?(?:\/|of) ?\d)?|cont[^)]*|again)\)|\bcont(?:inued|['’]?d)?\.?)$/i;
 /** Headings that could open a part of any material. */
 const GENERIC_HEADING =

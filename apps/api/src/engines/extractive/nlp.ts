@@ -5,7 +5,7 @@ import winkNLP, { type Document, type WinkMethods } from 'wink-nlp';
 const MAX_CHARACTER_COUNT = 5_000_000;
 
 // Each call of model.metaCER escapes its previous result again, which doubles its size.
-const entityMetaModel: unknown = (model.metaCER as () => unknown)();
+const entityMetaModel = (model.metaCER as () => unknown)();
 
 function createTagger(): WinkMethods {
   return winkNLP({ ...model, metaCER: () => entityMetaModel }, ['sbd', 'pos']);

@@ -23,7 +23,10 @@ const TERM_FORMS = [
 ];
 
 /** A term that is read from a stored card has no topic and no line. */
-export type DefinedTerm = Pick<ConceptItem, 'term' | 'alias' | 'text' | 'form' | 'isProperName'> &
+export type DefinedTerm = Pick<
+  ConceptItem,
+  'term' | 'alias' | 'context' | 'text' | 'form' | 'isProperName'
+> &
   Partial<Pick<ConceptItem, 'topicName' | 'line'>>;
 
 /** Returns no term for a card whose front is a question or a sentence. */
@@ -77,7 +80,7 @@ function couldAlsoBeCorrect(answer: DefinedTerm, candidate: DefinedTerm): boolea
     sharesDefinition ||
     isRenaming ||
     isSubtype ||
-    mentionsTerm(answer.text, candidate.term)
+    mentionsTerm(`${answer.text} ${answer.context ?? ''}`, candidate.term)
   );
 }
 

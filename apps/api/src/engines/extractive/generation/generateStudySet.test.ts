@@ -119,6 +119,20 @@ describe('questions', () => {
     );
   });
 
+  test('ask what an acronym stands for', async () => {
+    const blocks = [buildListItem('GPR: ground penetrating radar')];
+
+    const { prompt } = await generateFirstQuestion(blocks, 'Geology notes');
+
+    expect(prompt).toBe('What does “GPR” stand for?');
+  });
+
+  test('explain the most plausible wrong choice', async () => {
+    const { explanation, choices } = await generateFirstQuestion(GEOLOGY_NOTES, 'Rock Types');
+
+    expect(explanation).toContain(`Compare with “${choices?.[1]}”: a `);
+  });
+
   test('explain the answer with its definition', async () => {
     const { explanation } = await generateFirstQuestion([GEOLOGY_NOTES[2]], 'Geology notes');
 

@@ -1,8 +1,10 @@
 import type { GeneratedQuestion } from '../../studyEngine';
 import { capitalize } from '../../titles';
 import { MAX_SHORT_ANSWER_WORDS } from '../../validation/validateStudySet';
+import { isWeakEvidence } from './analysis/definition';
 import { countInformativeWords } from './analysis/informativeness';
 import { citeFinding } from './analysis/lines';
+import { spellsOutAcronym } from './analysis/terms';
 import { formatStatement, formatTerm } from './cards';
 import { DISTRACTOR_COUNT, selectDistractors, type DefinedTerm } from './distractors';
 import type { ConceptItem, StudyItem } from './studyItems';
@@ -12,11 +14,14 @@ import { countWords, getContentStems } from './text/words';
 
 const MAX_CHOICE_LENGTH = 140;
 const MIN_DISTRACTOR_COUNT = 2;
-const MIN_TYPED_CLUE_WORDS = 4;
+const MIN_TYPED_CLUE_WORDS = 5;
 const ROOT_LENGTH = 6;
 const NOTE_AFTER_BLANK = new RegExp(String.raw`(?<=${BLANK}) \([^)]*\)`, 'g');
 
-type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
+type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | 'answer'> & {
+  /** The most plausible wrong choice. The explanation gives its meaning too. */
+  mainDistractor?: DefinedTerm;
+};
 type QuestionFormat = (
   concept: ConceptItem,
   sourceTerms: DefinedTerm[],
@@ -68,36 +73,45 @@ function writeTermPrompt({ term, alias, context, text, form }: ConceptItem): str
   return `${question}\n${formatSentence(clue)}`;
 }
 
+function isShortPhrase({ text, form }: DefinedTerm): boolean {
+  return form === 'phrase' && text.length <= MAX_CHOICE_LENGTH;
+}
+
 const askToChooseTerm: QuestionFormat = (concept, sourceTerms, classTerms) => {
   const prompt = writeTermPrompt(concept);
   if (!prompt) return null;
-  const distractors = selectDistractors(concept, sourceTerms, classTerms).map(({ term }) => term);
-  return buildMultipleChoice(prompt, concept.term, distractors);
+  const distractors = selectDistractors(concept, sourceTerms, classTerms);
+  const content = buildMultipleChoice(
+    prompt,
+    concept.term,
+    distractors.map(({ term }) => term),
+  );
+  return content && { ...content, mainDistractor: distractors.find(isShortPhrase) };
 };
 
 const askToTypeTerm: QuestionFormat = (concept) => {
   // A synonym would be graded as wrong, and a loose description fits many answers.
   const hasOneAnswer =
     !concept.alias &&
-    concept.evidence !== 'subject' &&
-    concept.evidence !== 'mention' &&
+    !isWeakEvidence(concept.evidence) &&
     countInformativeWords(concept) >= MIN_TYPED_CLUE_WORDS;
   const prompt = hasOneAnswer ? writeTermPrompt(concept) : null;
   return prompt ? buildShortAnswer(prompt, concept.term) : null;
 };
 
 const askToChooseDefinition: QuestionFormat = (concept, sourceTerms, classTerms) => {
-  const isUsableChoice = ({ term, text, form }: DefinedTerm): boolean =>
-    form === 'phrase' && text.length <= MAX_CHOICE_LENGTH && !revealsTerm(text, term);
+  const isUsableChoice = (choice: DefinedTerm): boolean =>
+    isShortPhrase(choice) && !revealsTerm(choice.text, choice.term);
   if (!isUsableChoice(concept)) return null;
-  const formatChoice = ({ text }: ConceptItem): string => text.replace(/\.$/, '');
+  const formatChoice = ({ text }: DefinedTerm): string => text.replace(/\.$/, '');
   const distractors = selectDistractors(
     concept,
     sourceTerms.filter(isUsableChoice),
     classTerms.filter(isUsableChoice),
   );
   const prompt = `Which of these best describes “${formatTerm(concept)}”?`;
-  return buildMultipleChoice(prompt, formatChoice(concept), distractors.map(formatChoice));
+  const content = buildMultipleChoice(prompt, formatChoice(concept), distractors.map(formatChoice));
+  return content && { ...content, mainDistractor: distractors[0] };
 };
 
 /** Questions take these formats in turn. */
@@ -107,6 +121,12 @@ function askAboutConcept(
   concept: ConceptItem,
   { neighbors, classTerms, questionIndex }: QuestionContext,
 ): QuestionContent | null {
+  // Among choices, the initials would give the answer away.
+  if (spellsOutAcronym(concept.text, concept.term))
+    return buildShortAnswer(
+      `What does “${concept.term}” stand for?`,
+      concept.text.replace(/\.$/, ''),
+    );
   if (!concept.isTestable) return null;
   const neighborConcepts = neighbors.filter((neighbor) => neighbor.kind === 'concept');
   const preferredFormat = FORMAT_CYCLE[questionIndex % FORMAT_CYCLE.length] ?? askToChooseTerm;
@@ -151,11 +171,12 @@ function askAboutItem(item: StudyItem, context: QuestionContext): QuestionConten
   );
 }
 
-function writeExplanation(item: StudyItem): string {
+function writeExplanation(item: StudyItem, distractor: DefinedTerm | undefined): string {
   const elaboration = item.kind === 'concept' ? item.elaboration : undefined;
-  return elaboration
-    ? `${formatStatement(item)} ${formatSentence(elaboration)}`
-    : formatStatement(item);
+  const contrast = distractor && `Compare with “${distractor.term}”: ${distractor.text}`;
+  return [formatStatement(item), elaboration, contrast]
+    .flatMap((text) => (text ? formatSentence(text, 1) : []))
+    .join(' ');
 }
 
 /**
@@ -165,9 +186,10 @@ function writeExplanation(item: StudyItem): string {
 export function buildQuestion(item: StudyItem, context: QuestionContext): GeneratedQuestion | null {
   const content = askAboutItem(item, context);
   if (!content) return null;
+  const { mainDistractor, ...question } = content;
   return {
-    ...content,
-    explanation: writeExplanation(item),
+    ...question,
+    explanation: writeExplanation(item, mainDistractor),
     topicName: item.topicName,
     citation: citeFinding(item),
   };

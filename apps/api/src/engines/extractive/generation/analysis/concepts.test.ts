@@ -81,3 +81,71 @@ test.each([
 ])('ignores %s', async (_description, blocks) => {
   expect(await findConcepts(...blocks)).toEqual([]);
 });
+
+test.each([
+  ['a remark label', 'Key point: rivers move most of their load during floods'],
+  ['a worked calculation', 'Discharge: 12 * 3 = 36 cubic meters'],
+  ['a version number', '2.1: the revised survey of the northern valley'],
+  ['a bare classification', 'Creep is a form of erosion.'],
+])('drops %s', async (_, text) => {
+  expect(await findConcepts(buildListItem(text))).toEqual([]);
+});
+
+test.each([
+  ['Levee: It holds back a river in flood', 'Levee', 'holds back a river in flood'],
+  ['1.Outer core: liquid iron below the mantle', 'Outer core', 'liquid iron below the mantle'],
+  ['Sill: a flat intrusion | Dike: a steep intrusion', 'Sill', 'a flat intrusion'],
+  [
+    'This slow movement of soil down a slope is called creep.',
+    'creep',
+    'the slow movement of soil down a slope',
+  ],
+  [
+    'A rock that lets water pass is said to be permeable.',
+    'permeable',
+    'A rock that lets water pass',
+  ],
+])('reads the definition in %j', async (source, term, text) => {
+  expect(await findConcepts(buildListItem(source))).toMatchObject([{ term, text }]);
+});
+
+test('gives each of two contrasted terms its own clause', async () => {
+  const concepts = await findConcepts(
+    buildParagraph(
+      'Erosion occurs when water removes loose soil, while deposition occurs when water drops its load.',
+    ),
+  );
+
+  expect(concepts.map(({ text }) => text)).toEqual([
+    'Erosion occurs when water removes loose soil',
+    'deposition occurs when water drops its load.',
+  ]);
+});
+
+test('completes a bare name with the next sentence', async () => {
+  const elaboration = 'A hollow drill lifts a column of sediment.';
+
+  const concepts = await findConcepts(
+    buildParagraph(`Geologists use a method called core extraction. ${elaboration}`),
+  );
+
+  expect(concepts).toMatchObject([{ term: 'core extraction', elaboration }]);
+});
+
+test('keeps one card for a term and its shortened form', async () => {
+  const concepts = await findConcepts(
+    buildParagraph('A shield volcano is a broad mountain of thin lava flows.'),
+    buildParagraph('A shield is a broad mountain of many lava flows.'),
+  );
+
+  expect(concepts).toMatchObject([{ term: 'shield volcano' }]);
+});
+
+test('reads an acronym that a slide title spells out', async () => {
+  const concepts = await findConcepts(
+    buildHeading('GPR: Ground Penetrating Radar'),
+    buildListItem('Cheap'),
+  );
+
+  expect(concepts).toMatchObject([{ term: 'GPR', text: 'Ground Penetrating Radar' }]);
+});

@@ -1,7 +1,7 @@
 import { flatMapYielding, groupBy } from '../../../collections';
-import { getTermKey } from '../text/words';
-import type { Definition } from './definition';
-import { countInformativeWords, isInformative, isOpinion } from './informativeness';
+import { countWords, getStems, getTermKey, getWordOverlap } from '../text/words';
+import { isWeakEvidence, type Definition } from './definition';
+import { countInformativeWords, isInformative, isOpinion, isSideRemark } from './informativeness';
 import type { Line } from './lines';
 import { findElaboration, rankDefinitions, scoreImportance } from './ranking';
 import { isProperName, isSalient, measureSalience, type Salience } from './salience';
@@ -10,6 +10,7 @@ import type { MaterialStyle } from './style';
 /** Bounds the work on a term that a whole book repeats. */
 const MAX_CANDIDATE_COUNT = 100;
 const MIN_CLUE_WORDS = 3;
+const MIN_DUPLICATE_OVERLAP = 0.4;
 
 /** A key term with its best definition. */
 export interface Concept extends Definition {
@@ -49,7 +50,8 @@ function selectBestDefinitions(
       alias: best.alias ?? candidates.find(hasShortForm)?.alias,
       elaboration: findElaboration(best, style.isSpoken ? salient : informative),
       isProperName: isProperName(best, salience),
-      isTestable: style.isGlossary || countInformativeWords(best) >= MIN_CLUE_WORDS,
+      isTestable:
+        style.isGlossary || (countInformativeWords(best) >= MIN_CLUE_WORDS && !isSideRemark(best)),
       importance: scoreImportance(best, salience),
     }));
 }
@@ -64,9 +66,26 @@ function removeRedundantConcepts(sentenceConcepts: Concept[]): Concept[] {
   const concepts = sentenceConcepts.filter(({ term }) => !aliasKeys.includes(getTermKey(term)));
   return concepts.filter(
     ({ evidence, text, importance }) =>
-      evidence !== 'subject' ||
+      !isWeakEvidence(evidence) ||
       !concepts.some((other) => other.text === text && other.importance > importance),
   );
+}
+
+/** Drops "Shield" if "Shield volcano" has nearly the same definition. */
+function removeShortenedTerms(concepts: Concept[]): Promise<Concept[]> {
+  const compoundsByStem = groupBy(
+    concepts
+      .filter(({ term }) => countWords(term) === 2)
+      .flatMap(({ term, text }) => getStems(term).map((stem) => ({ stem, text }))),
+    ({ stem }) => stem,
+  );
+  return flatMapYielding(concepts, (concept) => {
+    const compounds = compoundsByStem.get(getTermKey(concept.term)) ?? [];
+    const isShortened = compounds
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .some(({ text }) => getWordOverlap(text, concept.text) >= MIN_DUPLICATE_OVERLAP);
+    return isShortened ? [] : [concept];
+  });
 }
 
 /** Keeps the best definition of each term that is worth a card. */
@@ -82,10 +101,9 @@ export async function selectConcepts(
   );
   // A term that another card gives as a synonym needs a real definition to get a card of its own.
   const aliasKeys = new Set(concepts.flatMap(listAliasKeys));
-  const distinctConcepts = concepts.filter(
-    ({ term, evidence }) =>
-      !['subject', 'mention'].includes(evidence) || !aliasKeys.has(getTermKey(term)),
-  );
+  const distinctConcepts = (
+    style.isGlossary ? concepts : await removeShortenedTerms(concepts)
+  ).filter(({ term, evidence }) => !isWeakEvidence(evidence) || !aliasKeys.has(getTermKey(term)));
   return flatMapYielding(
     [...groupBy(distinctConcepts, ({ source }) => source).values()],
     removeRedundantConcepts,

@@ -10,6 +10,11 @@ import type { Finding } from './lines';
  */
 export type Evidence = 'explicit' | 'naming' | 'description' | 'subject' | 'mention';
 
+/** True if the text is about the term, but not worded as its definition. */
+export function isWeakEvidence(evidence: Evidence): boolean {
+  return evidence === 'subject' || evidence === 'mention';
+}
+
 /** A candidate: `selectConcepts` decides whether it is worth a card. */
 export interface Definition extends Finding {
   term: string;

@@ -44,3 +44,14 @@ test('ignores a rhetorical question', async () => {
 
   expect(facts).toEqual([]);
 });
+
+test('reads the names under a plural bullet as a list', async () => {
+  const answers = ['Basalt', 'Granite', 'Pumice'];
+
+  const { facts } = await analyzeBlocks(
+    buildListItem('Igneous rocks'),
+    ...answers.map((text) => buildListItem(text, { depth: 1 })),
+  );
+
+  expect(facts).toMatchObject([{ kind: 'list', prompt: 'Igneous rocks', answers }]);
+});

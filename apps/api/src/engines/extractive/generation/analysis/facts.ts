@@ -1,21 +1,25 @@
-import { capitalize } from '../../../titles';
+import { capitalize, CONTINUATION_SUFFIX } from '../../../titles';
 import { isAssertion, isBoilerplate, isSelfContained } from '../text/filters';
 import { PROPERTY_LABELS } from '../text/vocabulary';
 import { countWords, getContentStems, getTermKey } from '../text/words';
 import { isListLabel, splitLabel } from './labels';
 import type { Finding, Line } from './lines';
-import { parseLabel } from './terms';
+import { isNounTerm, parseLabel } from './terms';
 
 const MAX_ANSWER_LENGTH = 400;
 const MAX_ANSWER_COUNT = 3;
 const MIN_QUESTION_WORDS = 2;
 const MAX_LIST_ITEM_COUNT = 8;
 const MAX_LIST_ITEM_WORDS = 8;
+const MIN_MEMBER_COUNT = 3;
+const PLURAL_COMPOUND = /^(?:[\p{L}-]+ ){1,2}\p{L}+[^siu]s:?$/u;
+const MEMBER_NAME = /^[\p{L}-]+(?: [\p{L}-]+){0,2}$/u;
 const QUESTION_MARKER = /^(?:q|question) ?\d*[:.)] ?/i;
 const ANSWER_MARKER = /(?:^| )(?:a|ans|answer) ?\d*[:)] ?/i;
 const OPEN_QUESTION =
   /^(?<question>(?:what|why|how|who|when|where|which) [^?.]{10,150}\?)[ –—>=-]*(?<answer>.*)$/i;
-const PERSONAL_WORD = /\b(?:[Ii]|we|you|your|it|they|them|this|these|that|those|about)\b/;
+const PERSONAL_WORD =
+  /\b(?:[Ii]|we|you|your|it|they|them|this|these|that|those|about|the following)\b/;
 
 /** A prompt and its answer, both taken from the material. */
 export interface Fact extends Finding {
@@ -38,7 +42,7 @@ function readMarkedQuestion(line: Line, nextLine: Line | undefined): FactContent
 
 function isDirectAnswer(text: string): boolean {
   const isOneSentence = !/[.?] /.test(text);
-  return isOneSentence && isSelfContained(text.replace(/^because /i, ''));
+  return isOneSentence && !text.startsWith('(') && isSelfContained(text.replace(/^because /i, ''));
 }
 
 /** A question with its answer after it, or in nested bullets. */
@@ -54,10 +58,25 @@ function readOpenQuestion({ text, type, children }: Line): FactContent | null {
   return isUsable ? { kind: 'question', prompt: question, answers } : null;
 }
 
+/** "Igneous rocks" above bullets that are only names. */
+function isCategory({ text, type, children }: Line): boolean {
+  return (
+    type === 'listItem' &&
+    PLURAL_COMPOUND.test(text) &&
+    children.length >= MIN_MEMBER_COUNT &&
+    children.every((child) => MEMBER_NAME.test(child.text) && isNounTerm(child.text)) &&
+    parseLabel(text) !== null
+  );
+}
+
 /** "Types of rock", with the items after a colon or in bullets. */
-function readList({ text, children }: Line): FactContent | null {
+function readList(line: Line): FactContent | null {
+  const { text, children } = line;
   const { label = text, text: inlineItems } = splitLabel(text) ?? {};
-  if (!isListLabel(label) || !isSelfContained(label.replace(/:$|^the /gi, ''))) return null;
+  if (!isListLabel(label) && !isCategory(line)) return null;
+  // The rest of a continued list is on another slide.
+  if (CONTINUATION_SUFFIX.test(label) || !isSelfContained(label.replace(/:$|^the /gi, '')))
+    return null;
   const items =
     inlineItems?.replace(/\.$/, '').split(/[,;] (?:and )?(?![^(]*\))/) ??
     children
@@ -67,7 +86,9 @@ function readList({ text, children }: Line): FactContent | null {
     items.length > 1 &&
     items.length <= MAX_LIST_ITEM_COUNT &&
     items.every((item) => countWords(item) <= MAX_LIST_ITEM_WORDS && isAssertion(item));
-  return isMemorable ? { kind: 'list', prompt: label.replace(/:$/, ''), answers: items } : null;
+  return isMemorable
+    ? { kind: 'list', prompt: label.replace(/(?: include| are)?:?$/, ''), answers: items }
+    : null;
 }
 
 /** "Side effects: ..." under "Beta blockers". */

@@ -20,6 +20,12 @@ const NUMBERED_OR_CLAUSAL = /^\w+ \d$|^\S+ \S+s (?!of)/;
 const CRITERION_QUESTION = /^(?:is|are|can|does|do) (.*?) ?\?$/i;
 /** Several entries that share one line. */
 const FURTHER_LABELS = /; [^;]+: .*; [^;]+: |\p{Ll} = \p{Ll}+ |…|\t|^\w: /u;
+/** "120 / 4 = 30 km/h" or "12%/4%": the solution of one exercise. */
+const WORKED_CALCULATION = /\d[\w%]* ?[*/+] ?\d.*= ?\.?\d|^[\d.]+%\/[\d.]+%$/;
+const PRONOUN_SUBJECT = /^(?:(?:[Tt]his|[Ii]t) is|[Tt]hey are|[Ii]t|[Tt]hey) /;
+const NEXT_ENTRY = / \| [^|:()]{1,30}: .*/;
+/** A colon after a whole clause introduces the examples below it. */
+const COLON_AFTER_CLAUSE = /(?<=(?: \S+){10}):$/;
 const ADJECTIVE = compilePattern('^ ADJ $');
 /** For technical adjectives that the tagger does not know. */
 const ADJECTIVE_FORM = /^(?:uni|bi|multi|non|inter|intra)\S+(?:ate|ar|al)$/i;
@@ -40,7 +46,7 @@ function isPlainWording(text: string): boolean {
 /** "Density = mass / volume" */
 function isFormula(term: string, text: string, line: Line): boolean {
   return (
-    /^\p{Lu}\p{Ll}{4}/u.test(term) && line.text.startsWith(`${term} = `) && /[\d/*+<>×]/.test(text)
+    /^\p{Lu}\p{Ll}{4}/u.test(term) && line.text.startsWith(`${term} = `) && /[/*+<>×]/.test(text)
   );
 }
 
@@ -81,7 +87,10 @@ function findContext(term: string, line: Line, { isGlossary }: MaterialStyle): s
 function shortenText(text: string): string {
   return text.length > MAX_DEFINITION_LENGTH
     ? (splitSentences(text)[0]?.text ?? '')
-    : removeAsides(text).replace(/^(?:this|it) is /i, '');
+    : removeAsides(text)
+        .replace(PRONOUN_SUBJECT, '')
+        .replace(NEXT_ENTRY, '')
+        .replace(COLON_AFTER_CLAUSE, '');
 }
 
 /** Finds the definition that the layout of a line marks. */
@@ -94,7 +103,7 @@ export function findLayoutDefinition(labelLine: Line, style: MaterialStyle): Def
   if (!name || isListLabel(label) || readProperty(labelLine)) return null;
 
   const text = shortenText(labelledText.text);
-  if (text === '' || isBoilerplate(text)) return null;
+  if (text === '' || isBoilerplate(text) || WORKED_CALCULATION.test(text)) return null;
   if (!style.isGlossary && !readsAsDefinition(name.term, text, labelLine)) return null;
 
   const elaboration =

@@ -6,7 +6,7 @@ import { countWords, getHeadStem, getStems, getTermKey, mentionsTerm } from '../
 import type { Evidence } from './definition';
 import { splitLabel } from './labels';
 import { findHeading, isProse, type Line } from './lines';
-import { isNounTerm, namesEventOrTheory, parseLabel } from './terms';
+import { isNounTerm, namesEventOrTheory, parseLabel, spellsOutAcronym } from './terms';
 
 const MIN_DESCRIPTION_WORDS = 4;
 const MAX_DESCRIPTION_LINE_COUNT = 3;
@@ -18,14 +18,14 @@ const SYMBOL_PREFIX = /^\p{L} = (?=.* = )/u;
 const CHECK_MARK_OR_NUMBER = /^(?:yes|no|\P{L}+)$/iu;
 const USAGE_OPENING = /^use (?:these |this |it )?(?=when|for|if)/i;
 export const REMARK_OPENING =
-  /^(?:(?:we|you|if|so|now|also|and|but|sometimes|doesn['’]t) |[^\p{L}\p{N}#$])/iu;
+  /^(?:(?:we|you|if|so|now|also|and|but|sometimes|doesn['’]t|note|in particular|may ?be) |(?!“\w+(?: \w+)?” )[^\p{L}\p{N}#$])/iu;
 
 const REST_OF_SENTENCE = compilePattern(
   `^ (ADV? (${FINITE_VERB}|PAST) | CCONJ|ADP|SCONJ|PRON|COMMA|OPEN|SYM|vs | ANY{0,5} AUX)`,
 );
 const CLAIM = compilePattern('^ (?! ANY* (what|how|why|which)) ANY+ AUX');
 const OWN_DEFINITION = compilePattern(`^ ${ARTICLE}? ${TERM} ${BE} (${MODIFIED_NOUN} | ANY that)`);
-const COMMAND = compilePattern('^ VERB');
+const OPENING_VERB = compilePattern('^ VERB');
 const DEFINING_OPENING = compilePattern(`^ (${MODIFIED_NOUN} | when | how | whether)`);
 
 export interface LabelledText {
@@ -83,7 +83,10 @@ const readTableRow: LayoutRule = (line) => {
 const readLabelledLine: LayoutRule = (line) => {
   const { label, text } = splitLabel(line.text.replace(SYMBOL_PREFIX, '')) ?? {};
   if (!label || !text || line.row) return null;
-  const isSubtitle = line.type === 'heading' && !line.text.startsWith(`${label} =`);
+  const isSubtitle =
+    line.type === 'heading' &&
+    !line.text.startsWith(`${label} =`) &&
+    !spellsOutAcronym(text, label);
   const isInterruptedSentence = isProse(line) && line.text.startsWith(`${label}—`);
   if (isSubtitle || isInterruptedSentence) return null;
   const term =
@@ -123,9 +126,9 @@ function definesTitle(line: Line, title: string): boolean {
     return false;
   const text = line.text.toLowerCase();
   const isSlideSentence = line.type === 'listItem' && countWords(text) >= MIN_SLIDE_SENTENCE_WORDS;
-  return (
-    matchesPattern(text, DEFINING_OPENING) || (isSlideSentence && !matchesPattern(text, COMMAND))
-  );
+  if (matchesPattern(text, DEFINING_OPENING)) return true;
+  // "Holds back the water" describes the title. "Hold back the water" is a command.
+  return matchesPattern(text, OPENING_VERB) ? /^\w+[^su]s /.test(text) : isSlideSentence;
 }
 
 /** A slide title that is only a term, above a line that defines it without repeating it. */

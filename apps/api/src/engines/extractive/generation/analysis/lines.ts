@@ -11,7 +11,7 @@ const NON_CONTENT_HEADING =
   /^(?:agenda|outline|(?:table of )?contents|announcements?|logistics|administrivia|housekeeping|reminders|(?:acknowledge?ments|image credits)\b.*|references|bibliography|works cited|further reading|homework|exercises|next (?:time|week|class)|(?:any )?questions\?|thank you!?)$/i;
 const CAPTION = /^(?:Figure|Fig\.|Table|Exhibit) \d+(?:\.\d+)?[.:]?(?: [\p{Lu}(“]|$)/u;
 const PAGE_FOOTER = /\t\d+$/;
-const ENUMERATOR = /^(?:\d{1,2}[.)]|\(?[a-z]\)|[a-z]\.|\([ivx]+\)) /;
+const ENUMERATOR = /^(?:\d{1,2}[.)]|\(?[a-z]\)|[a-z]\.|\([ivx]+\)) |^\d{1,2}\.(?=\p{Lu}\p{Ll})/u;
 /** Deeper than every heading level. */
 const PARAGRAPH_DEPTH = 10;
 const MIN_PROSE_LENGTH = 200;

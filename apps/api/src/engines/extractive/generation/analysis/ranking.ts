@@ -1,7 +1,13 @@
 import { rankBy } from '../../../collections';
 import { getWordOverlap, mentionsTerm } from '../text/words';
 import type { Definition, Evidence } from './definition';
-import { countInformativeWords, isOpinion } from './informativeness';
+import {
+  countInformativeWords,
+  isBareNaming,
+  isNounPhrase,
+  isOpinion,
+  isSideRemark,
+} from './informativeness';
 import { isBoldIntroduction, type Salience } from './salience';
 
 const EVIDENCE_SCORES: Record<Evidence, number> = {
@@ -17,6 +23,8 @@ const SCORE_ADJUSTMENTS: { score: number; applies: (definition: Definition) => b
   { score: 0.3, applies: isNounPhrase },
   { score: 0.6, applies: isBoldIntroduction },
   { score: -1, applies: isOpinion },
+  { score: -0.5, applies: isSideRemark },
+  { score: -2, applies: ({ text, elaboration }) => isBareNaming(text) && !elaboration },
   { score: -1.5, applies: ({ form, text, term }) => form === 'phrase' && mentionsTerm(text, term) },
   { score: -1.5, applies: ({ line }) => line.isSpeakerNote === true },
 ];
@@ -39,10 +47,6 @@ const MAX_ELABORATED_LENGTH = 380;
 const MAX_ELABORATION_OVERLAP = 0.35;
 /** A sentence is about a term that starts within this many characters. */
 const MAX_SUBJECT_OFFSET = 20;
-
-function isNounPhrase({ form, text }: Definition): boolean {
-  return form === 'phrase' && /^(?:an?|the) /i.test(text);
-}
 
 function getCompleteness(definition: Definition): number {
   return Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
@@ -86,6 +90,8 @@ function canElaborate(best: Definition, candidate: Definition): boolean {
     source !== best.source &&
     isOneSentence &&
     isAboutTerm &&
+    !isSideRemark(candidate) &&
+    !isBareNaming(text) &&
     Math.abs(line.index - best.line.index) <= MAX_ELABORATION_DISTANCES[evidence] &&
     getWordOverlap(text, best.text) <= MAX_ELABORATION_OVERLAP
   );

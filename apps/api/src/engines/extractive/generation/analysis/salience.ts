@@ -1,5 +1,5 @@
 import { flatMapYielding, groupBy, removeDuplicates } from '../../../collections';
-import { getStems, getTermKey, mentionsTerm } from '../text/words';
+import { getTermKey, mentionsTerm } from '../text/words';
 import type { Definition, Evidence } from './definition';
 import { isProse, type Line } from './lines';
 import { indexMentions, type Mention, type MentionIndex } from './mentions';
@@ -113,15 +113,30 @@ const isExplainedWhenNew: Signal = ({ term, source, line }, { mentionLines }) =>
   /^\p{Ll}+ \p{Ll}+$/u.test(term) &&
   source.includes(`${term}, which`);
 
+function listWordsAfterArticle(text: string): string[] {
+  return text
+    .replace(/^(?:an?|the) /i, '')
+    .split(' ', 3)
+    .map(getTermKey);
+}
+
 /** Bullets that open with "Fixed costs ..." and "Variable costs ..." contrast two terms. */
 const hasContrastingSibling: Signal = ({ term, line }) => {
-  const [modifier, headStem, ...otherStems] = getStems(term);
-  if (line.type !== 'listItem' || !headStem || otherStems.length > 0) return false;
+  const [modifier, headNoun, ...otherWords] = listWordsAfterArticle(term);
+  if (line.type !== 'listItem' || !headNoun || otherWords.length > 0) return false;
   return (line.parent?.children ?? []).slice(0, MAX_SIBLING_COUNT).some((sibling) => {
-    const [firstStem, secondStem] = getStems(sibling.text);
-    return firstStem !== modifier && secondStem === headStem;
+    const [firstWord, secondWord] = listWordsAfterArticle(sibling.text);
+    return firstWord !== modifier && secondWord === headNoun;
   });
 };
+
+/** A bullet that opens with the title of another slide. */
+const opensBulletWithTitle: Signal = ({ term, line, form }, { headings }) =>
+  form === 'statement' &&
+  line.type === 'listItem' &&
+  headings.length > 0 &&
+  term.includes(' ') &&
+  line.text.startsWith(term);
 
 /** The weaker the evidence in the sentence, the more the material must stress the term. */
 const SIGNALS_BY_EVIDENCE: Record<Evidence, Signal[]> = {
@@ -133,6 +148,7 @@ const SIGNALS_BY_EVIDENCE: Record<Evidence, Signal[]> = {
     isFirstUnderOwnHeading,
     isExplainedWhenNew,
     hasContrastingSibling,
+    opensBulletWithTitle,
     ({ term }) => namesEventOrTheory(term),
   ],
   mention: [

@@ -1,6 +1,8 @@
 import { isAssertion, isSelfContained } from '../text/filters';
 import { findMatches, tagText } from '../text/tokenPattern';
+import { countWords } from '../text/words';
 import type { Definition } from './definition';
+import { isBareNaming } from './informativeness';
 import { readDescription } from './layoutRules';
 import type { Line } from './lines';
 import { SENTENCE_RULES, type SentenceRule } from './sentenceRules';
@@ -8,9 +10,13 @@ import { isPlausibleTerm } from './terms';
 
 const MAX_STATEMENT_LENGTH = 380;
 const NEIGHBOR_COUNT = 2;
+const MIN_CLAUSE_WORDS = 7;
 /** A sentence whose opening refers back to the one before it. */
 const CONTINUATION =
   /^(?:It(?! (?:is|was|would be) (?:\w+ ){1,2}(?:to|that)\b)|They|(?:(?:Under|In|On|With) )?[Tt]h(?:is|ese)(?! case)|On that|\w+(?:ed|nt) by [^,]+, the) /;
+/** Ends a bullet that is complete without the bullets under it, unlike "... has three parts:". */
+const COLON_BEFORE_DETAILS =
+  /(?<!\b(?:are|is|be|by|for|from|in|of|on|to|with|when|through|includes?|(?:\d+|two|three|four|five|several) [\w -]+)):$/;
 const PRONOUN_DEFINITION =
   /^(?:that|it|this)(?:(?:['’]s| is| means) (?=(?:an?|the|how|when|what) )| (?:says|states|means) that )(?<phrase>.{15,}?)\.?$/i;
 
@@ -22,6 +28,10 @@ interface SentenceContext {
 }
 
 type Meaning = Pick<Definition, 'text' | 'form'>;
+
+function startsWithTerm(text: string, term: string): boolean {
+  return text.replace(/^(?:an?|the) /i, '').startsWith(term);
+}
 
 /** Returns the sentence with the earlier sentences that it depends on, if they fit a card. */
 function readStatement(
@@ -71,12 +81,24 @@ function readNextSentence({
   return readPhrase(match?.groups?.phrase);
 }
 
-/** "Fixed costs are those that ..." gives "costs that ...". */
-function resolveThose(phrase: string, term: string): string {
+/** "Fixed costs are those that ..." gives "costs that ...", and "This flow of ..." "the flow of ...". */
+function resolveDemonstrative(phrase: string, term: string, rule: SentenceRule): string {
+  if (rule.evidence === 'naming')
+    return phrase.replace(/^this (?=(?:\w+ ){1,2}(?:of|between|in|to) )/i, 'the ');
   const headNoun = / (\S+)$/.exec(term)?.[1];
-  return headNoun && /^those (?:that|in which) /.test(phrase)
+  return headNoun && /^those (?:that|in which|which|we|you) /.test(phrase)
     ? headNoun + phrase.slice('those'.length)
     : phrase;
+}
+
+/** Of "Lava flows on land, while magma stays below it", each term gets its own half. */
+function selectOwnClause(statement: string, term: string): string {
+  const clauses = statement.split(/, (?:while|whereas) (?!\w+ing )/);
+  const ownClause = clauses.find((clause) => startsWithTerm(clause, term));
+  const areIndependent = clauses.every(
+    (clause) => countWords(clause) >= MIN_CLAUSE_WORDS && !clause.includes(':'),
+  );
+  return ownClause && areIndependent ? ownClause : statement;
 }
 
 function readMeaning(
@@ -86,9 +108,10 @@ function readMeaning(
 ): Meaning | null {
   if (rule.definedIn === 'nextSentence') return readNextSentence(context);
   if (context.text.endsWith('?')) return null;
-  if (phrase) return readPhrase(resolveThose(phrase, term));
+  if (phrase) return readPhrase(resolveDemonstrative(phrase, term, rule));
   const statement = readStatement(context, rule);
-  return statement?.text.includes(term) ? statement : readPredicate(term, predicate);
+  if (!statement?.text.includes(term)) return readPredicate(term, predicate);
+  return { ...statement, text: selectOwnClause(statement.text, term) };
 }
 
 /**
@@ -101,8 +124,9 @@ function findContinuation(
   line: Line,
 ): string | undefined {
   const [nextText] = laterTexts;
-  const isSubject = text.replace(/^(?:an?|the) /i, '').startsWith(term);
+  const isSubject = startsWithTerm(text, term);
   if (!nextText) return isSubject && line.type !== 'paragraph' ? readDescription(line) : undefined;
+  if (isBareNaming(text) && isAssertion(nextText)) return nextText;
   const isAntecedent = isSubject || text.endsWith(`${term}.`) || line.boldTerms.includes(term);
   return isAntecedent &&
     CONTINUATION.test(nextText) &&
@@ -143,8 +167,11 @@ function findDefinitionsInSentence(
 export function findSentenceDefinitions(line: Line): Definition[] {
   // Title case misleads the tagger, so a heading counts only in the form "X is a ...".
   if (line.type === 'heading' && !/ (?:is|are) (?:an?|the) /.test(line.source)) return [];
-  const texts = line.sentences.map((sentence) => sentence.text);
-  return line.sentences.flatMap(({ text, source }, index) => {
+  const texts = line.sentences.map(({ text }) =>
+    line.type === 'listItem' ? text.replace(COLON_BEFORE_DETAILS, '') : text,
+  );
+  return line.sentences.flatMap(({ source }, index) => {
+    const text = texts[index] ?? '';
     const earlierTexts = texts.slice(Math.max(0, index - NEIGHBOR_COUNT), index);
     const laterTexts = texts.slice(index + 1, index + 1 + NEIGHBOR_COUNT);
     return findDefinitionsInSentence({ earlierTexts, text, laterTexts }, source, line);

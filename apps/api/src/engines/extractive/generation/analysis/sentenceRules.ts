@@ -30,7 +30,8 @@ const NON_COMMA = '((?! COMMA|DASH) ANY)';
 const DEMONSTRATIVE = '(this|these|that|those|it|they|them|such)';
 
 const OPENING_PHRASE = `((ADP|ADV|GERUND|PAST|like|unlike) ${NON_VERB}{0,9} COMMA (for (example|instance) COMMA)?)`;
-const CLAUSE_START = `(^ ${OPENING_PHRASE}? | ^ (SCONJ|PAST) ANY{3,25}? COMMA | COMMA (and|but|while|whereas) | SEMICOLON | OPEN because)`;
+const CLAUSE_START = `(^ ${OPENING_PHRASE}? | ^ (SCONJ|PAST) ANY{3,25}? COMMA | COMMA (and|but|while|whereas) | SEMICOLON | OPEN because
+  | ^ ANY? (concept|definition|idea|note) COLON)`;
 const CLAUSE_END = `(?= COLON? $ | SEMICOLON | COMMA (while|whereas|but|so (?! that)|just as) | COMMA and (PRON|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST))`;
 const PHRASE = `(?<phrase> ANY{2,70}?) ${CLAUSE_END}`;
 
@@ -58,12 +59,15 @@ const APPOSITIVE = `(
 )`;
 /** The fallback definition, for a sentence that cannot stand alone. */
 const PREDICATE = `((COMMA|OPEN) (which (?! ${BE}|PRON|DET) | (?= GERUND)) (?<predicate> ANY{4,70}?) ${CLAUSE_END})`;
+/** "This tendency of a body to keep moving" is complete without the sentence that it refers to. */
+const DESCRIBED_REFERENCE = `(?<phrase> this (?! type|kind) (?= ${MODIFIED_NOUN}) ${NON_COMMA}{6,20}?)`;
 const THEORY = `((ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} (law|principle|theorem|rule|theory|hypothesis))`;
 const TOOL = '((?! ADJ) ANY (function|method|command|keyword|operator))';
 const DESCRIBING_VERB = `(
   (occurs|occur|happens|happen|arises|exists|results) (when|if|where)
   | (?<= BOLD | which | (ADJ|POSSESSIVE|ADP|${HEAD_NOUN}) ${HEAD_NOUN}) that? (states|says|holds|posits|asserts|proposes|predicts) that
-  | describes|describe|involves|involve|measures|indicate|expresses|comprises|(consists|consist) of|(rests|relies) on|(focuses|focus) on
+  | describes|describe|involves|involve|measures|indicate|expresses|comprises|encompasses|(consists|consist) of|(rests|relies) on|(focuses|focus) on
+  | (${BE}|can be) (described|characterized|thought of) as
   | ${BE} (used (for|to) | (made up|composed) of | concerned with|focused on|characterized by|equal to|given by)
 )`;
 
@@ -94,6 +98,8 @@ const EXPLICIT_RULES = defineRules('explicit', [
   `${CLAUSE_START} (?= ${MODIFIED_NOUN}|what|${NOUN_PHRASE} VERB ADP)
     (?<phrase> ((?! COMMA (and|but) DET|SEMICOLON|COLON) ANY){3,60}?) (?<! that|which|this|it|and|what) COMMA?
     (${IS_CALLED} | ${BE} defined as (?= ${ARTICLE}? BOLD)) ${NAME}`,
+  // A collision that conserves kinetic energy is said to be elastic.
+  `^ (?= ${MODIFIED_NOUN}) (?<phrase> ${NON_COMMA}{5,30}?) ${BE} ADV? said to be ${NAME} $`,
   // Physicists call a push that acts on a body a force.
   `${NAMING_SUBJECT} (call|refer to) (?= ${ARTICLE}) (?= ${MODIFIED_NOUN}) (?<phrase> ANY{3,40}) (as|(?<! as) (?= ${ARTICLE})) ${NAME} $`,
 ]);
@@ -106,7 +112,8 @@ const NAMING_RULES = [
       `^ ((${NOUN_PHRASE} of)? ${DEMONSTRATIVE}|the resulting) ${NON_VERB}{0,6} (?! ${BE} also) ${IS_CALLED} ${NAME}`,
       // Physicists call this tendency inertia.
       `${NAMING_SUBJECT} (call|calls|called|refer to) ${DEMONSTRATIVE}
-        (${NON_COMMA}{0,9}? (as|(?= ${ARTICLE}|BOLD)) | NOUN (?= ADJ))? ${NAME} ($|COMMA)`,
+        (${NON_COMMA}{0,9}? (as|(?<! ADP) (?= ${ARTICLE}|BOLD)) | NOUN (?= ADJ))?
+        ${NAME} (of the NOUN)? ($|COMMA)`,
     ],
     'previousSentence',
   ),
@@ -125,12 +132,22 @@ const NAMING_RULES = [
   ...defineRules('naming', [
     // Bodies keep moving because of a property called inertia.
     `((NOUN|BOLD|CLOSE|COMMA|DASH) (?! also) ADV? ${CALLED} | (?! ${BE} also) ${IS_CALLED} | what (we|NOUN) call) ${NAME} ${PREDICATE}?`,
+    // This tendency of a body to keep moving is called inertia.
+    `^ ${DESCRIBED_REFERENCE} ${IS_CALLED} ${NAME}`,
+    // Physicists call this tendency of a body to keep moving the inertia.
+    `${NAMING_SUBJECT} call ${DESCRIBED_REFERENCE} (?<! ADP) (?= ${ARTICLE}) ${NAME} $`,
     // Bodies keep moving; this is called inertia.
     `^ (?<phrase> ANY{6,60}) (SEMICOLON|COMMA and) (this|that) ${IS_CALLED} ${NAME}`,
     // When a body keeps moving, that's called inertia.
     `^ (?<phrase> when ANY{5,40}?) COMMA? ((this|that) ${IS_CALLED} | we call (this|that|it)) ${NAME}`,
     // This is called an inert gas because it forms no compounds.
     `${DEMONSTRATIVE} ${IS_CALLED} ${NAME} because ${PHRASE}`,
+    // The crash is a case of inelastic collision: when two bodies stick together.
+    `(?<= of|in|using) (?= (ADJ|NOUN) NOUN COLON) (?<term> ${TERM}) COLON (?= when|${MODIFIED_NOUN}) ${PHRASE}`,
+    // A body that keeps moving is said to have momentum.
+    `${BE} ADV? said to (be|have|support|exhibit) ${NAME} $`,
+    // A body resists any change in its motion, which is its inertia.
+    `COMMA which ${BE} (?= its|their) ${NAME} $`,
     // We need the impulse, and that's the force multiplied by the time.
     `the (?<term> ${TERM}) COMMA? and that 's (?= how|${MODIFIED_NOUN}) ${PHRASE}`,
   ]),

@@ -14,21 +14,24 @@ import {
   VAGUE_MODIFIERS,
   VAGUE_NOUNS,
 } from '../text/vocabulary';
-import { countWords, getFirstWord, getHeadStem, getTermKey } from '../text/words';
+import { countWords, getFirstWord, getHeadStem, getStems, getTermKey } from '../text/words';
 
 const MAX_TERM_WORDS = 6;
 const TERM_SPELLING = /^[\p{L}\p{N}](?:[\p{L}\p{M}\p{N} '’./&–-]|(?<! )[+#]){1,59}(?:\(\))?$/u;
 const ACRONYM = /^\p{Lu}{2,5}$/u;
 /** "Step 2", "Case B" or "March 3": a position in the material or in the calendar. */
 const POSITION_LABEL =
-  /\b(?:step|case|example|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area) (?:\d+|[a-z])$|^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$|^[a-z]\d$|^\d+\/\d+$/i;
+  /\b(?:step|case|example|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area) (?:\d+|[a-z])$|^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$|^[a-z]\d$|^\d{1,2}$|^\d+[/.]\d+$|^\d{4}\. /i;
+/** "Key point" or "Why it matters": a label that announces a remark. */
+const REMARK_LABEL =
+  /^(?:key|main|teaching|talking) (?:concept|insight|message|point|term)s?$|^why | when$|^real[ -]world |^(?:knowledge|concept|self)[ -]check$/i;
 const LABEL_WITH_ALIAS = /^(?<name>.+?) \((?<alias>[^()]{1,30})\)$/;
 const LABEL_DECORATION =
   /^(?:what(?: is| are|['’]s) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]*$/gi;
 const CLAUSE = compilePattern(
   '(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | (ADP|DET) $ | (VERB|PAST) DET',
 );
-const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|vs) ${TERM})? | ANY) $`);
+const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|vs|or) ${TERM})? | ANY) $`);
 
 /** True for "work" and "major scale", which are terms only where the material marks them so. */
 export function isVagueTerm(term: string): boolean {
@@ -60,6 +63,7 @@ export function isPlausibleTerm(term: string): boolean {
     !ANNOTATION_LABELS.has(getTermKey(term)) &&
     !DISCOURSE_NOUNS.has(getHeadStem(term)) &&
     !POSITION_LABEL.test(term) &&
+    !REMARK_LABEL.test(term) &&
     !COURSE_CODE.test(term) &&
     !isBoilerplate(term)
   );
@@ -69,6 +73,12 @@ export function isPlausibleTerm(term: string): boolean {
 export function namesEventOrTheory(term: string): boolean {
   const isEvent = /^\p{Lu}.* \p{Lu}/u.test(term) && EVENT_NOUNS.has(getHeadStem(term));
   return isEvent || (countWords(term) > 1 && THEORY_NOUNS.has(getHeadStem(term)));
+}
+
+/** True for "Global Positioning System" and "GPS". */
+export function spellsOutAcronym(text: string, acronym: string): boolean {
+  const initials = getStems(text).map((stem) => stem.charAt(0));
+  return ACRONYM.test(acronym) && initials.join('') === acronym.toLowerCase();
 }
 
 /** True for one word or a plain noun phrase. */

@@ -11,7 +11,7 @@ export const ADMINISTRATIVE_PHRASES = createAlternation(`
   extra credit, due (?:on|by|date|next|[0-9]+), in class, your notes,
   (?:next|last) (?:week|time|class|lecture), (?:on|for) the (?:test|exam|quiz|final)(?! [a-z]),
   (?:quiz|exam|test|due) (?:is )?(?:on )?(?:mon|tues|wednes|thurs|fri)day,
-  (?:this|the next|the previous|the last|a later) (?:course|class|lecture|lesson|chapter|module|section|slide|video)
+  (?:this|the next|the previous|the last|a later) (?:book|course|class|lecture|lesson|chapter|module|section|slide|video)
 `);
 
 export const ADMINISTRATIVE_LABELS = createAlternation(`
@@ -23,7 +23,7 @@ export const ADMINISTRATIVE_LABELS = createAlternation(`
 export const ANAPHORS = createAlternation(`
   it, its, they, their, he, his, she, her, that, there(?! (?:is|are|was|were|would) ), here, such,
   both, each (?:of|is|has|one), another, others?, some of, one of, or, since, because, which,
-  for example, for instance, e[.]g,
+  for example, for instance, e[.]g, if (?:so|not), in others,
   the (?:other|former|latter|same|rest|two|three|first|second|third|next|last|result|answer)(?! law)
 `);
 
@@ -54,7 +54,8 @@ export const COMMA_CONNECTIVES = createAlternation(`
   additionally, again, also, alternatively, anyway, as a result, by contrast, by the way,
   collectively, consequently, conversely, finally, first, first of all, further, furthermore, hence,
   however, in addition, in contrast, in effect, in fact, in general, in other words, in short,
-  in summary, indeed, instead, interestingly, lastly, likewise, meanwhile, moreover, nevertheless,
+  in response, in summary, in the end, at the same time, indeed,
+  instead, interestingly, lastly, likewise, meanwhile, moreover, nevertheless,
   next, nonetheless, of course, on the other hand, rather, remember, second, similarly, simply put,
   specifically, still, that is, third, together, ultimately, well, yeah, yes
 `);

@@ -15,7 +15,7 @@ const BOILERPLATE_PATTERNS = Object.values({
   copyright:
     /©|\b(?:copyright \d+|all rights reserved|creative commons|licensed under|CC[ -]BY|ISBN)\b/i,
   address: /https?:|www\.|\w@\w+\.\w|\.(?:com|org|edu)\b/i,
-  crossReference: /\b(?:figure|fig\.|table|slide|page|chapter|exhibit)s? \d/i,
+  crossReference: /\b(?:figure|fig\.|table|slide|page|chapter|exhibit|activity|see section)s? \d/i,
 });
 
 const NON_ASSERTION_PATTERNS = Object.values({

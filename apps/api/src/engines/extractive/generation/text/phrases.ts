@@ -9,7 +9,8 @@ export const PARENTHESIS = '(OPEN ((?!CLOSE) ANY){1,25} CLOSE)';
 
 /** A noun with its modifiers: "operant conditioning", "Boyle's law", "photosystem II". */
 const BASE_TERM = `(
-  (ADV (?= ADJ|PAST))? (ADJ|PAST|GERUND (?! PROPN)|POSSESSIVE){0,3} ((${HEAD_NOUN}) (${HEAD_NOUN}|ADJ|GERUND){0,2})?
+  (ADV (?= ADJ|PAST))? (ADJ|(?! called|termed) PAST|GERUND (?! PROPN)|POSSESSIVE){0,3}
+  ((${HEAD_NOUN}) (${HEAD_NOUN}|ADJ|GERUND){0,2})?
   (${HEAD_NOUN} | GERUND (?! DET|ADJ|${HEAD_NOUN}) | (?<= ADJ) (constant|potential|variable|good|current))
   ((a|b|c|i|ii|NUM) (?= COMMA|OPEN|$))?
 )`;

@@ -16,6 +16,8 @@ const ASIDE_PATTERNS = [
   String.raw` ?\([^()]*(?:${FIGURE}|\p{L}\.?, (?:19|20)\d\d)[^()]*\)`,
   // "(see below)", "(credit: ...)", "[12]"
   String.raw` ?\((?:see |credit:)[^()]*\)|(?<=[ .,])\[\d+\]`,
+  // "(you want this)", "(ouch!)", "(to be discussed shortly)"
+  String.raw` \((?:you [^()]*|[^()]*\p{Ll}{2}!|[^()]*\bdiscussed [^()]*)\)`,
   // ", as Figure 2 shows," and "As shown in Table 1,"
   String.raw`(?:, (?:as|like|such as|\w+ed|shown)|^(?:As|In|From))\b[^,]{0,30}${FIGURE}[^,]{0,15},`,
   // "... as shown in Figure 2."

@@ -12,7 +12,7 @@ export const FUNCTION_WORDS = createWordSet(`
 
 /** Labels, in the singular, that annotate the material and never name a concept. */
 export const ANNOTATION_LABELS = createWordSet(`
-  advice aside author caution code comment con conclusion corollary date demo description detail eg
+  adv disadv advice aside author caution code comment con conclusion corollary date demo description detail eg
   ex exception exercise explanation figure hint ie name nb objective overview pro ps q quote recap
   reminder review source summary title todo topic trick update warning
 `);
@@ -26,11 +26,11 @@ export const DISCOURSE_NOUNS = createWordSet(`
 /** Nouns that are terms in some field ("work", "solution"), but far more often are not. */
 export const VAGUE_NOUNS = createWordSet(`
   activity amount approach area aspect assumption background case category challenge change choice
-  class concept consequence context data day default difference effect factor feature focus form
+  class concept condition consequence context data day default difference effect factor feature focus form
   formula general group image instance item key kind level list location lot meaning method
-  motivation number object observation option order outcome part people person picture place plan
+  month motivation number object observation option order outcome part people person picture place plan
   point problem process role rule scenario section situation solution stage story strategy subject
-  system table task term time total type unit value version word work year
+  system table task term time total tradeoff type unit value version week word work year
 `);
 
 /** Words that select or count the noun after them, and so are no part of a term. */
@@ -53,13 +53,13 @@ export const NON_DEFINING_WORDS = createWordSet(`
   bad best better big bit classic common critical crucial easy essential example excellent exception
   famous good great huge important interesting key little lot major nice only opposite perfect
   popular powerful pretty prime problem rather really reason same serious significant similar useful very
-  continuation indication positive profound
+  continuation indication more positive profound remaining
 `);
 
 /** Labels that state one property of the subject above them: "Beta blockers", "Side effects: ...". */
 export const PROPERTY_LABELS = new Set([
   ...createWordSet(`
-    action advantage benefit cause con contraindication diagnosis disadvantage drawback effect
+    action advantage benefit cause con contraindication critique diagnosis disadvantage drawback effect
     formula function holding indication limitation location mechanism origin outcome pro purpose
     result risk role significance strength structure symptom treatment use weakness
   `),
@@ -94,5 +94,5 @@ export const INSTRUCTION_VERBS = createWordSet(`
   ask assume bring check click compare consider create define describe discuss do don’t don't draw explain
   figure find finish get give go identify imagine install know let let’s let's look make memorize
   notice please read recall redo remember review run see skip start submit summarize suppose take
-  think try use visit watch write
+  think try understand use visit watch write
 `);
