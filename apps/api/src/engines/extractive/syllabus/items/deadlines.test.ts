@@ -113,6 +113,12 @@ test('keeps the date when only the room is to be announced', async () => {
   expect(await listDeadlines(['Dec 10', 'Final exam, room TBA'])).toEqual(['12-10 Final exam']);
 });
 
+test("takes the time from the header of an item's column", async () => {
+  const items = await parseItems([buildSchedule('Date | Due by noon', 'Oct 6 | Essay 1')]);
+
+  expect(items).toMatchObject([{ dueTime: '12:00' }]);
+});
+
 test('takes the time at which an exam closes', async () => {
   const items = await parseItems(['Exam 1 opens Oct 6 at 8 am and closes Oct 8 at 5 pm.']);
 

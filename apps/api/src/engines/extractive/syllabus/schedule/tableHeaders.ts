@@ -35,6 +35,8 @@ export interface Column {
   label: string;
   /** Set in a calendar grid, and under a header such as "Due Friday". */
   weekday: number | null;
+  /** Set under a header such as "Due at 5 pm". */
+  dueTime: string | null;
   /** The item that the column's numbers count, as in "Homework". */
   itemNoun: string | null;
   /** True if the table gives due dates, in this column or in another. */
@@ -59,6 +61,7 @@ export function parseHeader(row: string[], context: DateContext): Column[] | nul
     label,
     hasDueDates,
     weekday: findToken(tokens, 'weekday')?.weekday ?? null,
+    dueTime: DUE_LABEL.test(label) ? (findToken(tokens, 'time')?.time ?? null) : null,
     itemNoun: findToken(tokens, 'noun')?.singular ?? null,
   }));
   const isCalendarGrid = columns.filter((column) => column.weekday !== null).length > 1;

@@ -206,7 +206,7 @@ export class TableReader {
           text,
           tokens,
           label: cell.label + dueLabel,
-          period,
+          period: period && { ...period, time: cell.dueTime ?? period.time },
           snippet,
         };
       });

@@ -9,7 +9,13 @@ import { isAssignmentLabel } from './labels';
 import { getEntryPrefix, omitEntryPrefix } from './periods';
 import { applyHeader, type Column } from './tableHeaders';
 
-const UNLABELLED_COLUMN: Column = { label: '', weekday: null, itemNoun: null, hasDueDates: false };
+const UNLABELLED_COLUMN: Column = {
+  label: '',
+  weekday: null,
+  dueTime: null,
+  itemNoun: null,
+  hasDueDates: false,
+};
 const MAX_ATTRIBUTE_COUNT = 20;
 const MAX_ATTRIBUTES_LENGTH = 300;
 
