@@ -17,14 +17,13 @@ interface LocalQuery<Result, Argument> {
   ) => Promise<{ data: Result } | { error: EndpointError }>;
 }
 
-/**
- * Features inject their SQLite queries here. It is separate from remoteApi because RTK Query
- * delays an invalidation while any request is pending, and local data must not wait for the network.
- */
+/** Features inject their SQLite queries here. */
 export const localApi = createApi({
   reducerPath: 'localApi',
   baseQuery: fakeBaseQuery<EndpointError>(),
   tagTypes: ['Table'],
+  // The default waits until no query is pending, and a screen that opens meanwhile gets stale rows.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

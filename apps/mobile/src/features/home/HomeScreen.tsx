@@ -19,6 +19,7 @@ import { RecordingBanner } from '../recording/RecordingBanner';
 import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
 import { TimeZoneBanner } from '../settings/TimeZoneBanner';
 import { RejectedChangesBanner } from '../syncProblems/RejectedChangesBanner';
+import { TermEndedBanner } from '../terms/TermEndedBanner';
 import { formatGreeting } from './greeting';
 import { useGetHomeSummaryQuery } from './home.endpoints';
 import { HomeSections } from './HomeSections';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactNode {
       <RejectedChangesBanner />
       <CalendarChangesBanner />
       <TimeZoneBanner />
+      <TermEndedBanner />
       <RemindersOffBanner />
       <HomeContent />
     </ScrollScreen>
