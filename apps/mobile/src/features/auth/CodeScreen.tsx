@@ -12,6 +12,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
 import { useShowToast } from '../../components/ToastProvider';
+import { useAsyncAction } from '../../lib/useAsyncAction';
 import { TEXT_STYLES } from '../../theme/tokens';
 import { useSessionManager } from './SessionManagerContext';
 
@@ -24,7 +25,7 @@ function extractCode(text: string): string {
 
 function CodeForm({ email, initialCode }: { email: string; initialCode: string }): ReactNode {
   const { t } = useTranslation();
-  const { signIn } = useSessionManager();
+  const sessionStart = useAsyncAction(useSessionManager().signIn);
   const showToast = useShowToast();
   const [verifyCode, verification] = useVerifyCodeMutation();
   const [requestCode, codeRequest] = useRequestCodeMutation();
@@ -33,7 +34,7 @@ function CodeForm({ email, initialCode }: { email: string; initialCode: string }
 
   async function submitCode(completeCode: string): Promise<void> {
     const { data } = await verifyCode({ body: { email, code: completeCode } });
-    if (data) await signIn(data);
+    if (data) await sessionStart.runAction(data);
   }
 
   function changeCode(text: string): void {
@@ -58,7 +59,7 @@ function CodeForm({ email, initialCode }: { email: string; initialCode: string }
         <Button
           label={t('auth.signIn')}
           isDisabled={code.length < CODE_LENGTH}
-          isLoading={verification.isLoading || verification.isSuccess}
+          isLoading={verification.isLoading || sessionStart.isRunning}
           onPress={() => submitCode(code)}
         />
       }
@@ -84,6 +85,10 @@ function CodeForm({ email, initialCode }: { email: string; initialCode: string }
       {!isCodeRejected && (
         <ErrorBanner error={verification.error} onRetry={() => submitCode(code)} />
       )}
+      <ErrorBanner
+        error={sessionStart.error}
+        onRetry={() => verification.data && sessionStart.runAction(verification.data)}
+      />
       <ErrorBanner error={codeRequest.error} onRetry={resendCode} />
       <TextButton
         label={t('auth.code.resend')}

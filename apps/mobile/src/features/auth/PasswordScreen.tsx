@@ -14,6 +14,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
 import { i18n } from '../../i18n/i18n';
+import { useAsyncAction } from '../../lib/useAsyncAction';
 import { EmailField } from './EmailField';
 import { emailSchema } from './emailSchema';
 import { PasswordField } from './PasswordField';
@@ -27,7 +28,7 @@ const formSchema = z.object({
 
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const { signIn } = useSessionManager();
+  const sessionStart = useAsyncAction(useSessionManager().signIn);
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const [logIn, { error }] = useLogInMutation();
   const codeRequest = useCodeRequest();
@@ -38,7 +39,7 @@ export function PasswordScreen(): ReactNode {
 
   const submitForm = form.handleSubmit(async (body) => {
     const { data } = await logIn({ body });
-    if (data) await signIn(data);
+    if (data) await sessionStart.runAction(data);
   });
 
   async function sendCode(): Promise<void> {
@@ -48,7 +49,7 @@ export function PasswordScreen(): ReactNode {
   const footer = (
     <>
       <ErrorBanner
-        error={error}
+        error={error ?? sessionStart.error}
         onRetry={getErrorCode(error) === 'invalid_credentials' ? undefined : submitForm}
       />
       <Button
