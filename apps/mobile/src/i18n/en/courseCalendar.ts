@@ -48,7 +48,7 @@ export const courseCalendar = {
     dead_link: 'That link doesn’t work anymore. Copy a fresh one from your course site.',
     login_required: 'That link opens a sign-in or web page. Copy the calendar feed link instead.',
     too_large: 'That calendar is over 5 MB. Export a shorter date range.',
-    not_a_calendar: 'That isn’t a complete calendar file. It should end in .ics.',
+    not_a_calendar: 'That isn’t a complete calendar file. Export the .ics again.',
     unknown_time_zone:
       'That calendar uses a time zone that it doesn’t define, so its times could be wrong.',
     no_events: 'That calendar has no due dates in it yet.',
