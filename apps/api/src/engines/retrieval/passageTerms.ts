@@ -28,6 +28,12 @@ export function getSearchableText({ heading, text }: PassageContent): string {
   return heading === null ? text : `${heading}\n${text}`;
 }
 
+/** A fact in a heading, such as the meeting time, belongs only to the passage that starts with it. */
+export function extractPassageTerms(passage: PassageContent): string[] {
+  if (passage.blocks[0]?.type === 'heading') return extractSearchTerms(getSearchableText(passage));
+  return [...extractTerms(passage.heading ?? ''), ...extractSearchTerms(passage.text)];
+}
+
 export function listBoldTerms(block: Block): string[] {
   return 'boldTerms' in block ? block.boldTerms : [];
 }
@@ -46,7 +52,7 @@ export function markAsEmphasized(term: string): string {
 export function listPassageTerms(passage: PassageContent): string[] {
   const names = listEmphasizedNames(passage);
   const terms = new Set([
-    ...extractSearchTerms(getSearchableText(passage)),
+    ...extractPassageTerms(passage),
     ...names.flatMap(extractTerms).map(markAsEmphasized),
     ...names.flatMap((name) => createAcronymTerm(name) ?? []),
   ]);

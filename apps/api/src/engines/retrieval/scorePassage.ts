@@ -1,6 +1,6 @@
 import type { Keyword, Passage } from '../studyEngine';
 import { getMatchStrength, getPhraseShare, getWeightedMean, sumBy } from './matching';
-import { extractSearchTerms, getSearchableText, listEmphasizedNames } from './passageTerms';
+import { extractPassageTerms, extractSearchTerms, listEmphasizedNames } from './passageTerms';
 
 /** BM25's k1 and b. */
 const FREQUENCY_SATURATION = 0.8;
@@ -11,7 +11,7 @@ const EMPHASIS_WEIGHT = 0.1;
 
 /** BM25 on a scale of 0 to 1, plus bonuses for the question's phrases and for emphasized keywords. */
 export function scorePassage(passage: Passage, keywords: Keyword[]): number {
-  const terms = extractSearchTerms(getSearchableText(passage));
+  const terms = extractPassageTerms(passage);
   const emphasizedTerms = listEmphasizedNames(passage).flatMap(extractSearchTerms);
   const lengthFactor = 1 + LENGTH_NORMALIZATION * (terms.length / TYPICAL_TERM_COUNT - 1);
   const keywordScore = getWeightedMean(keywords, (keyword) => {

@@ -67,6 +67,19 @@ describe('staff and meetings', () => {
     expect(await getAnswerText(question)).toBe(expected);
   });
 
+  test('finds a fact in the only heading of a long syllabus', async () => {
+    const rule = buildParagraph('Give the instructor time to reply. '.repeat(25));
+    const blocks = [
+      buildHeading('Instructor: Ada Okafor'),
+      buildParagraph('Welcome. '.repeat(100)),
+      ...Array.from({ length: 10 }, () => rule),
+    ];
+
+    expect((await askQuestions(blocks, 'who is the professor')).text).toBe(
+      'Instructor: Ada Okafor',
+    );
+  });
+
   test('declines to name a TA who is only mentioned', async () => {
     const blocks = [buildParagraph('Ask your TA before you use Google Earth.')];
 

@@ -2,7 +2,7 @@ import { createCitation } from '../../citations';
 import type { QueryWord } from '../../retrieval/expansions';
 import { getMatchStrength, getWeightedMean } from '../../retrieval/matching';
 import type { PassageIndex } from '../../retrieval/passageIndex';
-import { extractSearchTerms, getSearchableText } from '../../retrieval/passageTerms';
+import { extractPassageTerms, getSearchableText } from '../../retrieval/passageTerms';
 import { listSubjectWords } from '../../retrieval/questionWords';
 import { findMatches } from '../../retrieval/retrievePassages';
 import { splitWords } from '../../retrieval/terms';
@@ -30,7 +30,7 @@ function listSearchWords(text: string): QueryWord[] {
 }
 
 function isRelevant(passage: Passage, keywords: Keyword[]): boolean {
-  const terms = extractSearchTerms(getSearchableText(passage));
+  const terms = extractPassageTerms(passage);
   return (
     getWeightedMean(keywords, (keyword) => getMatchStrength(keyword, terms)) >= MIN_MATCHED_SHARE
   );

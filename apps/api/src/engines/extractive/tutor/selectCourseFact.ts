@@ -26,19 +26,18 @@ export interface CourseFact {
   isMention?: LinePredicate;
 }
 
-function needsLabel(sentence: Sentence): boolean {
-  return !isProse(sentence) && !OWN_LABEL.test(sentence.text);
-}
-
 /** Returns the line that says what an unlabelled line is, such as "Office hours:" above "Mon 2-3". */
-function findLabelLine({ siblings, index }: Sentence): Sentence | undefined {
+function findLabelLine(sentence: Sentence): Sentence | undefined {
+  const { siblings, index } = sentence;
+  if (OWN_LABEL.test(sentence.text)) return undefined;
   return siblings
     .slice(Math.max(0, index - MAX_LABEL_DISTANCE), index)
     .findLast(({ text, cells }) => BARE_LABEL.test(text) || (OWN_LABEL.test(text) && !cells));
 }
 
 function getLabelText(sentence: Sentence): string {
-  if (!needsLabel(sentence)) return '';
+  const isSelfContained = OWN_LABEL.test(sentence.text) && sentence.block.type !== 'listItem';
+  if (isProse(sentence) || isSelfContained) return '';
   const heading = sentence.index < MAX_LABEL_DISTANCE ? sentence.passage.heading : null;
   return [heading, findLabelLine(sentence)?.text]
     .map((label) => (label ? `${label}\n` : ''))
