@@ -57,7 +57,11 @@ export class AppDriver {
     await expect(this.getControl('tab', 'Home')).toBeVisible();
   }
 
+  /** Kills the app once the writes that it has started are committed, and starts it again. */
   async restart() {
+    await this.page.evaluate(() =>
+      globalThis.testControls.sessionManager.state.get().session?.database.read(async () => null),
+    );
     await this.page.goto('/');
     await this.page.waitForFunction(() => globalThis.testControls);
   }

@@ -7,6 +7,8 @@ import type { Sqlite, SqliteValue } from '../services/services';
 import migrations from './migrations/migrations';
 
 const WRITTEN_TABLE = /^(?:insert into|replace into|update|delete from) "(\w+)"/;
+/** A write goes ahead of waiting reads, so that an edit is saved before screens refresh. */
+const WRITE_PRIORITY = 1;
 
 export type QueryExecutor = Omit<SqliteRemoteDatabase, 'batch' | 'transaction'>;
 
@@ -43,7 +45,7 @@ export async function openLocalDatabase(sqlite: Sqlite, name: string): Promise<L
         const result = await database.transaction(async (transaction) => mutate(transaction));
         if (writtenTableNames.size > 0) commits.emit([...writtenTableNames]);
         return result;
-      }),
+      }, WRITE_PRIORITY),
     subscribe: commits.subscribe,
     close: () => mutex.runExclusive(connection.close),
   };
