@@ -128,6 +128,10 @@ test('reader', async ({ app, account }) => {
   await app.setOnline(true);
   await expect(app.getText('Passive transport')).toBeVisible();
   await app.checkScreen('reader');
+  await app.getText('Pumps and channels').scrollIntoViewIfNeeded();
+  // A stacked table repeats its header's label in each of the two lines.
+  await expect(app.page.getByText('Reading', { exact: true })).toHaveCount(3);
+  await app.checkScreen('reader-stacked-table');
   await app.pressButton('Back');
 
   await app.navigateTo(citationPath);
@@ -147,6 +151,25 @@ test('reader', async ({ app, account }) => {
   await app.navigateTo(citationPath);
   await expect(app.getText('This material was deleted')).toBeVisible();
   await app.checkScreen('reader-deleted');
+});
+
+test('reader at a late passage', async ({ app, account }) => {
+  await account.create();
+  const sections = Array.from(
+    { length: 40 },
+    (_, index) => `# Lab ${index + 1}\n\nSample ${index + 1} swells in water.`,
+  );
+  const id = await account.uploadMaterial('notes', 'Lab notes.txt', sections.join('\n\n'));
+  await app.signIn(account);
+  await app.navigateTo(`/material/${id}`);
+  await app.pressButton('Search this material');
+  await app.fillField('Search this material', 'sample 33');
+  await expect(app.getText('Sample 33')).toBeInViewport();
+  await app.getControl('button', 'Show earlier text').scrollIntoViewIfNeeded();
+  await app.checkScreen('reader-earlier-text');
+
+  await app.pressButton('Show earlier text');
+  await expect(app.getText('Sample 30 swells')).toBeInViewport();
 });
 
 test('recorder', async ({ app, account }) => {

@@ -131,6 +131,17 @@ test('a practice exam keeps its answers and its timer across a restart', async (
   await expect.poll(() => account.listRecords('attempts')).toHaveLength(2);
 });
 
+test('makes flashcards from the material that is open', async ({ app, account }) => {
+  await account.create();
+  const materialId = await uploadNotes(account);
+  await app.signIn(account);
+  await app.navigateTo(`/material/${materialId}`);
+
+  await app.pressButton('Make flashcards');
+
+  await expect(app.getText(/^\d+ cards · \d+ new$/)).toBeVisible();
+});
+
 test('writes cards into a blank set', async ({ app, account }) => {
   await account.create();
   await app.signIn(account);

@@ -27,21 +27,24 @@ test('conversation states', async ({ app, account }) => {
 });
 
 test('states without material', async ({ app, account }) => {
-  await account.create();
-  await app.signIn(account);
+  await account.create({ classCount: 2 });
+  await app.signIn(account, { files: { stalledProgress: 0.5 } });
   await app.selectTab('Ask The Cat');
   await expect(app.getText('Give me something to read')).toBeVisible();
   await app.checkScreen('tutor-no-material');
 
-  await account.sendRequest('POST', '/materials', {
-    id: crypto.randomUUID(),
-    classId: account.classId,
-    kind: 'notes',
-    fileName: 'Notes.txt',
-    mimeType: 'text/plain',
-    sizeBytes: 10,
-  });
-  await app.syncNow();
+  await app.pressButton('Add material');
+  await expect(app.getText('Add material to')).toBeVisible();
+  await app.checkScreen('tutor-upload-class');
+  await app.pressButton(/^Cell Biology/);
+  await app.pressButton('Paste text');
+  await app.fillField('Text', 'Osmosis moves water.');
+  await app.pressButton('Upload');
+  await app.selectTab('Study');
+  await expect(app.getText('Still reading your material')).toBeVisible();
+  await app.checkScreen('study-hub-processing');
+
+  await app.pressButton('Back');
   await expect(app.getText('Still reading')).toBeVisible();
   await app.checkScreen('tutor-material-processing');
 

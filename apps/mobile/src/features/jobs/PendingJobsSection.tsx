@@ -10,6 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useColors } from '../../theme/theme';
+import { getClassLabel } from '../classes/classes.rules';
 import { MaterialRow } from '../materials/MaterialRow';
 import { useListPendingMaterialEntriesQuery } from '../materials/materials.endpoints';
 import { useListUnfinishedStudySetsQuery, type UnfinishedStudySet } from './jobs.endpoints';
@@ -21,7 +22,7 @@ function StudySetJobRow({ id, title, status, classRecord }: UnfinishedStudySet):
   const colors = useColors();
   const isFailed = status === 'failed';
   const subtitle = joinDetails(
-    classRecord.code ?? classRecord.name,
+    getClassLabel(classRecord),
     t(isFailed ? 'materials.jobs.generationFailed' : 'materials.jobs.generating'),
   );
   return (

@@ -1,10 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { layout } from '../../components/layout';
@@ -15,6 +12,7 @@ import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import { SPACING } from '../../theme/tokens';
 import type { ClassTabProps } from '../classes/classTab';
 import { RecordingBanner } from '../recording/RecordingBanner';
+import { AddMaterialButton } from '../uploads/AddMaterialButton';
 import { MaterialRow } from './MaterialRow';
 import { useListMaterialEntriesQuery } from './materials.endpoints';
 
@@ -59,13 +57,7 @@ export function ClassMaterialsTab({ classRecord, listHeader }: ClassTabProps): R
         contentContainerStyle={layout.listContent}
       />
       <ScreenFooter>
-        {classRecord.isActive && (
-          <Button
-            icon={Plus}
-            label={t('materials.add')}
-            onPress={() => router.navigate(`/class/${classRecord.id}/upload`)}
-          />
-        )}
+        {classRecord.isActive && <AddMaterialButton classId={classRecord.id} />}
       </ScreenFooter>
     </>
   );

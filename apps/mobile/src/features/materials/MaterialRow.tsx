@@ -16,6 +16,7 @@ import { getLocalDate } from '../../lib/time';
 import { useClock } from '../../store/ClockContext';
 import { useColors } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { getClassLabel } from '../classes/classes.rules';
 import { getMaterialIcon } from './materialIcons';
 import type { MaterialEntry } from './materials.endpoints';
 import { describeStage, needsReview } from './materialStatus.rules';
@@ -86,10 +87,7 @@ export const MaterialRow = memo(function MaterialRow({
     return <ActivityIndicator aria-hidden color={colors.primaryText} />;
   }
 
-  const subtitle = joinDetails(
-    showsClass && (classRecord.code ?? classRecord.name),
-    describeStatus(),
-  );
+  const subtitle = joinDetails(showsClass && getClassLabel(classRecord), describeStatus());
   return (
     <ListRow
       title={entry.fileName}

@@ -1,5 +1,6 @@
 import type { MaterialStage } from '../../api/generatedApi';
 import { materials } from '../../i18n/en/materials';
+import { formatPercentage } from '../../i18n/formatPercentage';
 import { i18n } from '../../i18n/i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { MaterialEntry } from './materials.endpoints';
@@ -59,8 +60,7 @@ export function getMaterialStatus(
 export function describeStage({ stage, progress }: PendingStatus): string {
   return joinDetails(
     i18n.t(`materials.status.${stage}`),
-    progress !== null &&
-      i18n.t('materials.status.percentage', { percentage: Math.round(progress * 100) }),
+    progress !== null && formatPercentage(progress),
   );
 }
 

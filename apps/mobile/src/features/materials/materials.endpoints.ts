@@ -11,10 +11,10 @@ export type MaterialEntry = { classRecord: ClassRecord } & (
   (Upload & { source: 'upload' }) | (Material & { source: 'server' })
 );
 
-const ENTRY_TABLES = [materials, uploads, classes];
+export const ENTRY_TABLES = [materials, uploads, classes];
 
 /** Returns the newest entry first. */
-async function listEntries(
+export async function listEntries(
   executor: QueryExecutor,
   uploadCondition: SQL,
   materialCondition: SQL | undefined = uploadCondition,

@@ -19,7 +19,7 @@ export function Explanation({
 }: ExplanationProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={layout.tightStack}>
       <Typography>{explanation}</Typography>
       <View style={layout.rowBetween}>
         {citation && <CitationChip citation={citation} tone="neutral" />}

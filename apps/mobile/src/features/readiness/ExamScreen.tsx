@@ -2,11 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ColorCard } from '../../components/ColorCard';
 import { IconButton } from '../../components/IconButton';
@@ -26,33 +24,15 @@ import { useClock } from '../../store/ClockContext';
 import { useIsOnline } from '../../store/SessionContext';
 import { getClassLabel } from '../classes/classes.rules';
 import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
-import { openFlashcards } from '../flashcards/flashcardRoutes';
-import { useCountCardsQuery, type CardScope } from '../flashcards/flashcards.endpoints';
 import { calculateMeanMastery } from '../mastery/mastery.rules';
 import { TopicMasteryRow } from '../mastery/TopicMasteryRow';
 import { useStudyTopics } from '../studySets/useStudyTopics';
+import { AddMaterialButton } from '../uploads/AddMaterialButton';
 import { describeCoverage } from './describeCoverage';
-import { ExamMaterialsSection } from './ExamMaterialsSection';
+import { ExamMaterialsSheet } from './ExamMaterialsSheet';
 import { useGetExamReadinessQuery, type ExamReadiness } from './readiness.endpoints';
 import { findWeakestTopic, formatCountdown, isInPracticeWindow } from './readiness.rules';
-
-function PracticeBanner({ scope }: { scope: CardScope }): ReactNode {
-  const { t } = useTranslation();
-  const { data: cardCount = 0 } = useCountCardsQuery(scope);
-  if (cardCount === 0) return null;
-  return (
-    <Banner
-      tone="primary"
-      icon={Layers}
-      title={t('readiness.practice.title', { count: cardCount })}
-      message={t('readiness.practice.message')}
-      action={{
-        label: t('readiness.practice.action'),
-        onPress: () => openFlashcards({ ...scope, isPractice: true }),
-      }}
-    />
-  );
-}
+import { PracticeBanner, UncitedMaterialsBanner } from './ReadinessBanners';
 
 function StudyButton({
   readiness: {
@@ -71,20 +51,12 @@ function StudyButton({
     return (
       <Button
         icon={Play}
-        label={t('readiness.actions.study', { topicName: weakestTopic.name })}
+        label={t('readiness.actions.study')}
         onPress={() => openTopics({ classId, topicIds: [weakestTopic.id] })}
       />
     );
   }
-  if (materialIds.length === 0) {
-    return (
-      <Button
-        icon={Plus}
-        label={t('readiness.actions.addMaterial')}
-        onPress={() => router.navigate(`/class/${classId}/upload`)}
-      />
-    );
-  }
+  if (materialIds.length === 0) return <AddMaterialButton classId={classId} />;
   return (
     <Button
       icon={Layers}
@@ -101,13 +73,24 @@ export function ExamScreen(): ReactNode {
   const clock = useClock();
   const refreshControl = useSyncRefreshControl();
   const { openTopics } = useStudyTopics();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const query = useGetExamReadinessQuery(useLocalSearchParams<{ itemId: string }>().itemId);
   const readiness = query.data;
   if (!readiness) return <QueryFallbackScreen query={query} />;
 
-  const { exam, classRecord, materialIds, topics } = readiness;
+  const { exam, classRecord, classMaterials, materialIds, topics } = readiness;
   const { classId, dueAt } = exam;
   const { color, isActive } = classRecord;
+  const materialCountText = t('readiness.materials.count', { count: materialIds.length });
+  const openSheet = (): void => setIsSheetVisible(true);
+  const canChooseMaterials = isActive && classMaterials.length > 0;
+  const needsChoice =
+    materialIds.length === 0 && classMaterials.some(({ kind }) => kind !== 'syllabus');
+  const footer = needsChoice ? (
+    <Button label={t('readiness.actions.chooseMaterials')} onPress={openSheet} />
+  ) : (
+    <StudyButton readiness={readiness} />
+  );
   const header = (
     <ScreenHeader title={t('readiness.title')}>
       {isActive && (
@@ -120,11 +103,7 @@ export function ExamScreen(): ReactNode {
     </ScreenHeader>
   );
   return (
-    <ScrollScreen
-      header={header}
-      footer={isActive && <StudyButton readiness={readiness} />}
-      refreshControl={refreshControl}
-    >
+    <ScrollScreen header={header} footer={isActive && footer} refreshControl={refreshControl}>
       <ColorCard color={color} style={layout.tightStack}>
         <Typography variant="bodyStrong" color="onPrimary">
           {exam.title}
@@ -151,7 +130,15 @@ export function ExamScreen(): ReactNode {
             />
           }
         />
+        <ListRow
+          title={t('readiness.materials.title')}
+          label={joinDetails(t('readiness.materials.title'), materialCountText)}
+          trailing={<Typography color="textSecondary">{materialCountText}</Typography>}
+          hasChevron={canChooseMaterials}
+          onPress={canChooseMaterials ? openSheet : undefined}
+        />
       </ListGroup>
+      {isActive && topics.length > 0 && <UncitedMaterialsBanner readiness={readiness} />}
       {isActive && dueAt !== null && isInPracticeWindow(dueAt, clock) && (
         <PracticeBanner scope={{ classId, materialIds, dueAfter: dueAt }} />
       )}
@@ -169,7 +156,11 @@ export function ExamScreen(): ReactNode {
           </ListGroup>
         </View>
       )}
-      <ExamMaterialsSection readiness={readiness} />
+      <ExamMaterialsSheet
+        isVisible={isSheetVisible}
+        readiness={readiness}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </ScrollScreen>
   );
 }

@@ -8,7 +8,8 @@ import { attempts, cards, questions, topics } from '../../db/schema/study';
 import { findClass } from '../classes/classes.endpoints';
 import { listTopicMastery } from '../mastery/mastery.endpoints';
 import { sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
-import { isInScope } from '../studySets/studyScope';
+import { listReadyMaterials } from '../studySets/sources.endpoints';
+import { getCitedMaterialId, isInScope } from '../studySets/studyScope';
 import { selectExamMaterials } from './readiness.rules';
 
 export interface ExamReadiness {
@@ -18,8 +19,15 @@ export interface ExamReadiness {
   classMaterials: Material[];
   /** The ids of the materials that the exam covers. */
   materialIds: string[];
+  /** Those of `materialIds` that no card or question cites, so their topics are unknown. */
+  uncitedMaterialIds: string[];
   /** The topics of the cards and questions that cite those materials. */
   topics: TopicMastery[];
+}
+
+interface CitedTopic {
+  materialId: string | null;
+  topicId: string | null;
 }
 
 const SOURCE_TABLES = [items, classes, materials, topics, cards, questions, attempts];
@@ -27,6 +35,7 @@ const SOURCE_TABLES = [items, classes, materials, topics, cards, questions, atte
 async function loadReadiness(
   executor: QueryExecutor,
   exam: Item | undefined,
+  allTopics: TopicMastery[],
 ): Promise<ExamReadiness | null> {
   const classRecord = exam && (await findClass(executor, exam.classId));
   if (!exam || !classRecord) return null;
@@ -36,32 +45,33 @@ async function loadReadiness(
     .select()
     .from(items)
     .where(and(eq(items.classId, classId), eq(items.type, 'exam')));
-  const classMaterials = await executor
-    .select()
-    .from(materials)
-    .where(and(eq(materials.classId, classId), eq(materials.status, 'ready')))
-    .orderBy(materials.createdAt);
+  const classMaterials = await listReadyMaterials(executor, classId);
   const materialIds = selectExamMaterials(exam, classExams, classMaterials).map(({ id }) => id);
 
-  const scope = { classId, materialIds };
-  const topicRows = await executor
-    .select({ id: cards.topicId })
-    .from(cards)
-    .where(isInScope(cards, scope))
-    .union(
-      executor.select({ id: questions.topicId }).from(questions).where(isInScope(questions, scope)),
-    );
-  const topicIds = new Set(topicRows.map(({ id }) => id));
-  const scopeTopics = (await listTopicMastery(executor)).filter(({ id }) => topicIds.has(id));
-  return { exam, classRecord, classMaterials, materialIds, topics: sortByMastery(scopeTopics) };
+  const selectCitations = (table: typeof cards | typeof questions): Promise<CitedTopic[]> =>
+    executor
+      .selectDistinct({ materialId: getCitedMaterialId(table), topicId: table.topicId })
+      .from(table)
+      .where(isInScope(table, { classId, materialIds }));
+  const citations = [...(await selectCitations(cards)), ...(await selectCitations(questions))];
+  const topicIds = new Set(citations.map(({ topicId }) => topicId));
+  const citedIds = new Set(citations.map(({ materialId }) => materialId));
+  return {
+    exam,
+    classRecord,
+    classMaterials,
+    materialIds,
+    uncitedMaterialIds: materialIds.filter((id) => !citedIds.has(id)),
+    topics: sortByMastery(allTopics.filter(({ id }) => topicIds.has(id))),
+  };
 }
 
-async function getExamReadiness(
+export async function getExamReadiness(
   executor: QueryExecutor,
   itemId: string,
 ): Promise<ExamReadiness | null> {
   const [exam] = await executor.select().from(items).where(eq(items.id, itemId));
-  return loadReadiness(executor, exam);
+  return loadReadiness(executor, exam, await listTopicMastery(executor));
 }
 
 /** Returns the open exams of active classes, soonest first. */
@@ -83,8 +93,11 @@ async function listUpcomingReadiness(
     )
     .orderBy(items.dueAt)
     .limit(examCount);
+  if (exams.length === 0) return [];
+
+  const allTopics = await listTopicMastery(executor);
   const results = [];
-  for (const exam of exams) results.push(await loadReadiness(executor, exam));
+  for (const exam of exams) results.push(await loadReadiness(executor, exam, allTopics));
   return results.filter((readiness) => readiness !== null);
 }
 

@@ -11,6 +11,7 @@ import { RowList } from '../../components/RowList';
 import { ScreenFooter } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
+import { usePushAfterSheet } from '../../components/usePushAfterSheet';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
@@ -20,13 +21,12 @@ import type { ClassTabProps } from '../classes/classTab';
 import { openFlashcards } from '../flashcards/flashcardRoutes';
 import { useDueCount } from '../flashcards/useDueCount';
 import { useListMaterialEntriesQuery } from '../materials/materials.endpoints';
-import { AddMaterialButton } from './AddMaterialButton';
+import { AddMaterialButton } from '../uploads/AddMaterialButton';
 import { buildBlankSet } from './buildBlankSet';
 import { GenerateSection } from './GenerateSection';
 import { StudySetRow } from './StudySetRow';
 import { useListStudySetSummariesQuery } from './studySets.endpoints';
 import { MAX_TITLE_LENGTH } from './studySets.rules';
-import { useOpenStudySet } from './useOpenStudySet';
 
 export function ClassStudyTab({
   classRecord: { id: classId, isActive },
@@ -37,7 +37,7 @@ export function ClassStudyTab({
   const services = useServices();
   const isOnline = useIsOnline();
   const writeRecords = useWriteRecords();
-  const openStudySet = useOpenStudySet();
+  const pushAfterSheet = usePushAfterSheet();
   const setsQuery = useListStudySetSummariesQuery({ classId, today, timeZone });
   const materialsQuery = useListMaterialEntriesQuery(classId);
   const { cardCount: dueCount } = useDueCount({ classId });
@@ -46,7 +46,7 @@ export function ClassStudyTab({
   async function createBlankSet(title: string): Promise<boolean> {
     const studySet = buildBlankSet(services, classId, title);
     const isSaved = await writeRecords((writer) => writer.saveRecords('studySets', [studySet]));
-    if (isSaved) openStudySet(studySet.id);
+    if (isSaved) pushAfterSheet(`/study-set/${studySet.id}`);
     return isSaved;
   }
 

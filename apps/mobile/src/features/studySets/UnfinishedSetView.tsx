@@ -9,7 +9,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenFooter } from '../../components/Screen';
 import { useIsOnline } from '../../store/SessionContext';
 import { SPACING } from '../../theme/tokens';
-import { AddMaterialButton } from './AddMaterialButton';
+import { AddMaterialButton } from '../uploads/AddMaterialButton';
 import { GeneratingBar } from './GeneratingBar';
 import { StudySetCover, type StudySetViewProps } from './StudySetCover';
 import { useRetryStudySet } from './useRetryStudySet';

@@ -13,7 +13,7 @@ export type GenerationRequest = Omit<NewStudySet, 'id' | 'sourceMaterialIds'> & 
   sourceMaterialIds?: string[];
 };
 
-function listReadyMaterials(executor: QueryExecutor, classId: string): Promise<Material[]> {
+export function listReadyMaterials(executor: QueryExecutor, classId: string): Promise<Material[]> {
   return executor
     .select()
     .from(materials)

@@ -1,8 +1,9 @@
 import type { Citation, ContentSection, StudySetType } from '../../api/generatedApi';
 import type { Material } from '../../db/records';
-import { groupBy, sumBy } from '../../lib/collections';
+import { sumBy } from '../../lib/collections';
 import { normalizeText } from '../../lib/normalizeText';
 import { isWeakTopic, sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
+import { listDistinctCitations } from '../materials/listDistinctCitations';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SOURCE_COUNT = 100;
@@ -48,11 +49,7 @@ export function estimateReadingMinutes(sections: ContentSection[]): number {
 /** Returns the first citation of each page, slide or time that the section draws on. */
 export function listSectionCitations({ points, keyTerms, selfChecks }: ContentSection): Citation[] {
   const citations = [...points, ...keyTerms, ...selfChecks].map(({ citation }) => citation);
-  const groups = groupBy(
-    citations,
-    ({ materialId, location }) => `${materialId}/${location?.value}`,
-  );
-  return [...groups.values()].flatMap((group) => group.slice(0, 1)).slice(0, MAX_SECTION_CITATIONS);
+  return listDistinctCitations(citations).slice(0, MAX_SECTION_CITATIONS);
 }
 
 /** Returns the topic to show before the answer is revealed, or null if its name contains the answer. */

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/apiError';
 import { useCreateStudySetMutation, type NewStudySet } from '../../api/generatedApi';
 import { useShowToast } from '../../components/ToastProvider';
+import { usePushAfterSheet } from '../../components/usePushAfterSheet';
 import { studySets } from '../../db/schema/study';
 import { useAccount } from '../../store/account';
 import { useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
 import { resolveSourceIds, type GenerationRequest } from './sources.endpoints';
-import { useOpenStudySet } from './useOpenStudySet';
 
 interface StudySetGenerator {
   /** Starts generation and opens the new set, or the upgrade sheet for a locked type. Resolves with whether it started. */
@@ -23,7 +23,7 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
   const { limits } = useAccount();
   const showToast = useShowToast();
   const openUpgradeSheet = useOpenUpgradeSheet();
-  const openStudySet = useOpenStudySet();
+  const pushAfterSheet = usePushAfterSheet();
   const [createStudySet] = useCreateStudySetMutation();
   const [isPending, setIsPending] = useState(false);
   // A request keeps its id until it succeeds, so a retry after a lost response creates no second set.
@@ -60,7 +60,8 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
         reportError(t('studySets.sourcesDeleted'));
         return false;
       }
-      openStudySet(await sendRequest({ ...request, sourceMaterialIds }));
+      const studySetId = await sendRequest({ ...request, sourceMaterialIds });
+      pushAfterSheet(`/study-set/${studySetId}`);
       return true;
     } catch (error) {
       reportError(getErrorMessage(error));

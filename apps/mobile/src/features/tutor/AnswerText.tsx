@@ -1,6 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
-import { MarkedLexer, Renderer, useMarkdown, type Token, type Tokens } from 'react-native-marked';
+import { Renderer, useMarkdown } from 'react-native-marked';
 import { Typography } from '../../components/Typography';
 import { createThemedStyles, useAppearance } from '../../theme/theme';
 import { RADIUS, TEXT_STYLES } from '../../theme/tokens';
@@ -18,17 +18,6 @@ class TextOnlyRenderer extends Renderer {
   override linkImage(_href: string, uri: string, alt?: string): ReactNode {
     return this.image(uri, alt);
   }
-}
-
-function getTokenText(token: Token): string {
-  if (token.type === 'list')
-    return `\n${(token as Tokens.List).items.map((item) => `• ${getTokenText(item)}`).join('\n')}`;
-  if ('tokens' in token && token.tokens) return token.tokens.map(getTokenText).join('');
-  return 'text' in token ? String(token.text) : token.raw;
-}
-
-export function convertToPlainText(markdown: string): string {
-  return MarkedLexer(markdown).map(getTokenText).join('\n').replace(/\n+/g, '\n').trim();
 }
 
 export const AnswerText = memo(function AnswerText({ markdown }: { markdown: string }): ReactNode {

@@ -19,7 +19,7 @@ import { useClock } from '../../store/ClockContext';
 import { useListClassesQuery } from '../classes/classes.endpoints';
 import { getClassLabel } from '../classes/classes.rules';
 import { useListThreadsQuery, type ThreadSummary } from './tutor.endpoints';
-import { ALL_CLASSES } from './TutorScreen';
+import { getTutorParams } from './tutorParams';
 
 function ThreadRow({
   thread: { id, classId, title, lastMessageAt },
@@ -61,7 +61,7 @@ function ThreadRow({
       onPress={() =>
         router.dismissTo({
           pathname: '/tutor',
-          params: { threadId: id, classId: classId ?? ALL_CLASSES },
+          params: getTutorParams(id, classId),
         })
       }
     />

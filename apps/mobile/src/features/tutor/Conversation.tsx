@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -21,7 +20,7 @@ import { ExchangeList } from './ExchangeList';
 import type { Exchange } from './exchanges.rules';
 import { QuestionInput } from './QuestionInput';
 import { StarterChips } from './StarterChips';
-import { useGetMaterialAvailabilityQuery } from './tutor.endpoints';
+import { useCountTutorMaterialsQuery, type MaterialCounts } from './tutor.endpoints';
 import { useConversation } from './useConversation';
 import { useThreadDeletion } from './useThreadDeletion';
 
@@ -31,11 +30,20 @@ const POSE_BY_AVAILABILITY = {
   missing: 'sleeping',
 } as const;
 
+function getAvailability({
+  readyCount,
+  pendingCount,
+}: MaterialCounts): keyof typeof POSE_BY_AVAILABILITY {
+  if (readyCount > 0) return 'ready';
+  return pendingCount > 0 ? 'processing' : 'missing';
+}
+
 interface ConversationProps {
   threadId: string;
   /** Undefined for a chat about all classes. */
   classRecord: ClassRecord | undefined;
   classPicker: ReactNode;
+  onAddMaterial: () => void;
   onThreadDeleted: () => void;
 }
 
@@ -43,6 +51,7 @@ export function Conversation({
   threadId,
   classRecord,
   classPicker,
+  onAddMaterial,
   onThreadDeleted,
 }: ConversationProps): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +60,7 @@ export function Conversation({
   const openUpgradeSheet = useOpenUpgradeSheet();
   const limit = useAccount().limits.tutorMessagesPerDay;
   const classId = classRecord?.id ?? null;
-  const { currentData: availability } = useGetMaterialAvailabilityQuery(classId);
+  const { currentData: materialCounts } = useCountTutorMaterialsQuery(classId);
   const { exchanges, remainingCount, askQuestion, retryExchange, removeExchange } = useConversation(
     threadId,
     classId,
@@ -59,12 +68,11 @@ export function Conversation({
   useThreadDeletion(threadId, onThreadDeleted);
   const [draft, setDraft] = useState('');
 
+  const availability = materialCounts && getAvailability(materialCounts);
   const isReadOnly = classRecord?.isActive === false;
   const isAvailable = isOnline && !isReadOnly && availability === 'ready';
   const isAnswering = exchanges.some(({ status }) => status === 'pending');
-  const addMaterial = isReadOnly
-    ? undefined
-    : () => router.navigate(classId ? `/class/${classId}/upload` : '/classes');
+  const addMaterial = isReadOnly ? undefined : onAddMaterial;
 
   function sendDraft(): void {
     if (askQuestion(draft.trim())) setDraft('');
@@ -83,7 +91,7 @@ export function Conversation({
       message={t(`tutor.empty.${availability}.message`)}
       action={
         availability === 'missing' && addMaterial
-          ? { label: t('tutor.addMaterial'), icon: Plus, onPress: addMaterial }
+          ? { label: t('materials.add'), icon: Plus, onPress: addMaterial }
           : undefined
       }
     />
@@ -128,6 +136,8 @@ export function Conversation({
         )}
         {isAvailable && remainingCount !== 0 && (
           <StarterChips
+            // The tab stays mounted, and new material has new starters.
+            key={materialCounts?.readyCount}
             classId={classId}
             askedQuestions={exchanges.map(({ question }) => question)}
             isDisabled={isAnswering}
@@ -153,7 +163,7 @@ export function Conversation({
 }
 
 const styles = StyleSheet.create({
-  scopeRow: { marginTop: -SPACING.sm, paddingHorizontal: SPACING.screen },
+  scopeRow: { marginTop: -SPACING.sm, marginBottom: SPACING.xs, paddingHorizontal: SPACING.screen },
   counter: { maxWidth: '60%', textAlign: 'right' },
   emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.screen },
   footer: {

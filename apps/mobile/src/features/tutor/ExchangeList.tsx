@@ -6,7 +6,7 @@ import { layout } from '../../components/layout';
 import type { Action } from '../../components/TextButton';
 import { NewCardSheet } from '../flashcards/NewCardSheet';
 import { useGetMaterialEntryQuery } from '../materials/materials.endpoints';
-import { convertToPlainText } from './AnswerText';
+import { convertToPlainText } from './convertToPlainText';
 import type { Exchange } from './exchanges.rules';
 import { ExchangeView } from './ExchangeView';
 
@@ -42,7 +42,7 @@ function ExchangeRow({
     if (citedClass?.isActive)
       return [{ label: t('tutor.makeFlashcard'), onPress: () => setIsCardSheetVisible(true) }];
     return answer.isCovered === false && onAddMaterial
-      ? [{ label: t('tutor.addMaterial'), onPress: onAddMaterial }]
+      ? [{ label: t('materials.add'), onPress: onAddMaterial }]
       : [];
   }
 

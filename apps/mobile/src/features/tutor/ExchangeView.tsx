@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
-import type { Citation } from '../../api/generatedApi';
 import { layout } from '../../components/layout';
 import { MascotBubble } from '../../components/MascotBubble';
 import { TextButton, type Action } from '../../components/TextButton';
@@ -10,6 +9,7 @@ import { Typography } from '../../components/Typography';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { CitationChip } from '../materials/CitationChip';
+import { listDistinctCitations } from '../materials/listDistinctCitations';
 import { AnswerText } from './AnswerText';
 import type { Exchange } from './exchanges.rules';
 
@@ -19,15 +19,6 @@ interface ExchangeViewProps {
   exchange: Exchange;
   /** Shown under the answer, or under the error of a failed exchange. */
   actions: Action[];
-}
-
-/** Citations of one page would have identical chips. */
-function listDistinctCitations(citations: Citation[]): Citation[] {
-  const getKey = ({ materialId, location }: Citation): string => `${materialId} ${location?.value}`;
-  return citations.filter(
-    (citation, index) =>
-      citations.findIndex((other) => getKey(other) === getKey(citation)) === index,
-  );
 }
 
 export function ExchangeView({

@@ -1,27 +1,27 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
+import { OptionSheet } from '../../components/OptionSheet';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { usePushAfterSheet } from '../../components/usePushAfterSheet';
 import { useServices } from '../../services/ServicesContext';
 import { useColors } from '../../theme/theme';
 import { useListClassesQuery } from '../classes/classes.endpoints';
 import { ClassPickerSheet } from '../classes/ClassPickerSheet';
 import { NoClassesState } from '../classes/NoClassesState';
 import { Conversation } from './Conversation';
-
-/** The `classId` parameter of a chat about every active class. */
-export const ALL_CLASSES = 'all';
-
-type TutorParams = { classId?: string; threadId?: string };
+import { getTutorParams, type TutorParams } from './tutorParams';
 
 export function TutorScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,8 @@ export function TutorScreen(): ReactNode {
   const params = useLocalSearchParams<TutorParams>();
   const navigation = useNavigation<{ setParams: (params: TutorParams) => void }>();
   const [initialThreadId] = useState(createId);
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const pushAfterSheet = usePushAfterSheet();
+  const [sheet, setSheet] = useState<'scope' | 'upload' | null>(null);
 
   const plainHeader = <TabHeader title={t('tutor.title')} />;
   if (!query.data)
@@ -49,15 +50,22 @@ export function TutorScreen(): ReactNode {
 
   const classRecord = query.data.find(({ id }) => id === params.classId);
   const classId = classRecord?.id ?? null;
+  const activeClasses = query.data.filter(({ isActive }) => isActive);
+
+  function addMaterial(): void {
+    const [firstClass, secondClass] = classRecord ? [classRecord] : activeClasses;
+    if (secondClass) setSheet('upload');
+    else router.navigate(firstClass ? `/class/${firstClass.id}/upload` : '/classes');
+  }
 
   function startThread(threadClassId: string | null): void {
-    navigation.setParams({ classId: threadClassId ?? ALL_CLASSES, threadId: createId() });
+    navigation.setParams(getTutorParams(createId(), threadClassId));
   }
 
   const header = (
     <TabHeader title={t('tutor.title')}>
       <IconButton
-        icon={MessagesSquare}
+        icon={RotateCcwClock}
         label={t('tutor.history.title')}
         onPress={() => router.navigate('/chats')}
       />
@@ -73,7 +81,7 @@ export function TutorScreen(): ReactNode {
       label={classRecord?.name ?? t('tutor.allClasses')}
       color={classRecord?.color ?? colors.primary}
       trailingIcon={ChevronDown}
-      onPress={() => setIsPickerVisible(true)}
+      onPress={() => setSheet('scope')}
     />
   );
   return (
@@ -83,15 +91,27 @@ export function TutorScreen(): ReactNode {
           threadId={params.threadId ?? initialThreadId}
           classRecord={classRecord}
           classPicker={classPicker}
+          onAddMaterial={addMaterial}
           onThreadDeleted={() => startThread(classId)}
         />
         <ClassPickerSheet
-          isVisible={isPickerVisible}
+          isVisible={sheet === 'scope'}
           title={t('tutor.chooseClass')}
           nullOptionTitle={t('tutor.allClasses')}
           selectedId={classId}
           onSelect={(selectedId) => selectedId !== classId && startThread(selectedId)}
-          onClose={() => setIsPickerVisible(false)}
+          onClose={() => setSheet(null)}
+        />
+        <OptionSheet
+          isVisible={sheet === 'upload'}
+          title={t('tutor.chooseUploadClass')}
+          options={activeClasses.map(({ id, name, code, color }) => ({
+            title: name,
+            subtitle: code,
+            leading: <IconTile icon={LibraryBig} color={color} />,
+            onSelect: () => pushAfterSheet(`/class/${id}/upload`),
+          }))}
+          onClose={() => setSheet(null)}
         />
       </Screen>
     </KeyboardAvoidingView>

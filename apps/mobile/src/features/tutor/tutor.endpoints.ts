@@ -1,12 +1,16 @@
-import { and, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { ChatMessage, ChatThread } from '../../db/records';
 import { chatMessages, chatThreads } from '../../db/schema/chat';
-import { materials } from '../../db/schema/materials';
 import { classes } from '../../db/schema/planner';
+import { ENTRY_TABLES, listEntries } from '../materials/materials.endpoints';
 
-export type MaterialAvailability = 'ready' | 'processing' | 'missing';
+export interface MaterialCounts {
+  readyCount: number;
+  /** Being uploaded or processed. */
+  pendingCount: number;
+}
 
 export interface ThreadSummary extends ChatThread {
   lastMessageAt: string;
@@ -31,31 +35,25 @@ function listThreadMessages(executor: QueryExecutor, threadId: string): Promise<
 }
 
 /** A null `classId` covers every active class. */
-async function getMaterialAvailability(
+async function countMaterials(
   executor: QueryExecutor,
   classId: string | null,
-): Promise<MaterialAvailability> {
-  const rows = await executor
-    .selectDistinct({ status: materials.status })
-    .from(materials)
-    .innerJoin(classes, eq(classes.id, materials.classId))
-    .where(
-      and(
-        classId ? eq(classes.id, classId) : eq(classes.isActive, true),
-        ne(materials.status, 'failed'),
-      ),
-    );
-  if (rows.length === 0) return 'missing';
-  return rows.some(({ status }) => status === 'ready') ? 'ready' : 'processing';
+): Promise<MaterialCounts> {
+  const entries = await listEntries(
+    executor,
+    classId ? eq(classes.id, classId) : eq(classes.isActive, true),
+  );
+  return {
+    readyCount: entries.filter(({ status }) => status === 'ready').length,
+    pendingCount: entries.filter(({ status }) => status !== 'ready' && status !== 'failed').length,
+  };
 }
 
-export const { useListThreadsQuery, useListThreadMessagesQuery, useGetMaterialAvailabilityQuery } =
+export const { useListThreadsQuery, useListThreadMessagesQuery, useCountTutorMaterialsQuery } =
   localApi.injectEndpoints({
     endpoints: (build) => ({
       listThreads: build.query(defineLocalQuery([chatThreads, chatMessages], listThreads)),
       listThreadMessages: build.query(defineLocalQuery([chatMessages], listThreadMessages)),
-      getMaterialAvailability: build.query(
-        defineLocalQuery([materials, classes], getMaterialAvailability),
-      ),
+      countTutorMaterials: build.query(defineLocalQuery(ENTRY_TABLES, countMaterials)),
     }),
   });

@@ -1,8 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/device';
-import { buildRecord, buildSemester, TEST_TIME } from '../../../test/records';
+import { buildMaterial } from '../../../test/materials';
+import { buildSemester } from '../../../test/records';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { AnswerText, convertToPlainText } from './AnswerText';
+import { AnswerText } from './AnswerText';
+import { convertToPlainText } from './convertToPlainText';
 import { streamAnswer } from './streamAnswer';
 
 const DELTA_EVENT = 'event: delta\ndata: {"text":"37 °C"}\n\n';
@@ -25,16 +27,7 @@ function createConnection(text) {
 
 async function sendRefusedQuestion(status, code) {
   const semester = buildSemester();
-  const material = buildRecord({
-    classId: semester.classes[0].id,
-    kind: 'notes',
-    fileName: 'Notes.txt',
-    mimeType: 'text/plain',
-    sizeBytes: 1,
-    partCount: 1,
-    status: 'ready',
-    createdAt: TEST_TIME,
-  });
+  const material = buildMaterial({ classId: semester.classes[0].id });
   const handleMessage = jest.fn(() => createErrorResponse(status, code));
   await renderApp('/tutor', {
     records: { ...semester, materials: [material] },

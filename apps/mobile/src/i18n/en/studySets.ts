@@ -44,7 +44,6 @@ export const studySets = {
   newCount: '{{count}} new',
   bestScore: 'Best {{score}}',
   inProgress: 'In progress',
-  addMaterial: 'Add material',
   noMaterial: {
     title: 'Add something to study',
     message: 'The Cat turns your notes, slides and recordings into cards, quizzes and summaries.',

@@ -12,7 +12,7 @@ export const tutor = {
   thinking: 'Looking through your material…',
   notSent: 'Not answered. {{reason}}',
   makeFlashcard: 'Make a flashcard',
-  addMaterial: 'Add material',
+  chooseUploadClass: 'Add material to',
   offline: 'Your earlier chats are still here.',
   limit: {
     title: 'That’s all for today',

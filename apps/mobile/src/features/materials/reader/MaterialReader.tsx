@@ -13,9 +13,10 @@ import { useIsOnline } from '../../../store/SessionContext';
 import { MaterialHeader } from '../MaterialHeader';
 import type { MaterialEntry } from '../materials.endpoints';
 import { needsReview } from '../materialStatus.rules';
+import { FlashcardsButton } from './FlashcardsButton';
 import { PlayerBar } from './PlayerBar';
+import { ReaderList } from './ReaderList';
 import { buildReaderDocument } from './readerRows.rules';
-import { RowList } from './RowList';
 import { MatchNavigator, SearchHeader } from './SearchHeader';
 import { findCitedRange, type TextMark } from './textMarks.rules';
 import { useMaterialContent } from './useMaterialContent';
@@ -57,7 +58,7 @@ export function MaterialReader({ entry, passageId, snippet }: MaterialReaderProp
   function renderBody(): ReactNode {
     if (content) {
       const target = hasSearched ? currentMatch : citedRange;
-      return <RowList rows={document.rows} marks={marks} target={target} playback={playback} />;
+      return <ReaderList rows={document.rows} marks={marks} target={target} playback={playback} />;
     }
     if (isOnline || !query.error) return <QueryFallback query={query} />;
     return (
@@ -73,7 +74,9 @@ export function MaterialReader({ entry, passageId, snippet }: MaterialReaderProp
   function renderFooter(): ReactNode {
     if (search.query !== null) return search.query !== '' && <MatchNavigator search={search} />;
     if (playback) return <PlayerBar playback={playback} />;
-    if (passageId || !needsReview(entry)) return null;
+    if (passageId || !entry.classRecord.isActive) return null;
+    if (entry.kind !== 'syllabus') return content && <FlashcardsButton entry={entry} />;
+    if (!needsReview(entry)) return null;
     return (
       <Button
         label={t('materials.menu.review')}

@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { marginTop: SPACING.md },
   point: { flexDirection: 'row', gap: SPACING.sm },
   subsection: {
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -23,7 +23,7 @@ const TARGET_TOP_MARGIN = 90;
 const CONTEXT_ROW_COUNT = 3;
 const SECTION_ROW_COUNT = 20;
 
-interface RowListProps {
+interface ReaderListProps {
   rows: ReaderRow[];
   marks: TextMark[];
   /** The range to scroll to. */
@@ -52,7 +52,7 @@ function ScrollingRows({
   target,
   playback,
   children,
-}: PropsWithChildren<RowListProps>): ReactNode {
+}: PropsWithChildren<ReaderListProps>): ReactNode {
   const listRef = useRef<FlashListRef<ReaderRow>>(null);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const [isListLoaded, setIsListLoaded] = useState(false);
@@ -100,7 +100,7 @@ function ScrollingRows({
  * FlashList estimates the heights of the rows that it skips, so a long jump misses its target. The
  * list therefore restarts a few rows before each target, with buttons that lead to the rows above.
  */
-export function RowList({ rows, target, ...listProps }: RowListProps): ReactNode {
+export function ReaderList({ rows, target, ...listProps }: ReaderListProps): ReactNode {
   const { t } = useTranslation();
   const [position, setPosition] = useState({ target, anchor: target });
   if (target !== position.target) setPosition({ target, anchor: target ?? position.anchor });

@@ -8,9 +8,9 @@ export function AddMaterialButton({ classId }: { classId: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Button
-      label={t('studySets.addMaterial')}
+      label={t('materials.add')}
       icon={Plus}
-      onPress={() => router.navigate(`/class/${classId}/upload?kind=notes`)}
+      onPress={() => router.navigate(`/class/${classId}/upload`)}
     />
   );
 }
