@@ -46,6 +46,7 @@ export function createFakeFiles(
     readBytes,
     writeBytes,
     readText: async (uri) => new TextDecoder().decode(await readBytes(uri)),
+    readStoredText: async (path) => new TextDecoder().decode(await readBytes(path)),
     writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
     copyPickedFile: async (uri, path) => writeBytes(path, await readBytes(uri)),
     async moveFile(sourcePath, destinationPath) {

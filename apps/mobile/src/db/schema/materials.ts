@@ -1,11 +1,5 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type {
-  MaterialError,
-  MaterialKind,
-  MaterialPart,
-  MaterialStage,
-  Passage,
-} from '../../api/generatedApi';
+import type { MaterialError, MaterialKind, MaterialStage } from '../../api/generatedApi';
 import { classChildColumns } from '../columns';
 import type { Material } from '../records';
 
@@ -24,15 +18,4 @@ export const materials = sqliteTable('materials', {
   deadlineCount: integer(),
   reviewedAt: text(),
   createdAt: text().notNull(),
-});
-
-export interface CachedContent {
-  passages: Pick<Passage, 'id' | 'blocks'>[];
-  parts: MaterialPart[];
-}
-
-/** Device-only: the text of each ready material that has been opened, for reading offline. */
-export const materialContents = sqliteTable('materialContents', {
-  materialId: text().primaryKey(),
-  content: text({ mode: 'json' }).$type<CachedContent>().notNull(),
 });

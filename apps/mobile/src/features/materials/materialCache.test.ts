@@ -42,6 +42,14 @@ test('drops the text and the original of a deleted material', async () => {
   expect(await services.files.getSizeBytes(originalPath)).toBe(0);
 });
 
+test('returns the text when the disk is full', async () => {
+  const { routes, material, session, services } = await startDeviceWithMaterial();
+  routes[`GET /materials/${material.id}/passages`] = () => CONTENT;
+  services.files.state.update({ isDiskFull: true });
+
+  expect(await loadMaterialContent(session, material.id)).toEqual(CONTENT);
+});
+
 test.each([
   ['Week 1/2 [final].TXT', 'Week 1_2 _final_.txt'],
   ['细胞 résumé', '细胞 résumé.txt'],

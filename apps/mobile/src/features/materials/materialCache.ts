@@ -1,38 +1,50 @@
-import { eq, notInArray } from 'drizzle-orm';
-import type { MaterialContent, MaterialPart } from '../../api/generatedApi';
+import type { MaterialContent, MaterialPart, Passage } from '../../api/generatedApi';
 import { sendRequest } from '../../api/sendRequest';
 import { isInList } from '../../db/bulk';
 import type { Material } from '../../db/records';
-import { materialContents, materials, type CachedContent } from '../../db/schema/materials';
+import { materials } from '../../db/schema/materials';
+import type { Files } from '../../services/media/files';
 import type { Session } from '../../store/session';
 import { downloadFromApi, getAccountPath } from '../uploads/accountFiles';
 import { getPartUrl } from '../uploads/sendUpload';
 
-const ORIGINALS_DIRECTORY = 'originals';
+/** Holds one directory for each material, with its text and its originals. */
+const CACHE_DIRECTORY = 'materials';
 /** File systems allow 255 bytes, and a character takes up to 4. */
 const MAX_BASE_NAME_LENGTH = 60;
 
-/** A ready material's text never changes, so it is fetched once. */
+export interface CachedContent {
+  passages: Pick<Passage, 'id' | 'blocks'>[];
+  parts: MaterialPart[];
+}
+
+/** A killed app leaves no partial file at `path`. */
+async function writeContent(files: Files, path: string, content: CachedContent): Promise<void> {
+  const partialPath = `${path}.partial`;
+  await files.writeText(partialPath, JSON.stringify(content));
+  await files.moveFile(partialPath, path);
+}
+
+/**
+ * A ready material's text never changes, so it is fetched once. It is cached in a file, because a
+ * row of several megabytes would hold the database lock for seconds.
+ */
 export async function loadMaterialContent(
   session: Session,
   materialId: string,
 ): Promise<CachedContent> {
-  const [row] = await session.database.read((executor) =>
-    executor.select().from(materialContents).where(eq(materialContents.materialId, materialId)),
-  );
-  if (row) return row.content;
+  const { files } = session.services;
+  const path = getAccountPath(session, CACHE_DIRECTORY, materialId, 'content.json');
+  if ((await files.getSizeBytes(path)) > 0)
+    return JSON.parse(await files.readStoredText(path)) as CachedContent;
 
   // The store is bypassed, because it would freeze and retain megabytes of text.
   const response = await sendRequest(session, { url: `/materials/${materialId}/passages` });
   const { passages, parts } = (await response.json()) as MaterialContent;
   // A passage's text repeats its blocks, and would double the stored size.
   const content = { parts, passages: passages.map(({ id, blocks }) => ({ id, blocks })) };
-  await session.database
-    .write((executor) =>
-      executor.insert(materialContents).values({ materialId, content }).onConflictDoNothing(),
-    )
-    // On a full disk the text is still shown, and is fetched again the next time.
-    .catch(() => undefined);
+  // On a full disk the text is still shown, and is fetched again the next time.
+  await writeContent(files, path, content).catch(() => undefined);
   return content;
 }
 
@@ -48,7 +60,7 @@ export async function downloadOriginal(
   const baseName = [...safeName].slice(0, MAX_BASE_NAME_LENGTH).join('');
   const path = getAccountPath(
     session,
-    ORIGINALS_DIRECTORY,
+    CACHE_DIRECTORY,
     id,
     partIndex,
     `${baseName}.${fileExtension}`,
@@ -61,23 +73,11 @@ export async function downloadOriginal(
 /** Removes the cached text and originals of deleted materials. */
 export async function pruneMaterialCache(session: Session): Promise<void> {
   const { database, services } = session;
-  await database.write((executor) =>
-    executor
-      .delete(materialContents)
-      .where(
-        notInArray(
-          materialContents.materialId,
-          executor.select({ id: materials.id }).from(materials),
-        ),
-      ),
-  );
-  const cachedIds = await services.files.listDirectory(
-    getAccountPath(session, ORIGINALS_DIRECTORY),
-  );
+  const cachedIds = await services.files.listDirectory(getAccountPath(session, CACHE_DIRECTORY));
   const rows = await database.read((executor) =>
     executor.select({ id: materials.id }).from(materials).where(isInList(materials.id, cachedIds)),
   );
   for (const id of cachedIds.filter((cachedId) => !rows.some((row) => row.id === cachedId))) {
-    await services.files.deletePath(getAccountPath(session, ORIGINALS_DIRECTORY, id));
+    await services.files.deletePath(getAccountPath(session, CACHE_DIRECTORY, id));
   }
 }

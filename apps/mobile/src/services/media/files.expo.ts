@@ -18,6 +18,7 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
 
 export const expoFiles: Files = {
   readText: (uri) => new File(uri).text(),
+  readStoredText: (path) => getFile(path).text(),
   writeText: (path, text) => runAsPromise(() => prepareFile(path).write(text)),
   copyPickedFile: async (uri, path) => new File(uri).copy(prepareFile(path), { overwrite: true }),
   moveFile: async (sourcePath, destinationPath) =>

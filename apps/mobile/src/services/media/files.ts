@@ -14,6 +14,7 @@ interface UploadOptions {
 export interface Files {
   /** Decodes a picked file as UTF-8. */
   readText: (uri: string) => Promise<string>;
+  readStoredText: (path: string) => Promise<string>;
   writeText: (path: string, text: string) => Promise<void>;
   copyPickedFile: (uri: string, path: string) => Promise<void>;
   moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;

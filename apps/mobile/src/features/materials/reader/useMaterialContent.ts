@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { CachedContent } from '../../../db/schema/materials';
 import { useIsOnline, useSession } from '../../../store/SessionContext';
-import { loadMaterialContent } from '../materialCache';
+import { loadMaterialContent, type CachedContent } from '../materialCache';
 
 interface ContentResult {
   data?: CachedContent;
