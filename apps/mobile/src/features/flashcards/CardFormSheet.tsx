@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useAskConfirmation } from '../../components/ConfirmProvider';
 import { FormInputField } from '../../components/InputField';
 import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
+import { useConfirmDiscard } from '../../components/useConfirmDiscard';
 import { cardFormSchema, type CardFormValues } from './cardForm';
 
 interface CardFormSheetProps {
@@ -31,7 +31,7 @@ export function CardFormSheet({
   onClose,
 }: CardFormSheetProps): ReactNode {
   const { t } = useTranslation();
-  const askConfirmation = useAskConfirmation();
+  const confirmDiscard = useConfirmDiscard();
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit, reset, setError, setFocus, formState } = useForm({
     resolver: zodResolver(cardFormSchema),
@@ -64,14 +64,7 @@ export function CardFormSheet({
   /** The sheet hides while it asks, because only one can be open. The form keeps its values. */
   async function confirmClose(): Promise<void> {
     setIsConfirming(true);
-    const isConfirmed = await askConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
+    if (await confirmDiscard()) onClose();
     setIsConfirming(false);
   }
 

@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { layout } from '../../components/layout';
-import { ListGroupCell } from '../../components/ListGroup';
+import { RowList } from '../../components/RowList';
 import { ScreenFooter } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import { SPACING } from '../../theme/tokens';
 import type { ClassTabProps } from '../classes/classTab';
 import { RecordingBanner } from '../recording/RecordingBanner';
@@ -18,9 +15,7 @@ import { useListMaterialEntriesQuery } from './materials.endpoints';
 
 export function ClassMaterialsTab({ classRecord, listHeader }: ClassTabProps): ReactNode {
   const { t } = useTranslation();
-  const refreshControl = useSyncRefreshControl();
   const query = useListMaterialEntriesQuery(classRecord.id);
-  const entries = query.data ?? [];
 
   function renderEmptyState(): ReactNode {
     if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -36,14 +31,9 @@ export function ClassMaterialsTab({ classRecord, listHeader }: ClassTabProps): R
 
   return (
     <>
-      <FlashList
-        data={entries}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item, index }) => (
-          <ListGroupCell isFirst={index === 0} isLast={index === entries.length - 1}>
-            <MaterialRow entry={item} />
-          </ListGroupCell>
-        )}
+      <RowList
+        rows={query.data ?? []}
+        renderRow={(entry) => <MaterialRow entry={entry} />}
         ListHeaderComponent={
           <>
             {listHeader}
@@ -51,10 +41,6 @@ export function ClassMaterialsTab({ classRecord, listHeader }: ClassTabProps): R
           </>
         }
         ListEmptyComponent={<>{renderEmptyState()}</>}
-        // A new material is inserted at the top, where it must be visible.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentContainerStyle={layout.listContent}
       />
       <ScreenFooter>
         {classRecord.isActive && <AddMaterialButton classId={classRecord.id} />}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { RowList } from '../../components/RowList';
 import { ScreenFooter } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
-import { usePushAfterSheet } from '../../components/usePushAfterSheet';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
@@ -37,7 +37,6 @@ export function ClassStudyTab({
   const services = useServices();
   const isOnline = useIsOnline();
   const writeRecords = useWriteRecords();
-  const pushAfterSheet = usePushAfterSheet();
   const setsQuery = useListStudySetSummariesQuery({ classId, today, timeZone });
   const materialsQuery = useListMaterialEntriesQuery(classId);
   const { cardCount: dueCount } = useDueCount({ classId });
@@ -46,7 +45,7 @@ export function ClassStudyTab({
   async function createBlankSet(title: string): Promise<boolean> {
     const studySet = buildBlankSet(services, classId, title);
     const isSaved = await writeRecords((writer) => writer.saveRecords('studySets', [studySet]));
-    if (isSaved) pushAfterSheet(`/study-set/${studySet.id}`);
+    if (isSaved) router.push(`/study-set/${studySet.id}`);
     return isSaved;
   }
 

@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/apiError';
 import { useCreateStudySetMutation, type NewStudySet } from '../../api/generatedApi';
 import { useShowToast } from '../../components/ToastProvider';
-import { usePushAfterSheet } from '../../components/usePushAfterSheet';
 import { studySets } from '../../db/schema/study';
 import { useAccount } from '../../store/account';
 import { useSession } from '../../store/SessionContext';
@@ -23,7 +23,6 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
   const { limits } = useAccount();
   const showToast = useShowToast();
   const openUpgradeSheet = useOpenUpgradeSheet();
-  const pushAfterSheet = usePushAfterSheet();
   const [createStudySet] = useCreateStudySetMutation();
   const [isPending, setIsPending] = useState(false);
   // A request keeps its id until it succeeds, so a retry after a lost response creates no second set.
@@ -61,7 +60,7 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
         return false;
       }
       const studySetId = await sendRequest({ ...request, sourceMaterialIds });
-      pushAfterSheet(`/study-set/${studySetId}`);
+      router.push(`/study-set/${studySetId}`);
       return true;
     } catch (error) {
       reportError(getErrorMessage(error));

@@ -1,16 +1,16 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { Typography } from '../../components/Typography';
+import { useTextInputColors } from '../../components/useTextInputColors';
 import { useAccount } from '../../store/account';
-import { createThemedStyles, useColors } from '../../theme/theme';
-import { RADIUS, SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/theme';
+import { RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
-const CHARACTERS_PER_LINE = 24;
-const MAX_LINE_COUNT = 4;
+const MAX_FONT_SCALE = 1.6;
 
 interface QuestionInputProps {
   text: string;
@@ -29,7 +29,8 @@ export function QuestionInput({
 }: QuestionInputProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useTextInputColors();
+  const { fontScale } = useWindowDimensions();
   const isTooLong = text.trim().length > useAccount().limits.maxTutorMessageLength;
   const isSendable = canSend && text.trim() !== '' && !isTooLong;
   return (
@@ -45,18 +46,16 @@ export function QuestionInput({
           value={text}
           onChangeText={onChange}
           placeholder={placeholder}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primaryText}
+          {...inputColors}
           multiline
-          numberOfLines={Math.min(
-            MAX_LINE_COUNT,
-            1 + Math.floor(text.length / CHARACTERS_PER_LINE),
-          )}
           returnKeyType="send"
           submitBehavior="submit"
           onSubmitEditing={isSendable ? () => onSend() : undefined}
-          maxFontSizeMultiplier={1.6}
-          style={styles.input}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[
+            styles.input,
+            text === '' && { height: TOUCH_TARGET_SIZE * Math.min(fontScale, MAX_FONT_SCALE) },
+          ]}
         />
         <IconButton
           icon={ArrowUp}
@@ -74,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   input: {
     flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
     maxHeight: 120,
     paddingHorizontal: SPACING.lg,
     paddingTop: 10,

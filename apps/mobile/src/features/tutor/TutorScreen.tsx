@@ -14,7 +14,6 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { usePushAfterSheet } from '../../components/usePushAfterSheet';
 import { useServices } from '../../services/ServicesContext';
 import { useColors } from '../../theme/theme';
 import { useListClassesQuery } from '../classes/classes.endpoints';
@@ -31,7 +30,6 @@ export function TutorScreen(): ReactNode {
   const params = useLocalSearchParams<TutorParams>();
   const navigation = useNavigation<{ setParams: (params: TutorParams) => void }>();
   const [initialThreadId] = useState(createId);
-  const pushAfterSheet = usePushAfterSheet();
   const [sheet, setSheet] = useState<'scope' | 'upload' | null>(null);
 
   const plainHeader = <TabHeader title={t('tutor.title')} />;
@@ -109,7 +107,7 @@ export function TutorScreen(): ReactNode {
             title: name,
             subtitle: code,
             leading: <IconTile icon={LibraryBig} color={color} />,
-            onSelect: () => pushAfterSheet(`/class/${id}/upload`),
+            onSelect: () => router.push(`/class/${id}/upload`),
           }))}
           onClose={() => setSheet(null)}
         />

@@ -10,7 +10,8 @@ import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../components/layout';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Typography } from '../../../components/Typography';
-import { createThemedStyles, useColors } from '../../../theme/theme';
+import { useTextInputColors } from '../../../components/useTextInputColors';
+import { createThemedStyles } from '../../../theme/theme';
 import { RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { MAX_MATCH_COUNT } from './textMarks.rules';
 import type { TextSearch } from './useTextSearch';
@@ -21,7 +22,7 @@ export function SearchHeader({ search }: { search: TextSearch }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
-  const colors = useColors();
+  const inputColors = useTextInputColors();
   const closeSearch = (): void => search.setQuery(null);
   // Android's back button closes the search before the screen.
   usePreventRemove(true, closeSearch);
@@ -30,8 +31,7 @@ export function SearchHeader({ search }: { search: TextSearch }): ReactNode {
     <TextInput
       aria-label={t('materials.reader.search')}
       placeholder={t('materials.reader.search')}
-      placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primaryText}
+      {...inputColors}
       value={search.query ?? ''}
       onChangeText={search.setQuery}
       maxLength={MAX_QUERY_LENGTH}
