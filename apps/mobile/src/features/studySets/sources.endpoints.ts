@@ -53,7 +53,7 @@ export async function resolveSourceIds(
     .reverse();
 }
 
-/** Finds the newest set of `type` that has exactly these sources and has not failed. */
+/** Finds the newest set of `type` that has these sources and has not failed. It may lack the deleted ones. */
 export async function findSetWithSources(
   executor: QueryExecutor,
   { classId, type, sourceMaterialIds }: Pick<StudySet, 'classId' | 'type' | 'sourceMaterialIds'>,
@@ -65,16 +65,20 @@ export async function findSetWithSources(
       and(eq(studySets.classId, classId), eq(studySets.type, type), ne(studySets.status, 'failed')),
     )
     .orderBy(desc(studySets.createdAt));
+  const requiredIds = (await listReadyMaterials(executor, classId))
+    .map(({ id }) => id)
+    .filter((id) => sourceMaterialIds.includes(id));
   const match = candidates.find(
     ({ sourceIds }) =>
-      sourceIds.length === sourceMaterialIds.length &&
-      sourceIds.every((id) => sourceMaterialIds.includes(id)),
+      sourceIds.length > 0 &&
+      sourceIds.every((id) => sourceMaterialIds.includes(id)) &&
+      requiredIds.every((id) => sourceIds.includes(id)),
   );
   return match ?? null;
 }
 
 export const { useFindSetWithSourcesQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
-    findSetWithSources: build.query(defineLocalQuery([studySets], findSetWithSources)),
+    findSetWithSources: build.query(defineLocalQuery([studySets, materials], findSetWithSources)),
   }),
 });
