@@ -18,10 +18,10 @@ The **plasma membrane** is a double layer of lipids that separates a cell from i
 
 ## Lab schedule
 
-| Week | Date | Topic | Reading | Due |
-| --- | --- | --- | --- | --- |
-| 5 | Feb 10 | Membrane structure and fluidity | Chapter 3, sections 1 to 4 | Lab report 1 |
-| 6 | Feb 17 | Pumps and channels | Chapter 4 | Quiz 2 |
+| Week | Date | Topic | Reading | Due | Equipment |
+| --- | --- | --- | --- | --- | --- |
+| 5 | Feb 10 | Membrane structure and fluidity | Chapter 3, sections 1 to 4 | Lab report 1 | Microscope |
+| 6 | Feb 17 | Pumps and channels | Chapter 4 | Quiz 2 | Centrifuge |
 
 ## Active transport
 

@@ -25,7 +25,7 @@ test('readiness follows the study of what an exam covers, and offers later cards
   await app.pressButton(/^Easy/);
   await app.navigateTo(`/exam/${exam.id}`);
 
-  await expect(app.getControl('progressbar', 'Mastery of what it covers')).toHaveText('65%');
+  await expect(app.getControl('progressbar', 'Your mastery')).toHaveText('65%');
   await expect(app.getText('1 card won’t come up before the exam')).toBeVisible();
   await app.checkScreen('readiness');
 });

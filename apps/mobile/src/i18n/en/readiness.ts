@@ -3,7 +3,7 @@ export const readiness = {
   nextExam: 'Next exam',
   edit: 'Edit exam',
   countdown: { undated: 'No date yet', past: 'Finished', days: '{{dayCount}} days left' },
-  mastery: 'Mastery of what it covers',
+  mastery: 'Your mastery',
   notStarted_zero: 'Every topic started',
   notStarted_one: '1 topic not started',
   notStarted_other: '{{count}} topics not started',
