@@ -45,11 +45,6 @@ CREATE TABLE `examRuns` (
 	`result` text
 );
 --> statement-breakpoint
-CREATE TABLE `materialContents` (
-	`materialId` text PRIMARY KEY NOT NULL,
-	`content` text NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE `materials` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

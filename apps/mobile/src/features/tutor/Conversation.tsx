@@ -136,7 +136,7 @@ export function Conversation({
         )}
         {isAvailable && remainingCount !== 0 && (
           <StarterChips
-            // The tab stays mounted, and new material has new starters.
+            // A material that becomes ready has new starters.
             key={materialCounts?.readyCount}
             classId={classId}
             askedQuestions={exchanges.map(({ question }) => question)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useGetTutorStartersQuery } from '../../api/generatedApi';
@@ -18,7 +19,10 @@ export function StarterChips({
   isDisabled,
   onSelect,
 }: StarterChipsProps): ReactNode {
-  const { currentData } = useGetTutorStartersQuery({ classId: classId ?? undefined });
+  const { currentData } = useGetTutorStartersQuery(
+    { classId: classId ?? undefined },
+    { skip: !useIsFocused() },
+  );
   const starters =
     currentData?.starters.filter((starter) => !askedQuestions.includes(starter)) ?? [];
   if (starters.length === 0) return null;

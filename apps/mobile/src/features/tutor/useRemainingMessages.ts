@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { generatedApi } from '../../api/generatedApi';
 import { useAccount } from '../../store/account';
@@ -14,10 +15,11 @@ export function useRemainingMessages(): RemainingMessages {
   const limit = useAccount().limits.tutorMessagesPerDay;
   const { today } = useClock();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const [fetchUsage, { data: usage }] = generatedApi.useLazyGetTutorUsageQuery();
   useEffect(() => {
-    if (isOnline) void fetchUsage();
-  }, [fetchUsage, isOnline, limit, today]);
+    if (isOnline && isFocused) void fetchUsage();
+  }, [fetchUsage, isFocused, isOnline, limit, today]);
 
   const remainingCount =
     limit !== null && usage?.date === today ? Math.max(0, limit - usage.usedMessages) : null;

@@ -28,7 +28,7 @@ export function PlayerBar({ playback }: { playback: RecordingPlayback }): ReactN
   return (
     <Card style={styles.card}>
       <Slider
-        aria-label={t('materials.player.position')}
+        accessibilityLabel={t('materials.player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={Math.floor(positionSec)}
