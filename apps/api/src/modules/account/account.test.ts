@@ -85,6 +85,30 @@ describe('tiers', () => {
     });
   });
 
+  test.each([
+    { updatedAt: TEST_TIME, expectedRejections: [] },
+    { updatedAt: EXPIRY_TIME, expectedRejections: [{ code: 'premium_required' }] },
+  ])(
+    'after a lapse, checks a study block by the tier at its updatedAt $updatedAt',
+    async ({ updatedAt, expectedRejections }) => {
+      const account = await createAccount(server, { tier: 'premium', tierExpiresAt: EXPIRY_TIME });
+      const block = buildRecord({
+        updatedAt,
+        classId: account.classId,
+        itemId: null,
+        start: TEST_TIME,
+        end: EXPIRY_TIME,
+        topicIds: [],
+        status: 'done',
+      });
+      server.setCurrentTime(EXPIRY_TIME);
+
+      expect(await pushChanges(account, { studyBlocks: [block] })).toMatchObject(
+        expectedRejections,
+      );
+    },
+  );
+
   test('accepts an edit that keeps custom reminder offsets after a lapse', async () => {
     const account = await createAccount(server, { tier: 'premium', tierExpiresAt: EXPIRY_TIME });
     const item = buildItem(account.classId, { reminderOffsetsMin: [30] });

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { isInList } from '../../db/conditions';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, type ErrorCode } from '../../http/errors';
-import { SIZE_LIMITS } from '../account/account.rules';
+import { getLimits, SIZE_LIMITS } from '../account/account.rules';
 import { listClasses } from '../account/activeClasses.service';
 import { writeToAccount, type AccountWriter, type SyncedPgTable } from './accountWriter';
 import { cascadeDeletion } from './cascade.service';
@@ -44,7 +44,12 @@ function checkStoredRow(
 async function loadPushContext({ transaction, user, limits }: AccountWriter): Promise<PushContext> {
   const classRows = await listClasses(transaction, user.id);
   const activeClassIds = new Set(classRows.filter((row) => row.isActive).map((row) => row.id));
-  return { userId: user.id, limits, activeClassIds };
+  return {
+    userId: user.id,
+    limits,
+    getLimitsAtWrite: ({ updatedAt }) => getLimits(user, new Date(updatedAt)),
+    activeClassIds,
+  };
 }
 
 async function isTableFull(

@@ -27,6 +27,8 @@ export type ReferencedTableName = TableName | 'passages';
 export interface PushContext {
   userId: string;
   limits: Limits;
+  /** The limits when `record` was written, since a premium edit can sync after a lapse. */
+  getLimitsAtWrite: (record: { updatedAt: string }) => Limits;
   activeClassIds: Set<string>;
 }
 

@@ -53,13 +53,17 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
     schema: preferencesSchema,
     push: {
       schema: preferencesSchema,
-      findViolation: (record, stored, { userId, limits }) =>
+      findViolation: (record, stored, { userId, getLimitsAtWrite }) =>
         record.id === userId
-          ? (checkReminderOffsets(record.reminderOffsetsMin, stored?.reminderOffsetsMin, limits) ??
+          ? (checkReminderOffsets(
+              record.reminderOffsetsMin,
+              stored?.reminderOffsetsMin,
+              getLimitsAtWrite(record),
+            ) ??
             checkReminderOffsets(
               record.examReminderOffsetsMin,
               stored?.examReminderOffsetsMin,
-              limits,
+              getLimitsAtWrite(record),
             ))
           : 'not_found',
     },
@@ -109,7 +113,11 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
       getReferences: (item) => ({ materials: item.materialIds ?? [] }),
       findViolation: (item, stored, context) =>
         checkClassIsActive(item, stored, context) ??
-        checkReminderOffsets(item.reminderOffsetsMin, stored?.reminderOffsetsMin, context.limits),
+        checkReminderOffsets(
+          item.reminderOffsetsMin,
+          stored?.reminderOffsetsMin,
+          context.getLimitsAtWrite(item),
+        ),
     },
   }),
   topics: defineSyncedTable({
@@ -199,8 +207,8 @@ export const SYNCED_TABLES: Record<TableName, SyncedTable> = {
         'Expected start before end',
       ),
       getReferences: (block) => ({ items: [block.itemId], topics: block.topicIds }),
-      findViolation: (_block, stored, { limits }) =>
-        stored || limits.hasStudyPlan ? null : 'premium_required',
+      findViolation: (block, stored, { getLimitsAtWrite }) =>
+        stored || getLimitsAtWrite(block).hasStudyPlan ? null : 'premium_required',
     },
   }),
   chatThreads: defineSyncedTable({
