@@ -33,6 +33,7 @@ test('a changed date in a course calendar moves the item, its reminders and its 
   dueDate = '20270215';
   await app.selectTab('Home');
   await app.setTime('2027-02-10T15:00:00.000Z');
+  await expect(app.getText(/^1 change ·/)).toBeVisible();
   await app.pressButton('Review');
   await app.pressButton('Apply 1 change');
 

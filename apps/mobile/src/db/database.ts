@@ -40,12 +40,15 @@ export async function openLocalDatabase(sqlite: Sqlite, name: string): Promise<L
   return {
     read: (query) => mutex.runExclusive(async () => query(database)),
     write: (mutate) =>
-      mutex.runExclusive(async () => {
-        writtenTableNames.clear();
-        const result = await database.transaction(async (transaction) => mutate(transaction));
-        if (writtenTableNames.size > 0) commits.emit([...writtenTableNames]);
-        return result;
-      }, WRITE_PRIORITY),
+      mutex.runExclusive(
+        async () => {
+          writtenTableNames.clear();
+          const result = await database.transaction(async (transaction) => mutate(transaction));
+          if (writtenTableNames.size > 0) commits.emit([...writtenTableNames]);
+          return result;
+        },
+        { priority: WRITE_PRIORITY },
+      ),
     subscribe: commits.subscribe,
     close: () => mutex.runExclusive(connection.close),
   };

@@ -38,6 +38,10 @@ export async function updateCourseCalendar(
 export const { useListCalendarLinksQuery, useGetCourseCalendarQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
     listCalendarLinks: build.query(defineLocalQuery([courseCalendars], listCalendarLinks)),
-    getCourseCalendar: build.query(defineLocalQuery([courseCalendars], findCourseCalendar)),
+    // A review keeps the first result that it sees, so none may come from an earlier review.
+    getCourseCalendar: build.query({
+      ...defineLocalQuery([courseCalendars], findCourseCalendar),
+      keepUnusedDataFor: 0,
+    }),
   }),
 });

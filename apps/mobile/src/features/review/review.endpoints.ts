@@ -25,6 +25,10 @@ async function loadReviewRecords(
 
 export const { useGetReviewRecordsQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
-    getReviewRecords: build.query(defineLocalQuery([classes, terms, items], loadReviewRecords)),
+    // A review keeps the first result that it sees, so none may come from an earlier review.
+    getReviewRecords: build.query({
+      ...defineLocalQuery([classes, terms, items], loadReviewRecords),
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
