@@ -17,7 +17,7 @@ const MIN_RUN_GAP_EM = 0.9;
 const MIN_RUN_CONFIDENCE = 30;
 /** Table borders are recognized as these characters. */
 const BORDER_CHARACTERS = /^[|_]+|[|_]+$/g;
-/** The model has no bullet character, and reads one as any of these. */
+/** The model has no bullet character, and reads a bullet as one of these. */
 const MISREAD_BULLET = /^[®¢©«»°e+](?= \p{Lu}|$)/u;
 
 /** Measured on the words that have ascenders and no descenders. */

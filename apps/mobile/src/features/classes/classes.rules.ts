@@ -32,8 +32,6 @@ export const classFormSchema = z.object({
   meetingGroups: z.array(meetingGroupSchema),
 });
 
-export type ClassFormValues = z.infer<typeof classFormSchema>;
-
 /** The short name that appears beside a class's color. */
 export function getClassLabel({ code, name }: Pick<ClassRecord, 'code' | 'name'>): string {
   return code || name;

@@ -79,7 +79,7 @@ export function countCards(executor: QueryExecutor, scope: CardScope): PromiseLi
 }
 
 /** Returns what "Review due" offers, for each active class that has something. */
-export async function listDueCounts(
+async function listDueCounts(
   executor: QueryExecutor,
   { classId, ...day }: LocalDay & Pick<CardScope, 'classId'>,
 ): Promise<DueCount[]> {

@@ -19,7 +19,7 @@ export interface Exam extends Quiz {
   run: ExamRun;
 }
 
-export async function loadQuiz(executor: QueryExecutor, scope: StudyScope): Promise<Quiz> {
+async function loadQuiz(executor: QueryExecutor, scope: StudyScope): Promise<Quiz> {
   const selection = executor
     .select({ ...getTableColumns(questions), topicName: topics.name })
     .from(questions)

@@ -2,7 +2,7 @@ import { groupBy } from '../../lib/collections';
 import { getFlag, type ReviewContext, type ReviewRow } from './review.rules';
 
 const SECTION_NAMES = ['undated', 'changed', 'flagged', 'new', 'readings', 'removed'] as const;
-export type SectionName = (typeof SECTION_NAMES)[number];
+type SectionName = (typeof SECTION_NAMES)[number];
 
 export type ReviewEntry =
   | { type: 'undatedRow'; key: string; row: ReviewRow }
