@@ -11,3 +11,10 @@ export function normalizeText(text: string): string {
 export function containsPhrase(text: string, phrase: string): boolean {
   return ` ${normalizeText(text)} `.includes(` ${normalizeText(phrase)} `);
 }
+
+/** Joins sets and whitespace-separated lists of words. */
+export function createWordSet(...lists: (string | Set<string>)[]): Set<string> {
+  return new Set(
+    lists.flatMap((list) => (typeof list === 'string' ? list.trim().split(/\s+/) : [...list])),
+  );
+}

@@ -1,6 +1,4 @@
-function createWordSet(words: string): Set<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { createWordSet } from '../../../textMatching';
 
 export const FUNCTION_WORDS = createWordSet(`
   a about after all also an and any are as at be because been before being between both but by can

@@ -1,8 +1,4 @@
-function createWordSet(...lists: (string | Set<string>)[]): Set<string> {
-  return new Set(
-    lists.flatMap((list) => (typeof list === 'string' ? list.split(/\s+/) : [...list])),
-  );
-}
+import { createWordSet } from '../../../textMatching';
 
 export const CARDINALS = 'one two three four five six seven eight nine ten eleven twelve'.split(
   ' ',
