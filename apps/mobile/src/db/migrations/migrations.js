@@ -7,4 +7,3 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-// Schema hash: 741ad86f7f13
