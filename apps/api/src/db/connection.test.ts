@@ -38,6 +38,7 @@ function dropConnectionsOnEnqueue(jobName: string) {
     await enqueue(transaction, name, ...parameters);
     if (name === jobName) await dropOnce();
   });
+  return dropOnce;
 }
 
 test('processes an upload after the idle connections are dropped', async () => {
@@ -62,11 +63,15 @@ test('stores a repeated upload once after its first transaction is dropped', asy
 
 test("stores a job's result once after its first transaction is dropped", async () => {
   const account = await createAccount(server);
-  dropConnectionsOnEnqueue('syllabus_parse');
+  const materialId = await createMaterial(account, { kind: 'syllabus' });
+  const dropOnce = dropConnectionsOnEnqueue('syllabus_parse');
 
-  const material = await uploadMaterial(account, [NOTES], { kind: 'syllabus' });
+  await uploadPart(account, materialId, NOTES);
+  // A status request during the drop would lose its own connection.
+  await expect.poll(() => dropOnce.mock.settledResults[0]?.type).toBe('fulfilled');
+  await waitForMaterial(account, materialId);
 
-  expect(await getPassages(account, material.id)).toMatchObject([{ text: NOTES }]);
+  expect(await getPassages(account, materialId)).toMatchObject([{ text: NOTES }]);
 });
 
 test('releases a client whose connection ends before BEGIN', async () => {
