@@ -30,7 +30,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, the first test of a screen also waits for Babel to transform it.
+  testTimeout: 300_000,
   projects: [
     createProject('ios', ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}']),
     // Only the routes and the Expo adapters behave differently by platform.
