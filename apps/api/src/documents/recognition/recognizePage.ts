@@ -24,6 +24,8 @@ const LANGUAGE_DIRECTORY = join(
 const ROTATIONS_DEGREES = [0, 90, 270, 180];
 /** The share of each side that the first and the second orientation sample cover. */
 const SAMPLE_RATIOS = [0.3, 1];
+/** Bounds the cost of a page without text, on which every rotation of both samples is read. */
+const MAX_SAMPLE_SIDE_PIXELS = 1200;
 const MIN_WORD_CONFIDENCE = 85;
 /** Text in a wrong orientation yields fewer long, confident words than this. */
 const MIN_UPRIGHT_WORD_COUNT = 6;
@@ -64,7 +66,12 @@ function cropCenter(image: PageImage, ratio: number): Sharp {
   const height = Math.ceil(ratio * image.height);
   const left = Math.floor((image.width - width) / 2);
   const top = Math.floor((image.height - height) / 2);
-  return openPageImage(image).extract({ left, top, width, height });
+  return openPageImage(image)
+    .extract({ left, top, width, height })
+    .resize(MAX_SAMPLE_SIDE_PIXELS, MAX_SAMPLE_SIDE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    });
 }
 
 /** Returns the page deskewed, in the orientation in which a sample has the most confident words. */
