@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { request as createRequest } from 'node:http';
 import { join } from 'node:path';
 import { expect, vi } from 'vitest';
 import type { TestAccount } from './accounts';
@@ -103,4 +104,21 @@ export async function waitForIdleQueue(server: TestServer) {
         (await database.execute(`select name from pgboss.job where state < 'completed'`)).rows,
     )
     .toEqual([]);
+}
+
+export function openUpload(
+  server: TestServer,
+  account: TestAccount,
+  materialId: string,
+  headers = {},
+) {
+  return createRequest(`${server.baseUrl}/materials/${materialId}/file`, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${account.token}`, ...headers },
+  });
+}
+
+export async function getCreationError(account: TestAccount, fields = {}) {
+  return (await account.request.post('/materials').send(buildNewMaterial(account, fields))).body
+    .error?.code;
 }
