@@ -85,6 +85,10 @@ export const studyPlan = {
     extend: '{{minutes}} min',
     finish: 'Finish',
     tooShort: 'That was too short to log.',
+    notification: {
+      title: 'Time’s up!',
+      body: 'Nice work on {{title}}. Tap to log it or keep going.',
+    },
     hints: {
       running: 'It keeps going if you lock your screen.',
       paused: 'Take your time. Breaks aren’t counted.',

@@ -3,6 +3,7 @@ import {
   createTimer,
   extendTimer,
   getElapsedMs,
+  getEndTimeMs,
   getLoggedInterval,
   pauseTimer,
   resumeTimer,
@@ -36,4 +37,14 @@ test('an extension counts from the time that it is requested', () => {
 
 test('logs nothing for a few seconds', () => {
   expect(getLoggedInterval(hourTimer, getTimeAfter(0.2))).toBeNull();
+});
+
+test('a paused timer has no end time', () => {
+  expect(getEndTimeMs(pauseTimer(hourTimer, getTimeAfter(10)))).toBeNull();
+});
+
+test('a pause delays the end time by its length', () => {
+  const timer = resumeTimer(pauseTimer(hourTimer, getTimeAfter(10)), getTimeAfter(30));
+
+  expect(getEndTimeMs(timer)).toBe(getTimeAfter(80));
 });

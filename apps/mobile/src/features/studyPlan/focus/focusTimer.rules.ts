@@ -30,6 +30,15 @@ export function getTimerStatus(timer: FocusTimer, nowMs: number): 'running' | 'p
   return timer.resumedAtMs === null ? 'paused' : 'running';
 }
 
+/** Returns null while the timer is paused. */
+export function getEndTimeMs({
+  durationMs,
+  accumulatedMs,
+  resumedAtMs,
+}: FocusTimer): number | null {
+  return resumedAtMs === null ? null : resumedAtMs + durationMs - accumulatedMs;
+}
+
 export function pauseTimer(timer: FocusTimer, nowMs: number): FocusTimer {
   return { ...timer, accumulatedMs: getElapsedMs(timer, nowMs), resumedAtMs: null };
 }
