@@ -1,5 +1,10 @@
 import { createEmitter } from '../src/lib/observable';
-import type { Notifications, Reminder } from '../src/services/notifications';
+import type {
+  Notifications,
+  NotificationTarget,
+  Reminder,
+  TimedNotification,
+} from '../src/services/notifications';
 import { createFakeState, type FakeState, type FakeStorage } from './fakeState';
 import {
   createFakePermission,
@@ -10,6 +15,7 @@ import {
 interface FakeNotificationsState extends FakePermissionState {
   /** Soonest first. */
   scheduled: Reminder[];
+  focusNotification: TimedNotification | null;
   /** The item of the reminder whose tap launches the app next. */
   launchItemId: string | null;
 }
@@ -17,13 +23,15 @@ interface FakeNotificationsState extends FakePermissionState {
 export interface FakeNotifications extends Notifications {
   state: FakeState<FakeNotificationsState>;
   tapReminder: (itemId: string) => void;
+  tapFocusNotification: () => void;
 }
 
 export function createFakeNotifications(storage: FakeStorage): FakeNotifications {
-  const taps = createEmitter<string>();
+  const taps = createEmitter<NotificationTarget>();
   const state = createFakeState<FakeNotificationsState>(storage, 'notifications', {
     ...INITIAL_PERMISSION_STATE,
     scheduled: [],
+    focusNotification: null,
     launchItemId: null,
   });
 
@@ -51,15 +59,19 @@ export function createFakeNotifications(storage: FakeStorage): FakeNotifications
     listScheduledReminders: () => Promise.resolve(state.get().scheduled),
     scheduleReminder: (reminder) => storeReminders([...listOtherReminders(reminder.id), reminder]),
     cancelReminder: (id) => storeReminders(listOtherReminders(id)),
-    clearReminders: () => storeReminders([]),
+    setFocusNotification: (focusNotification) =>
+      Promise.resolve(state.update({ focusNotification })),
+    clearNotifications: () =>
+      Promise.resolve(state.update({ scheduled: [], focusNotification: null })),
     subscribeToTaps(listener) {
       const { launchItemId } = state.get();
       if (launchItemId) {
         state.update({ launchItemId: null });
-        listener(launchItemId);
+        listener({ type: 'item', itemId: launchItemId });
       }
       return taps.subscribe(listener);
     },
-    tapReminder: taps.emit,
+    tapReminder: (itemId) => taps.emit({ type: 'item', itemId }),
+    tapFocusNotification: () => taps.emit({ type: 'focusTimer' }),
   };
 }

@@ -5,6 +5,7 @@ import { SPACING } from '../theme/tokens';
 import { layout } from './layout';
 import { ListGroupCell } from './ListGroup';
 import { SectionHeader } from './SectionHeader';
+import type { Action } from './TextButton';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 /** By default the list scrolls to follow its first visible row, also when that row moves to another section. */
@@ -13,11 +14,14 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 interface ListSection<Row> {
   key: string;
   title?: string;
+  /** Shown beside the title. */
+  action?: Action;
   rows: Row[];
 }
 
 type Cell<Row> = { key: string; sectionKey: string } & (
-  { type: 'header'; title: string } | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean }
+  | { type: 'header'; title: string; action?: Action }
+  | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean }
 );
 
 export interface GroupedListProps<Row> extends Pick<
@@ -33,6 +37,7 @@ export interface GroupedListProps<Row> extends Pick<
 function listCells<Row extends { id: string }>({
   key,
   title,
+  action,
   rows,
 }: ListSection<Row>): Cell<Row>[] {
   const rowCells = rows.map((row, index) => ({
@@ -44,7 +49,7 @@ function listCells<Row extends { id: string }>({
     isLast: index === rows.length - 1,
   }));
   if (title === undefined || rows.length === 0) return rowCells;
-  return [{ type: 'header', key, sectionKey: key, title }, ...rowCells];
+  return [{ type: 'header', key, sectionKey: key, title, action }, ...rowCells];
 }
 
 /** A screen's virtualized list with one card a section, which syncs when it is pulled down. */
@@ -58,7 +63,7 @@ export function GroupedList<Row extends { id: string }>({
   const cells = useMemo(() => sections.flatMap(listCells), [sections]);
 
   function renderCell({ item: cell }: { item: Cell<Row> }): ReactElement {
-    if (cell.type === 'header') return <SectionHeader title={cell.title} />;
+    if (cell.type === 'header') return <SectionHeader title={cell.title} action={cell.action} />;
     return (
       <View style={cell.isLast && styles.lastRow}>
         <ListGroupCell isFirst={cell.isFirst} isLast={cell.isLast}>

@@ -30,10 +30,12 @@ interface SheetProps {
   onClose: () => void;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
+  /** The children are a list that scrolls by itself, so they get no scroll view or padding. */
+  hasList?: boolean;
   children?: ReactNode;
 }
 
-function SheetPanel({ title, mascot, onClose, footer, children }: SheetProps): ReactNode {
+function SheetPanel({ title, mascot, onClose, footer, hasList, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -64,7 +66,7 @@ function SheetPanel({ title, mascot, onClose, footer, children }: SheetProps): R
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
       )}
-      <SheetBody>{children}</SheetBody>
+      {hasList ? children : <SheetBody>{children}</SheetBody>}
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </View>
   );

@@ -9,6 +9,9 @@ import { IS_OPEN } from '../items/items.endpoints';
 import { readPreferences } from '../settings/preferences';
 import { diffReminders, listExpectedReminders, type ReminderItem } from './reminders.rules';
 
+/** iOS rejects a time that passes while the reminder is being scheduled. */
+const MIN_LEAD_TIME_MS = 2000;
+
 /** Makes a sign-out wait for a running reconciliation, which could otherwise schedule after it. */
 const schedulerMutex = new Mutex();
 
@@ -51,8 +54,7 @@ export function reconcileReminders(session: Session): Promise<void> {
     const { obsoleteIds, changedReminders } = diffReminders(expected, scheduled);
     for (const id of obsoleteIds) await notifications.cancelReminder(id);
     for (const reminder of reconciledSessions.has(session) ? changedReminders : expected) {
-      // iOS rejects a time that has passed while the earlier reminders were being scheduled.
-      if (new Date(reminder.fireAt) > getCurrentTime())
+      if (Date.parse(reminder.fireAt) - getCurrentTime().getTime() >= MIN_LEAD_TIME_MS)
         await notifications.scheduleReminder(reminder);
     }
     reconciledSessions.add(session);
@@ -60,5 +62,5 @@ export function reconcileReminders(session: Session): Promise<void> {
 }
 
 export function cancelAllReminders({ services }: Session): Promise<void> {
-  return schedulerMutex.runExclusive(() => services.notifications.clearReminders());
+  return schedulerMutex.runExclusive(() => services.notifications.clearNotifications());
 }

@@ -1,13 +1,19 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { classes, items, preferences } from '../../db/schema/planner';
+import type { NotificationTarget } from '../../services/notifications';
 import { useSession } from '../../store/SessionContext';
 import { useReconciler } from '../../store/useReconciler';
 import { reconcileReminders } from './reconcileReminders';
 
 const WATCHED_TABLES = [classes, items, preferences];
 
-/** Keeps the scheduled reminders current, and opens the item of a tapped one. */
+function openTarget(target: NotificationTarget): void {
+  if (target.type === 'item') router.push(`/item/${target.itemId}`);
+  else router.navigate('/focus');
+}
+
+/** Keeps the scheduled reminders current, and opens the target of a tapped notification. */
 export function useReminders(): void {
   const session = useSession();
   const { notifications } = session.services;
@@ -17,8 +23,5 @@ export function useReminders(): void {
     () => notifications.subscribeToPermission(() => void reconcileReminders(session)),
     [notifications, session],
   );
-  useEffect(
-    () => notifications.subscribeToTaps((itemId) => router.push(`/item/${itemId}`)),
-    [notifications],
-  );
+  useEffect(() => notifications.subscribeToTaps(openTarget), [notifications]);
 }

@@ -13,7 +13,7 @@ export const reminders = {
   useDefault: 'Use the default',
   chooseOffsets: 'Or choose how long before the deadline',
   premiumHint: 'Choose your own times with Premium.',
-  channelName: 'Deadline reminders',
+  channelNames: { reminders: 'Deadline reminders', focusTimer: 'Focus timer' },
   notification: {
     due: 'Due {{day}} at {{time}}',
     exam: 'Exam on {{day}} at {{time}}',
