@@ -1,6 +1,7 @@
 import { rankBy, removeDuplicates } from '../collections';
 import type { Keyword, Passage, TutorRequest, TutorTurn } from '../studyEngine';
 import { findCorrections } from './corrections';
+import { findCoursePolicy } from './coursePolicies';
 import type { QueryWord } from './expansions';
 import { createQuery, type Query } from './keywords';
 import { isInMaterial, listAllTerms } from './matching';
@@ -78,14 +79,19 @@ export async function findMatches(
   return { keywords, passages: rankBy(candidates, (passage) => scorePassage(passage, keywords)) };
 }
 
+function listPolicyWords(question: string): QueryWord[] {
+  return findCoursePolicy(question)?.searchWords.map((word) => ({ word, role: 'own' })) ?? [];
+}
+
 /** Finds the passages for a question. Each side of a comparison gets an equal share of them. */
 export async function retrievePassages(
   index: PassageIndex,
   question: string,
   history: TutorTurn[],
 ): Promise<Retrieval> {
+  const policyWords = listPolicyWords(question);
   const matches = await Promise.all(
-    listSubjects(question, history).map((words) => findMatches(index, words)),
+    listSubjects(question, history).map((words) => findMatches(index, [...policyWords, ...words])),
   );
   const interleavedPassages = matches
     .flatMap(({ passages }) => passages.map((passage, rank) => ({ passage, rank })))

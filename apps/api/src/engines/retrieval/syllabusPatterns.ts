@@ -48,6 +48,10 @@ export const IMPLIED_WORDS = [
 export const REPHRASINGS: [pattern: RegExp, replacement: string][] = [
   [/\be mail\b/, 'email'],
   [
+    /^how (do|can|should) i (contact|reach|email) (the|my|our) (prof|professor|instructor|teacher|ta)$/,
+    'the $4 email',
+  ],
+  [
     /\b(the|my|our) final(?=$| (worth|weighted|count|cumulative|comprehensive|cover|be|on)\b)/,
     'the final exam',
   ],

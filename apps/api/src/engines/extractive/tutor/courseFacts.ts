@@ -15,6 +15,10 @@ const CLASS_WORD = /\b(class|lectures?(?! hall)|meets|meetings?|times?)\b/i;
 const OTHER_EVENT =
   /\b((?<!credits? )hour|oh|exam|midterm|final|quiz|quizze|test|homework|due|review|help|tutoring|discussion|recitation|lab|laboratory|session|appointment)s?\b|\d\/\d/i;
 
+const OFFICE_SUBJECT = /^((prof|professor|instructor|teacher)s? )?office$/;
+/** "Office: Stone 210" names a room. "Dean of Students Office at 555-0100" does not. */
+const OFFICE_ROOM =
+  /(^|[,.;|] |\b(my|in) )office(( hours)? location:|(?! h(ou)?rs| phone).{0,20}\d{3})/im;
 const OFFICE_HOURS = /\b((office|student|drop-in|consultation) h(ou)?rs?\b|oh:)/i;
 const HOURS = /\d(:\d\d| ?[ap]\.?m\b)|\b(m|tu?|w|th|r|f|\w+days?),? \d\d? ?[-–] ?\d/i;
 const NO_FIXED_HOURS = /hours?\W+(tb[ad]|by appointment)/i;
@@ -58,6 +62,11 @@ const MEETING_FACT: CourseFact = {
   isPreferred: (line) => CLASS_WORD.test(line),
 };
 
+const OFFICE_FACT: CourseFact = {
+  isStatement: (line) => OFFICE_ROOM.test(line),
+  isAlternative: (line) => OFFICE_HOURS.test(line) && HOURS.test(line),
+};
+
 const OFFICE_HOURS_FACT: CourseFact = {
   isStatement: (line) => OFFICE_HOURS.test(line) && (HOURS.test(line) || NO_FIXED_HOURS.test(line)),
   isPreferred: (line) => HOURS.test(line),
@@ -70,6 +79,7 @@ export function findCourseFact(keywords: Keyword[], type?: QuestionType): Course
     .map(({ word }) => word)
     .join(' ');
   if (type?.name === 'time' && /^(time )?office hours$/.test(subject)) return OFFICE_HOURS_FACT;
+  if (type?.name === 'location' && OFFICE_SUBJECT.test(subject)) return OFFICE_FACT;
   if (type?.name === 'email' && /^tas? email/.test(subject)) return ASSISTANT_EMAIL_FACT;
   if (type?.name === 'staff' && /^tas?\b/.test(subject)) return ASSISTANT_FACT;
   if (type?.name === 'staff' && /^(prof|instructor|teacher)/.test(subject)) return INSTRUCTOR_FACT;

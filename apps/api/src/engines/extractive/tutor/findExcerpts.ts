@@ -1,3 +1,4 @@
+import { findCoursePolicy, type CoursePolicy } from '../../retrieval/coursePolicies';
 import { changesSubject, findEarlierQuestion } from '../../retrieval/followUp';
 import type { Keyword, TutorRequest, TutorTurn } from '../../studyEngine';
 import { findCourseFact } from './courseFacts';
@@ -5,9 +6,10 @@ import { hasEvidence, isDirectAnswer } from './evidence';
 import { emphasizeSubject, groupIntoExcerpts, type Excerpt } from './excerpts';
 import { isQuotedIn } from './formatExcerpts';
 import { getQuestionType, type QuestionType } from './questionTypes';
-import { rankSentences, type RankedSentence } from './rankSentences';
+import { rankSentences } from './rankSentences';
 import { selectComparison } from './selectComparison';
 import { selectClosestLines, selectStatements, type CourseFact } from './selectCourseFact';
+import { selectPolicy } from './selectPolicy';
 import { selectExplanation, selectFacts } from './selectSentences';
 import { splitIntoSentences, type Sentence } from './sentences';
 
@@ -58,8 +60,14 @@ function selectExcerpts(
   return asksForTerm ? emphasizeSubject(excerpts, keywords) : excerpts;
 }
 
-function findCourseFactExcerpts(ranking: RankedSentence[], fact: CourseFact): Findings | null {
-  const sentences = ranking.map(({ sentence }) => sentence);
+function findPolicyExcerpts(sentences: Sentence[], policy: CoursePolicy): Findings | null {
+  const selection = selectPolicy(sentences, policy);
+  return selection.length > 0
+    ? { excerpts: groupIntoExcerpts(selection), isDirectAnswer: true }
+    : null;
+}
+
+function findCourseFactExcerpts(sentences: Sentence[], fact: CourseFact): Findings | null {
   const statements = selectStatements(sentences, fact);
   if (statements.length > 0)
     return { excerpts: groupIntoExcerpts(statements), isDirectAnswer: true };
@@ -76,9 +84,12 @@ export function findExcerpts(request: ExcerptRequest): Findings | null {
   const sentences = passages.flatMap(splitIntoSentences);
   const type = getRequestType(request);
   const keywords = subjects.flat();
+  const listBestFirst = (): Sentence[] =>
+    rankSentences(sentences, keywords, type).map(({ sentence }) => sentence);
+  const policy = findCoursePolicy(question);
+  if (policy) return findPolicyExcerpts(listBestFirst(), policy);
   const courseFact = findCourseFact(keywords, type);
-  if (courseFact)
-    return findCourseFactExcerpts(rankSentences(sentences, keywords, type), courseFact);
+  if (courseFact) return findCourseFactExcerpts(listBestFirst(), courseFact);
   if (!subjects.every((subject) => hasEvidence(sentences, subject, question))) return null;
 
   const candidates =

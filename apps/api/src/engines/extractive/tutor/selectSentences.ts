@@ -45,7 +45,11 @@ function canAppend(selection: Sentence[], sentence: Sentence, maxLength: number)
   );
 }
 
-function extendSelection(selection: Sentence[], sentences: Sentence[], maxLength: number): void {
+export function extendSelection(
+  selection: Sentence[],
+  sentences: Sentence[],
+  maxLength: number,
+): void {
   for (const sentence of sentences)
     if (canAppend(selection, sentence, maxLength)) selection.push(sentence);
 }
