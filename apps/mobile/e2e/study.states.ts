@@ -144,14 +144,13 @@ test('practice exam, guide and drill', async ({ app, account }) => {
   await app.navigateTo(`/study-set/${guide.id}`);
   await checkState(app, 'study-guide', 'Key terms');
   await app.pressButton('Quiz me on this');
-  await expect(app.getText('Start quiz')).toBeVisible();
+  await expect(app.getControl('progressbar', 'Quiz progress')).toBeVisible();
 
   await openStudyHub(app, account);
   await app.pressButton('Topic drill');
   await checkState(app, 'study-drill-sheet', 'Not started');
   await app.pressButton('Generate');
-  await expect(app.getText('BIOL 110 · Topic drill')).toBeVisible();
-  await expect(app.getText('Start quiz')).toBeVisible();
+  await expect(app.getControl('progressbar', 'Quiz progress')).toBeVisible();
 });
 
 test('read-only class', async ({ app, account }) => {

@@ -34,13 +34,14 @@ test('states without material', async ({ app, account }) => {
   await app.checkScreen('tutor-no-material');
 
   await app.pressButton('Add material');
-  await expect(app.getText('Add material to')).toBeVisible();
+  await expect(app.getText('For which class?')).toBeVisible();
   await app.checkScreen('tutor-upload-class');
   await app.pressButton(/^Cell Biology/);
   await app.pressButton('Paste text');
   await app.fillField('Text', 'Osmosis moves water.');
   await app.pressButton('Upload');
-  await app.selectTab('Study');
+  await app.pressButton('I’ll check back later');
+  await app.navigateTo(`/class/${account.classId}?tab=study`);
   await expect(app.getText('Still reading your material')).toBeVisible();
   await app.checkScreen('study-hub-processing');
 

@@ -59,8 +59,8 @@ export function openStudyHub(app: AppDriver, account: ServerAccount) {
 /** Chooses or types the correct answer, or a wrong one. */
 export async function enterResponse(app: AppDriver, { choices, answer }, isCorrect: boolean) {
   if (!choices) return app.fillField('Your answer', isCorrect ? answer : 'something else');
-  const index = choices.findIndex((choice) => (choice === answer) === isCorrect);
-  await app.getControl('radio', `${'ABCD'[index]}. ${choices[index]}`).click();
+  const choice = choices.find((candidate) => (candidate === answer) === isCorrect);
+  await app.getControl('radiogroup', 'Your answer').getByText(choice, { exact: true }).click();
 }
 
 export async function answerQuizQuestion(app: AppDriver, question, isCorrect: boolean) {

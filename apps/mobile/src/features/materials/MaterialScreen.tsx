@@ -2,13 +2,10 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { layout } from '../../components/layout';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Typography } from '../../components/Typography';
 import { goBack } from '../../lib/navigation';
 import { MaterialFailure } from './MaterialFailure';
 import { MaterialHeader } from './MaterialHeader';
@@ -16,6 +13,7 @@ import { MaterialProgress } from './MaterialProgress';
 import { useGetMaterialEntryQuery, type MaterialEntry } from './materials.endpoints';
 import { needsReview } from './materialStatus.rules';
 import { MaterialReader } from './reader/MaterialReader';
+import { SnippetCard } from './SnippetCard';
 import { useMaterialStatus } from './useMaterialStatus';
 
 type MaterialParams = {
@@ -34,14 +32,7 @@ function DeletedMaterial({ snippet }: { snippet?: string }): ReactNode {
       footer={<Button label={t('common.close')} onPress={goBack} />}
     >
       <EmptyState title={t('materials.deleted.title')} message={t('materials.deleted.message')} />
-      {Boolean(snippet) && (
-        <Card style={layout.tightStack}>
-          <Typography variant="caption" color="textSecondary">
-            {t('materials.deleted.snippet')}
-          </Typography>
-          <Typography selectable>“{snippet}”</Typography>
-        </Card>
-      )}
+      <SnippetCard snippet={snippet} />
     </ScrollScreen>
   );
 }

@@ -14,7 +14,7 @@ export type MaterialEntry = { classRecord: ClassRecord } & (
 export const ENTRY_TABLES = [materials, uploads, classes];
 
 /** Returns the newest entry first. */
-export async function listEntries(
+async function listEntries(
   executor: QueryExecutor,
   uploadCondition: SQL,
   materialCondition: SQL | undefined = uploadCondition,

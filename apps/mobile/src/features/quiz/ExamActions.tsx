@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
+import { ButtonPair } from '../../components/ButtonPair';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
@@ -40,19 +39,9 @@ export function ExamActions({ studySet }: StudySetViewProps): ReactNode {
       <Button label={t('quiz.exam.start')} icon={Play} isLoading={isStarting} onPress={startRun} />
     );
   return (
-    <View style={layout.columns}>
-      <Button
-        label={t('quiz.exam.lastResults')}
-        variant="secondary"
-        onPress={openLatestRun}
-        style={layout.fill}
-      />
-      <Button
-        label={t('quiz.exam.retake')}
-        isLoading={isStarting}
-        onPress={startRun}
-        style={layout.fill}
-      />
-    </View>
+    <ButtonPair
+      secondary={{ label: t('quiz.exam.lastResults'), onPress: openLatestRun }}
+      primary={{ label: t('quiz.exam.retake'), isLoading: isStarting, onPress: startRun }}
+    />
   );
 }

@@ -2,11 +2,10 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Keyboard } from 'react-native';
+import { ButtonPair } from '../../components/ButtonPair';
 import { useAskConfirmation } from '../../components/ConfirmProvider';
 import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -100,18 +99,17 @@ export function ExamPlayer({
         response={responses[question.id] ?? ''}
         onChoose={setResponse}
         onType={setResponse}
+        onSubmitText={nextAction.onPress}
       />
       <ScreenFooter>
-        <View style={layout.columns}>
-          <Button
-            label={t('quiz.exam.previous')}
-            variant="secondary"
-            isDisabled={questionIndex === 0}
-            onPress={() => showQuestion(questionIndex - 1)}
-            style={layout.fill}
-          />
-          <Button {...nextAction} style={layout.fill} />
-        </View>
+        <ButtonPair
+          secondary={{
+            label: t('quiz.exam.previous'),
+            isDisabled: questionIndex === 0,
+            onPress: () => showQuestion(questionIndex - 1),
+          }}
+          primary={nextAction}
+        />
       </ScreenFooter>
       <QuestionGridSheet
         isVisible={isGridVisible}

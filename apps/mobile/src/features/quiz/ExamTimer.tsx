@@ -27,16 +27,15 @@ export function ExamTimer({
   const reportExpiry = useEffectEvent(onExpire);
 
   useEffect(() => {
-    const interval = setInterval(
-      () => setSecondsLeft(countSecondsLeft(endsAt, getCurrentTime())),
-      TICK_MS,
-    );
+    const interval = setInterval(() => {
+      const seconds = countSecondsLeft(endsAt, getCurrentTime());
+      setSecondsLeft(seconds);
+      if (seconds > 0) return;
+      clearInterval(interval);
+      reportExpiry();
+    }, TICK_MS);
     return () => clearInterval(interval);
   }, [endsAt, getCurrentTime]);
-
-  useEffect(() => {
-    if (secondsLeft === 0) reportExpiry();
-  }, [secondsLeft]);
 
   const time = formatTimestamp(secondsLeft);
   return (

@@ -1,11 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { TextButton, type Action } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { Explanation } from './Explanation';
@@ -25,10 +26,7 @@ export function FeedbackPanel({ entry, nextAction, onOverride }: FeedbackPanelPr
   const answerText = `${t('quiz.correctAnswer')}: ${question.answer}`;
   const missedTitle = t(answer.response === '' ? 'quiz.skipped' : 'quiz.incorrect');
   const title = answer.isCorrect ? t('quiz.correct') : missedTitle;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${answerText}`);
-  }, [answerText, title]);
+  useAnnouncement(`${title} ${answerText}`);
 
   return (
     <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>

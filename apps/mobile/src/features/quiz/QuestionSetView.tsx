@@ -1,10 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { MascotBubble } from '../../components/MascotBubble';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -15,48 +12,48 @@ import { Typography } from '../../components/Typography';
 import { formatDuration } from '../../i18n/dateFormat';
 import { joinDetails } from '../../i18n/joinDetails';
 import { SPACING } from '../../theme/tokens';
-import { useListTopicMasteryQuery } from '../mastery/mastery.endpoints';
-import { sortByMastery } from '../mastery/mastery.rules';
 import { TopicMasteryRow } from '../mastery/TopicMasteryRow';
 import { describeStudySet } from '../studySets/describeStudySet';
 import { StudySetCover, type StudySetViewProps } from '../studySets/StudySetCover';
 import { ExamActions } from './ExamActions';
-import { getQuizHref } from './getQuizHref';
 import { QuestionCard } from './QuestionCard';
-import { useListSetQuestionsQuery } from './quiz.endpoints';
+import { QuizActions } from './QuizActions';
+import { useListQuestionsQuery, useListSetTopicsQuery } from './quiz.endpoints';
 import { calculateExamMinutes } from './quiz.rules';
 
-/** Introduces a quiz, a drill or a practice exam. In a read-only class it lists the questions instead. */
-export function QuestionSetView({ studySet }: StudySetViewProps): ReactNode {
-  const { t } = useTranslation();
-  const query = useListSetQuestionsQuery({ studySetId: studySet.id });
-  const { data: allTopics = [] } = useListTopicMasteryQuery();
-  if (!query.data) return <QueryFallback query={query} />;
-
-  const { questions } = query.data;
-  const isExam = studySet.type === 'practice_exam';
+function QuestionSetCover({ studySet }: StudySetViewProps): ReactNode {
+  const { type, questionCount } = studySet;
   const details = joinDetails(
     describeStudySet(studySet),
-    isExam && formatDuration(calculateExamMinutes(questions.length)),
+    type === 'practice_exam' && formatDuration(calculateExamMinutes(questionCount)),
   );
-  const cover = <StudySetCover studySet={studySet} details={details} />;
-  if (!studySet.classRecord.isActive) {
-    return (
-      <FlashList
-        data={questions}
-        renderItem={({ item }) => <QuestionCard question={item} />}
-        ListHeaderComponent={cover}
-        ListHeaderComponentStyle={styles.cover}
-        contentContainerStyle={layout.listContent}
-      />
-    );
-  }
+  return <StudySetCover studySet={studySet} details={details} />;
+}
 
-  const topicIds = new Set(questions.map(({ topicId }) => topicId));
+function QuestionList({ studySet }: StudySetViewProps): ReactNode {
+  const query = useListQuestionsQuery({ studySetId: studySet.id });
+  if (!query.data) return <QueryFallback query={query} />;
+  return (
+    <FlashList
+      data={query.data}
+      renderItem={({ item }) => <QuestionCard question={item} />}
+      ListHeaderComponent={<QuestionSetCover studySet={studySet} />}
+      ListHeaderComponentStyle={styles.cover}
+      contentContainerStyle={layout.listContent}
+    />
+  );
+}
+
+function QuestionSetIntro({ studySet }: StudySetViewProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useListSetTopicsQuery(studySet.id);
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const isExam = studySet.type === 'practice_exam';
   const header = (
     <View style={layout.tightStack}>
       <View style={layout.stack}>
-        {cover}
+        <QuestionSetCover studySet={studySet} />
         {isExam && (
           <MascotBubble>
             <Typography>{t('quiz.exam.rules')}</Typography>
@@ -69,23 +66,21 @@ export function QuestionSetView({ studySet }: StudySetViewProps): ReactNode {
   return (
     <>
       <RowList
-        rows={sortByMastery(allTopics.filter(({ id }) => topicIds.has(id)))}
+        rows={query.data}
         renderRow={(topic) => <TopicMasteryRow topic={topic} />}
         ListHeaderComponent={header}
       />
       <ScreenFooter>
-        {isExam ? (
-          <ExamActions studySet={studySet} />
-        ) : (
-          <Button
-            label={t('quiz.start')}
-            icon={Play}
-            onPress={() => router.navigate(getQuizHref({ studySetId: studySet.id }))}
-          />
-        )}
+        {isExam ? <ExamActions studySet={studySet} /> : <QuizActions studySet={studySet} />}
       </ScreenFooter>
     </>
   );
+}
+
+/** A quiz, a drill or a practice exam. A read-only class can only read its questions. */
+export function QuestionSetView({ studySet }: StudySetViewProps): ReactNode {
+  const SetView = studySet.classRecord.isActive ? QuestionSetIntro : QuestionList;
+  return <SetView studySet={studySet} />;
 }
 
 const styles = StyleSheet.create({ cover: { paddingBottom: SPACING.md } });

@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { InputField } from '../../components/InputField';
 import { layout } from '../../components/layout';
 import { Typography } from '../../components/Typography';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Question } from '../../db/records';
 import { SPACING } from '../../theme/tokens';
 import { PromptText } from '../studySets/PromptText';
@@ -37,6 +38,8 @@ export function QuestionView({
   onSubmitText,
 }: QuestionViewProps): ReactNode {
   const { t } = useTranslation();
+  // A screen reader's focus stays on the button that showed this question.
+  useAnnouncement(question.prompt);
   // A prompt with several lines starts with its instruction.
   const clueIndex = question.prompt.indexOf('\n') + 1;
 

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
+import { Keyboard } from 'react-native';
+import { ButtonPair } from '../../components/ButtonPair';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { useStudyTimer } from '../progress/useStudyTimer';
 import { PlayerHeader } from '../studySets/PlayerHeader';
@@ -75,20 +74,14 @@ export function QuizPlayer({
       )}
       {!entry && question.kind === 'short' && (
         <ScreenFooter>
-          <View style={layout.columns}>
-            <Button
-              label={t('quiz.skip')}
-              variant="secondary"
-              onPress={() => submitResponse('')}
-              style={layout.fill}
-            />
-            <Button
-              label={t('quiz.check')}
-              isDisabled={typedResponse === ''}
-              onPress={submitTypedResponse}
-              style={layout.fill}
-            />
-          </View>
+          <ButtonPair
+            secondary={{ label: t('quiz.skip'), onPress: () => submitResponse('') }}
+            primary={{
+              label: t('quiz.check'),
+              isDisabled: typedResponse === '',
+              onPress: submitTypedResponse,
+            }}
+          />
         </ScreenFooter>
       )}
     </Screen>

@@ -12,7 +12,7 @@ import { useQuiz } from './useQuiz';
 function QuizView({ quiz }: { quiz: Quiz }): ReactNode {
   const { t } = useTranslation();
   const controller = useQuiz(quiz);
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState(controller.entries.length);
   const question = quiz.questions[index];
   if (!question) {
     return (
@@ -37,7 +37,6 @@ function QuizView({ quiz }: { quiz: Quiz }): ReactNode {
 export function QuizScreen(): ReactNode {
   const scope = parseScope(useLocalSearchParams<ScopeParams>());
   const query = useLoadQuizQuery(useSnapshotArgument(scope));
-  const quiz = query.data?.questions.length === 0 ? null : query.data;
-  if (!quiz) return <QueryFallbackScreen query={{ ...query, data: quiz }} />;
-  return <QuizView quiz={quiz} />;
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+  return <QuizView quiz={query.data} />;
 }

@@ -1,41 +1,68 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
-import { examRuns, type ExamRun } from '../../db/schema/examRuns';
-import { questions, studySets, topics } from '../../db/schema/study';
+import { deviceValues } from '../../db/schema/deviceValues';
+import { examRuns, type ExamRun, type GradedAnswer } from '../../db/schema/examRuns';
+import { attempts, questions, studySets, topics } from '../../db/schema/study';
+import { listTopicMastery } from '../mastery/mastery.endpoints';
+import { sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
 import { isInScope, type StudyScope } from '../studySets/studyScope';
-import type { QuizQuestion } from './quiz.rules';
+import { shuffleChoices, type QuizQuestion } from './quiz.rules';
+import { defineSavedAnswers } from './savedAnswers';
 
 /** Bounds a quiz that is drawn from topics or materials. */
 const SAMPLE_SIZE = 15;
 
-export interface Quiz {
+export interface QuestionSelection {
   questions: QuizQuestion[];
-  /** Set if the quiz is a whole study set, and so counts toward its best score. */
+  /** Set if the questions are a whole study set, whose best score they count toward. */
   studySet: { id: string; classId: string; title: string } | null;
 }
 
-export interface Exam extends Quiz {
+export interface Quiz extends QuestionSelection {
+  savedAnswers: GradedAnswer[];
+}
+
+export interface Exam extends QuestionSelection {
   run: ExamRun;
 }
 
-async function loadQuiz(executor: QueryExecutor, scope: StudyScope): Promise<Quiz> {
+function listQuestions(executor: QueryExecutor, scope: StudyScope): Promise<QuizQuestion[]> {
   const selection = executor
     .select({ ...getTableColumns(questions), topicName: topics.name })
     .from(questions)
     .leftJoin(topics, eq(topics.id, questions.topicId))
     .where(isInScope(questions, scope));
   const isSample = !scope.studySetId && !scope.ids;
-  const rows = await (isSample
+  return isSample
     ? selection.orderBy(sql`random()`).limit(SAMPLE_SIZE)
-    : selection.orderBy(questions.sortIndex));
-  if (!scope.studySetId) return { questions: rows, studySet: null };
+    : selection.orderBy(questions.sortIndex);
+}
 
+async function findStudySet(
+  executor: QueryExecutor,
+  studySetId: string,
+): Promise<QuestionSelection['studySet']> {
   const [studySet = null] = await executor
     .select({ id: studySets.id, classId: studySets.classId, title: studySets.title })
     .from(studySets)
-    .where(eq(studySets.id, scope.studySetId));
-  return { questions: rows, studySet };
+    .where(eq(studySets.id, studySetId));
+  return studySet;
+}
+
+function listSavedAnswers(executor: QueryExecutor, studySetId: string): Promise<GradedAnswer[]> {
+  return defineSavedAnswers(studySetId).read(executor);
+}
+
+async function loadQuiz(executor: QueryExecutor, scope: StudyScope): Promise<Quiz | null> {
+  const { studySetId } = scope;
+  const rows = await listQuestions(executor, scope);
+  if (rows.length === 0) return null;
+  return {
+    questions: rows.map(shuffleChoices),
+    studySet: studySetId ? await findStudySet(executor, studySetId) : null,
+    savedAnswers: studySetId ? await listSavedAnswers(executor, studySetId) : [],
+  };
 }
 
 export async function findExamRun(
@@ -51,17 +78,34 @@ export async function loadExam(
   { runId }: { runId: string },
 ): Promise<Exam | null> {
   const run = await findExamRun(executor, runId);
-  if (!run) return null;
-  const quiz = await loadQuiz(executor, { studySetId: run.studySetId });
-  return quiz.studySet && { ...quiz, run };
+  const studySet = run && (await findStudySet(executor, run.studySetId));
+  if (!run || !studySet) return null;
+  return { run, studySet, questions: await listQuestions(executor, { studySetId: studySet.id }) };
 }
 
-export const { useListSetQuestionsQuery, useLoadQuizQuery, useLoadPracticeExamQuery } =
-  localApi.injectEndpoints({
-    endpoints: (build) => ({
-      listSetQuestions: build.query(defineLocalQuery([questions, topics], loadQuiz)),
-      // These two are snapshots, so no write reloads them.
-      loadQuiz: build.query({ ...defineLocalQuery([], loadQuiz), keepUnusedDataFor: 0 }),
-      loadPracticeExam: build.query({ ...defineLocalQuery([], loadExam), keepUnusedDataFor: 0 }),
-    }),
-  });
+/** The topics of a set's questions, the weakest first. */
+async function listSetTopics(executor: QueryExecutor, studySetId: string): Promise<TopicMastery[]> {
+  const rows = await executor
+    .selectDistinct({ topicId: questions.topicId })
+    .from(questions)
+    .where(eq(questions.studySetId, studySetId));
+  const topicIds = new Set(rows.map(({ topicId }) => topicId));
+  return sortByMastery((await listTopicMastery(executor)).filter(({ id }) => topicIds.has(id)));
+}
+
+export const {
+  useListQuestionsQuery,
+  useListSetTopicsQuery,
+  useListSavedAnswersQuery,
+  useLoadQuizQuery,
+  useLoadPracticeExamQuery,
+} = localApi.injectEndpoints({
+  endpoints: (build) => ({
+    listQuestions: build.query(defineLocalQuery([questions, topics], listQuestions)),
+    listSetTopics: build.query(defineLocalQuery([questions, topics, attempts], listSetTopics)),
+    listSavedAnswers: build.query(defineLocalQuery([deviceValues], listSavedAnswers)),
+    // These two are snapshots, so no write reloads them.
+    loadQuiz: build.query({ ...defineLocalQuery([], loadQuiz), keepUnusedDataFor: 0 }),
+    loadPracticeExam: build.query({ ...defineLocalQuery([], loadExam), keepUnusedDataFor: 0 }),
+  }),
+});

@@ -14,6 +14,16 @@ export interface AnsweredQuestion {
   answer: GradedAnswer;
 }
 
+/** A repeated question must not be answerable from the position of its correct choice. */
+export function shuffleChoices(question: QuizQuestion): QuizQuestion {
+  if (!question.choices) return question;
+  const choices = question.choices
+    .map((choice) => ({ choice, sortKey: Math.random() }))
+    .sort((left, right) => left.sortKey - right.sortKey)
+    .map(({ choice }) => choice);
+  return { ...question, choices };
+}
+
 /** The terms of the other `questions` in the quiz tell a wrong term from a typo. */
 export function isResponseCorrect(
   question: Question,

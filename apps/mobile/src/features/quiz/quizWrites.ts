@@ -1,7 +1,7 @@
 import type { GradedAnswer } from '../../db/schema/examRuns';
 import type { RecordWriter } from '../../sync/recordWriter';
 import { calculateScore } from '../mastery/scores.rules';
-import type { Quiz } from './quiz.endpoints';
+import type { QuestionSelection } from './quiz.endpoints';
 import type { AnsweredQuestion } from './quiz.rules';
 
 export function saveAttempts(writer: RecordWriter, entries: AnsweredQuestion[]): Promise<void> {
@@ -36,7 +36,7 @@ export async function overrideAttempt(
 /** The record has no duration, because useStudyTimer logs the time. Saving the same run again replaces its score. */
 export async function saveScore(
   writer: RecordWriter,
-  { studySet }: Quiz,
+  { studySet }: QuestionSelection,
   { id, startedAt }: { id: string; startedAt: string },
   answers: GradedAnswer[],
 ): Promise<void> {

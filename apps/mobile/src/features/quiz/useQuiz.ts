@@ -12,6 +12,7 @@ import {
   type QuizQuestion,
 } from './quiz.rules';
 import { overrideAttempt, saveAttempts, saveScore } from './quizWrites';
+import { defineSavedAnswers } from './savedAnswers';
 
 export interface QuizController {
   /** In the order of the questions. */
@@ -24,7 +25,7 @@ export function useQuiz(quiz: Quiz): QuizController {
   const { createId, getCurrentTime, playHaptic } = useServices();
   const writeRecords = useWriteRecords();
   const [run] = useState(() => ({ id: createId(), startedAt: getCurrentTime().toISOString() }));
-  const [answers, setAnswers] = useState<GradedAnswer[]>([]);
+  const [answers, setAnswers] = useState(quiz.savedAnswers);
 
   /** The feedback shows at once. A failed write shows a toast. */
   function commitAnswers(
@@ -34,8 +35,13 @@ export function useQuiz(quiz: Quiz): QuizController {
     setAnswers(nextAnswers);
     void writeRecords(async (writer) => {
       await writeAttempt(writer);
-      if (nextAnswers.length === quiz.questions.length)
-        await saveScore(writer, quiz, run, nextAnswers);
+      if (!quiz.studySet) return;
+      const isFinished = nextAnswers.length === quiz.questions.length;
+      if (isFinished) await saveScore(writer, quiz, run, nextAnswers);
+      await defineSavedAnswers(quiz.studySet.id).write(
+        writer.executor,
+        isFinished ? [] : nextAnswers,
+      );
     });
   }
 

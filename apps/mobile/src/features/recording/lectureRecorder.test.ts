@@ -1,6 +1,6 @@
 import { startDevice } from '../../../test/device';
 import { uploads } from '../../db/schema/uploads';
-import { deleteUploadsOfDeletedClasses } from '../uploads/uploadStore';
+import { deleteUploadsOfDeletedClasses, getPartPath } from '../uploads/uploadStore';
 import { createLectureRecorder } from './lectureRecorder';
 
 afterEach(() => jest.useRealTimers());
@@ -43,17 +43,51 @@ test('stops and saves by itself at 3 hours', async () => {
   expect(onSaved.mock.calls).toEqual([['savedAutomatically']]);
 });
 
-test('recovers the audio of a killed app without uploading it', async () => {
-  const { session, listUploads } = await startRecording();
-  await jest.advanceTimersByTimeAsync(10_500);
-  jest.clearAllTimers();
+describe('after the app is killed', () => {
+  async function killAfterTenSeconds() {
+    const device = await startRecording();
+    await jest.advanceTimersByTimeAsync(10_500);
+    jest.clearAllTimers();
+    return device;
+  }
 
-  createLectureRecorder(session, jest.fn()).activateRecorder();
-  await jest.advanceTimersByTimeAsync(0);
+  async function restartRecorder(session) {
+    createLectureRecorder(session, jest.fn()).activateRecorder();
+    await jest.advanceTimersByTimeAsync(0);
+  }
 
-  expect(await listUploads()).toMatchObject([
-    { status: 'recording', partCount: 1, durationSec: expect.closeTo(10, 0) },
-  ]);
+  const RECOVERED_UPLOAD = {
+    status: 'recording',
+    partCount: 1,
+    durationSec: expect.closeTo(10, 0),
+  };
+
+  test('recovers the audio without uploading it', async () => {
+    const { session, listUploads } = await killAfterTenSeconds();
+
+    await restartRecorder(session);
+
+    expect(await listUploads()).toMatchObject([RECOVERED_UPLOAD]);
+  });
+
+  test('recovers a part that was moved but not yet counted', async () => {
+    const { session, services, listUploads } = await killAfterTenSeconds();
+    const [{ id, capturePath }] = await listUploads();
+    await services.files.moveFile(capturePath, getPartPath(session, id, 0));
+
+    await restartRecorder(session);
+
+    expect(await listUploads()).toMatchObject([RECOVERED_UPLOAD]);
+  });
+
+  test('a second restart adds no second part', async () => {
+    const { session, listUploads } = await killAfterTenSeconds();
+    await restartRecorder(session);
+
+    await restartRecorder(session);
+
+    expect(await listUploads()).toMatchObject([RECOVERED_UPLOAD]);
+  });
 });
 
 test('reports an interruption with the time recorded before it', async () => {

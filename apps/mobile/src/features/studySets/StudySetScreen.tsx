@@ -1,9 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { useClock } from '../../store/ClockContext';
 import { FlashcardSetView } from '../flashcards/FlashcardSetView';
+import { getQuizHref } from '../quiz/getQuizHref';
 import { QuestionSetView } from '../quiz/QuestionSetView';
 import { ReaderView } from './reader/ReaderView';
 import { StudySetHeader } from './StudySetHeader';
@@ -19,14 +20,23 @@ const VIEWS_BY_TYPE = {
   guide: ReaderView,
 };
 
+type StudySetParams = {
+  studySetId: string;
+  /** Set right after generation, when a quiz or a drill starts as soon as it is ready. */
+  isNew?: string;
+};
+
 export function StudySetScreen(): ReactNode {
-  const { studySetId } = useLocalSearchParams<{ studySetId: string }>();
+  const { studySetId, isNew } = useLocalSearchParams<StudySetParams>();
   const { today, timeZone } = useClock();
   const query = useGetStudySetOverviewQuery({ studySetId, today, timeZone });
   const studySet = query.data;
   if (!studySet) return <QueryFallbackScreen query={query} />;
 
-  const SetView = studySet.status === 'ready' ? VIEWS_BY_TYPE[studySet.type] : UnfinishedSetView;
+  const { type, status } = studySet;
+  if (isNew && status === 'ready' && (type === 'questions' || type === 'drill'))
+    return <Redirect href={getQuizHref({ studySetId })} />;
+  const SetView = status === 'ready' ? VIEWS_BY_TYPE[type] : UnfinishedSetView;
   return (
     <Screen header={<StudySetHeader studySet={studySet} />}>
       <SetView studySet={studySet} />

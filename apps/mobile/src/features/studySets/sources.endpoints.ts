@@ -1,5 +1,6 @@
 import { and, desc, eq, ne } from 'drizzle-orm';
 import type { NewStudySet } from '../../api/generatedApi';
+import { isInList } from '../../db/bulk';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { Material, StudySet } from '../../db/records';
@@ -12,6 +13,8 @@ import { MAX_SOURCE_COUNT, omitSyllabi } from './studySets.rules';
 export type GenerationRequest = Omit<NewStudySet, 'id' | 'sourceMaterialIds'> & {
   sourceMaterialIds?: string[];
 };
+
+export type SetSources = Pick<StudySet, 'classId' | 'sourceMaterialIds'>;
 
 export function listReadyMaterials(executor: QueryExecutor, classId: string): Promise<Material[]> {
   return executor
@@ -53,32 +56,31 @@ export async function resolveSourceIds(
     .reverse();
 }
 
-/** Finds the newest set of `type` that has these sources and has not failed. It may lack the deleted ones. */
-export async function findSetWithSources(
+/** Lists the sets that have these sources and have not failed, the newest first. A set may lack the deleted sources. */
+export async function listSetsWithSources(
   executor: QueryExecutor,
-  { classId, type, sourceMaterialIds }: Pick<StudySet, 'classId' | 'type' | 'sourceMaterialIds'>,
-): Promise<Pick<StudySet, 'id' | 'status'> | null> {
+  { classId, sourceMaterialIds }: SetSources,
+): Promise<Pick<StudySet, 'id' | 'type' | 'status'>[]> {
+  const { id, type, status } = studySets;
   const candidates = await executor
-    .select({ id: studySets.id, status: studySets.status, sourceIds: studySets.sourceMaterialIds })
+    .select({ id, type, status, sourceIds: studySets.sourceMaterialIds })
     .from(studySets)
-    .where(
-      and(eq(studySets.classId, classId), eq(studySets.type, type), ne(studySets.status, 'failed')),
-    )
+    .where(and(eq(studySets.classId, classId), ne(status, 'failed')))
     .orderBy(desc(studySets.createdAt));
-  const requiredIds = (await listReadyMaterials(executor, classId))
-    .map(({ id }) => id)
-    .filter((id) => sourceMaterialIds.includes(id));
-  const match = candidates.find(
+  const existingSources = await executor
+    .select({ id: materials.id })
+    .from(materials)
+    .where(isInList(materials.id, sourceMaterialIds));
+  return candidates.filter(
     ({ sourceIds }) =>
       sourceIds.length > 0 &&
-      sourceIds.every((id) => sourceMaterialIds.includes(id)) &&
-      requiredIds.every((id) => sourceIds.includes(id)),
+      sourceIds.every((sourceId) => sourceMaterialIds.includes(sourceId)) &&
+      existingSources.every((source) => sourceIds.includes(source.id)),
   );
-  return match ?? null;
 }
 
-export const { useFindSetWithSourcesQuery } = localApi.injectEndpoints({
+export const { useListSetsWithSourcesQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
-    findSetWithSources: build.query(defineLocalQuery([studySets, materials], findSetWithSources)),
+    listSetsWithSources: build.query(defineLocalQuery([studySets, materials], listSetsWithSources)),
   }),
 });

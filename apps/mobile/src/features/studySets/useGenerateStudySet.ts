@@ -8,11 +8,18 @@ import { studySets } from '../../db/schema/study';
 import { useAccount } from '../../store/account';
 import { useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
-import { resolveSourceIds, type GenerationRequest } from './sources.endpoints';
+import {
+  listSetsWithSources,
+  resolveSourceIds,
+  type GenerationRequest,
+  type SetSources,
+} from './sources.endpoints';
 
 interface StudySetGenerator {
   /** Starts generation and opens the new set, or the upgrade sheet for a locked type. Resolves with whether it started. */
   generateStudySet: (request: GenerationRequest) => Promise<boolean>;
+  /** Opens the set that has the request's type and sources, and generates it if there is none. */
+  openOrGenerateSet: (request: GenerationRequest & SetSources) => Promise<void>;
   isPending: boolean;
 }
 
@@ -46,6 +53,7 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
   }
 
   async function generateStudySet(request: GenerationRequest): Promise<boolean> {
+    if (isPending) return false;
     if (!limits.studySetTypes.includes(request.type)) {
       openUpgradeSheet('studyTools');
       return false;
@@ -60,7 +68,7 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
         return false;
       }
       const studySetId = await sendRequest({ ...request, sourceMaterialIds });
-      router.push(`/study-set/${studySetId}`);
+      router.push(`/study-set/${studySetId}?isNew=true`);
       return true;
     } catch (error) {
       reportError(getErrorMessage(error));
@@ -70,5 +78,12 @@ export function useGenerateStudySet(onError?: (message: string) => void): StudyS
     }
   }
 
-  return { generateStudySet, isPending };
+  async function openOrGenerateSet(request: GenerationRequest & SetSources): Promise<void> {
+    const existingSets = await database.read((executor) => listSetsWithSources(executor, request));
+    const studySet = existingSets.find(({ type }) => type === request.type);
+    if (studySet) router.push(`/study-set/${studySet.id}`);
+    else await generateStudySet(request);
+  }
+
+  return { generateStudySet, openOrGenerateSet, isPending };
 }

@@ -4,7 +4,6 @@ import { useSession } from '../../store/SessionContext';
 import { openFlashcards } from '../flashcards/flashcardRoutes';
 import { countCards } from '../flashcards/flashcards.endpoints';
 import { getQuizHref } from '../quiz/getQuizHref';
-import { findSetWithSources } from './sources.endpoints';
 import { isInScope } from './studyScope';
 import { MAX_TOPIC_COUNT } from './studySets.rules';
 import { useGenerateStudySet } from './useGenerateStudySet';
@@ -26,15 +25,7 @@ interface TopicActions {
 
 export function useStudyTopics(): TopicActions {
   const { database } = useSession();
-  const { generateStudySet, isPending } = useGenerateStudySet();
-
-  async function openFirstSet(classId: string, sourceMaterialIds: string[]): Promise<void> {
-    if (sourceMaterialIds.length === 0) return router.navigate(`/class/${classId}?tab=study`);
-    const request = { classId, sourceMaterialIds, type: 'flashcards' as const };
-    const studySet = await database.read((executor) => findSetWithSources(executor, request));
-    if (studySet) router.navigate(`/study-set/${studySet.id}`);
-    else await generateStudySet(request);
-  }
+  const { generateStudySet, openOrGenerateSet, isPending } = useGenerateStudySet();
 
   async function openTopics({
     classId,
@@ -48,11 +39,11 @@ export function useStudyTopics(): TopicActions {
     }));
     if (cardCount > 0) openFlashcards({ ...scope, isPractice: true });
     else if (questionCount > 0) router.navigate(getQuizHref(scope));
-    else if (!isPending) await openFirstSet(classId, sourceMaterialIds);
+    else if (sourceMaterialIds.length === 0) router.navigate(`/class/${classId}?tab=study`);
+    else await openOrGenerateSet({ classId, sourceMaterialIds, type: 'flashcards' });
   }
 
   async function startDrill({ topicIds, ...selection }: TopicSelection): Promise<void> {
-    if (isPending) return;
     await generateStudySet({
       ...selection,
       type: 'drill',

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { layout } from '../../components/layout';
 import type { Action } from '../../components/TextButton';
+import type { Flashcard } from '../../db/records';
 import { NewCardSheet } from '../flashcards/NewCardSheet';
 import { useGetMaterialEntryQuery } from '../materials/materials.endpoints';
 import { convertToPlainText } from './convertToPlainText';
@@ -12,6 +13,8 @@ import { ExchangeView } from './ExchangeView';
 
 const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.5 };
 
+type CardDraft = Pick<Flashcard, 'classId' | 'front' | 'back' | 'citation'>;
+
 interface ExchangeActions {
   onRetry: (exchange: Exchange) => void;
   onEdit: (exchange: Exchange) => void;
@@ -19,14 +22,19 @@ interface ExchangeActions {
   onAddMaterial?: () => void;
 }
 
+interface ExchangeRowProps extends ExchangeActions {
+  exchange: Exchange;
+  onMakeCard: (draft: CardDraft) => void;
+}
+
 function ExchangeRow({
   exchange,
   onRetry,
   onEdit,
   onAddMaterial,
-}: ExchangeActions & { exchange: Exchange }): ReactNode {
+  onMakeCard,
+}: ExchangeRowProps): ReactNode {
   const { t } = useTranslation();
-  const [isCardSheetVisible, setIsCardSheetVisible] = useState(false);
   const { question, answer, status } = exchange;
   const [citation] = answer.citations;
   // In a chat about all classes, the cited material decides which class gets the card.
@@ -39,28 +47,17 @@ function ExchangeRow({
         { label: t('common.edit'), onPress: () => onEdit(exchange) },
         { label: t('common.retry'), onPress: () => onRetry(exchange) },
       ];
-    if (citedClass?.isActive)
-      return [{ label: t('tutor.makeFlashcard'), onPress: () => setIsCardSheetVisible(true) }];
+    if (citation && citedClass?.isActive) {
+      const draft = { classId: citedClass.id, front: question, citation };
+      const onPress = (): void => onMakeCard({ ...draft, back: convertToPlainText(answer.text) });
+      return [{ label: t('tutor.makeFlashcard'), onPress }];
+    }
     return answer.isCovered === false && onAddMaterial
       ? [{ label: t('materials.add'), onPress: onAddMaterial }]
       : [];
   }
 
-  return (
-    <>
-      <ExchangeView exchange={exchange} actions={listActions()} />
-      {citation && citedClass && (
-        <NewCardSheet
-          isVisible={isCardSheetVisible}
-          classId={citedClass.id}
-          front={question}
-          back={convertToPlainText(answer.text)}
-          citation={citation}
-          onClose={() => setIsCardSheetVisible(false)}
-        />
-      )}
-    </>
-  );
+  return <ExchangeView exchange={exchange} actions={listActions()} />;
 }
 
 export function ExchangeList({
@@ -68,17 +65,32 @@ export function ExchangeList({
   ...actions
 }: ExchangeActions & { exchanges: Exchange[] }): ReactNode {
   const listRef = useRef<FlashListRef<Exchange>>(null);
+  const [cardSheet, setCardSheet] = useState<CardDraft & { isVisible: boolean }>();
   useEffect(() => void listRef.current?.scrollToEnd({ animated: true }), [exchanges.length]);
   return (
-    <FlashList
-      ref={listRef}
-      data={exchanges}
-      keyExtractor={(exchange) => exchange.id}
-      renderItem={({ item }) => <ExchangeRow exchange={item} {...actions} />}
-      maintainVisibleContentPosition={CHAT_SCROLLING}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layout.screenPadding}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={exchanges}
+        keyExtractor={(exchange) => exchange.id}
+        renderItem={({ item }) => (
+          <ExchangeRow
+            {...actions}
+            exchange={item}
+            onMakeCard={(draft) => setCardSheet({ ...draft, isVisible: true })}
+          />
+        )}
+        maintainVisibleContentPosition={CHAT_SCROLLING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.screenPadding}
+      />
+      {cardSheet && (
+        <NewCardSheet
+          {...cardSheet}
+          onClose={() => setCardSheet({ ...cardSheet, isVisible: false })}
+        />
+      )}
+    </>
   );
 }

@@ -57,8 +57,8 @@ export function ExchangeView({
           )}
           {answer.citations.length > 0 && (
             <View style={layout.wrap}>
-              {listDistinctCitations(answer.citations).map((citation) => (
-                <CitationChip key={citation.passageId} citation={citation} />
+              {listDistinctCitations(answer.citations).map((citation, index) => (
+                <CitationChip key={index} citation={citation} />
               ))}
             </View>
           )}

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import LibraryBig from 'lucide-react-native/icons/library-big';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
@@ -8,9 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
-import { OptionSheet } from '../../components/OptionSheet';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
@@ -19,6 +16,7 @@ import { useColors } from '../../theme/theme';
 import { useListClassesQuery } from '../classes/classes.endpoints';
 import { ClassPickerSheet } from '../classes/ClassPickerSheet';
 import { NoClassesState } from '../classes/NoClassesState';
+import { useClassChoice } from '../uploads/useClassChoice';
 import { Conversation } from './Conversation';
 import { getTutorParams, type TutorParams } from './tutorParams';
 
@@ -30,7 +28,8 @@ export function TutorScreen(): ReactNode {
   const params = useLocalSearchParams<TutorParams>();
   const navigation = useNavigation<{ setParams: (params: TutorParams) => void }>();
   const [initialThreadId] = useState(createId);
-  const [sheet, setSheet] = useState<'scope' | 'upload' | null>(null);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const uploadChoice = useClassChoice('upload');
 
   const plainHeader = <TabHeader title={t('tutor.title')} />;
   if (!query.data)
@@ -48,12 +47,10 @@ export function TutorScreen(): ReactNode {
 
   const classRecord = query.data.find(({ id }) => id === params.classId);
   const classId = classRecord?.id ?? null;
-  const activeClasses = query.data.filter(({ isActive }) => isActive);
 
   function addMaterial(): void {
-    const [firstClass, secondClass] = classRecord ? [classRecord] : activeClasses;
-    if (secondClass) setSheet('upload');
-    else router.navigate(firstClass ? `/class/${firstClass.id}/upload` : '/classes');
+    if (classId) router.navigate(`/class/${classId}/upload`);
+    else uploadChoice.openScreen();
   }
 
   function startThread(threadClassId: string | null): void {
@@ -79,7 +76,7 @@ export function TutorScreen(): ReactNode {
       label={classRecord?.name ?? t('tutor.allClasses')}
       color={classRecord?.color ?? colors.primary}
       trailingIcon={ChevronDown}
-      onPress={() => setSheet('scope')}
+      onPress={() => setIsPickerVisible(true)}
     />
   );
   return (
@@ -93,24 +90,14 @@ export function TutorScreen(): ReactNode {
           onThreadDeleted={() => startThread(classId)}
         />
         <ClassPickerSheet
-          isVisible={sheet === 'scope'}
+          isVisible={isPickerVisible}
           title={t('tutor.chooseClass')}
           nullOptionTitle={t('tutor.allClasses')}
           selectedId={classId}
           onSelect={(selectedId) => selectedId !== classId && startThread(selectedId)}
-          onClose={() => setSheet(null)}
+          onClose={() => setIsPickerVisible(false)}
         />
-        <OptionSheet
-          isVisible={sheet === 'upload'}
-          title={t('tutor.chooseUploadClass')}
-          options={activeClasses.map(({ id, name, code, color }) => ({
-            title: name,
-            subtitle: code,
-            leading: <IconTile icon={LibraryBig} color={color} />,
-            onSelect: () => router.push(`/class/${id}/upload`),
-          }))}
-          onClose={() => setSheet(null)}
-        />
+        {uploadChoice.classSheet}
       </Screen>
     </KeyboardAvoidingView>
   );

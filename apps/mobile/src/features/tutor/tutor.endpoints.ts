@@ -1,10 +1,12 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { ChatMessage, ChatThread } from '../../db/records';
 import { chatMessages, chatThreads } from '../../db/schema/chat';
+import { materials } from '../../db/schema/materials';
 import { classes } from '../../db/schema/planner';
-import { ENTRY_TABLES, listEntries } from '../materials/materials.endpoints';
+import { uploads } from '../../db/schema/uploads';
+import { ENTRY_TABLES } from '../materials/materials.endpoints';
 
 export interface MaterialCounts {
   readyCount: number;
@@ -39,13 +41,19 @@ async function countMaterials(
   executor: QueryExecutor,
   classId: string | null,
 ): Promise<MaterialCounts> {
-  const entries = await listEntries(
-    executor,
-    classId ? eq(classes.id, classId) : eq(classes.isActive, true),
-  );
+  const classIds = executor
+    .select({ id: classes.id })
+    .from(classes)
+    .where(classId ? eq(classes.id, classId) : eq(classes.isActive, true));
+  const countWithStatus = (
+    table: typeof materials | typeof uploads,
+    status: string,
+  ): Promise<number> =>
+    executor.$count(table, and(inArray(table.classId, classIds), sql`${table.status} = ${status}`));
   return {
-    readyCount: entries.filter(({ status }) => status === 'ready').length,
-    pendingCount: entries.filter(({ status }) => status !== 'ready' && status !== 'failed').length,
+    readyCount: await countWithStatus(materials, 'ready'),
+    pendingCount:
+      (await countWithStatus(uploads, 'queued')) + (await countWithStatus(materials, 'processing')),
   };
 }
 

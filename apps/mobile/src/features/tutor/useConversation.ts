@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { getErrorCode } from '../../api/apiError';
+import { AccessibilityInfo } from 'react-native';
+import { getErrorCode, getErrorMessage } from '../../api/apiError';
 import { useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
+import { convertToPlainText } from './convertToPlainText';
 import { EMPTY_ANSWER, listExchanges, type Exchange } from './exchanges.rules';
 import { streamAnswer } from './streamAnswer';
 import { useListThreadMessagesQuery } from './tutor.endpoints';
@@ -50,16 +52,19 @@ export function useConversation(threadId: string, classId: string | null): Conve
         },
       );
       updateExchange({ answer, status: 'done' });
+      AccessibilityInfo.announceForAccessibility(convertToPlainText(answer.text));
     } catch (error) {
       updateExchange({ status: 'failed', errorCode: getErrorCode(error) });
       if (getErrorCode(error) === 'tutor_limit_reached') openUpgradeSheet('tutor');
+      else AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
     }
     refreshUsage();
     await session.syncNow();
   }
 
-  function checkDailyLimit(): boolean {
+  function askQuestion(question: string): boolean {
     if (remainingCount === 0) openUpgradeSheet('tutor');
+    else void sendMessage(session.services.createId(), question);
     return remainingCount !== 0;
   }
 
@@ -69,11 +74,7 @@ export function useConversation(threadId: string, classId: string | null): Conve
       localExchanges.filter((exchange) => exchange.threadId === threadId),
     ),
     remainingCount,
-    askQuestion(question) {
-      if (!checkDailyLimit()) return false;
-      void sendMessage(session.services.createId(), question);
-      return true;
-    },
+    askQuestion,
     retryExchange: ({ id, question }) => void sendMessage(id, question),
     removeExchange,
   };

@@ -19,7 +19,7 @@ import { Typography } from '../../components/Typography';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import type { ClassRecord } from '../../db/records';
-import { useSession } from '../../store/SessionContext';
+import { useIsOnline, useSession } from '../../store/SessionContext';
 import { useGetClassQuery } from '../classes/classes.endpoints';
 import { deleteMaterial } from '../materials/deleteMaterial';
 import { DraftCard } from './DraftCard';
@@ -40,6 +40,7 @@ interface UploadFormProps {
 function UploadForm({ classRecord, isSyllabus, replacedId }: UploadFormProps): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const isOnline = useIsOnline();
   const showToast = useShowToast();
   const writeRecords = useWriteRecords();
   const form = useDrafts(isSyllabus ? 'syllabus' : undefined);
@@ -60,7 +61,9 @@ function UploadForm({ classRecord, isSyllabus, replacedId }: UploadFormProps): R
     }
     if (replacedId) await writeRecords((writer) => deleteMaterial(writer, replacedId));
     allowLeaving();
-    if (isSingleSyllabus) router.replace(`/material/${newUploads[0]?.id}?isNew=true`);
+    // A single material's screen leads on to its deadlines or its study sets.
+    if (isSingleSyllabus || (newUploads.length === 1 && isOnline))
+      router.replace(`/material/${newUploads[0]?.id}?isNew=true`);
     else router.dismissTo(`/class/${classRecord.id}?tab=materials`);
   });
 

@@ -156,6 +156,47 @@ test('resumes at the part that failed', async () => {
   ]);
 });
 
+describe('after a restart in the middle of an upload', () => {
+  async function restartQueue({ session, services, stopQueue }) {
+    stopQueue();
+    await advanceTime(0);
+    services.files.state.update({ stalledProgress: null });
+    startUploadQueue(session, createObservable(null));
+    await advanceTime();
+  }
+
+  test('sends the whole file', async () => {
+    const queue = await startQueue();
+    queue.services.files.state.update({ stalledProgress: 0.5 });
+    await queue.addUpload();
+
+    await restartQueue(queue);
+
+    expect(new TextDecoder().decode(queue.putFile.mock.lastCall[0].body)).toBe(NOTE.content);
+  });
+
+  test('creates no second material', async () => {
+    const queue = await startQueue();
+    queue.services.files.state.update({ stalledProgress: 0.5 });
+    await queue.addUpload();
+
+    await restartQueue(queue);
+
+    expect(queue.server.listRecords('materials')).toHaveLength(1);
+  });
+
+  test('does not repeat a part that the server has confirmed', async () => {
+    const queue = await startQueue();
+    jest.spyOn(queue.session, 'syncNow').mockReturnValueOnce(new Promise(() => {}));
+    await queue.addUpload();
+
+    await restartQueue(queue);
+
+    expect(queue.putFile).toHaveBeenCalledTimes(1);
+    expect(await queue.listUploads()).toEqual([]);
+  });
+});
+
 test('waits until its class has synced', async () => {
   const { addUpload, putFile, session } = await startQueue();
   const newClass = buildClass();

@@ -14,6 +14,8 @@ export const quiz = {
   next: 'Next question',
   finish: 'See results',
   start: 'Start quiz',
+  resume: 'Resume',
+  restart: 'Start over',
   topics: 'What it covers',
   exam: {
     rules:

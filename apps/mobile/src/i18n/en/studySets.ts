@@ -78,6 +78,14 @@ export const studySets = {
     title: 'Delete “{{title}}”?',
     message: 'Everything in it goes too. Your mastery and study minutes stay.',
   },
+  material: {
+    makeFlashcards: 'Make flashcards',
+    openFlashcards: 'Open flashcards',
+    more: 'More',
+    moreTitle: 'More ways to study this',
+    open: 'Open',
+    offline: 'You’re offline. Making flashcards needs a connection.',
+  },
   reader: {
     readingTime: '{{duration}} read',
     keyTerms: 'Key terms',

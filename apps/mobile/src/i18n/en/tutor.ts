@@ -12,7 +12,6 @@ export const tutor = {
   thinking: 'Looking through your material…',
   notSent: 'Not answered. {{reason}}',
   makeFlashcard: 'Make a flashcard',
-  chooseUploadClass: 'Add material to',
   offline: 'Your earlier chats are still here.',
   limit: {
     title: 'That’s all for today',
@@ -41,7 +40,7 @@ export const tutor = {
     title: 'Your chats',
     empty: {
       title: 'No chats yet',
-      message: 'Your questions and my answers are kept here, also offline.',
+      message: 'Your questions and my answers are kept here, even offline.',
       action: 'Ask a question',
     },
     delete: {

@@ -11,6 +11,7 @@ export const uploads = {
     note: 'Paste text',
     recorder: 'Record lecture',
   },
+  chooseClass: 'For which class?',
   addMore: 'Add more',
   name: 'Name',
   nameRequired: 'Give this a name.',

@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { layout } from '../../../components/layout';
 import { QueryFallback } from '../../../components/QueryFallback';
-import { Screen, ScreenFooter } from '../../../components/Screen';
+import { Screen, ScreenFooter, ScrollScreen } from '../../../components/Screen';
 import { useIsOnline } from '../../../store/SessionContext';
+import { MaterialStudyActions } from '../../studySets/MaterialStudyActions';
+import type { CachedContent } from '../materialCache';
 import { MaterialHeader } from '../MaterialHeader';
 import type { MaterialEntry } from '../materials.endpoints';
 import { needsReview } from '../materialStatus.rules';
-import { FlashcardsButton } from './FlashcardsButton';
+import { SnippetCard } from '../SnippetCard';
 import { PlayerBar } from './PlayerBar';
 import { ReaderList } from './ReaderList';
 import { buildReaderDocument } from './readerRows.rules';
@@ -29,73 +29,86 @@ interface MaterialReaderProps {
   snippet?: string;
 }
 
-export function MaterialReader({ entry, passageId, snippet }: MaterialReaderProps): ReactNode {
+function NextStep({ entry }: { entry: MaterialEntry }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const query = useMaterialContent(entry.id);
-  const content = query.data;
-  const document = useMemo(() => buildReaderDocument(content?.passages ?? []), [content]);
-  const citedRange = useMemo(
-    () => findCitedRange(document, passageId, snippet),
-    [document, passageId, snippet],
+  if (!entry.classRecord.isActive) return null;
+  if (entry.kind !== 'syllabus') return <MaterialStudyActions entry={entry} />;
+  if (!needsReview(entry)) return null;
+  return (
+    <Button
+      label={t('materials.menu.review')}
+      onPress={() => router.navigate(`/material/${entry.id}/review`)}
+    />
   );
-  const search = useTextSearch(document.text);
-  const playback = usePlayback(entry, content?.parts);
-  const [hasSearched, setHasSearched] = useState(false);
+}
 
+function LoadedReader({
+  entry,
+  passageId,
+  snippet,
+  content,
+}: MaterialReaderProps & { content: CachedContent }): ReactNode {
+  const { t } = useTranslation();
+  const document = useMemo(() => buildReaderDocument(content.passages), [content]);
+  // The citation stays marked until the student searches.
+  const [citedRange, setCitedRange] = useState(() => findCitedRange(document, passageId, snippet));
+  const search = useTextSearch(document.text);
+  const playback = usePlayback(entry, content.parts);
+
+  const isSearching = search.query !== null;
   const currentMatch = search.matches[search.matchIndex];
-  const markedRanges = citedRange && !hasSearched ? [citedRange] : search.matches;
-  const marks = markedRanges.map((range): TextMark => ({
+  const marks = (citedRange ? [citedRange] : search.matches).map((range): TextMark => ({
     ...range,
     style: range === currentMatch ? 'currentMatch' : 'match',
   }));
 
   function openSearch(): void {
-    setHasSearched(true);
+    setCitedRange(undefined);
     search.setQuery('');
   }
 
-  function renderBody(): ReactNode {
-    if (content) {
-      const target = hasSearched ? currentMatch : citedRange;
-      return <ReaderList rows={document.rows} marks={marks} target={target} playback={playback} />;
-    }
-    if (isOnline || !query.error) return <QueryFallback query={query} />;
-    return (
-      <View style={[layout.fill, layout.screenPadding]}>
-        <EmptyState
-          title={t('materials.reader.offlineTitle')}
-          message={t('materials.reader.offlineMessage')}
-        />
-      </View>
-    );
-  }
-
-  function renderFooter(): ReactNode {
-    if (search.query !== null) return search.query !== '' && <MatchNavigator search={search} />;
-    if (playback) return <PlayerBar playback={playback} />;
-    if (passageId || !entry.classRecord.isActive) return null;
-    if (entry.kind !== 'syllabus') return content && <FlashcardsButton entry={entry} />;
-    if (!needsReview(entry)) return null;
-    return (
-      <Button
-        label={t('materials.menu.review')}
-        onPress={() => router.navigate(`/material/${entry.id}/review`)}
-      />
-    );
-  }
-
   const header = (
-    <MaterialHeader entry={entry} parts={content?.parts}>
-      {content && (
-        <IconButton icon={Search} label={t('materials.reader.search')} onPress={openSearch} />
-      )}
+    <MaterialHeader entry={entry} parts={content.parts}>
+      <IconButton icon={Search} label={t('materials.reader.search')} onPress={openSearch} />
     </MaterialHeader>
   );
   return (
-    <Screen header={search.query === null ? header : <SearchHeader search={search} />}>
-      {renderBody()}
-      <ScreenFooter>{renderFooter()}</ScreenFooter>
+    <Screen header={isSearching ? <SearchHeader search={search} /> : header}>
+      <ReaderList
+        rows={document.rows}
+        marks={marks}
+        target={citedRange ?? currentMatch}
+        playback={playback}
+      />
+      <ScreenFooter>
+        {Boolean(search.query) && <MatchNavigator search={search} />}
+        {!isSearching && playback && <PlayerBar playback={playback} />}
+        {!isSearching && !passageId && <NextStep entry={entry} />}
+      </ScreenFooter>
     </Screen>
+  );
+}
+
+export function MaterialReader(props: MaterialReaderProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const query = useMaterialContent(props.entry.id);
+  if (query.data) return <LoadedReader {...props} content={query.data} />;
+
+  const header = <MaterialHeader entry={props.entry} />;
+  if (isOnline || !query.error)
+    return (
+      <Screen header={header}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  return (
+    <ScrollScreen header={header}>
+      <SnippetCard snippet={props.snippet} />
+      <EmptyState
+        title={t('materials.reader.offlineTitle')}
+        message={t('materials.reader.offlineMessage')}
+      />
+    </ScrollScreen>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useIsOnline } from '../../../store/SessionContext';
 import { getQuizHref } from '../../quiz/getQuizHref';
-import { useFindSetWithSourcesQuery } from '../sources.endpoints';
+import { useListSetsWithSourcesQuery } from '../sources.endpoints';
 import type { StudySetViewProps } from '../StudySetCover';
 import { useGenerateStudySet } from '../useGenerateStudySet';
 
@@ -16,16 +16,15 @@ export function QuizMeButton({
 }: StudySetViewProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const request = { classId, sourceMaterialIds, type: 'questions' as const };
-  const { data: questionSet } = useFindSetWithSourcesQuery(request);
-  const { generateStudySet, isPending } = useGenerateStudySet();
-  const needsConnection = questionSet === null && !isOnline;
+  const { data: existingSets } = useListSetsWithSourcesQuery({ classId, sourceMaterialIds });
+  const { openOrGenerateSet, isPending } = useGenerateStudySet();
+  const questionSet = existingSets?.find(({ type }) => type === 'questions');
+  const needsConnection = !isOnline && existingSets !== undefined && !questionSet;
 
   function openQuiz(): void {
-    if (!questionSet) void generateStudySet({ ...request, title });
-    else if (questionSet.status === 'ready')
+    if (questionSet?.status === 'ready')
       router.navigate(getQuizHref({ studySetId: questionSet.id }));
-    else router.push(`/study-set/${questionSet.id}`);
+    else void openOrGenerateSet({ classId, sourceMaterialIds, title, type: 'questions' });
   }
 
   return (

@@ -1,0 +1,29 @@
+import { act, screen } from '@testing-library/react-native';
+import { pressButtons } from '../../../test/interactions';
+import { buildSemester } from '../../../test/records';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+
+function renderRecorder() {
+  const records = buildSemester();
+  return renderApp(`/class/${records.classes[0].id}/record`, { records });
+}
+
+test('offers the system settings when the microphone is blocked', async () => {
+  const { services } = await renderRecorder();
+  services.recorder.state.update({ dialogResult: 'blocked' });
+
+  await pressButtons('Start recording');
+
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});
+
+test('signing out releases the microphone', async () => {
+  const { services, sessionManager } = await renderRecorder();
+  await pressButtons('Start recording');
+  expect(services.recorder.state.get().isCapturing).toBe(true);
+
+  await act(() => sessionManager.signOut());
+  await advanceTime();
+
+  expect(services.recorder.state.get().isCapturing).toBe(false);
+});

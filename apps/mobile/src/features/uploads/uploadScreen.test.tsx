@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../test/device';
+import { fillField, pressButtons } from '../../../test/interactions';
+import { buildSemester } from '../../../test/records';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+
+const SEMESTER = buildSemester();
+const CLASS_PATH = `/class/${SEMESTER.classes[0].id}`;
+
+async function pasteNote(text: string) {
+  await pressButtons('Paste text');
+  await fillField('Text', text);
+}
+
+test('keeps a typed note when the disk is full', async () => {
+  const { services } = await renderApp(`${CLASS_PATH}/upload`, { records: SEMESTER });
+  services.files.state.update({ isDiskFull: true });
+  await pasteNote('Osmosis moves water.');
+
+  await pressButtons('Upload');
+
+  expect(screen.getByText(/That didn’t save/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Osmosis moves water.')).toBeOnTheScreen();
+});
+
+test('uploads the remaining note after an earlier draft is removed', async () => {
+  const createMaterial = jest.fn(() => createErrorResponse(403, 'storage_limit_reached'));
+  await renderApp(`${CLASS_PATH}/upload`, {
+    records: SEMESTER,
+    routes: { 'POST /materials': createMaterial },
+  });
+  await pasteNote('First');
+  await pasteNote('The second');
+
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Remove Pasted text' })[0]);
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('The second');
+  await pressButtons('Upload');
+
+  expect(createMaterial.mock.calls).toMatchObject([[{ body: { sizeBytes: 10 } }]]);
+});
+
+test('shows the progress of a single material', async () => {
+  const { services } = await renderApp(`${CLASS_PATH}/upload`, {
+    records: SEMESTER,
+    routes: { 'POST /materials': () => ({}) },
+  });
+  services.files.state.update({ stalledProgress: 0.5 });
+  await pasteNote('Osmosis moves water.');
+
+  await pressButtons('Upload');
+  await advanceTime();
+
+  expect(screen.getByText('The Cat is on it')).toBeVisible();
+});
