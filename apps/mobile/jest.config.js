@@ -18,12 +18,16 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function createProject(platform, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    configFile: require.resolve('./test/babel.config.js'),
+    // The engine selects the transforms of the phone's bundle, which are fewer than the default ones.
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };

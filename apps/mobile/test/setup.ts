@@ -18,4 +18,14 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
 }));
 
+// React records a stack for each element, which at Jest's limit of 100 frames dominates a render.
+Error.stackTraceLimit = 10;
+
+// react-native-modal causes this deprecation warning in every file that opens a sheet.
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).startsWith('InteractionManager has been deprecated'))
+    printWarning(...values);
+};
+
 beforeEach(() => AsyncStorage.clear());
