@@ -27,7 +27,6 @@ export async function parseOfficeNodes(
       ignoreSlideMasters: true,
       // A slide's placeholder types and outline levels are only in its XML.
       includeRawContent: fileType === 'pptx',
-      serializeRawContent: false,
       decompressionLimits: { maxUncompressedBytes: DOCUMENT_LIMITS.unpackedBytes.max },
       // The default handler prints warnings, which can quote the file.
       onWarning: () => undefined,

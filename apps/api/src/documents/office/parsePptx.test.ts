@@ -41,6 +41,25 @@ test('reads inherited bullets with their outline level', async () => {
   expect(blocks).toMatchObject([{ type: 'listItem', depth: 1, text: 'Twice a day' }]);
 });
 
+test('reads inherited bullets from XML that has spaces in its empty tags', async () => {
+  const blocks = await extractSlide(buildShapeXml('body', 'Twice a day', '<a:pPr lvl="1" />'));
+
+  expect(blocks).toMatchObject([{ type: 'listItem', depth: 1 }]);
+});
+
+test.each([
+  { top: 300_000, fontSize: 40, type: 'heading' },
+  { top: 300_000, fontSize: 12, type: 'paragraph' },
+  { top: 3_000_000, fontSize: 40, type: 'paragraph' },
+])('reads a $fontSize pt text box at $top EMU as a $type', async ({ top, fontSize, type }) => {
+  const blocks = await extractSlide(
+    `<p:sp><p:nvSpPr/><p:spPr><a:xfrm><a:off x="0" y="${top}"/></a:xfrm></p:spPr>
+    <p:txBody><a:p><a:r><a:rPr sz="${fontSize * 100}"/><a:t>Tides</a:t></a:r></a:p></p:txBody></p:sp>`,
+  );
+
+  expect(blocks).toMatchObject([{ type, text: 'Tides' }]);
+});
+
 test('keeps a bullet with a line break whole', async () => {
   const blocks = await extractSlide(
     buildShapeXml(null, 'Twice\na day', '<a:pPr><a:buChar char="•"/></a:pPr>'),

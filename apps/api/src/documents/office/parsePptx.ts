@@ -3,8 +3,14 @@ import type { Block, SourceLocation } from '../blocks';
 import { assertWithinLimit } from '../limits';
 import { joinLines, parseOfficeNodes, readLines, readTable } from './officeNodes';
 
+const NAMESPACE_DECLARATION = / xmlns(?::\w+)?="[^"]*"/g;
 const FOOTER_PLACEHOLDER = /<p:ph\b[^>]*type="(?:sldNum|ftr|hdr|dt)"/;
 const BODY_PLACEHOLDER = /<p:ph\b(?![^>]*type="(?!body|obj))/;
+const SHAPE_TOP = /<a:off\b[^>]*\by="(-?\d+)"/;
+/** One inch from the top of the slide. */
+const MAX_TITLE_TOP_EMU = 914_400;
+const MIN_TITLE_FONT_SIZE = 24;
+const MAX_TITLE_LENGTH = 90;
 
 interface SlideNode {
   node: OfficeContentNode;
@@ -12,16 +18,21 @@ interface SlideNode {
   shapeXml: string;
 }
 
+/** Without the namespace declarations, a node's XML is a substring of its slide's. */
+function readXml({ rawContent = '' }: OfficeContentNode): string {
+  return rawContent.replace(NAMESPACE_DECLARATION, '');
+}
+
 /** Lists the content of a slide or notes page, without its number, date, header and footer. */
 function listContent(page: OfficeContentNode): SlideNode[] {
-  const pageXml = page.rawContent ?? '';
+  const pageXml = readXml(page);
   const content: SlideNode[] = [];
   let offset = 0;
   for (const node of page.children ?? []) {
-    const nodeXml = node.rawContent ?? '';
+    const nodeXml = readXml(node);
     const previous = content.at(-1)?.node;
     // officeparser reports each line of a bullet as a node of its own.
-    if (previous?.type === 'list' && node.type === 'paragraph' && previous.rawContent === nodeXml) {
+    if (previous?.type === 'list' && node.type === 'paragraph' && readXml(previous) === nodeXml) {
       previous.children?.push({ type: 'break' }, ...(node.children ?? []));
       continue;
     }
@@ -50,19 +61,36 @@ function convertBodyNode({ node, shapeXml }: SlideNode, location: SourceLocation
   return { type: 'paragraph', ...line, location };
 }
 
+/** A converted or exported deck has its titles in plain text boxes. */
+function isTitleTextBox({ node, shapeXml }: SlideNode): boolean {
+  return (
+    node.type === 'paragraph' &&
+    !shapeXml.includes('</a:p>') &&
+    Number(SHAPE_TOP.exec(shapeXml)?.[1]) <= MAX_TITLE_TOP_EMU &&
+    parseFloat(node.children?.[0]?.formatting?.size ?? '') >= MIN_TITLE_FONT_SIZE &&
+    (node.text ?? '').length <= MAX_TITLE_LENGTH
+  );
+}
+
+function findTitleNodes(content: SlideNode[]): SlideNode[] {
+  const placeholderNodes = content.filter(({ node }) => node.type === 'heading');
+  return placeholderNodes.length > 0
+    ? placeholderNodes
+    : content.filter(isTitleTextBox).slice(0, 1);
+}
+
 function convertSlide(slide: OfficeContentNode): Block[] {
   if (slide.type !== 'slide' || !slide.metadata) return [];
   assertWithinLimit('pageCount', slide.metadata.slideNumber);
   const location: SourceLocation = { kind: 'slide', value: slide.metadata.slideNumber };
   const content = listContent(slide);
-  const titleLines = content.flatMap(({ node }) =>
-    node.type === 'heading' ? readLines(node) : [],
-  );
+  const titleNodes = findTitleNodes(content);
+  const titleLines = titleNodes.flatMap(({ node }) => readLines(node));
   const noteLines = (slide.notes ?? []).flatMap(listContent).flatMap(({ node }) => readLines(node));
   return [
     { type: 'heading', level: 1, text: joinLines(titleLines).text, location },
     ...content
-      .filter(({ node }) => node.type !== 'heading')
+      .filter((slideNode) => !titleNodes.includes(slideNode))
       .map((slideNode) => convertBodyNode(slideNode, location)),
     ...noteLines.map((line): Block => ({
       type: 'paragraph',

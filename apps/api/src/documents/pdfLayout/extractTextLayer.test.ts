@@ -22,6 +22,15 @@ test('joins the wrapped lines of a paragraph', async () => {
   ]);
 });
 
+test('joins a bullet that wraps in a narrow text box', async () => {
+  const texts = await extractTexts([
+    { text: '- Found in Chile,', x: 72, y: 200 },
+    { text: 'Peru and Japan', x: 86, y: 214 },
+  ]);
+
+  expect(texts).toEqual(['Found in Chile, Peru and Japan']);
+});
+
 test('keeps short lines apart', async () => {
   const lines = ['Cell biology', 'Room 204'];
 

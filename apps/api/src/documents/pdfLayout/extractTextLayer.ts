@@ -3,6 +3,7 @@ import type { Block, SourceLocation } from '../blocks';
 import { extractAlignedTables } from './alignedTables';
 import { measureDocumentStyle, type DocumentStyle } from './documentStyle';
 import { getBounds } from './geometry';
+import { splitHandoutPages } from './handouts';
 import { buildLines, type Line } from './lines';
 import { joinColumns } from './pageBreaks';
 import { readPages, type PageContent } from './readPages';
@@ -107,5 +108,5 @@ export function layOutPages(pageContents: PageContent[]): Block[] {
  * Open `document` with `maxImageSize: 0`, or reading its ruling lines also decodes its images.
  */
 export async function extractTextLayer(document: PDFDocumentProxy): Promise<Block[]> {
-  return layOutPages(await readPages(document));
+  return layOutPages(splitHandoutPages(await readPages(document)));
 }

@@ -14,7 +14,7 @@ const MAX_OVERPRINT_OFFSET_EM = 0.1;
 
 const LONE_SYMBOL = /^[^\p{L}\p{N}\p{Sm}\p{Sc}#]$/u;
 /** A dash, or a letter that a symbol font draws as a bullet, needs a space after it. */
-export const BULLET = /^(?:[•●○◦▪■□▫‣⁃∙·►▶▸➢➤❖◆◇✓✔✗❑☐➣➔]\s*|[-–—*∗o§Ø](?:\s+|$))/u;
+export const BULLET = /^(?:[•●○◦▪■□▫‣⁃∙·►▶▸➢➤❖◆◇✓✔✗❑☐➣➔]\s*|[-‐–—*∗›»o§Ø](?:\s+|$))/u;
 /** "2.", "b)" or "(iii)". */
 export const LIST_NUMBER = /^\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)](?:\s+|$)/;
 

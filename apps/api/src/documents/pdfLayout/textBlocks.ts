@@ -7,6 +7,7 @@ import { splitSequence, type NonEmptyArray } from './sequences';
 
 const PARAGRAPH_SPACING_FACTOR = 1.2;
 const MIN_INDENT_EM = 0.7;
+const MAX_HANGING_INDENT_EM = 2.5;
 const MAX_HEADING_LENGTH = 160;
 const MAX_BOLD_HEADING_LENGTH = 90;
 const MAX_HEADING_LEVEL = 6;
@@ -29,12 +30,26 @@ function isListItem({ text }: Line): boolean {
   return BULLET.test(text) || LIST_NUMBER.test(text);
 }
 
+/** A slide's text box is narrower than its page, so there only the indent shows that a bullet wraps. */
+function continuesListItem(line: Line, firstLine: Line, previous: Line): boolean {
+  const indentEm = (line.left - firstLine.left) / line.fontSize;
+  return (
+    isListItem(firstLine) &&
+    !isListItem(line) &&
+    line.fontSize === firstLine.fontSize &&
+    indentEm > 0 &&
+    indentEm <= MAX_HANGING_INDENT_EM &&
+    UNFINISHED_PHRASE.test(previous.text)
+  );
+}
+
 function startsParagraph(line: Line, paragraph: Paragraph, context: TextContext): boolean {
   const [firstLine] = paragraph;
   const previous = paragraph.at(-1) ?? firstLine;
   const spacingEm = (line.bottom - previous.bottom) / line.fontSize;
   if (spacingEm > PARAGRAPH_SPACING_FACTOR * context.style.lineSpacingEm) return true;
   if (line.text.includes('\t')) return true;
+  if (continuesListItem(line, firstLine, previous)) return false;
 
   const followsSentence = SENTENCE_END.test(previous.text);
   const changesIndent =
