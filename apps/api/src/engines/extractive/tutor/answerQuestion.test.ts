@@ -200,3 +200,7 @@ test('finds a valid citation in a sentence that ends in arbitrary text', async (
 
   await fastCheck.assert(property, { seed: 1, numRuns: 200 });
 });
+
+test('declines a misspelled name whose words only occur apart', async () => {
+  expect(await askQuestions(NOTES, 'what is the carbn cycle')).toEqual(NOT_COVERED_ANSWER);
+});

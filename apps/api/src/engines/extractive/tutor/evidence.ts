@@ -55,12 +55,8 @@ function coversKeywords(sentence: Sentence, keywords: Keyword[]): boolean {
 function asksForName(question: string, keywords: Keyword[]): boolean {
   if (getQuestionType(question)?.maxFactCount) return false;
   const name = NAME_QUESTION.exec(normalizeQuestion(question))?.[1];
-  return (
-    name ===
-    listRequiredKeywords(keywords)
-      .map(({ word }) => word)
-      .join(' ')
-  );
+  // Words are counted, not compared, because a keyword may be a corrected spelling.
+  return name?.split(' ').length === listRequiredKeywords(keywords).length;
 }
 
 /** The first two words identify a name. The material may omit a third, such as "theory". */

@@ -13,7 +13,7 @@ import { selectPolicy } from './selectPolicy';
 import { selectExplanation, selectFacts } from './selectSentences';
 import { splitIntoSentences, type Sentence } from './sentences';
 
-const MAX_ANSWER_LENGTH = 780;
+const MAX_ANSWER_LENGTH = 850;
 const FOLLOW_UP_FACT_COUNT = 2;
 
 type ExcerptRequest = Omit<TutorRequest, 'onDelta'>;

@@ -34,12 +34,16 @@ function isRepetition({ terms, text }: Sentence, other: Sentence): boolean {
   );
 }
 
+function estimateFormattedLength({ text, cells = [] }: Sentence): number {
+  return text.length + FORMATTING_LENGTH + sumBy(cells, ({ header }) => header?.length ?? 0);
+}
+
 /** The first sentence of a selection always fits. */
 function canAppend(selection: Sentence[], sentence: Sentence, maxLength: number): boolean {
   if (selection.length === 0) return true;
   const extended = [...selection, sentence];
   return (
-    sumBy(extended, ({ text }) => text.length + FORMATTING_LENGTH) <= maxLength &&
+    sumBy(extended, estimateFormattedLength) <= maxLength &&
     new Set(extended.map(({ passage }) => passage)).size <= MAX_PASSAGE_COUNT &&
     !selection.some((other) => isRepetition(sentence, other))
   );
