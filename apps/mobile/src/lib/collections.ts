@@ -1,14 +1,23 @@
+/** Returns the value of `key`, which `createValue` supplies if `map` has none yet. */
+export function getOrInsert<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: (key: Key) => Value,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue(key);
+    map.set(key, value);
+  }
+  return value;
+}
+
 export function groupBy<Value, Key>(
   values: readonly Value[],
   getKey: (value: Value) => Key,
 ): Map<Key, Value[]> {
   const groups = new Map<Key, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
+  for (const value of values) getOrInsert(groups, getKey(value), () => []).push(value);
   return groups;
 }
 

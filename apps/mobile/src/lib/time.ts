@@ -1,3 +1,5 @@
+import { getOrInsert } from './collections';
+
 // Three string types carry time through the app, and each sorts chronologically:
 // an instant is ISO 8601 in UTC, a date is a local YYYY-MM-DD, and a time is a local HH:mm.
 
@@ -12,47 +14,42 @@ export interface LocalDateTime {
   time: string;
 }
 
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-const offsetCache = new Map<string, number>();
+/** Returns a time zone's offset from UTC at an epoch time, both in milliseconds. */
+type OffsetLookup = (timeMs: number) => number;
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-  formattersByTimeZone.set(timeZone, formatter);
-  return formatter;
-}
+const lookupsByTimeZone = new Map<string, OffsetLookup>();
 
 /** Reads plain numeric fields, because @date-fns/tz needs Intl polyfills on Hermes. */
-function readOffsetMs(timeMs: number, timeZone: string): number {
-  const minuteStartMs = Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
-  const cacheKey = `${timeZone} ${minuteStartMs}`;
-  const cachedOffsetMs = offsetCache.get(cacheKey);
-  if (cachedOffsetMs !== undefined) return cachedOffsetMs;
+function createOffsetLookup(timeZone: string): OffsetLookup {
+  const offsetsByEpochMinute = new Map<number, number>();
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
 
-  const fields = getFormatter(timeZone).format(minuteStartMs).match(/\d+/g) ?? [];
-  const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
-  // With hour12: false, some engines print midnight as hour 24.
-  const offsetMs = Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStartMs;
-  offsetCache.set(cacheKey, offsetMs);
-  return offsetMs;
+  function readOffsetMs(epochMinute: number): number {
+    const timeMs = epochMinute * MINUTE_MS;
+    const fields = formatter.format(timeMs).match(/\d+/g) ?? [];
+    const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
+    // With hour12: false, some engines print midnight as hour 24.
+    return Date.UTC(year, month - 1, day, hour % 24, minute) - timeMs;
+  }
+
+  return (timeMs) =>
+    getOrInsert(offsetsByEpochMinute, Math.floor(timeMs / MINUTE_MS), readOffsetMs);
 }
 
 /** Intl is slow on a phone, so an instant is looked up only on a day when the offset changes. */
 function getOffsetMs(timeMs: number, timeZone: string): number {
+  const lookUpOffsetMs = getOrInsert(lookupsByTimeZone, timeZone, createOffsetLookup);
   const dayStartMs = Math.floor(timeMs / DAY_MS) * DAY_MS;
-  const offsetMs = readOffsetMs(dayStartMs, timeZone);
-  return offsetMs === readOffsetMs(dayStartMs + DAY_MS, timeZone)
-    ? offsetMs
-    : readOffsetMs(timeMs, timeZone);
+  const offsetMs = lookUpOffsetMs(dayStartMs);
+  return offsetMs === lookUpOffsetMs(dayStartMs + DAY_MS) ? offsetMs : lookUpOffsetMs(timeMs);
 }
 
 export function getLocalDateTime(instant: string, timeZone: string): LocalDateTime {
@@ -78,6 +75,10 @@ export function getInstant({ date, time }: LocalDateTime, timeZone: string): str
 
 export function getStartOfDay(date: string, timeZone: string): string {
   return getInstant({ date, time: '00:00' }, timeZone);
+}
+
+export function getStartOfMinute(time: Date): string {
+  return new Date(Math.floor(time.getTime() / MINUTE_MS) * MINUTE_MS).toISOString();
 }
 
 export function addMinutes(instant: string, minutes: number): string {

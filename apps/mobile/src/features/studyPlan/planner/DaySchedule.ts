@@ -27,6 +27,8 @@ export class DaySchedule {
   capacityMinutes: number;
   /** The minutes of the items that have been planned so far. */
   loadMinutes = 0;
+  /** The length of the longest block that still fits. */
+  maxBlockMinutes = 0;
   private freeIntervals: Interval[];
   private usableRange: Interval;
 
@@ -48,24 +50,12 @@ export class DaySchedule {
         { start: Math.max(start, roundUpToStep(parseEpochMinute(now) + 1)), end },
       ]);
     for (const block of blocksByDate.get(date) ?? []) this.reserveInterval(parseInterval(block));
+    this.updateMaxBlockMinutes();
   }
 
-  /** The length of the longest block that still fits. */
-  getMaxLength(): number {
-    if (this.capacityMinutes <= 0) return 0;
-    const { start, end } = this.usableRange;
-    const longestGap = this.freeIntervals.reduce(
-      (length, gap) => Math.max(length, Math.min(gap.end, end) - Math.max(gap.start, start)),
-      0,
-    );
-    return Math.min(this.capacityMinutes, longestGap);
-  }
-
-  /** Reserves the earliest free interval of `minutes`, which must not exceed `getMaxLength()`. */
+  /** Reserves the earliest free interval of `minutes`, which must not exceed `maxBlockMinutes`. */
   reserveBlock(minutes: number): Interval {
-    const gap = intersectIntervals(this.freeIntervals, this.usableRange).find(
-      (interval) => getLength(interval) >= minutes,
-    );
+    const gap = this.listUsableGaps().find((interval) => getLength(interval) >= minutes);
     if (!gap) throw new RangeError(`minutes ${minutes} exceeds every gap on ${this.date}`);
     const interval = { start: gap.start, end: gap.start + minutes };
     this.reserveInterval(interval);
@@ -81,9 +71,11 @@ export class DaySchedule {
     const defaultRange = this.usableRange;
     for (const start of [defaultRange.start, -Infinity]) {
       this.usableRange = { start, end: deadline };
+      this.updateMaxBlockMinutes();
       planBlocks();
     }
     this.usableRange = defaultRange;
+    this.updateMaxBlockMinutes();
   }
 
   private reserveInterval(interval: Interval): void {
@@ -92,5 +84,15 @@ export class DaySchedule {
       start: interval.start - BREAK_MINUTES,
       end: interval.end + BREAK_MINUTES,
     });
+    this.updateMaxBlockMinutes();
+  }
+
+  private listUsableGaps(): Interval[] {
+    return intersectIntervals(this.freeIntervals, this.usableRange);
+  }
+
+  private updateMaxBlockMinutes(): void {
+    const longestGapMinutes = Math.max(0, ...this.listUsableGaps().map(getLength));
+    this.maxBlockMinutes = Math.min(Math.max(0, this.capacityMinutes), longestGapMinutes);
   }
 }

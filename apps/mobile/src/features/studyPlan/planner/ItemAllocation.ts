@@ -49,7 +49,7 @@ export class ItemAllocation {
     const dayMinutes = Math.min(maxMinutes, this.remainingMinutes, day.capacityMinutes);
     if (dayMinutes < MIN_BLOCK_MINUTES) return 0;
     const evenLength = roundUpToStep(dayMinutes / Math.ceil(dayMinutes / MAX_BLOCK_MINUTES));
-    const maxLength = Math.min(MAX_BLOCK_MINUTES, day.getMaxLength());
+    const maxLength = Math.min(MAX_BLOCK_MINUTES, day.maxBlockMinutes);
     const length = Math.min(evenLength, dayMinutes, maxLength);
     if (this.remainingMinutes - length >= MIN_BLOCK_MINUTES) return length;
 
@@ -58,7 +58,7 @@ export class ItemAllocation {
     const deferredMinutes =
       this.remainingMinutes >= 2 * MIN_BLOCK_MINUTES ? MIN_BLOCK_MINUTES : this.remainingMinutes;
     const canDefer = this.windowDays.some(
-      (other) => other !== day && other.getMaxLength() >= deferredMinutes,
+      (other) => other !== day && other.maxBlockMinutes >= deferredMinutes,
     );
     return canDefer ? this.remainingMinutes - deferredMinutes : length;
   }

@@ -87,7 +87,7 @@ export function allocateItem(
   const skippedBlocks = itemBlocks.filter(({ status }) => status === 'skipped');
   const avoidedDates = [...skippedBlocks, ...vacatedDays].map(({ date }) => date);
   const isCandidate = (day: DaySchedule): boolean =>
-    day.getMaxLength() >= MIN_BLOCK_MINUTES && !avoidedDates.includes(day.date);
+    day.maxBlockMinutes >= MIN_BLOCK_MINUTES && !avoidedDates.includes(day.date);
   allocation.spreadOverDays(selectStudyDays(windowDays, needMinutes, storedDays, isCandidate));
   if (allocation.remainingMinutes > 0)
     for (const day of [...windowDays.filter(isCandidate), ...windowDays]) allocation.fillDay(day);
