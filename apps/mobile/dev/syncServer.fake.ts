@@ -1,7 +1,7 @@
 import type { Account, PullResponse, Rejection } from '../src/api/generatedApi';
 import type { RemoteRecord, TableName } from '../src/db/records';
 import { SYNCED_TABLES, TABLE_NAMES } from '../src/sync/syncedTables';
-import type { SyncTransport } from '../src/sync/synchronize';
+import type { SyncTransport } from '../src/sync/transport';
 
 interface StoredRecord {
   tableName: TableName;

@@ -2,12 +2,17 @@ import { openLocalDatabase } from '../src/db/database';
 import { items } from '../src/db/schema/planner';
 import { outbox } from '../src/db/schema/sync';
 import { RecordWriter } from '../src/sync/recordWriter';
-import { synchronizeDatabase, type SyncTransport } from '../src/sync/synchronize';
+import { synchronizeDatabase } from '../src/sync/synchronize';
+import type { SyncTransport } from '../src/sync/transport';
 import { createTestSqlite } from './sqlite';
 
 /** One device's database and sync, without the app around them. */
-export async function createSyncClient(server: SyncTransport, getCurrentTime: () => Date) {
-  const database = await openLocalDatabase(createTestSqlite(), 'test.db');
+export async function createSyncClient(
+  server: SyncTransport,
+  getCurrentTime: () => Date,
+  sqlite = createTestSqlite(),
+) {
+  const database = await openLocalDatabase(sqlite, 'test.db');
   return {
     database,
     writeRecords: <Result>(mutate: (writer: RecordWriter) => Promise<Result>) =>

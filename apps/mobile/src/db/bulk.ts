@@ -22,10 +22,11 @@ export async function replaceRows<Table extends SQLiteTable>(
     sql`, `,
   );
   const valueList = sql.join(
-    fields.map((field) => sql`value ->> ${field}`),
+    fields.map((_field, index) => sql.raw(`value ->> ${index}`)),
     sql`, `,
   );
+  const tuples = rows.map((row: Record<string, unknown>) => fields.map((field) => row[field]));
   await executor.run(
-    sql`replace into ${table} (${columnList}) select ${valueList} from json_each(${JSON.stringify(rows)})`,
+    sql`replace into ${table} (${columnList}) select ${valueList} from json_each(${JSON.stringify(tuples)})`,
   );
 }

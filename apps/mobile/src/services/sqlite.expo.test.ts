@@ -10,7 +10,11 @@ async function openConnection() {
     })),
     finalizeAsync: jest.fn(),
   };
-  const database = { execAsync: jest.fn(), prepareAsync: async () => statement };
+  const database = {
+    execAsync: jest.fn(),
+    prepareAsync: jest.fn(async () => statement),
+    closeAsync: jest.fn(),
+  };
   jest.mocked(openDatabaseAsync).mockResolvedValue(database);
   return { database, statement, connection: await expoSqlite.openDatabase('account.db') };
 }
@@ -32,6 +36,34 @@ test('finalizes a statement that fails', async () => {
   statement.executeForRawResultAsync.mockRejectedValue(new Error('database or disk is full'));
 
   await expect(connection.execute('delete from items', [])).rejects.toThrow('disk is full');
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('prepares a repeated statement once', async () => {
+  const { connection, database } = await openConnection();
+
+  await connection.execute('select ?', [1]);
+  await connection.execute('select ?', [2]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('prepares a statement again after it failed', async () => {
+  const { connection, database, statement } = await openConnection();
+  statement.executeForRawResultAsync.mockRejectedValueOnce(new Error('database or disk is full'));
+  await expect(connection.execute('delete from items', [])).rejects.toThrow();
+
+  await connection.execute('delete from items', []);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+});
+
+test('finalizes its statements when it closes', async () => {
+  const { connection, statement } = await openConnection();
+  await connection.execute('select 1', []);
+
+  await connection.close();
 
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });

@@ -34,7 +34,7 @@ async function invalidateMastery(
   executor: QueryExecutor,
   changedAttempts: Attempt[],
 ): Promise<void> {
-  const topicIds = changedAttempts.map((attempt) => attempt.topicId);
+  const topicIds = [...new Set(changedAttempts.map((attempt) => attempt.topicId))];
   await executor.delete(topicMastery).where(isInList(topicMastery.topicId, topicIds));
 }
 
