@@ -23,7 +23,9 @@ export async function measureUntilPainted(
   const durationMs = await page.evaluate(
     async (selectors) => {
       const findShownElement = (selector) =>
-        document.querySelector(`${selector}:not([aria-hidden="true"] *)`);
+        [...document.querySelectorAll(`${selector}:not([aria-hidden="true"] *)`)].find((element) =>
+          element.checkVisibility(),
+        );
       const pressedElement =
         selectors.pressedSelector && findShownElement(selectors.pressedSelector);
       const startTime = selectors.pressedSelector ? performance.now() : 0;

@@ -15,6 +15,7 @@ import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { AppearanceProvider, loadThemePreference } from '../theme/AppearanceProvider';
 import type { ThemePreference } from '../theme/theme';
+import { prefetchHome } from './prefetchHome';
 import { SESSION_CLEANUP } from './sessionCleanup';
 
 interface AppState {
@@ -28,6 +29,8 @@ export async function loadAppState(services: Services): Promise<AppState> {
     createSessionManager(services, SESSION_CLEANUP),
     loadThemePreference(),
   ]);
+  const { session } = sessionManager.state.get();
+  if (session) await prefetchHome(session);
   return { services, sessionManager, themePreference };
 }
 

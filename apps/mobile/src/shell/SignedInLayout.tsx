@@ -6,6 +6,7 @@ import { RecorderProvider } from '../features/recording/RecorderProvider';
 import { StudyPlanProvider } from '../features/studyPlan/StudyPlanProvider';
 import { TierSheets } from '../features/upgrade/TierSheets';
 import { UploadQueueProvider } from '../features/uploads/UploadQueueProvider';
+import { Deferred } from '../lib/Deferred';
 import { ClockProvider } from '../store/ClockContext';
 import { SessionContext } from '../store/SessionContext';
 import { BackgroundTasks } from './BackgroundTasks';
@@ -24,8 +25,10 @@ export function SignedInLayout(): ReactNode {
               </StudyPlanProvider>
             </RecorderProvider>
           </UploadQueueProvider>
-          <TierSheets />
-          <BackgroundTasks />
+          <Deferred fallback={null}>
+            <TierSheets />
+            <BackgroundTasks />
+          </Deferred>
         </ClockProvider>
       </Provider>
     </SessionContext>

@@ -8,13 +8,13 @@ import {
 } from 'react';
 import { createDateFormat, type DateFormat } from '../i18n/dateFormat';
 import { subscribeToForeground } from '../lib/foreground';
-import { getLocalDate, MINUTE_MS } from '../lib/time';
+import { getLocalDate, getStartOfMinute, MINUTE_MS } from '../lib/time';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import { useServices } from '../services/ServicesContext';
 import { useStoreSelector } from './SessionContext';
 
 export interface Clock extends DateFormat {
-  /** The current instant, refreshed every minute and on return to the foreground. */
+  /** The instant at which the current minute started. */
   now: string;
   today: string;
   /** The account's time zone, in which all dates and times are shown. */
@@ -46,7 +46,7 @@ export function ClockProvider({ children }: PropsWithChildren): ReactNode {
 
   const clock = useMemo(() => {
     const { timeZone: deviceTimeZone, uses24HourClock, firstWeekday } = getDeviceLocale();
-    const now = currentTime.toISOString();
+    const now = getStartOfMinute(currentTime);
     const today = getLocalDate(now, timeZone);
     return {
       now,

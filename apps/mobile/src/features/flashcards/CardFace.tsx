@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -16,6 +16,8 @@ import { PromptText } from '../studySets/PromptText';
 import { getTopicHint } from '../studySets/studySets.rules';
 import type { StudyCard } from './round.rules';
 
+export type EditorMode = 'add' | 'edit';
+
 interface CardFaceProps {
   side: 'front' | 'back';
   card: StudyCard;
@@ -23,9 +25,30 @@ interface CardFaceProps {
   /** False while the face is turned away, which removes its controls from the focus order. */
   isInteractive: boolean;
   onFlip: () => void;
-  onAdd: () => void;
-  onEdit: () => void;
+  onOpenEditor: (mode: EditorMode) => void;
 }
+
+const EditorButtons = memo(function EditorButtons({
+  onOpenEditor,
+}: Pick<CardFaceProps, 'onOpenEditor'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon={Plus}
+        variant="plain"
+        label={t('flashcards.editor.add')}
+        onPress={() => onOpenEditor('add')}
+      />
+      <IconButton
+        icon={Pencil}
+        variant="plain"
+        label={t('flashcards.editor.edit')}
+        onPress={() => onOpenEditor('edit')}
+      />
+    </>
+  );
+});
 
 export function CardFace({
   side,
@@ -33,8 +56,7 @@ export function CardFace({
   classRecord,
   isInteractive,
   onFlip,
-  onAdd,
-  onEdit,
+  onOpenEditor,
 }: CardFaceProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -45,22 +67,9 @@ export function CardFace({
         <View style={styles.topic}>
           {topicName ? <Badge label={topicName} tone="primary" /> : null}
         </View>
-        {isInteractive && (
-          <>
-            <IconButton
-              icon={Plus}
-              variant="plain"
-              label={t('flashcards.editor.add')}
-              onPress={onAdd}
-            />
-            <IconButton
-              icon={Pencil}
-              variant="plain"
-              label={t('flashcards.editor.edit')}
-              onPress={onEdit}
-            />
-          </>
-        )}
+        <View style={[styles.buttons, !isInteractive && styles.hidden]}>
+          <EditorButtons onOpenEditor={onOpenEditor} />
+        </View>
       </View>
       <ScrollView
         alwaysBounceVertical={false}
@@ -108,6 +117,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.sm,
   },
   topic: { flex: 1, alignItems: 'flex-start' },
+  buttons: { flexDirection: 'row' },
+  hidden: { display: 'none' },
   scrollContent: { flexGrow: 1 },
   body: {
     flexGrow: 1,

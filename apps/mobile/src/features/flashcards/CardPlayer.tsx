@@ -1,111 +1,111 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import type { CardGrade } from '../../api/generatedApi';
-import { Button } from '../../components/Button';
-import { Screen, ScreenFooter } from '../../components/Screen';
-import { Typography } from '../../components/Typography';
-import { useServices } from '../../services/ServicesContext';
+import { Screen } from '../../components/Screen';
+import { Deferred } from '../../lib/Deferred';
 import { useListClassesQuery } from '../classes/classes.endpoints';
 import { useStudyTimer } from '../progress/useStudyTimer';
 import { PlayerHeader } from '../studySets/PlayerHeader';
-import { CardEditor, type CardEditorTarget } from './CardEditor';
-import { CardFace } from './CardFace';
+import { CardEditor } from './CardEditor';
+import { CardFace, type EditorMode } from './CardFace';
 import { FlipCard } from './FlipCard';
-import { GRADE_BUTTON_HEIGHT, GradeButtons } from './GradeButtons';
-import { appendTurn, prependTurn, removeCard, replaceCard, type Turn } from './round.rules';
-import type { RoundController } from './useRound';
+import { PlayerFooter } from './PlayerFooter';
+import {
+  appendTurn,
+  prependTurn,
+  removeCard,
+  replaceCard,
+  type Round,
+  type Turn,
+} from './round.rules';
+import type { RoundActions } from './useRound';
 
 interface CardPlayerProps {
-  controller: RoundController;
+  round: Round;
+  actions: RoundActions;
   turn: Turn;
   /** The mode of a card that is added during the round. */
   roundMode: Turn['mode'];
   undoButton: ReactNode;
 }
 
+interface EditorState {
+  /** Null once the editor is closed. */
+  mode: EditorMode | null;
+  turn: Turn;
+}
+
 export function CardPlayer({
-  controller,
+  round,
+  actions,
   turn,
   roundMode,
   undoButton,
 }: CardPlayerProps): ReactNode {
-  const { round, setRound, gradeTurn } = controller;
-  const { classId, studySetId, topicName } = turn.card;
+  const { queue, reviews, flippedTo } = round;
+  const { getCurrentTurn, updateRound, flipCard } = actions;
   const { t } = useTranslation();
-  const { playHaptic } = useServices();
   const { data: classRecords } = useListClassesQuery();
-  const recordActivity = useStudyTimer(classId);
-  const [editorTarget, setEditorTarget] = useState<CardEditorTarget | null>(null);
-  const [reveal, setReveal] = useState<{ turnKey: string; isFlipped: boolean } | null>(null);
-  const turnKey = `${round.reviews.length}/${turn.card.id}`;
-  const isRevealed = reveal?.turnKey === turnKey;
-  const isFlipped = isRevealed && reveal.isFlipped;
+  const [editor, setEditor] = useState<EditorState>();
 
-  function flipCard(): void {
-    setReveal({ turnKey, isFlipped: !isFlipped });
-    playHaptic('selection');
-    AccessibilityInfo.announceForAccessibility(isFlipped ? turn.card.front : turn.card.back);
-    recordActivity();
+  const recordActivity = useEffectEvent(useStudyTimer(turn.card.classId));
+  useEffect(() => {
+    if (flippedTo || reviews.length > 0) recordActivity();
+  }, [flippedTo, reviews.length]);
+
+  const openEditor = useCallback(
+    (mode: EditorMode) => {
+      const currentTurn = getCurrentTurn();
+      if (currentTurn) setEditor({ mode, turn: currentTurn });
+    },
+    [getCurrentTurn],
+  );
+
+  function renderEditor({ mode, turn: editedTurn }: EditorState): ReactNode {
+    const { classId, studySetId, topicName } = editedTurn.card;
+    const targets = { add: { classId, studySetId, topicName }, edit: editedTurn.card };
+    return (
+      <CardEditor
+        target={mode && targets[mode]}
+        onClose={() => setEditor({ mode: null, turn: editedTurn })}
+        onAdded={(card) => updateRound((current) => appendTurn(current, { card, mode: roundMode }))}
+        onEdited={(card) => updateRound((current) => replaceCard(current, card))}
+        onDeleted={(card) => updateRound((current) => removeCard(current, card.id))}
+        onRestored={() => updateRound((current) => prependTurn(current, editedTurn))}
+      />
+    );
   }
 
-  function gradeCard(grade: CardGrade): void {
-    setReveal(null);
-    void gradeTurn(turn, grade);
-    recordActivity();
-  }
-
+  const isFlipped = flippedTo === 'back';
   const faceProps = {
     card: turn.card,
-    classRecord: classRecords?.find(({ id }) => id === classId),
+    classRecord: classRecords?.find(({ id }) => id === turn.card.classId),
     onFlip: flipCard,
-    onAdd: () => setEditorTarget({ classId, studySetId, topicName }),
-    onEdit: () => setEditorTarget(turn.card),
+    onOpenEditor: openEditor,
   };
-  const gradeHint = t(
-    turn.mode === 'scheduled' ? 'flashcards.gradeHint' : 'flashcards.practiceHint',
-  );
   const header = (
-    <PlayerHeader
-      label={t('flashcards.roundProgress')}
-      index={round.reviews.length}
-      totalCount={round.reviews.length + round.queue.length}
-    >
-      {undoButton}
-    </PlayerHeader>
+    <Deferred>
+      <PlayerHeader
+        label={t('flashcards.roundProgress')}
+        index={reviews.length}
+        totalCount={reviews.length + queue.length}
+      >
+        {undoButton}
+      </PlayerHeader>
+    </Deferred>
   );
   return (
     <Screen header={header}>
       <FlipCard
-        key={turnKey}
-        isFlipped={isFlipped}
+        flippedTo={flippedTo}
         front={<CardFace {...faceProps} side="front" isInteractive={!isFlipped} />}
-        back={isRevealed && <CardFace {...faceProps} side="back" isInteractive={isFlipped} />}
+        back={
+          <Deferred>
+            <CardFace {...faceProps} side="back" isInteractive={flippedTo !== 'front'} />
+          </Deferred>
+        }
       />
-      <ScreenFooter>
-        <Typography variant="caption" color="textSecondary" isCentered>
-          {isRevealed ? gradeHint : t('flashcards.recallHint')}
-        </Typography>
-        {isRevealed ? (
-          <GradeButtons turn={turn} onGrade={gradeCard} />
-        ) : (
-          <Button
-            label={t('flashcards.showAnswer')}
-            onPress={flipCard}
-            style={styles.revealButton}
-          />
-        )}
-      </ScreenFooter>
-      <CardEditor
-        target={editorTarget}
-        onClose={() => setEditorTarget(null)}
-        onAdded={(card) => setRound((current) => appendTurn(current, { card, mode: roundMode }))}
-        onEdited={(card) => setRound((current) => replaceCard(current, card))}
-        onDeleted={(card) => setRound((current) => removeCard(current, card.id))}
-        onRestored={() => setRound((current) => prependTurn(current, turn))}
-      />
+      <PlayerFooter turn={turn} isRevealed={flippedTo !== undefined} actions={actions} />
+      {editor && renderEditor(editor)}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ revealButton: { minHeight: GRADE_BUTTON_HEIGHT } });

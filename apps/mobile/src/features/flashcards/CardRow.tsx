@@ -11,8 +11,14 @@ import { useClock } from '../../store/ClockContext';
 import { SPACING } from '../../theme/tokens';
 import { formatInterval } from './scheduling.rules';
 
-/** Without `onEdit` the card cannot be opened, so the row shows all of its text. */
-export function CardRow({ card, onEdit }: { card: Flashcard; onEdit?: () => void }): ReactNode {
+interface CardRowProps {
+  card: Flashcard;
+  showsSchedule: boolean;
+  /** Without it the card cannot be opened, so the row shows all of its text. */
+  onEdit?: () => void;
+}
+
+export function CardRow({ card, showsSchedule, onEdit }: CardRowProps): ReactNode {
   const { t } = useTranslation();
   const { today, timeZone } = useClock();
   if (!onEdit) {
@@ -37,7 +43,7 @@ export function CardRow({ card, onEdit }: { card: Flashcard; onEdit?: () => void
     <ListRow
       title={card.front}
       label={joinDetails(card.front, card.back, badge.label)}
-      trailing={<Badge {...badge} />}
+      trailing={showsSchedule && <Badge {...badge} />}
       onPress={onEdit}
     >
       <Typography variant="caption" color="textSecondary" numberOfLines={2}>

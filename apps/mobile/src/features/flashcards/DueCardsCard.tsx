@@ -10,6 +10,7 @@ import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import { formatDuration } from '../../i18n/dateFormat';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
+import { useTabQueryOptions } from '../../store/tabVisibility';
 import { useCountStreakDaysQuery } from '../progress/progress.endpoints';
 import { openFlashcards } from './flashcardRoutes';
 import { useDueCount } from './useDueCount';
@@ -21,7 +22,10 @@ export function DueCardsCard(): ReactNode {
   const { t } = useTranslation();
   const { today, timeZone } = useClock();
   const { cardCount, classCount } = useDueCount();
-  const { data: streakDays = 0 } = useCountStreakDaysQuery({ today, timeZone });
+  const { data: streakDays = 0 } = useCountStreakDaysQuery(
+    { today, timeZone },
+    useTabQueryOptions(),
+  );
   const isCompactScreen = useIsCompactScreen();
   if (cardCount === 0) return null;
 

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonPair } from '../../components/ButtonPair';
 import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layout';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -31,7 +32,23 @@ export function FlashcardSetView({ studySet }: StudySetViewProps): ReactNode {
 
   const topicName = query.data.at(-1)?.topicName ?? title;
   const addCard = (): void => setEditorTarget({ classId, studySetId, topicName });
-  const hasWaitingCards = dueCount + newCount > 0;
+
+  function renderActions(): ReactNode {
+    if (cardCount === 0)
+      return <Button label={t('flashcards.list.addFirst')} icon={Plus} onPress={addCard} />;
+    const practiceAction = {
+      label: t('flashcards.list.practiceAll'),
+      onPress: () => openFlashcards({ studySetId, isPractice: true }),
+    };
+    if (dueCount + newCount === 0) return <Button {...practiceAction} />;
+    const studyAction = {
+      label: t('flashcards.list.study'),
+      icon: Play,
+      onPress: () => openFlashcards({ studySetId }),
+    };
+    return <ButtonPair secondary={practiceAction} primary={studyAction} />;
+  }
+
   const details = joinDetails(
     describeStudySet(studySet),
     dueCount > 0 && t('studySets.dueCount', { count: dueCount }),
@@ -53,7 +70,11 @@ export function FlashcardSetView({ studySet }: StudySetViewProps): ReactNode {
       <RowList
         rows={query.data}
         renderRow={(card) => (
-          <CardRow card={card} onEdit={isActive ? () => setEditorTarget(card) : undefined} />
+          <CardRow
+            card={card}
+            showsSchedule={newCount < cardCount}
+            onEdit={isActive ? () => setEditorTarget(card) : undefined}
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -65,30 +86,7 @@ export function FlashcardSetView({ studySet }: StudySetViewProps): ReactNode {
           </View>
         }
       />
-      {isActive && (
-        <ScreenFooter>
-          {cardCount === 0 ? (
-            <Button label={t('flashcards.list.addFirst')} icon={Plus} onPress={addCard} />
-          ) : (
-            <View style={layout.columns}>
-              <Button
-                label={t('flashcards.list.practiceAll')}
-                variant={hasWaitingCards ? 'secondary' : 'primary'}
-                onPress={() => openFlashcards({ studySetId, isPractice: true })}
-                style={layout.fill}
-              />
-              {hasWaitingCards && (
-                <Button
-                  label={t('flashcards.list.study')}
-                  icon={Play}
-                  onPress={() => openFlashcards({ studySetId })}
-                  style={layout.fill}
-                />
-              )}
-            </View>
-          )}
-        </ScreenFooter>
-      )}
+      {isActive && <ScreenFooter>{renderActions()}</ScreenFooter>}
       <CardEditor target={editorTarget} onClose={() => setEditorTarget(null)} />
     </>
   );

@@ -14,20 +14,25 @@ import { useRound } from './useRound';
 
 function RoundView({ cards, mode }: { cards: StudyCard[]; mode: Turn['mode'] }): ReactNode {
   const { t } = useTranslation();
-  const controller = useRound(cards, mode);
-  const { round, undoReview } = controller;
+  const [round, actions] = useRound(cards, mode);
   const [turn] = round.queue;
   const undoButton = (
     <IconButton
       icon={Undo2}
       label={t('flashcards.undo')}
       isDisabled={round.reviews.length === 0}
-      onPress={undoReview}
+      onPress={actions.undoReview}
     />
   );
   if (!turn) return <RoundSummary round={round} undoButton={undoButton} />;
   return (
-    <CardPlayer controller={controller} turn={turn} roundMode={mode} undoButton={undoButton} />
+    <CardPlayer
+      round={round}
+      actions={actions}
+      turn={turn}
+      roundMode={mode}
+      undoButton={undoButton}
+    />
   );
 }
 

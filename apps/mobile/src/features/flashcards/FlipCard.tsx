@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -6,8 +6,10 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { layout } from '../../components/layout';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import type { Round } from './round.rules';
 
 const HALF_TURN_DEGREES = 180;
 const FLIP_TIMING = { duration: 280 };
@@ -34,31 +36,28 @@ function Face({ rotation, offsetDegrees, isVisible, children }: FaceProps): Reac
   );
 }
 
-interface FlipCardProps {
+interface FlipCardProps extends Pick<Round, 'flippedTo'> {
   front: ReactNode;
   back: ReactNode;
-  isFlipped: boolean;
 }
 
-/** Give each card its own `key`, so that the next card starts face up instead of turning back. */
-export function FlipCard({ front, back, isFlipped }: FlipCardProps): ReactNode {
+/** Without `flippedTo`, the front shows at once, so that the next card does not turn past its answer. */
+export function FlipCard({ front, back, flippedTo }: FlipCardProps): ReactNode {
   const styles = useStyles();
   const rotation = useSharedValue(0);
-  useEffect(
-    () => rotation.set(withTiming(isFlipped ? HALF_TURN_DEGREES : 0, FLIP_TIMING)),
-    [isFlipped, rotation],
-  );
+  const isFlipped = flippedTo === 'back';
+  useLayoutEffect(() => {
+    rotation.set(flippedTo ? withTiming(isFlipped ? HALF_TURN_DEGREES : 0, FLIP_TIMING) : 0);
+  }, [flippedTo, isFlipped, rotation]);
   return (
     <View style={styles.container}>
       <View style={styles.stackEdge} />
       <Face rotation={rotation} offsetDegrees={0} isVisible={!isFlipped}>
         {front}
       </Face>
-      {Boolean(back) && (
-        <Face rotation={rotation} offsetDegrees={HALF_TURN_DEGREES} isVisible={isFlipped}>
-          {back}
-        </Face>
-      )}
+      <Face rotation={rotation} offsetDegrees={HALF_TURN_DEGREES} isVisible={isFlipped}>
+        <View style={flippedTo ? layout.fill : styles.unrevealed}>{back}</View>
+      </Face>
     </View>
   );
 }
@@ -86,5 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     backfaceVisibility: 'hidden',
   },
+  unrevealed: { display: 'none' },
   hiddenFace: { pointerEvents: 'none' },
 }));

@@ -15,6 +15,15 @@ const records = {
   ),
 };
 
+test('the next card starts with its answer hidden', async () => {
+  await renderApp('/flashcards', { records });
+
+  await pressButtons('Show answer', /^Good/);
+
+  expect(screen.getByText('Second front')).toBeVisible();
+  expect(screen.queryByText(records.cards[1].back)).toBeNull();
+});
+
 test('Undo shows the graded card again', async () => {
   await renderApp('/flashcards', { records });
 

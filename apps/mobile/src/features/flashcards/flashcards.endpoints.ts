@@ -148,12 +148,7 @@ function listSetCards(executor: QueryExecutor, studySetId: string): Promise<Stud
   return listCards(executor, eq(cards.studySetId, studySetId), sql`${cards.sortIndex}`);
 }
 
-export const {
-  useCountCardsQuery,
-  useListDueCountsQuery,
-  useListRoundCardsQuery,
-  useListSetCardsQuery,
-} = localApi.injectEndpoints({
+export const flashcardsApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     countCards: build.query(defineLocalQuery([cards], countCards)),
     listDueCounts: build.query(defineLocalQuery([cards, classes], listDueCounts)),
@@ -162,3 +157,10 @@ export const {
     listRoundCards: build.query({ ...defineLocalQuery([], listRoundCards), keepUnusedDataFor: 0 }),
   }),
 });
+
+export const {
+  useCountCardsQuery,
+  useListDueCountsQuery,
+  useListRoundCardsQuery,
+  useListSetCardsQuery,
+} = flashcardsApi;

@@ -1,6 +1,7 @@
 import {
   applyReview,
   createRound,
+  flipCurrentCard,
   listFirstOutcomes,
   removeCard,
   replaceCard,
@@ -39,6 +40,10 @@ test('reverting an earlier review keeps the later one', () => {
     queue: [{ card: firstCard }],
     reviews: [{ card: secondCard }],
   });
+});
+
+test('an edit leaves the card flipped', () => {
+  expect(replaceCard(flipCurrentCard(initialRound), firstCard).flippedTo).toBe('back');
 });
 
 test('an edit survives an undo', () => {

@@ -22,6 +22,8 @@ export interface Round {
   /** The current turn is first. It holds each card at most once. */
   queue: Turn[];
   reviews: Review[];
+  /** The side that the current card was last flipped to. Absent until its answer is revealed. */
+  flippedTo?: 'front' | 'back';
 }
 
 function omitCard<Entry extends Turn>(entries: Entry[], cardId: string): Entry[] {
@@ -30,6 +32,10 @@ function omitCard<Entry extends Turn>(entries: Entry[], cardId: string): Entry[]
 
 export function createRound(cards: StudyCard[], mode: Turn['mode']): Round {
   return { queue: cards.map((card) => ({ card, mode })), reviews: [] };
+}
+
+export function flipCurrentCard(round: Round): Round {
+  return { ...round, flippedTo: round.flippedTo === 'back' ? 'front' : 'back' };
 }
 
 export function applyReview({ queue, reviews }: Round, review: Review): Round {
@@ -53,14 +59,14 @@ export function appendTurn(round: Round, turn: Turn): Round {
   return { ...round, queue: [...round.queue, turn] };
 }
 
-export function prependTurn(round: Round, turn: Turn): Round {
-  return { ...round, queue: [turn, ...round.queue] };
+export function prependTurn({ queue, reviews }: Round, turn: Turn): Round {
+  return { queue: [turn, ...queue], reviews };
 }
 
-export function replaceCard({ queue, reviews }: Round, card: StudyCard): Round {
+export function replaceCard(round: Round, card: StudyCard): Round {
   const updateEntry = <Entry extends Turn>(entry: Entry): Entry =>
     entry.card.id === card.id ? { ...entry, card } : entry;
-  return { queue: queue.map(updateEntry), reviews: reviews.map(updateEntry) };
+  return { ...round, queue: round.queue.map(updateEntry), reviews: round.reviews.map(updateEntry) };
 }
 
 export function removeCard({ queue, reviews }: Round, cardId: string): Round {

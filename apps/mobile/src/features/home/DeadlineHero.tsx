@@ -9,6 +9,7 @@ import { useClock } from '../../store/ClockContext';
 import { getClassLabel } from '../classes/classes.rules';
 import { useSyllabusStep } from '../items/useSyllabusStep';
 import type { HomeSummary } from './home.endpoints';
+import { AGENDA_PATH, OVERDUE_PATH } from './homePaths';
 
 function SyllabusHero({ classRecord }: { classRecord: ClassRecord }): ReactNode {
   const { t } = useTranslation();
@@ -66,7 +67,7 @@ export function DeadlineHero({ summary }: { summary: HomeSummary }): ReactNode {
         pose="thinking"
         action={{
           label: t('home.hero.behind.action'),
-          onPress: () => router.navigate('/calendar?view=agenda&group=overdue'),
+          onPress: () => router.navigate(OVERDUE_PATH),
         }}
       />
     );
@@ -78,7 +79,7 @@ export function DeadlineHero({ summary }: { summary: HomeSummary }): ReactNode {
       pose="celebrating"
       action={{
         label: t('home.hero.caughtUp.action'),
-        onPress: () => router.navigate('/calendar?view=agenda'),
+        onPress: () => router.navigate(AGENDA_PATH),
       }}
     />
   );

@@ -1,16 +1,17 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
+import { Deferred } from '../../lib/Deferred';
 import { NoClassesState } from '../classes/NoClassesState';
 import { DueCardsCard } from '../flashcards/DueCardsCard';
 import { PendingJobsSection } from '../jobs/PendingJobsSection';
 import { WeakTopicsSection } from '../progress/WeakTopicsSection';
 import { NextExamCard } from '../readiness/NextExamCard';
 import { NextBlockCard } from '../studyPlan/NextBlockCard';
+import { QuickAddRow } from '../uploads/QuickAddRow';
 import { DeadlineHero, findFirstSetupClass } from './DeadlineHero';
 import { DueSection } from './DueSection';
 import { EmptyClassesSection } from './EmptyClassesSection';
 import type { HomeSummary } from './home.endpoints';
-import { TodayBlocksSection } from './TodayBlocksSection';
+import { TodayScheduleSection } from './TodayScheduleSection';
 
 interface HomeSectionsProps {
   summary: HomeSummary;
@@ -21,9 +22,6 @@ export const HomeSections = memo(function HomeSections({
   summary,
   onToggle,
 }: HomeSectionsProps): ReactNode {
-  const { t } = useTranslation();
-  // What is due now is painted first, and the sections further down follow.
-  const showsLaterSections = useDeferredValue(true, false);
   if (summary.activeClasses.length === 0) return <NoClassesState />;
   const heroClass = findFirstSetupClass(summary);
   const sectionProps = { classRecords: summary.activeClasses, onToggle };
@@ -32,35 +30,19 @@ export const HomeSections = memo(function HomeSections({
     <>
       <NextBlockCard fallback={<DeadlineHero summary={summary} />} />
       <DueCardsCard />
-      <DueSection
-        {...sectionProps}
-        title={t('items.groups.overdue')}
-        preview={summary.overdue}
-        listPath="/calendar?view=agenda&group=overdue"
-      />
-      <DueSection
-        {...sectionProps}
-        title={t('home.dueToday')}
-        preview={summary.dueToday}
-        listPath="/calendar?view=agenda"
-      />
-      {showsLaterSections && (
-        <>
-          <PendingJobsSection />
-          <DueSection
-            {...sectionProps}
-            title={t('home.nextSevenDays')}
-            preview={summary.dueInSevenDays}
-            listPath="/calendar?view=agenda"
-          />
-          <TodayBlocksSection />
-          <NextExamCard />
-          <WeakTopicsSection />
-          <EmptyClassesSection
-            classRecords={summary.classesWithoutItems.filter((record) => record !== heroClass)}
-          />
-        </>
-      )}
+      <DueSection {...sectionProps} name="overdue" preview={summary.overdue} />
+      <DueSection {...sectionProps} name="dueToday" preview={summary.dueToday} />
+      <Deferred fallback={null}>
+        <QuickAddRow />
+        <PendingJobsSection />
+        <TodayScheduleSection />
+        <DueSection {...sectionProps} name="dueInSevenDays" preview={summary.dueInSevenDays} />
+        <NextExamCard />
+        <WeakTopicsSection />
+        <EmptyClassesSection
+          classRecords={summary.classesWithoutItems.filter((record) => record !== heroClass)}
+        />
+      </Deferred>
     </>
   );
 });

@@ -4,7 +4,7 @@ import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { ClassRecord, Item } from '../../db/records';
 import { classes, items } from '../../db/schema/planner';
 import { addDays, getLocalDate, getStartOfDay, WEEK_DAYS } from '../../lib/time';
-import { listClasses } from '../classes/classes.endpoints';
+import { listActiveClasses } from '../classes/classes.endpoints';
 import { countOpenItems, listOpenItems } from '../items/items.endpoints';
 
 const MAX_OVERDUE_ROWS = 3;
@@ -60,7 +60,7 @@ export async function readHomeSummary(
     readPreview(executor, and(gte(items.dueAt, start), lt(items.dueAt, end)), MAX_UPCOMING_ROWS);
 
   return {
-    activeClasses: (await listClasses(executor)).filter(({ isActive }) => isActive),
+    activeClasses: await listActiveClasses(executor),
     classesWithoutItems: await listClassesWithoutItems(executor),
     overdue: await readPreview(executor, lt(items.dueAt, now), MAX_OVERDUE_ROWS, desc(items.dueAt)),
     dueToday: await readUpcoming(now, endOfToday),
@@ -68,8 +68,10 @@ export async function readHomeSummary(
   };
 }
 
-export const { useGetHomeSummaryQuery } = localApi.injectEndpoints({
+export const homeApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     getHomeSummary: build.query(defineLocalQuery([classes, items], readHomeSummary)),
   }),
 });
+
+export const { useGetHomeSummaryQuery } = homeApi;

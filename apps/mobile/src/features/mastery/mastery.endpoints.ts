@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, sql, type SQL } from 'drizzle-orm';
 import { replaceRows } from '../../db/bulk';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
@@ -50,14 +50,18 @@ async function fillMasteryCache(executor: QueryExecutor): Promise<void> {
   );
 }
 
-/** Every topic of every class, by name. */
-export async function listTopicMastery(executor: QueryExecutor): Promise<TopicMastery[]> {
+/** The topics that meet `condition`, by name. */
+export async function listTopicMastery(
+  executor: QueryExecutor,
+  condition?: SQL,
+): Promise<TopicMastery[]> {
   await fillMasteryCache(executor);
   return executor
     .select(TOPIC_MASTERY_COLUMNS)
     .from(topics)
     .innerJoin(classes, eq(classes.id, topics.classId))
     .innerJoin(topicMastery, eq(topicMastery.topicId, topics.id))
+    .where(condition)
     .orderBy(sql`${topics.name} collate nocase`);
 }
 
@@ -77,7 +81,9 @@ export async function listWeakestTopics(executor: QueryExecutor): Promise<TopicM
 
 export const { useListTopicMasteryQuery, useListWeakestTopicsQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
-    listTopicMastery: build.query(defineLocalQuery(SOURCE_TABLES, listTopicMastery)),
+    listTopicMastery: build.query(
+      defineLocalQuery(SOURCE_TABLES, (executor) => listTopicMastery(executor)),
+    ),
     listWeakestTopics: build.query(defineLocalQuery(SOURCE_TABLES, listWeakestTopics)),
   }),
 });

@@ -8,6 +8,7 @@ import {
   isWeakTopic,
   sortByMastery,
 } from './mastery.rules';
+import { calculateTopicScores } from './scores.rules';
 
 const semester = buildSemester();
 const classId = semester.classes[0].id;
@@ -113,4 +114,13 @@ test('lists no weak topic of an inactive class', async () => {
   });
 
   expect(await session.database.read(listWeakestTopics)).toEqual([]);
+});
+
+test('a summary lists the topic with the lowest score first', () => {
+  const scores = calculateTopicScores([
+    { topicName: 'Osmosis', isCorrect: true },
+    { topicName: 'Mitosis', isCorrect: false },
+  ]);
+
+  expect(scores.map(({ topicName }) => topicName)).toEqual(['Mitosis', 'Osmosis']);
 });

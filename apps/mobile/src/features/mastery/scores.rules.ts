@@ -21,9 +21,9 @@ export function calculateScore(outcomes: Pick<Outcome, 'isCorrect'>[]): Score {
   };
 }
 
-/** The highest score comes first. Outcomes without a topic are omitted. */
+/** The lowest score comes first. Outcomes without a topic are omitted. */
 export function calculateTopicScores(outcomes: Outcome[]): (Score & { topicName: string })[] {
   return [...groupBy(outcomes, ({ topicName }) => topicName)]
     .flatMap(([topicName, group]) => (topicName ? [{ topicName, ...calculateScore(group) }] : []))
-    .sort((first, second) => second.fraction - first.fraction);
+    .sort((first, second) => first.fraction - second.fraction);
 }

@@ -6,6 +6,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useClock } from '../../store/ClockContext';
+import { useTabQueryOptions } from '../../store/tabVisibility';
 import { useListClassesQuery } from '../classes/classes.endpoints';
 import { MasteryList } from './MasteryList';
 import {
@@ -18,10 +19,11 @@ import { WeekMinutesCard } from './WeekMinutesCard';
 export function ProgressScreen(): ReactNode {
   const { t } = useTranslation();
   const { today, timeZone, firstWeekday } = useClock();
-  const { data: streakDays = 0 } = useCountStreakDaysQuery({ today, timeZone });
-  const weeksQuery = useListWeekMinutesQuery({ today, timeZone, firstWeekday });
+  const queryOptions = useTabQueryOptions();
+  const { data: streakDays = 0 } = useCountStreakDaysQuery({ today, timeZone }, queryOptions);
+  const weeksQuery = useListWeekMinutesQuery({ today, timeZone, firstWeekday }, queryOptions);
   const classesQuery = useListClassesQuery();
-  const topicsQuery = useListStudyTopicsQuery();
+  const topicsQuery = useListStudyTopicsQuery(undefined, queryOptions);
 
   function renderBody(): ReactNode {
     if (!weeksQuery.data) return <QueryFallback query={weeksQuery} />;

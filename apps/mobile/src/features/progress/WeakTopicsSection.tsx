@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useTabQueryOptions } from '../../store/tabVisibility';
 import { useListClassesQuery } from '../classes/classes.endpoints';
 import { getClassLabel } from '../classes/classes.rules';
 import { useListWeakestTopicsQuery } from '../mastery/mastery.endpoints';
@@ -12,7 +13,7 @@ import { useStudyTopics } from '../studySets/useStudyTopics';
 /** Renders nothing while no topic is weak. */
 export function WeakTopicsSection(): ReactNode {
   const { t } = useTranslation();
-  const { data: topics = [] } = useListWeakestTopicsQuery();
+  const { data: topics = [] } = useListWeakestTopicsQuery(undefined, useTabQueryOptions());
   const { data: classRecords = [] } = useListClassesQuery();
   const { openTopics } = useStudyTopics();
   const [weakestTopic] = topics;

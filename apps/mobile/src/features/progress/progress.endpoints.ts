@@ -1,13 +1,20 @@
-import { and, eq, exists, gte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, gte, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import { classes, studyBlocks } from '../../db/schema/planner';
-import { attempts, cards, questions, studySessions, topics } from '../../db/schema/study';
+import {
+  attempts,
+  cards,
+  questions,
+  studySessions,
+  topicMastery,
+  topics,
+} from '../../db/schema/study';
 import { addDays, getStartOfDay, getStartOfWeek, WEEK_DAYS } from '../../lib/time';
 import type { LocalDay } from '../flashcards/flashcards.endpoints';
 import { listTopicMastery } from '../mastery/mastery.endpoints';
-import { isTopicStarted, sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
+import { sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
 import { sumMinutesByWeek, type Interval, type WeekMinutes } from './studyTime.rules';
 
 const WEEK_COUNT = 6;
@@ -88,19 +95,25 @@ export async function countStreakDays(
   }
 }
 
-/** Omits a topic that has no attempt, card or question, such as one from a deleted set. The weakest comes first. */
-export async function listStudyTopics(executor: QueryExecutor): Promise<TopicMastery[]> {
+/**
+ * Lists the topics of `classId`, or of every class, with the weakest first. Omits a topic that has
+ * no attempt, card or question, such as one from a deleted set.
+ */
+export async function listStudyTopics(
+  executor: QueryExecutor,
+  classId: string | void,
+): Promise<TopicMastery[]> {
   const hasRowIn = (table: typeof cards | typeof questions): SQL =>
     exists(
       executor.select({ topicId: table.topicId }).from(table).where(eq(table.topicId, topics.id)),
     );
-  const usedTopics = await executor
-    .select({ id: topics.id })
-    .from(topics)
-    .where(or(hasRowIn(cards), hasRowIn(questions)));
-  const usedIds = new Set(usedTopics.map(({ id }) => id));
-  const allTopics = await listTopicMastery(executor);
-  return sortByMastery(allTopics.filter((topic) => isTopicStarted(topic) || usedIds.has(topic.id)));
+  const isUsed = or(gt(topicMastery.attemptCount, 0), hasRowIn(cards), hasRowIn(questions));
+  return sortByMastery(
+    await listTopicMastery(
+      executor,
+      and(classId ? eq(topics.classId, classId) : undefined, isUsed),
+    ),
+  );
 }
 
 export const { useListWeekMinutesQuery, useCountStreakDaysQuery, useListStudyTopicsQuery } =

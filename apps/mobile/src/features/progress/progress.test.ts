@@ -45,6 +45,12 @@ describe('study minutes', () => {
     ]);
   });
 
+  test('count a session under a minute as 1', async () => {
+    const studySessions = [buildStudySession(classId, { startedAt: TEST_TIME, durationSec: 20 })];
+
+    expect(await listMinutes({ studySessions })).toEqual([0, 0, 0, 0, 0, 1]);
+  });
+
   test('omit a skipped block', async () => {
     expect(await listMinutes({ studyBlocks: [buildHourBlock('skipped')] })).toEqual([
       0, 0, 0, 0, 0, 0,
@@ -93,7 +99,7 @@ test('omits a topic that has no attempt and nothing to study', async () => {
     cards: [buildCard(studySet, { topicId: topics[1].id })],
   };
 
-  expect(await runQuery(listStudyTopics, records)).toMatchObject([
+  expect(await runQuery((executor) => listStudyTopics(executor, classId), records)).toMatchObject([
     { name: 'Attempted' },
     { name: 'With a card' },
   ]);

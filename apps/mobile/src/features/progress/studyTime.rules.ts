@@ -35,6 +35,6 @@ export function sumMinutesByWeek(
     const totalMs = sumBy(mergedIntervals, ({ startMs, endMs }) =>
       Math.max(0, Math.min(endMs, weekEndMs) - Math.max(startMs, weekStartMs)),
     );
-    return { startDate, minutes: Math.round(totalMs / MINUTE_MS) };
+    return { startDate, minutes: Math.ceil(totalMs / MINUTE_MS) };
   });
 }

@@ -25,8 +25,8 @@ export const flashcards = {
     duration: 'About {{duration}}',
     classes_one: '{{count}} class',
     classes_other: '{{count}} classes',
-    action_one: 'Review {{count}} due card',
-    action_other: 'Review {{count}} due cards',
+    action_one: 'Review {{count}} card',
+    action_other: 'Review {{count}} cards',
   },
   caughtUp: {
     title: 'All caught up',
