@@ -2,7 +2,7 @@ import { sumBy } from '../../retrieval/matching';
 import type { Sentence } from './sentences';
 
 const BACK_REFERENCE =
-  /^((and|but|so|well),? )?(this|that|these|those|it|its|they|their|he|she|his|her|such|thus|therefore|however|instead|then|as a result|in other words|for example|for instance)\b/i;
+  /^((and|but|so|well|when|if|in|after|during|because of|for),? )?(this|that|these|those|it|its|they|their|he|she|his|her|such|thus|therefore|however|instead|then|as a result|in other words|for example|for instance)\b/i;
 const LEAD_IN = /[?:]$/;
 const MAX_OUTLINE_LENGTH = 400;
 
