@@ -1,3 +1,5 @@
+import { DATE, MONTH } from './datePatterns';
+
 const MAX_HEADING_LENGTH = 90;
 const MIN_WRAP_WIDTH = 60;
 /** Narrower lines, as pasted from a column, count as wrapped only if they end a sentence. */
@@ -5,11 +7,6 @@ const MIN_COLUMN_WIDTH = 30;
 const MAX_WRAP_WIDTH = 135;
 const FULL_LINE_RATIO = 0.8;
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
-const DATE = new RegExp(
-  String.raw`\b(?:${MONTH}\.? \d{1,2}(?!\d)|\d{1,2}(?:st|nd|rd|th)?[ -]${MONTH}\b|\d{1,2}/\d{1,2}\b|\d{4}-\d\d-\d\d)`,
-  'i',
-);
 const NUMBERED_ENTRY = /^\p{Lu}\p{L}+\.?(?: \p{L}+)? #?\d{1,2}\b/u;
 const LABELLED_ENTRY = /^[^\s:.,]+(?: [^\s:.,]+){0,3}(?::| [-–—=])(?: |$)/;
 const SECTION_LABEL = /^(?:chapter|unit|part|section|lecture|lesson|module) [\dIVX.]+:/i;

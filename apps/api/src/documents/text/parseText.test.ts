@@ -3,13 +3,8 @@ import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { extractBlocks } from '../../../evaluation/extractBlocks';
 import { buildHeading, buildListItem, buildParagraph, buildTable } from '../../../test/blocks';
+import { parseLines } from '../../../test/textFiles';
 import { getBlockText } from '../blocks';
-import { normalizeBlocks } from '../normalizeBlocks';
-import { parseText } from './parseText';
-
-function parseLines(...lines: string[]) {
-  return normalizeBlocks(parseText(lines.join('\n')));
-}
 
 test('reads Markdown headings, nested lists and bold terms', () => {
   const blocks = parseLines('## Tides', '- A **neap tide** is weak', '  1. twice a month');
@@ -34,6 +29,14 @@ test.each([
   'table[i](x)',
 ])('leaves %j as typed', (line) => {
   expect(parseLines(line)).toEqual([buildParagraph(line)]);
+});
+
+test.each([
+  ['> > Tides turn twice a day.'],
+  ['> [!note] Tides turn twice a day.'],
+  ['---', 'tags: [ocean]', '---', 'Tides turn twice a day.'],
+])('omits the markup in %j', (...lines) => {
+  expect(parseLines(...lines)).toEqual([buildParagraph('Tides turn twice a day.')]);
 });
 
 test('joins hard-wrapped lines', () => {

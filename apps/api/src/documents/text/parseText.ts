@@ -1,5 +1,7 @@
 import type { Block } from '../blocks';
 import { assertWithinLimit } from '../limits';
+import { parseDelimitedSchedule } from './delimitedTables';
+import { parseFixedWidthSchedule } from './fixedWidthTables';
 import { parseInlineMarkup } from './inlineMarkup';
 import {
   canBeHeading,
@@ -11,6 +13,10 @@ import {
 import { convertTabbedParagraphs } from './tabbedTables';
 
 const LINE_BREAK = /\r\n|[\n\r\f\v\u2028\u2029]/;
+/** The prefix of a quoted e-mail or a Markdown block quote. "> 5" is a comparison. */
+const QUOTE_PREFIX = /^(?:> ?){0,9}>(?: \[!\w+\]| (?![\d.]+ ?(?:%|$))|$)/;
+/** The YAML properties above a Markdown note. */
+const FRONT_MATTER = /^---\r?\n[a-z_-]+:.{0,1000}?\n---(?=\r?\n)/s;
 const MARKDOWN_HEADING = /^(#(?= +\S)|#{2,6}(?= *[^#\s]))/;
 const HORIZONTAL_RULE = /^(?:={3,}|-{3,}|_{3,}|\*{3,})$/;
 const TABLE_RULE = /^(?=.*-)(?=.*[|+])[-=:|+ ]+$/;
@@ -21,7 +27,8 @@ const MIN_BODY_LENGTH = 80;
 /** Splits `text` at its blank lines. */
 function splitIntoLineGroups(text: string): string[][] {
   const groups: string[][] = [[]];
-  for (const line of text.split(LINE_BREAK)) {
+  for (const quotedLine of text.replace(FRONT_MATTER, '').split(LINE_BREAK)) {
+    const line = quotedLine.replace(QUOTE_PREFIX, '');
     if (line.trim() !== '') groups.at(-1)?.push(line.replace(/[^\S\t]/g, ' '));
     else if (groups.at(-1)?.length) groups.push([]);
   }
@@ -122,10 +129,18 @@ function promoteHeadings(groups: Block[][]): void {
 /** Parses plain text, with the Markdown that people type in notes. */
 export function parseText(text: string): Block[] {
   assertWithinLimit('characterCount', text.length);
+  const lineGroups = splitIntoLineGroups(text);
+  const spreadsheet = parseDelimitedSchedule(lineGroups.flat());
+  if (spreadsheet) return spreadsheet.map(applyInlineMarkup);
+
   const listIndents: number[] = [];
-  const groups = splitIntoLineGroups(text).map((lines) =>
-    convertTabbedParagraphs(parseLineGroup(lines, listIndents).map(applyInlineMarkup)),
-  );
+  const groups = lineGroups.map((lines) => {
+    const blocks =
+      parseFixedWidthSchedule(lines) ??
+      parseDelimitedSchedule(lines) ??
+      parseLineGroup(lines, listIndents);
+    return convertTabbedParagraphs(blocks.map(applyInlineMarkup));
+  });
   promoteHeadings(groups);
   return groups.flat();
 }

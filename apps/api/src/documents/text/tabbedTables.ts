@@ -1,7 +1,16 @@
 import type { Block, ParagraphBlock } from '../blocks';
+import { hasDate, isOnlyDate } from './datePatterns';
 
 function isTabbedParagraph(block: Block | undefined): block is ParagraphBlock {
   return block?.type === 'paragraph' && /\S *\t/.test(block.text);
+}
+
+/** A copied web table has no field for a date cell that is merged with the one above it. */
+export function restoreMergedCells(rows: string[][]): string[][] {
+  const datedRow = rows.find(([firstCell = '']) => isOnlyDate(firstCell)) ?? [];
+  const lacksDateCell = (row: string[]): boolean =>
+    row.length > 1 && row.length === datedRow.length - 1 && row[0] !== '' && !row.some(hasDate);
+  return rows.map((row, index) => (index > 0 && lacksDateCell(row) ? ['', ...row] : row));
 }
 
 function createTable(paragraphs: ParagraphBlock[]): Block {
@@ -13,7 +22,9 @@ function createTable(paragraphs: ParagraphBlock[]): Block {
   return {
     type: 'table',
     location: paragraphs[0]?.location ?? null,
-    rows: hasOneTabPerColumn ? rows : rows.map((row) => row.filter((cell) => cell !== '')),
+    rows: hasOneTabPerColumn
+      ? restoreMergedCells(rows)
+      : rows.map((row) => row.filter((cell) => cell !== '')),
   };
 }
 

@@ -8,6 +8,7 @@ import { findReadings } from './items/readings';
 import { expandSeries } from './items/series';
 import { findStandingRules, findUsualTime } from './items/standingRules';
 import { assignWeights } from './items/weights';
+import { omitInterfaceText } from './lists/interfaceText';
 import { findMentions } from './mentions/findMentions';
 import { readLines } from './schedule/readLines';
 import { ScheduleCursor } from './schedule/scheduleCursor';
@@ -18,7 +19,7 @@ export function parseSyllabus(request: SyllabusRequest): Promise<SyllabusItem[]>
   const term = parseTerm(request.term);
 
   const cursor = new ScheduleCursor(term);
-  const lines = readLines(passages, cursor);
+  const lines = omitInterfaceText(readLines(passages, cursor));
 
   const mentions = findMentions(lines);
   const standingRules = findStandingRules(mentions);

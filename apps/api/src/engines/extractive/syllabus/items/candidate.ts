@@ -1,10 +1,9 @@
 import { createCitation } from '../../../citations';
 import type { Citation } from '../../../studyEngine';
 import type { ResolvedDate } from '../../../syllabusDates';
-import type { Mention } from '../mentions/mention';
 import type { ItemName } from '../mentions/itemName';
-
-const MAX_LINE_SNIPPET_LENGTH = 120;
+import type { Mention } from '../mentions/mention';
+import { MAX_LINE_SNIPPET_LENGTH } from '../schedule/line';
 
 /** One statement of a deadline. Several candidates can describe the same item. */
 export interface Candidate {

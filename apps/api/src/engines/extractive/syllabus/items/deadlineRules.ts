@@ -1,7 +1,8 @@
-import { isSpecificName, type ItemName } from '../mentions/itemName';
+import { isGenericAssignment, isSpecificName, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
-import { isAssignmentLabel, isMixedLabel } from '../schedule/labels';
+import { isAssignmentLabel, isMixedLabel, isReadingLabel } from '../schedule/labels';
 import { omitEntryPrefix } from '../schedule/periods';
+import { DIGIT } from '../tokens/numbers';
 import { isProse } from '../tokens/sentences';
 import {
   filterTokens,
@@ -34,7 +35,6 @@ import {
 } from '../vocabulary/words';
 
 const QUOTATION_MARKS = new Set(['"', '“', '”']);
-const DIGIT = /\d/;
 
 function endsWithDueLabel(tokens: Token[]): boolean {
   return tokens.at(-2)?.kind === 'due' && tokens.at(-1)?.text === ':';
@@ -82,7 +82,9 @@ export function isReleased({ before, after, isLastInSentence, line: { label } }:
 export function isPolicy({ name, sentence, line }: Mention): boolean {
   if (name.number !== null || hasKind(sentence, 'weekday') || hasOneOf(sentence, SAME_DAY_WORDS))
     return false;
-  return line.isPeriodInherited && isProse(sentence);
+  return (
+    line.isPeriodInherited && (isProse(sentence) || (name.isPlural && isGenericAssignment(name)))
+  );
 }
 
 /** True for "Assignments due:", which introduces the items after it. */
@@ -123,7 +125,8 @@ function isGraded({ after, line: { label } }: Mention): boolean {
 
 /** True for "Requests to move the midterm are due Sep 15" and "If an essay is due Sep 15". */
 export function isAdministrative({ before, sentence }: Mention, dateToken: Token): boolean {
-  if (before.at(-2)?.lowerText === 'if') return true;
+  const isConditional = sentence[0]?.lowerText === 'if' && !hasKind(sentence, 'due');
+  if (isConditional || before.at(-2)?.lowerText === 'if') return true;
   return isProse(sentence) && hasOneOf(getTokensBefore(sentence, dateToken), ADMINISTRATIVE_WORDS);
 }
 
@@ -155,6 +158,7 @@ function isListedAssignment(mention: Mention): boolean {
     isGraded(mention) && (mention.line.label !== '' || !mention.line.isPeriodInherited);
   if (role === 'activity') return isGradedEntry && isSpecificName(name);
   if (isGradedEntry) return true;
+  if (name.headNoun?.family === 'paper' && isReadingLabel(mention.line.label)) return false;
   // "Immune Response II" is the second lecture on a topic.
   if (name.number !== null) return name.isConventional || DIGIT.test(name.title);
   if (!name.isConventional) return false;

@@ -11,6 +11,11 @@ test.each([
   ['Essay 1: Campus Map due', ['09-15 Essay 1: Campus Map']],
   ['Quiz: Chapter 2', ['09-15 Quiz: Chapter 2']],
   ['Quiz 2 - Enzyme Kinetics', ['09-15 Quiz 2']],
+  ['Tutorial #3 due', ['09-15 Tutorial 3']],
+  ['Asst 2 due Sep, 17th', ['09-17 Assignment 2']],
+  ['Submit field notes on Canvas', ['09-15 Field notes']],
+  ['Assignment due: River Map', ['09-15 River Map']],
+  ['Exam 1 (covers classes through Sep 10)', ['09-15 Exam 1']],
 ])('finds the deadlines in the row "%s"', async (cell, expected) => {
   expect(await listDeadlines([buildSchedule(`Sep 15 | ${cell}`)])).toEqual(expected);
 });
@@ -26,6 +31,7 @@ test.each([
   'Project management',
   'Lab 3',
   'Giving an oral presentation',
+  'Project 2: work day',
 ])('finds no deadline in the row "%s"', async (cell) => {
   expect(await listDeadlines([buildSchedule(`Sep 15 | ${cell}`)])).toEqual([]);
 });
@@ -38,6 +44,9 @@ test.each([
   ['Exam 1: Oct 6 (9 am) to Oct 8', ['10-08 Exam 1']],
   ['We have quizzes on Sep 4 and 18.', ['09-04 Quiz 1', '09-18 Quiz 2']],
   ['Journal due Sep 4, Oct 2 and Nov 6', ['09-04 Journal 1', '10-02 Journal 2', '11-06 Journal 3']],
+  ['A printed copy of the field report is due Oct 8.', ['10-08 Field report']],
+  ['The memo must be submitted via the Assignments page by Oct 8.', ['10-08 Memo']],
+  ['HW 2 is due this Friday.', ['undated HW 2']],
   ['The tentative midterm date is Oct 8.', ['10-08 Midterm']],
   ['9/4 Quiz 1, 9/18 Quiz 2', ['09-04 Quiz 1', '09-18 Quiz 2']],
   ['Quiz 1 9/4 Quiz 2 9/18', ['09-04 Quiz 1', '09-18 Quiz 2']],
@@ -55,6 +64,7 @@ test.each([
   'If an essay is due Oct 8, expect comments a week later.',
   'Homework 1 will be posted on Sep 1.',
   'Final exams begin Dec 9.',
+  'If the Oct 8 class is closed, the topic moves to the final exam.',
 ])('finds no deadline in "%s"', async (text) => {
   expect(await listDeadlines([text])).toEqual([]);
 });
@@ -73,6 +83,14 @@ test.each([
     '09-15 Homework',
   ],
   ['a name that continues after its noun', ['Final Map | 9/15 | 5%'], '09-15 Final Map'],
+  ['a session code before each date', ['L3 - 9/15 | Tides | Quiz 1'], '09-15 Quiz 1'],
+  ['a date below an item', ['9/8 | Tides | Essay 1, 5%\nSep 15'], '09-15 Essay 1'],
+  ['a date in a description', ['Test 1 | 10% | Written in the gym on Sep 15'], '09-15 Test 1'],
+  [
+    'preparation in its due column',
+    ['Date | Topic | Due', '9/15 | Tides | Bring boots\nCoastal Plains by Okafor (2019)\nSketch'],
+    '09-15 Sketch',
+  ],
   ['columns for out and due', ['Date | Out | Due', '9/15 | HW 2 | HW 1'], '09-15 HW 1'],
 ])('reads a table with %s', async (_, rows, expected) => {
   expect(await listDeadlines([buildSchedule(...rows)])).toEqual([expected]);
@@ -123,4 +141,10 @@ test('takes the time at which an exam closes', async () => {
   const items = await parseItems(['Exam 1 opens Oct 6 at 8 am and closes Oct 8 at 5 pm.']);
 
   expect(items).toMatchObject([{ dueDate: '2026-10-08', dueTime: '17:00' }]);
+});
+
+test('reads a paper in the readings column as a reading', async () => {
+  const items = await parseItems([buildSchedule('Date | Readings', '9/15 | Paper 4')]);
+
+  expect(items).toMatchObject([{ type: 'reading' }]);
 });

@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK, findWeekdayOnOrAfter, type ResolvedDate } from '../../../syllabusDates';
 import { createMemberName, isGenericAssignment } from '../mentions/itemName';
-import type { Mention } from '../mentions/mention';
+import { isImplied, type Mention } from '../mentions/mention';
 import { isFinalExam } from '../mentions/nameMatching';
 import type { Period } from '../schedule/line';
 import { countDays, createWeekPeriod, selectWeekday } from '../schedule/periods';
@@ -26,6 +26,7 @@ import {
   EXCEPTION_WORDS,
   PAIRING_WORDS,
   RELEASE_WORDS,
+  ROUTINE_WORK_FAMILIES,
   SERIES_END_WORDS,
   SERIES_START_WORDS,
 } from '../vocabulary/words';
@@ -120,7 +121,7 @@ function listMemberDates({ name, after }: Mention): ResolvedDate[] {
   const isRepeated =
     name.number === null &&
     name.type !== 'exam' &&
-    dateCount > MAX_DATES_PER_ITEM &&
+    dateCount > (ROUTINE_WORK_FAMILIES.has(name.headNoun?.family ?? '') ? 1 : MAX_DATES_PER_ITEM) &&
     !hasOneOf(after, PAIRING_WORDS);
   if (!name.isPlural && !isRepeated && !hasOneOf(after, ENUMERATION_WORDS)) return [];
   return filterTokens(after, 'date').flatMap((token) =>
@@ -179,7 +180,7 @@ function findDateSubstitute(mention: Mention): Token | undefined {
   if (isGenericAssignment(name) && name.number === null) return undefined;
   const prefix = getTokensBefore(after, token);
   const isAboutDetail = hasOneOf(prefix, DETAIL_WORDS) && !hasWord(prefix, 'date');
-  if (isAboutDetail && line.period) return undefined;
+  if (isAboutDetail && (line.period || name.type !== 'exam')) return undefined;
 
   // In a schedule, "Quiz 2: week 3" says what the quiz covers.
   const overridesPeriod =
@@ -192,14 +193,18 @@ function findBySchedule(mention: Mention, context: ScheduleContext): Candidate |
   const { name, line } = mention;
   const isExplicit = isStatedDue(mention) || isUnderDueLabel(mention);
   if (isRecurring(mention) || isListLabel(mention) || isPolicy(mention)) return null;
-  if (!isExplicit && !isListedDeadline(mention)) return null;
+  if (!isExplicit && (isImplied(mention) || !isListedDeadline(mention))) return null;
   if (!line.period) {
     const isUndatedExamRow = line.kind === 'cell' && isFinalExam(name);
     const isPending = line.isDatePending && (name.headNoun !== null || isStatedDue(mention));
-    return isPending || isUndatedExamRow ? createCandidate(mention, null, false) : null;
+    const hasOnlyWeekday = isExplicit && name.number !== null && hasKind(mention.after, 'weekday');
+    return isPending || isUndatedExamRow || hasOnlyWeekday
+      ? createCandidate(mention, null, false)
+      : null;
   }
   const candidate = createCandidate(mention, selectDate(mention, line.period, context), isExplicit);
-  return { ...candidate, dueTime: candidate.dueTime ?? line.period.time };
+  const isOnOtherDay = hasKind(mention.after, 'weekday');
+  return { ...candidate, dueTime: candidate.dueTime ?? (isOnOtherDay ? null : line.period.time) };
 }
 
 function findCandidates(mention: Mention, context: ScheduleContext): Candidate[] {

@@ -9,6 +9,7 @@ import {
   getTokensBefore,
   hasKind,
   hasOneOf,
+  hasWord,
   isOneOf,
   isWordOrNoun,
   takeLastWhile,
@@ -105,8 +106,12 @@ export function findUnscheduledItems(mentions: Mention[], deadlines: Candidate[]
   const hasMajorWork = [...MAJOR_WORK_FAMILIES].some((family) => scheduledKeywords.has(family));
   const mayBeScheduled = ({ type, headNoun }: ItemName): boolean =>
     type !== 'exam' && (hasMajorWork || scheduledKeywords.has(headNoun?.family ?? ''));
+  // The later names in "Term project (30%): you will write a paper" describe the first.
+  const isDescription = ({ name, sentence, indexInSentence }: Mention): boolean =>
+    name.type !== 'exam' && indexInSentence > 0 && isProse(sentence) && hasWord(sentence, ':');
   return mentions
-    .filter((mention) => isSingleGradedItem(mention) && !mayBeScheduled(mention.name))
+    .filter((mention) => isSingleGradedItem(mention) && !isDescription(mention))
+    .filter(({ name }) => !mayBeScheduled(name))
     .map((mention) => ({
       name: mention.name,
       date: null,

@@ -7,10 +7,12 @@ import {
   isFinalExam,
   isSameName,
 } from '../mentions/nameMatching';
+import { isProse } from '../tokens/sentences';
 import type { Candidate } from './candidate';
-import { isWholePhrase } from './deadlineRules';
+import { isStatedDue, isWholePhrase } from './deadlineRules';
 
 const MAX_DAYS_FROM_TERM = 400;
+const MAX_USUAL_DAYS_FROM_TERM = 45;
 const EXAM_PERIOD_DAY_COUNT = 10;
 
 type Criterion = (candidate: Candidate) => boolean | number;
@@ -27,6 +29,7 @@ const NAME_CRITERIA: Criterion[] = [
   ({ mention }) => !mention.name.isPlural,
   ({ name }) => name.number !== null,
   ({ name }) => name.type === 'exam' && name.isConventional && isSpecificName(name),
+  ({ name, mention }) => isSpecificName(name) && !isProse(mention.sentence),
   ({ name }) => name.keywords.length,
   ({ name }) => name.headNoun?.family !== 'exam',
 ];
@@ -40,13 +43,32 @@ function isInferred({ date }: Candidate): boolean {
   return date?.flags.includes('inferred') ?? false;
 }
 
-/** A date years from the term is a citation's, unless the whole syllabus is that old. */
+/** A date years from the term is a citation's. So is one months from it, unless its item is evident. */
+function isCitationDate({ name, date, mention }: Candidate, term: Term): boolean {
+  const isEvidentItem = name.isConventional || isStatedDue(mention);
+  const maxDistance = isEvidentItem ? MAX_DAYS_FROM_TERM : MAX_USUAL_DAYS_FROM_TERM;
+  return date !== null && getDistanceToTerm(date.day, term) > maxDistance;
+}
+
+/** Keeps every date if most are far from the term, as in an old syllabus. */
 function omitCitationDates(candidates: Candidate[], term: Term): Candidate[] {
-  const isFarFromTerm = ({ date }: Candidate): boolean =>
-    date !== null && getDistanceToTerm(date.day, term) > MAX_DAYS_FROM_TERM;
-  const datedCandidates = candidates.filter(({ date }) => date !== null);
-  const isOldSyllabus = datedCandidates.filter(isFarFromTerm).length > datedCandidates.length / 2;
-  return isOldSyllabus ? candidates : candidates.filter((candidate) => !isFarFromTerm(candidate));
+  const distances = candidates.flatMap(({ date }) =>
+    date ? getDistanceToTerm(date.day, term) : [],
+  );
+  const farCount = distances.filter((distance) => distance > MAX_USUAL_DAYS_FROM_TERM).length;
+  if (farCount > distances.length / 2) return candidates;
+  return candidates.filter((candidate) => !isCitationDate(candidate, term));
+}
+
+/** True for the "Policy Paper" of a schedule and "the research paper" of a paragraph about it. */
+function isParaphrase(first: Candidate, second: Candidate): boolean {
+  const mentions = [first.mention, second.mention];
+  return (
+    first.name.headNoun !== null &&
+    first.name.headNoun === second.name.headNoun &&
+    !haveConflictingNumbers(first.name, second.name) &&
+    mentions.filter(({ sentence }) => isProse(sentence)).length === 1
+  );
 }
 
 /** False for a name that several items can share, such as "Quiz". */
@@ -59,6 +81,7 @@ function isDuplicate(candidate: Candidate, kept: Candidate, term: Term): boolean
   const { name, date } = candidate;
   if (name.type !== kept.name.type) return false;
   if (!date || !kept.date) {
+    if (name.type !== 'exam' && name.number !== null && kept.name.number === null) return false;
     const isInExamPeriod = (kept.date?.day ?? 0) > term.lastDay - EXAM_PERIOD_DAY_COUNT;
     return (
       canBeSameItem(name, kept.name) ||
@@ -69,7 +92,7 @@ function isDuplicate(candidate: Candidate, kept: Candidate, term: Term): boolean
   if (dayDifference === 0) {
     return name.type === 'exam'
       ? !haveConflictingNumbers(name, kept.name)
-      : canBeSameItem(name, kept.name);
+      : canBeSameItem(name, kept.name) || isParaphrase(candidate, kept);
   }
   // The schedule also lists an item on the days when it is handed out or prepared for.
   if (candidate.isExplicit || !isSameName(name, kept.name)) return false;

@@ -79,13 +79,13 @@ function parseReading(line: Line): SyllabusItem | null {
 
 /** Returns the readings that the schedule assigns. A week's readings are due on its first day. */
 export function findReadings(lines: Line[], deadlines: Candidate[]): SyllabusItem[] {
-  const deadlineLines = new Set(deadlines.map(({ mention }) => mention.line));
+  const deadlineTokens = new Set(deadlines.map(({ mention }) => mention.line.tokens));
   // The chapters in an exam's row are the ones that it covers.
   const examDays = new Set(
     deadlines.filter(({ name }) => name.type === 'exam').map(({ date }) => date?.day),
   );
   return lines
-    .filter((line) => !deadlineLines.has(line))
+    .filter((line) => !deadlineTokens.has(line.tokens))
     .filter((line) => line.kind !== 'cell' || !examDays.has(line.period?.first.day))
     .flatMap((line) => parseReading(line) ?? []);
 }

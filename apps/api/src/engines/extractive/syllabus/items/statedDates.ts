@@ -18,6 +18,7 @@ import {
 } from '../tokens/token';
 import {
   ADMINISTRATIVE_WORDS,
+  COVERAGE_WORDS,
   DATE_PREPOSITIONS,
   FUNCTION_WORDS,
   RANGE_CONNECTORS,
@@ -48,7 +49,8 @@ function introducesNextName(date: Token, gap: Token[], sentence: Token[]): boole
 /** True for the words before the date in "posted on Oct 1" or "review session Oct 1". */
 function labelsOtherEvent(prefix: Token[]): boolean {
   const label = omitParentheses(prefix).slice(-MAX_DATE_LABEL_LENGTH);
-  return hasOneOf(label, RELEASE_WORDS, ADMINISTRATIVE_WORDS, SESSION_WORDS);
+  const endsCoverage = hasOneOf(label, COVERAGE_WORDS) && isOneOf(label.at(-1), RANGE_CONNECTORS);
+  return endsCoverage || hasOneOf(label, RELEASE_WORDS, ADMINISTRATIVE_WORDS, SESSION_WORDS);
 }
 
 /** True for the tokens between the dates in "Oct 1 (9 am) to Oct 3". */

@@ -8,11 +8,11 @@ import {
   GENERIC_WORDS,
   MODIFIERS,
   RELEASE_WORDS,
+  SUBTITLE_SEPARATORS,
 } from '../vocabulary/words';
 
 const MAX_SUBTITLE_WORD_COUNT = 4;
 const MAX_CELL_SUBTITLE_WORD_COUNT = 6;
-const SUBTITLE_SEPARATORS = new Set([':', '-', '–', '—']);
 const WORD_JOINERS = new Set(['&', '/']);
 const CAPITAL_INITIAL = /^\p{Lu}/u;
 

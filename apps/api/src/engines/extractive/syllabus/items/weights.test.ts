@@ -45,3 +45,9 @@ test('lists a graded paper that the schedule omits', async () => {
     { title: 'Term paper', weightPct: 30, flags: ['needs_date'] },
   ]);
 });
+
+test('does not list the description of a graded project as another item', async () => {
+  const items = await parseItems(['Term project (30%): you will write a paper that is worth 20%.']);
+
+  expect(items).toMatchObject([{ title: 'Term project' }]);
+});

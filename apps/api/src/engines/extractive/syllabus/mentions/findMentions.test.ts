@@ -53,3 +53,10 @@ test.each([
 ])('completes "%s" from the heading above it', (text, expected) => {
   expect(listNames(buildHeading('Essay 1'), text).at(-1).title).toBe(expected);
 });
+
+test.each([
+  ['a subheading', [buildHeading('Essay 1'), buildHeading('Format and length')]],
+  ['a line that refers to it', [buildHeading('Assessments'), 'Start Essay 1']],
+])('gives a due date to the item above %s', (_, content) => {
+  expect(listNames(...content, 'Due: Oct 5 via the portal').at(-1).title).toBe('Essay 1');
+});

@@ -1,3 +1,4 @@
+import { findListedMentions } from '../lists/deadlineLists';
 import type { Line } from '../schedule/line';
 import { splitSentences } from '../tokens/sentences';
 import type { Mention } from './mention';
@@ -15,9 +16,12 @@ import {
 /** Finds the items that each sentence names or, under an item's heading, implies. */
 export function findMentions(lines: Line[]): Mention[] {
   const mentions: Mention[] = [];
+  const listedMentions = findListedMentions(lines);
   let subject: Subject | null = null;
   for (const [lineIndex, line] of lines.entries()) {
     subject = readSubject(line, subject);
+    mentions.push(...(listedMentions.get(line) ?? []));
+    if (listedMentions.has(line)) continue;
     for (const sentence of splitSentences(line.tokens)) {
       const namedMentions = findSentenceMentions(sentence, line);
       for (const mention of namedMentions) {

@@ -14,10 +14,11 @@ import { FUNCTION_WORDS, MODIFIERS, PART_WORDS, TITLE_PREPOSITIONS } from '../vo
 
 /** Acronyms and Roman numerals, which keep their capitals. */
 const ACRONYM = /^(?:[^AEIOU]+|[IVX]+|PA)$/;
+const SHORTENED_ASSIGNMENT = /^as(?!signment)[sg](?!ess)/i;
 const WORD_IN_CAPITALS = /\d{0,2}\p{Lu}{2,}/gu;
 const PLURAL_ENDING = /s$/;
 const LOWERCASE_LETTER = /\p{Ll}/u;
-const LOWERCASE_INITIAL = /^\p{Ll}/u;
+export const LOWERCASE_INITIAL = /^\p{Ll}/u;
 
 export interface ItemName {
   title: string;
@@ -41,10 +42,21 @@ function convertFromCapitals(word: string): string {
   return TITLE_PREPOSITIONS.has(lowerWord) ? lowerWord : word.charAt(0) + lowerWord.slice(1);
 }
 
+function formatNoun(noun: string): string {
+  if (SHORTENED_ASSIGNMENT.test(noun)) return 'Assignment';
+  return ACRONYM.test(noun.toUpperCase()) ? noun.toUpperCase() : noun;
+}
+
 function formatWord(token: Token, isSingular: boolean): string {
   if (token.kind !== 'noun') return token.text;
-  if (isSingular) return token.singular;
-  return token.number === null ? token.text : `${token.singular} ${token.number}`;
+  const singular = formatNoun(token.singular);
+  if (isSingular) return singular;
+  if (token.number !== null) return `${singular} ${token.number}`;
+  return token.isPlural ? token.text : singular;
+}
+
+export function capitalizeInitial(title: string): string {
+  return title.replace(LOWERCASE_INITIAL, (letter) => letter.toUpperCase());
 }
 
 function formatTitle(tokens: Token[], isSingular: boolean): string {
@@ -55,10 +67,7 @@ function formatTitle(tokens: Token[], isSingular: boolean): string {
     const isKnownWord = token.kind === 'noun' || isOneOf(token, MODIFIERS);
     return isInCapitals || isKnownWord ? word.replace(WORD_IN_CAPITALS, convertFromCapitals) : word;
   });
-  return words
-    .join(' ')
-    .replaceAll(' / ', '/')
-    .replace(LOWERCASE_INITIAL, (letter) => letter.toUpperCase());
+  return capitalizeInitial(words.join(' ').replaceAll(' / ', '/'));
 }
 
 function findNumber(tokens: Token[]): string | null {
@@ -90,7 +99,10 @@ export function createItemName(nameTokens: Token[]): ItemName {
   const isQualifier = lastNoun?.noun.type === 'exam' && nextWord && !isOneOf(nextWord, PART_WORDS);
   const head = isQualifier ? undefined : lastNoun;
   return {
-    title: formatTitle(nameTokens.filter(isTitleToken), false),
+    title: formatTitle(
+      nameTokens.filter((token) => isTitleToken(token) && token.text !== '#'),
+      false,
+    ),
     singularTitle: formatTitle(
       tokens.filter((token) => parseNumber(token.text) === null),
       true,
@@ -122,7 +134,7 @@ export function createStageName(stage: ItemName, work: ItemName): ItemName {
 
 /** True if the only word of `name` is "assignment", which can stand for any work. */
 export function isGenericAssignment({ keywords }: ItemName): boolean {
-  return keywords.length === 1 && keywords[0] === 'assignment';
+  return keywords.length === 1 && ['assignment', 'assessment'].includes(keywords[0] ?? '');
 }
 
 /** False for a bare noun such as "Essay". */

@@ -14,3 +14,8 @@ export interface Mention {
   sentence: Token[];
   line: Line;
 }
+
+/** True if the name is not in the sentence, but in a heading or a sentence before it. */
+export function isImplied({ after, sentence }: Mention): boolean {
+  return after === sentence;
+}

@@ -14,10 +14,13 @@ import {
 import {
   ADMINISTRATIVE_WORDS,
   DETERMINERS,
+  FORM_WORDS,
   FUNCTION_WORDS,
   GENERIC_WORDS,
   NEGATIONS,
+  PLACE_PREPOSITIONS,
   PLACEHOLDER_WORDS,
+  PREPARATION_VERBS,
   PROSE_WORDS,
   READING_WORDS,
   REFERRING_SUFFIXES,
@@ -26,26 +29,36 @@ import {
 } from '../vocabulary/words';
 import { findNounSpans, type Span } from './nounSpans';
 
-const MAX_TITLE_WORD_COUNT = 8;
+export const MAX_TITLE_WORD_COUNT = 8;
 
 function isContentWord(token: Token): boolean {
   return isWordOrNoun(token) && !isNumeral(token) && !isOneOf(token, FUNCTION_WORDS);
 }
 
-function canBeTitle(phrase: Token[]): boolean {
+export function canBeTitle(phrase: Token[]): boolean {
   const isAboutWork = phrase[0]?.kind === 'noun' && phrase[0].noun.role === 'work';
   return (
     phrase.length <= MAX_TITLE_WORD_COUNT &&
     omitWords(phrase, GENERIC_WORDS, READING_WORDS, RELEASE_WORDS).some(
       (token) => isContentWord(token) && token.text.length > 1,
     ) &&
-    !isOneOf(phrase[0], READING_WORDS, PLACEHOLDER_WORDS) &&
+    !isOneOf(phrase[0], READING_WORDS, PLACEHOLDER_WORDS, PREPARATION_VERBS) &&
     !hasOneOf(phrase, PROSE_WORDS, NEGATIONS) &&
     (isAboutWork || !hasOneOf(phrase, ADMINISTRATIVE_WORDS))
   );
 }
 
-function createPhraseSpan(tokens: Token[], phrase: Token[]): Span | null {
+/** Omits the end of "field notes on Canvas before class". */
+export function omitDestination(words: Token[]): Token[] {
+  return takeWhile(
+    words,
+    (word, index) =>
+      !isOneOf(word, PLACE_PREPOSITIONS) || !isOneOf(words[index + 1], GENERIC_WORDS),
+  );
+}
+
+function createPhraseSpan(tokens: Token[], words: Token[]): Span | null {
+  const phrase = omitDestination(words);
   const first = phrase.find(isContentWord);
   const last = omitWords(phrase, FUNCTION_WORDS).at(-1);
   if (!first || !last || !canBeTitle(phrase)) return null;
@@ -76,7 +89,10 @@ function findPhraseAfterLabel(tokens: Token[], cueIndex: number): Span | null {
     (token) => !isContentWord(token) || isOneOf(token, GENERIC_WORDS),
   );
   const colonIndex = label.findIndex((token) => token.text === ':');
-  return colonIndex < 0 ? null : findPhraseAfter(tokens, cueIndex + colonIndex);
+  // In "Due: Oct 5 via the portal", the words say where the work goes.
+  if (colonIndex < 0 || isOneOf(omitWords(label, DETERMINERS).at(-1), PLACE_PREPOSITIONS))
+    return null;
+  return findPhraseAfter(tokens, cueIndex + colonIndex);
 }
 
 /** True for "Final documentation, Oct 5, 10%", whose only words are the run at its start. */
@@ -106,6 +122,7 @@ function findCuedPhrase(tokens: Token[], index: number, isFirstName: boolean): S
 /** True if `phrase` is a better name than `span`: "topic for the essay", "project plan". */
 function extendsName(tokens: Token[], phrase: Span, span: Span): boolean {
   const leadingWords = omitWords(tokens.slice(phrase.start, span.start), DETERMINERS);
+  if (hasOneOf(leadingWords, FORM_WORDS)) return false;
   if (leadingWords.length > 0) return isOneOf(leadingWords.at(-1), TITLE_PREPOSITIONS);
   const [noun, ...trailingWords] = tokens.slice(span.end - 1, phrase.end);
   const [nextWord] = trailingWords;

@@ -1,5 +1,5 @@
-import type { Line } from '../schedule/line';
 import { isMixedLabel } from '../schedule/labels';
+import type { Line } from '../schedule/line';
 import { getEntryPrefix } from '../schedule/periods';
 import { isProse } from '../tokens/sentences';
 import {
@@ -12,15 +12,18 @@ import {
   takeLastWhile,
   type Token,
 } from '../tokens/token';
-import { DUE_LABEL } from '../vocabulary/phrases';
+import { CITATION_MARK, DUE_LABEL } from '../vocabulary/phrases';
 import {
   CONJUNCTIONS,
   DETERMINERS,
   FUNCTION_WORDS,
   INDEFINITE_DETERMINERS,
   NEGATIONS,
+  PLACE_PREPOSITIONS,
   REFERRING_PREFIXES,
   REFERRING_SUFFIXES,
+  SESSION_WORDS,
+  SUBTITLE_SEPARATORS,
   TITLE_PREPOSITIONS,
 } from '../vocabulary/words';
 import { createItemName, isSpecificName } from './itemName';
@@ -50,12 +53,29 @@ function getPrefix({ before }: Mention): Token[] {
   return takeLastWhile(prefix, (token) => !isOneOf(token, CONJUNCTIONS));
 }
 
+/** True for "Project 2: work session". After an exam, such words are the next topic. */
+function hasSessionSubtitle({ name, after }: Mention): boolean {
+  const [separator, word] = after;
+  return (
+    name.type === 'assignment' &&
+    isOneOf(separator, SUBTITLE_SEPARATORS) &&
+    isOneOf(word, SESSION_WORDS) &&
+    !hasKind(after, 'due', 'date')
+  );
+}
+
+/** True for the second name in "the essay is submitted on the Assignments page". */
+function isDestination({ before, indexInSentence }: Mention): boolean {
+  const link = omitWords(before, DETERMINERS).at(-1);
+  return indexInSentence > 0 && hasKind(before, 'due') && isOneOf(link, PLACE_PREPOSITIONS);
+}
+
 /** True for "no quiz", "review for Exam 1" and "Exam 1 solutions". */
 function isReference(mention: Mention): boolean {
   const { name, after } = mention;
   const prefix = getPrefix(mention);
-  const hasSuffix = isOneOf(after[0], REFERRING_SUFFIXES);
-  if (hasOneOf(prefix, NEGATIONS)) return true;
+  const hasSuffix = isOneOf(after[0], REFERRING_SUFFIXES) || hasSessionSubtitle(mention);
+  if (hasOneOf(prefix, NEGATIONS) || isDestination(mention)) return true;
   if (hasKind(after, 'percent')) return false;
   if (hasSuffix && name.type !== 'assignment') return true;
   if (hasKind(after, 'due') && hasKind(after, 'date', 'weekday')) return false;
@@ -83,9 +103,9 @@ function isBareConjunct({ name, before, after }: Mention): boolean {
 }
 
 /** Every entry under a label such as "Due" names an item, whatever its words. */
-function findLabelledSpans(sentence: Token[], { label }: Line): Span[] {
+function findLabelledSpans(sentence: Token[], { label, text }: Line): Span[] {
   const listsOnlyItems = DUE_LABEL.test(label) && !isMixedLabel(label);
-  if (!listsOnlyItems || isProse(sentence)) return [];
+  if (!listsOnlyItems || isProse(sentence) || CITATION_MARK.test(text)) return [];
   const span = findPhraseAfter(sentence, getEntryPrefix(sentence).length);
   return span ? [span] : [];
 }

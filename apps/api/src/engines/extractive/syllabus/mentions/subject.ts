@@ -3,6 +3,7 @@ import { getEntryPrefix } from '../schedule/periods';
 import { parseNumber } from '../tokens/numbers';
 import { isProse } from '../tokens/sentences';
 import {
+  filterTokens,
   hasKind,
   hasOneOf,
   hasWord,
@@ -15,10 +16,12 @@ import {
 import {
   ADMINISTRATIVE_WORDS,
   DEFINITE_DETERMINERS,
+  FIELD_WORDS,
   FUNCTION_WORDS,
   GENERIC_FAMILIES,
   GENERIC_WORDS,
   MODIFIERS,
+  PART_WORDS,
   SCHEDULING_WORDS,
 } from '../vocabulary/words';
 import {
@@ -49,7 +52,7 @@ function createSubject(name: ItemName, line: Line): Subject {
   return {
     name: { ...name, isPlural: name.isPlural || hasDates },
     line,
-    isDated: line.period !== null || hasKind(line.tokens, 'date'),
+    isDated: !hasDates && (line.period !== null || hasKind(line.tokens, 'date')),
   };
 }
 
@@ -100,11 +103,17 @@ export function readSubject(line: Line, current: Subject | null): Subject | null
       : createSubject(mention.name, line);
   }
   if (hasKind(title, 'due', 'date')) return current;
+  // "Start Essay 1" only refers to the essay, but a due date below it is the essay's.
+  const numberedWork = filterTokens(title, 'noun').find(
+    ({ noun, number }) => noun.role === 'work' && number !== null,
+  );
+  if (numberedWork && !isProse(title)) return createSubject(createItemName([numberedWork]), line);
 
   // "Museum visit: …" introduces a paragraph, while "Length: 3 pages" is a field of the subject.
   const isLabelled = kind === 'text' && tokens[title.length]?.text === ':';
   const isField = current !== null && tokens.length <= MAX_TITLE_TOKEN_COUNT;
   if (kind !== 'heading' && (!isLabelled || isField)) return current;
+  if (hasOneOf(title, FIELD_WORDS, PART_WORDS)) return current;
   const span = hasKind(title, 'week') ? null : findPhraseAfter(title, 0);
   return span && createSubject(createItemName(title.slice(span.start, span.end)), line);
 }

@@ -2,6 +2,9 @@ import type { Passage } from '../../../studyEngine';
 import type { ResolvedDate } from '../../../syllabusDates';
 import type { Token } from '../tokens/token';
 
+/** A line or a row up to this length is cited whole. */
+export const MAX_LINE_SNIPPET_LENGTH = 120;
+
 /** The day or days that a schedule row or a dated heading covers. */
 export interface Period {
   first: ResolvedDate;
@@ -21,6 +24,8 @@ export interface Line {
   isPeriodInherited: boolean;
   /** True if the line's row or heading has "TBA" or "finals week" in place of a date. */
   isDatePending: boolean;
+  /** True if another cell of the row has words too, as a topic beside an assignment does. */
+  sharesRow?: boolean;
   passage: Passage;
   /** For a cell, the verbatim text to cite. `text` may include other cells of the row. */
   snippet?: string;

@@ -10,6 +10,8 @@ import { ENTRY_LABELS } from '../vocabulary/words';
 import type { Period } from './line';
 
 const ITEM_TOKEN_KINDS: Token['kind'][] = ['noun', 'due', 'percent', 'points'];
+/** "L3", "Lec3" or "W3". */
+const SESSION_CODE = /^(?:l|lec|w|s)\d\d?$/i;
 
 export function createDayPeriod(date: ResolvedDate): Period {
   return { first: date, last: date, time: null };
@@ -32,7 +34,10 @@ export function selectWeekday({ first }: Period, weekday: number): Period {
 export function getEntryPrefix(tokens: Token[]): Token[] {
   return takeWhile(tokens, (token) =>
     token.kind === 'word'
-      ? isOneOf(token, ENTRY_LABELS) || isNumeral(token) || parseNumber(token.text) !== null
+      ? isOneOf(token, ENTRY_LABELS) ||
+        SESSION_CODE.test(token.text) ||
+        isNumeral(token) ||
+        parseNumber(token.text) !== null
       : !ITEM_TOKEN_KINDS.includes(token.kind),
   );
 }

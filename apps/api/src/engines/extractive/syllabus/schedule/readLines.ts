@@ -2,9 +2,11 @@ import type { Block, HeadingBlock, TableBlock } from '../../../../documents/bloc
 import type { Passage } from '../../../studyEngine';
 import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import { detectDateContext, type DateContext } from '../tokens/dates';
+import { DIGIT } from '../tokens/numbers';
 import { isProse } from '../tokens/sentences';
 import { hasKind, hasWord, omitWords, takeWhile, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
+import { PRINT_HEADER } from '../vocabulary/courseSites';
 import {
   ASSIGNMENT_LABEL,
   DUE_LABEL,
@@ -24,7 +26,6 @@ const MAX_LABEL_TOKEN_COUNT = 6;
 const MAX_POLICY_LABEL_TOKEN_COUNT = 3;
 const MIN_SECTION_TEXT_LENGTH = 120;
 const LIST_LABELS = [DUE_LABEL, ASSIGNMENT_LABEL, READING_LABEL, OPTIONAL_LABEL];
-const DIGIT = /\d/;
 
 type TextBlock = Exclude<Block, TableBlock>;
 
@@ -107,6 +108,7 @@ class LineReader {
     line: Pick<Line, 'kind' | 'text' | 'tokens'>,
     blockIndex: number,
   ): DatedEntry | null {
+    if (PRINT_HEADER.test(line.text)) return null;
     const period = this.cursor.readPeriod({
       ...line,
       label: '',

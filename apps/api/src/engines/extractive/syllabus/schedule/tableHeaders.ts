@@ -1,26 +1,18 @@
 import type { DateContext } from '../tokens/dates';
 import { findToken, hasKind, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
+import { ENTRY_TYPE_PREFIX, SUMMARY_TITLE_LABEL } from '../vocabulary/courseSites';
 import {
-  ASSIGNMENT_LABEL,
   DATE_LABEL,
   DUE_LABEL,
   READING_LABEL,
-  TOPIC_LABEL,
+  RECORD_LABEL,
   WEEK_LABEL,
   WEIGHT_LABEL,
 } from '../vocabulary/phrases';
+import { isColumnLabel } from './labels';
 
 const MAX_HEADER_LENGTH = 80;
-const HEADER_LABELS = [
-  ASSIGNMENT_LABEL,
-  DATE_LABEL,
-  DUE_LABEL,
-  READING_LABEL,
-  TOPIC_LABEL,
-  WEEK_LABEL,
-  WEIGHT_LABEL,
-];
 const LEADING_DIGIT = /^\d/;
 const PLAIN_NUMBER = /^\d\d?(?:[.,]\d\d?)?$/;
 /** "9-14" or "Mon 14.9.". */
@@ -67,14 +59,15 @@ export function parseHeader(row: string[], context: DateContext): Column[] | nul
   const isCalendarGrid = columns.filter((column) => column.weekday !== null).length > 1;
   if (isCalendarGrid) return columns;
   if (cells[0]?.tokens[0]?.kind === 'weekday') return null;
-  const isLabelled = ({ label }: Column): boolean =>
-    HEADER_LABELS.some((pattern) => pattern.test(label));
+  const isLabelled = ({ label }: Column): boolean => isColumnLabel(label);
   const knownColumns = columns.filter((column) => isLabelled(column) || column.itemNoun !== null);
   return knownColumns.length > 1 && columns.some(isLabelled) ? columns : null;
 }
 
 /** Rewrites a bare value as its header explains it: "3" under "Week" becomes "Week 3". */
 export function applyHeader(text: string, { label, itemNoun, hasDueDates }: Column): string {
+  if (RECORD_LABEL.test(label)) return '';
+  if (label === SUMMARY_TITLE_LABEL && hasDueDates) return text.replace(ENTRY_TYPE_PREFIX, '');
   if (DATE_LABEL.test(label)) return text.replace(DATE_WITHOUT_SLASH, '$1$2/$3');
   if (WEEK_LABEL.test(label) && PLAIN_NUMBER.test(text)) return `Week ${text}`;
   if (WEIGHT_LABEL.test(label) && PLAIN_NUMBER.test(text)) return `${text}%`;

@@ -1,9 +1,9 @@
 import { getRowText, type TableBlock } from '../../../../documents/blocks';
 import type { Passage } from '../../../studyEngine';
 import type { DateContext } from '../tokens/dates';
-import { findToken, hasKind } from '../tokens/token';
-import { DATE_LABEL, DUE_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
-import type { Line, Period } from './line';
+import { findToken, hasKind, isTitleWord } from '../tokens/token';
+import { DATE_LABEL, DUE_LABEL, NOTE_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
+import { MAX_LINE_SNIPPET_LENGTH, type Line, type Period } from './line';
 import {
   countDays,
   createDayPeriod,
@@ -21,7 +21,6 @@ import {
   type CellParagraph,
 } from './tableRows';
 
-const MAX_ROW_SNIPPET_LENGTH = 120;
 const MAX_HEADER_ROW_INDEX = 2;
 
 interface DatedCell extends Cell {
@@ -88,6 +87,12 @@ function listMeetingDays(cell: Cell | undefined): Period[] {
     .flatMap((token) => (token && !token.isRange ? token.dates.map(createDayPeriod) : []));
 }
 
+function countTitles(cells: Cell[]): number {
+  return cells
+    .flatMap((cell) => (NOTE_LABEL.test(cell.label) ? [] : cell.paragraphs))
+    .filter(({ tokens }) => tokens.some(isTitleWord)).length;
+}
+
 /** Converts tables to lines. It keeps the header and the dates of a table that spans pages. */
 export class TableReader {
   private columns: Column[] = [];
@@ -143,6 +148,13 @@ export class TableReader {
     const isDateColumn =
       DATE_LABEL.test(label) || weekday !== null || columnIndex === this.dateColumnIndex;
     const periods = cell.paragraphs.map((paragraph) => {
+      // "Week 5 Discussion" beside a date is a title.
+      if (
+        columnIndex > 0 &&
+        paragraph.tokens[0]?.kind === 'week' &&
+        paragraph.tokens[1]?.kind === 'noun'
+      )
+        return null;
       const isInDateColumn = isDateColumn && isOnlyPeriod(paragraph);
       return this.cursor.readPeriod({ ...paragraph, kind: 'cell', label, weekday, isInDateColumn });
     });
@@ -186,6 +198,7 @@ export class TableReader {
     this.updateRowPeriod(cells, dateCell);
     this.updateGridPeriods(cells, dateCell);
     const meetingDays = listMeetingDays(dateCell);
+    const titleCount = countTitles(cells);
     const rowFields = {
       passage,
       isPeriodInherited: !dateCell,
@@ -199,13 +212,15 @@ export class TableReader {
       let period = this.getColumnPeriod(cells, cell, columnIndex);
       return cell.paragraphs.map(({ source, text, tokens }, index): Line => {
         period = cell.periods[index] ?? (isPaired ? meetingDays[index] : null) ?? period;
-        const snippet = rowText.length <= MAX_ROW_SNIPPET_LENGTH ? rowText : source;
+        const snippet =
+          rowText.length <= MAX_LINE_SNIPPET_LENGTH || !rowText.includes(source) ? rowText : source;
         return {
           ...rowFields,
           kind: 'cell',
           text,
           tokens,
           label: cell.label + dueLabel,
+          sharesRow: titleCount > 1 || NOTE_LABEL.test(cell.label),
           period: period && { ...period, time: cell.dueTime ?? period.time },
           snippet,
         };

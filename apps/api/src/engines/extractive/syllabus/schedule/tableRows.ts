@@ -1,9 +1,19 @@
 import { assertWithinSyllabusLimit, SYLLABUS_LIMITS } from '../../../validation/syllabusLimits';
 import type { DateContext } from '../tokens/dates';
+import { DIGIT } from '../tokens/numbers';
 import { splitSentences } from '../tokens/sentences';
-import { hasKind, isNumeral, isWordOrNoun, omitWords, type Token } from '../tokens/token';
+import {
+  filterTokens,
+  findToken,
+  hasKind,
+  isNumeral,
+  isTitleWord,
+  isWordOrNoun,
+  omitWords,
+  type Token,
+} from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
-import { DUE_LABEL, RELEASE_LABEL } from '../vocabulary/phrases';
+import { DUE_LABEL, RELEASE_LABEL, TITLE_LABEL, TYPE_LABEL } from '../vocabulary/phrases';
 import { FUNCTION_WORDS, GENERIC_WORDS, PER_ITEM_WORDS } from '../vocabulary/words';
 import { isAssignmentLabel } from './labels';
 import { getEntryPrefix, omitEntryPrefix } from './periods';
@@ -42,6 +52,21 @@ function isDueNote(tokens: Token[]): boolean {
   );
 }
 
+/** True for a due note, and for a date on its own below the first item of a cell. */
+function completesParagraph({ tokens }: CellParagraph, paragraphsAbove: CellParagraph[]): boolean {
+  const previousTokens = paragraphsAbove.at(-1)?.tokens ?? [];
+  if (isDueNote(tokens)) return !hasKind(previousTokens, 'due');
+  const isItem =
+    previousTokens.at(-1)?.kind === 'due' ||
+    (paragraphsAbove.length === 1 && hasKind(previousTokens, 'noun', 'percent'));
+  return (
+    isItem &&
+    !hasKind(previousTokens, 'date') &&
+    hasKind(tokens, 'date') &&
+    !tokens.some(isTitleWord)
+  );
+}
+
 function parseCell(cellText: string, column: Column, context: DateContext): Cell {
   const parseParagraph = (source: string): CellParagraph => {
     const text = applyHeader(source, column);
@@ -50,7 +75,7 @@ function parseCell(cellText: string, column: Column, context: DateContext): Cell
   const paragraphs: CellParagraph[] = [];
   for (const paragraph of cellText.split('\n').filter(Boolean).map(parseParagraph)) {
     const previous = paragraphs.at(-1);
-    if (previous && isDueNote(paragraph.tokens) && !hasKind(previous.tokens, 'due')) {
+    if (previous && completesParagraph(paragraph, paragraphs)) {
       paragraphs.splice(-1, 1, parseParagraph(`${previous.source} ${paragraph.source}`));
     } else {
       paragraphs.push(paragraph);
@@ -65,6 +90,16 @@ function isWeightOnly(tokens: Token[]): boolean {
   return hasKind(tokens, 'percent') && words.every(isNumeral) && !hasKind(tokens, 'date');
 }
 
+/** In "Test 1 | 10% | Written in the gym on Oct 6 at 2 pm", the description dates the item. */
+function getDescribedDate(cell: Cell, precedingCells: Cell[]): string[] {
+  const itemTokens = precedingCells.flatMap(getCellTokens);
+  const tokens = getCellTokens(cell);
+  const [date, ...otherDates] = filterTokens(tokens, 'date');
+  const isUndatedItem = hasKind(itemTokens, 'percent') && !hasKind(itemTokens, 'date');
+  if (!isUndatedItem || date?.dates.length !== 1 || otherDates.length > 0) return [];
+  return [`${date.text} ${findToken(tokens, 'time')?.text ?? ''}`];
+}
+
 /** Returns the texts of a cell that only gives the date, time or weight of an item in its row. */
 function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
   const tokens = getCellTokens(cell).filter((token) => token.kind !== 'punctuation');
@@ -72,7 +107,9 @@ function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
   if (isWeightOnly(tokens)) return texts;
   const hasDay = hasKind(tokens, 'date', 'weekday', 'week', 'undated');
   const [firstToken] = omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS);
-  if (!firstToken || isWordOrNoun(firstToken) || hasKind(tokens, 'noun')) return [];
+  if (!firstToken) return [];
+  if (isWordOrNoun(firstToken) || hasKind(tokens, 'noun'))
+    return getDescribedDate(cell, precedingCells);
   if (firstToken.kind === 'due') return hasDay || isDueNote(tokens) ? texts : [];
   if (!hasDay) return texts;
   if (DUE_LABEL.test(cell.label)) return texts.map((text) => `due ${text}`);
@@ -95,6 +132,7 @@ function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined 
   const namedCells = precedingCells.filter((cell) =>
     omitEntryPrefix(getCellTokens(cell)).some(isWordOrNoun),
   );
+  if (namedCells.length === 1) return namedCells[0];
   const hasNoun = (cell: Cell): boolean => hasKind(getCellTokens(cell), 'noun');
 
   // In a table of assessments, the first cell names the item and the others describe it.
@@ -131,6 +169,16 @@ function appendAttributes(cell: Cell, attributeTexts: string[], context: DateCon
   }
 }
 
+/** Reads "Chapter 3 | Quiz" under "Title | Type" as "Chapter 3 Quiz". */
+function mergeTypeCell(row: string[], columns: Column[], context: DateContext): string[] {
+  const titleIndex = columns.findIndex(({ label }) => TITLE_LABEL.test(label));
+  const typeIndex = columns.findIndex(({ label }) => TYPE_LABEL.test(label));
+  const [title, type] = [row[titleIndex], row[typeIndex]];
+  if (!title || !type || DIGIT.test(type)) return row;
+  const hasNoun = hasKind(tokenize(title, context), 'noun');
+  return row.with(typeIndex, '').with(titleIndex, hasNoun ? title : `${title} ${type}`);
+}
+
 /** In "20% | Essay 1", the weight precedes its item. */
 function appendLeadingWeight([firstCell, ...otherCells]: Cell[], context: DateContext): void {
   if (!firstCell || !isWeightOnly(getCellTokens(firstCell))) return;
@@ -150,7 +198,7 @@ export function omitExcessCells(row: string[], context: DateContext): string[] {
 /** Tokenizes a row, so that "Essay 1 | Oct 5 | 20%" under "Due" reads "Essay 1 due Oct 5, 20%". */
 export function parseRow(row: string[], columns: Column[], context: DateContext): Cell[] {
   const cells: Cell[] = [];
-  for (const [index, cellText] of row.entries()) {
+  for (const [index, cellText] of mergeTypeCell(row, columns, context).entries()) {
     const cell = parseCell(cellText, columns[index] ?? UNLABELLED_COLUMN, context);
     const attributeTexts = getAttributeTexts(cell, cells);
     const isDue = attributeTexts.some((text) => DUE_LABEL.test(text));

@@ -48,7 +48,7 @@ export const DAY_FIRST_DATE_END = `(?: of |[- ])?${MONTH}${NO_DAY_FOLLOWS}`;
 /** `first` and `second` are a month and a day, in the document's order. */
 export const DATE_FORMATS = [
   // Sep 14; Sept. 14-16; September 14, 21 and 28, 2026
-  String.raw`${WEEKDAY_BEFORE}?(?<month>${MONTH})\.?[- ]?${DAYS}${YEAR}`,
+  String.raw`${WEEKDAY_BEFORE}?(?<month>${MONTH})[.,]?[- ]?${DAYS}${YEAR}`,
   // 14-Sep-26
   String.raw`${WEEKDAY_BEFORE}?(?<days>\d\d?)-(?<month>${MONTH})-(?<year>(?:20)?\d\d)\b(?!-)`,
   // 14 Sep; 14th of September; 14-16 September 2026

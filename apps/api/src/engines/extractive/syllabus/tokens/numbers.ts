@@ -5,6 +5,7 @@ const NUMBERS_BY_WORD = new Map(
     words.map((word, index) => [word, index + 1] as const),
   ),
 );
+export const DIGIT = /\d/;
 const DIGITS_WITH_SUFFIX = /^\d\d?(?:st|nd|rd|th)?$/i;
 
 /** Parses "3", "3rd", "three", "third" or "III". */

@@ -1,5 +1,6 @@
 import type { ResolvedDate } from '../../../syllabusDates';
 import type { ItemNoun } from '../vocabulary/itemNouns';
+import { TIME_ZONES, VALUE_WORDS } from '../vocabulary/words';
 
 const LETTER = /\p{L}/u;
 const OPENING_BRACKETS = new Set(['(', '[']);
@@ -63,11 +64,16 @@ export function isWordOrNoun(token: Token | undefined): boolean {
 }
 
 export function isTitleToken(token: Token): boolean {
-  return isWordOrNoun(token) || token.text === '/';
+  return isWordOrNoun(token) || token.text === '/' || token.text === '#';
 }
 
 export function isNumeral(token: Token): boolean {
   return token.kind === 'word' && !LETTER.test(token.text);
+}
+
+/** False for the words that only accompany a date or a time, as in "on Sep 14 at 5 pm EST". */
+export function isTitleWord(token: Token): boolean {
+  return isWordOrNoun(token) && !isNumeral(token) && !isOneOf(token, VALUE_WORDS, TIME_ZONES);
 }
 
 export function getTokensBefore(tokens: Token[], token: Token): Token[] {
@@ -82,8 +88,11 @@ export function omitWords(tokens: Token[], ...wordSets: Set<string>[]): Token[] 
   return tokens.filter((token) => !isOneOf(token, ...wordSets));
 }
 
-export function takeWhile(tokens: Token[], predicate: (token: Token) => boolean): Token[] {
-  const endIndex = tokens.findIndex((token) => !predicate(token));
+export function takeWhile(
+  tokens: Token[],
+  predicate: (token: Token, index: number) => boolean,
+): Token[] {
+  const endIndex = tokens.findIndex((token, index) => !predicate(token, index));
   return endIndex < 0 ? tokens : tokens.slice(0, endIndex);
 }
 

@@ -29,7 +29,7 @@ export const ITEM_NOUNS: ItemNoun[] = [
   { family: 'exam', spellings: 'exam', type: 'exam', role: 'event' },
   {
     family: 'midterm',
-    spellings: 'mid[- ]?term|prelim|mid-?sem|mt(?= ?#?[1-4]\\b)',
+    spellings: 'mid[- ]?term(?: assessment)?|prelim|mid-?sem|mt(?= ?#?\\d)',
     type: 'exam',
     role: 'event',
   },
@@ -54,7 +54,7 @@ export const ITEM_NOUNS: ItemNoun[] = [
   },
   {
     family: 'assignment',
-    spellings: 'assigne?ment|(?:assign|assn|asgn|asst|pa)\\.?(?= ?#?\\d\\d?\\b)',
+    spellings: 'assigne?ment|(?:assign|ass[nt]?|asgn?|pa)\\.?(?= ?#?\\d\\d?\\b)',
     type: 'assignment',
     role: 'work',
   },

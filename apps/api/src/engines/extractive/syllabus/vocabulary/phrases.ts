@@ -6,6 +6,7 @@ export const DUE_PHRASES = [
   'deadlines?',
   'closes',
   '^deliverables?(?=:)',
+  '^assignments? due(?=: \\p{L}{4})',
   'no later than',
   '(?:submitted|uploaded|(?:turned|handed) in)(?= (?:by|on|before|no later|online|electronically|via|through|in class))',
   // "Essay submission" and "submission by Friday", but not "submission guidelines".
@@ -20,7 +21,8 @@ export const SUBMISSION_VERBS = ['submit', 'submission of', 'upload', '(?:turn|h
 export const UNDATED_PHRASES = [
   String.raw`t\.?b\.?[adc]`,
   'to be (?:announced|determined|confirmed|scheduled|arranged|decided)',
-  "finals?['’]? (?:week|period)",
+  "final(?:s?['’]?|['’]s) (?:week|period)",
+  '^finals$',
   '(?<!final )exam(?:ination)?s? (?:week|period)',
   '(?:during|in) (?:the )?(?:[a-z]+ ){0,2}exam(?:ination)?s? (?:week|period)',
   '(?:scheduled|set|determined) by the (?:registrar|university)',
@@ -41,7 +43,15 @@ export const WEEK_START_LABEL = /\b(?:week|wk) (?:of|beginning|commencing|starti
 export const WEIGHT_LABEL = /%|\b(?:weight\w*|percent\w*)\b/i;
 export const TOPIC_LABEL =
   /\b(?:topics?|day|class|lecture|session|activit\w+|component|events?|notes|details|item)\b/i;
+export const TITLE_LABEL = /^(?:title|name|what|item|task|assignment)$/i;
+export const NOTE_LABEL = /^(?:notes?|remarks?|comments?|location|room)$/i;
+export const TYPE_LABEL = /^(?:type|category)$/i;
+/** The columns of a student's own tracker that say nothing about the item's name or date. */
+export const RECORD_LABEL = /^(?:course|status|priority|done|completed)$/i;
 
 /** Headings of the sections that follow a schedule. */
 export const POLICY_HEADING =
   /\b(?:policies|grading|grades|requirements|integrity|honesty|accommodations?|disabilit\w+|attendance|office hours|descriptions?)\b|^(?:course )?(?:assessment|evaluation)$/i;
+
+/** The year, the pages or the quoted title of a reading. */
+export const CITATION_MARK = /\((?:19|20)\d\d\)|\bpp?\. ?\d|["”] by /;

@@ -23,8 +23,10 @@ export const DETERMINERS = createWordSet('the this your their a an each every al
 export const DEFINITE_DETERMINERS = createWordSet('the this your');
 export const INDEFINITE_DETERMINERS = createWordSet('a an any');
 export const CONJUNCTIONS = createWordSet('and & + / ,');
+export const SUBTITLE_SEPARATORS = createWordSet(': - – —');
 export const RANGE_CONNECTORS = createWordSet('- – — -- to through thru until till');
 export const DEADLINE_PREPOSITIONS = createWordSet('by before');
+export const PLACE_PREPOSITIONS = createWordSet('via through in on to at by before');
 export const DATE_PREPOSITIONS = createWordSet('on by before (');
 
 /** Prepositions that link the parts of a title, as in "outline for the term paper". */
@@ -39,8 +41,14 @@ export const PROSE_WORDS = createWordSet(
   how why you'll we'll you’ll we’ll please`,
 );
 
+export const VALUE_WORDS = createWordSet('on at by before date time weight worth');
+export const TIME_ZONES = createWordSet(
+  'et est edt ct cst cdt mst mdt pt pst pdt gmt utc bst cet cest aest aedt ist',
+);
+
 /** Words that end a title. */
 export const FUNCTION_WORDS = createWordSet(
+  TIME_ZONES,
   DETERMINERS,
   TITLE_PREPOSITIONS,
   PROSE_WORDS,
@@ -64,6 +72,11 @@ export const SESSION_WORDS = createWordSet(
   debrief help q&a solution solutions work brainstorming planning editing preview`,
 );
 
+/** In a list of deadlines, an entry with one of these words is an event of the calendar. */
+export const MEETING_WORDS = createWordSet(
+  'class classes lecture day week hours event guest trip semester term',
+);
+
 /** Before a noun: the line refers to the item, as in "review for Exam 1". */
 export const REFERRING_PREFIXES = createWordSet(
   SESSION_WORDS,
@@ -77,7 +90,8 @@ export const REFERRING_PREFIXES = createWordSet(
 /** After a noun or before a date: the item is handed out or back, which is not a deadline. */
 export const RELEASE_WORDS = createWordSet(
   `out assigned distributed posted release released available open opens begin begins starts
-  returned back graded introduced announced discussed issued launched cancelled canceled updated`,
+  returned back graded introduced announced discussed issued launched cancelled canceled updated
+  opened originally`,
 );
 
 /** After a noun: the line refers to the item, as in "Exam 1 review". */
@@ -85,8 +99,8 @@ export const REFERRING_SUFFIXES = createWordSet(
   SESSION_WORDS,
   `session sessions week weeks break recess grade grades score scores results policy policies
   instructions guidelines prompt rubric study questions tips skills strategies conferences
-  conference practice make-up makeup retake material materials format accommodations workday info
-  information`,
+  conference practice make-up makeup retake material materials format accommodations workday
+  info information writing ideas`,
 );
 
 /** Dated lines with these words concern enrollment or the calendar, not course work. */
@@ -100,23 +114,43 @@ export const ADMINISTRATIVE_WORDS = createWordSet(
 /** An entry that starts with one of these words is empty or names no item. */
 export const PLACEHOLDER_WORDS = createWordSet('none nothing no n/a last all');
 
+/** An entry that starts with one of these words prepares a class, and nothing is handed in. */
+export const PREPARATION_VERBS = createWordSet(
+  'bring follow meet attend install download skim think come look check browse view buy just',
+);
+
 /** Between an event and a date: the date is for something that the student does beforehand. */
 export const INSTRUCTION_WORDS = createWordSet('you me us if please know');
 
+/** Before a date: it is where an exam's material ends. */
+export const COVERAGE_WORDS = createWordSet('covering covers cover material');
+
 /** Before "TBA": what is unknown is not the date. */
 export const DETAIL_WORDS = createWordSet('location room place time topic topics format details');
+
+/** A heading or a label with one of these words is part of an item's description. */
+export const FIELD_WORDS = createWordSet(
+  'count length style format component instructions rubric criteria description purpose details',
+);
+
+/** Before "of the essay": the form in which it is handed in, which is not part of its title. */
+export const FORM_WORDS = createWordSet('version copy copies pdf printout');
 
 /** With a number, these words qualify an item, as in "Unit 2 Exam". */
 export const SECTION_WORDS = createWordSet('chapter chapters ch chap unit module lesson block');
 
 export const SAME_DAY_WORDS = createWordSet('today tonight');
 
+export const COURSE_SITES = createWordSet(
+  'canvas blackboard moodle gradescope brightspace d2l sakai turnitin dropbox github lms email',
+);
+
 /** Words that name no item on their own. */
 export const GENERIC_WORDS = createWordSet(
+  COURSE_SITES,
   `date dates day days time times item items work important key tentative schedule total course
   grade grades grading weight weighting value overall class topic topics week official original
-  new what's what’s everything points varies various ongoing location canvas blackboard moodle
-  gradescope brightspace email`,
+  new what's what’s everything points varies various ongoing location`,
 );
 
 /** A percentage in a sentence with one of these words is not a weight. */
@@ -129,7 +163,8 @@ export const COMPARISON_WORDS = createWordSet('over under than');
 
 /** Words that may precede the date of a schedule entry, as in "Class 4: Sep 9". */
 export const ENTRY_LABELS = createWordSet(
-  'week wk class lecture lec session meeting day date dates unit module lesson seminar part of',
+  `week wk class lecture lec session meeting day date dates unit module lesson seminar part of
+  sent`,
 );
 
 export const RECURRENCE_WORDS = createWordSet('every each weekly');
@@ -176,7 +211,7 @@ export const SCHEDULING_WORDS = createWordSet('held given scheduled place tentat
 export const BREAK_WORDS = createWordSet('break holiday recess vacation thanksgiving');
 
 /** Families whose noun can stand for any item of its type, as in "this assignment". */
-export const GENERIC_FAMILIES = createWordSet('assignment exam');
+export const GENERIC_FAMILIES = createWordSet('assignment assessment exam');
 
 /** Families that a syllabus uses interchangeably. */
 export const ROUTINE_WORK_FAMILIES = new Set(['homework', 'assignment', 'problem set']);
