@@ -1,5 +1,5 @@
 import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { withPdfDocument } from '../src/documents/pdf/withPdfDocument';
 import { extractTextLayer } from '../src/documents/pdfLayout/extractTextLayer';
 
 const PAGE_WIDTH = 612;
@@ -45,10 +45,5 @@ export async function extractDrawnPages(...pages: Shape[][]) {
       page.drawText(text, { ...convertPoint([x, y]), size, font, rotate: degrees(angle) });
     }
   }
-  const loadingTask = getDocument({ data: await pdf.save(), verbosity: 0 });
-  try {
-    return await extractTextLayer(await loadingTask.promise);
-  } finally {
-    await loadingTask.destroy();
-  }
+  return withPdfDocument(await pdf.save(), extractTextLayer);
 }

@@ -25,6 +25,8 @@ export async function withPdfDocument<Result>(
     // A copy, because pdf.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
     maxImageSize: maxImagePixels,
+    // Includes each font's name, which tells whether it is bold.
+    fontExtraProperties: true,
     verbosity: VerbosityLevel.ERRORS,
     cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
     iccUrl: `${PDFJS_DIRECTORY}/iccs/`,

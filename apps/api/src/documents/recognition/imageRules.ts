@@ -5,6 +5,14 @@ import type { PageImage } from './pageImages';
 const SIDE_DISTANCE_PIXELS = 6;
 const MIN_CONTRAST_RATIO = 0.88;
 
+function isRulePixel(pixels: Uint8Array, offset: number, sideOffset: number): boolean {
+  const level = pixels[offset] ?? 0;
+  return (
+    level < MIN_CONTRAST_RATIO * (pixels[offset - sideOffset] ?? 0) &&
+    level < MIN_CONTRAST_RATIO * (pixels[offset + sideOffset] ?? 0)
+  );
+}
+
 /** Scans rows, or columns if `isVertical`, for runs of dark pixels. */
 function findRulesOnAxis(
   { pixels, width, height }: PageImage,
@@ -19,11 +27,7 @@ function findRulesOnAxis(
     let start = 0;
     for (let end = 0; end <= lineLength; end += 1) {
       const offset = line * lineStride + end * pixelStride;
-      const sideLevel = Math.min(
-        pixels[offset - sideOffset] ?? 0,
-        pixels[offset + sideOffset] ?? 0,
-      );
-      if (end < lineLength && (pixels[offset] ?? 0) < MIN_CONTRAST_RATIO * sideLevel) continue;
+      if (end < lineLength && isRulePixel(pixels, offset, sideOffset)) continue;
       if (end - start >= minLength) {
         rules.push(
           isVertical

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createCanvas } from '@napi-rs/canvas';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Region, type Sharp } from 'sharp';
 import { DocumentError } from '../documentError';
 import { assertWithinLimit, DOCUMENT_LIMITS } from '../limits';
 import { withPdfDocument } from '../pdf/withPdfDocument';
@@ -8,12 +8,7 @@ import { withPdfDocument } from '../pdf/withPdfDocument';
 /** About 250 pixels an inch on a letter-size page. */
 const LONG_SIDE_PIXELS = 2750;
 const MAX_ENLARGEMENT = 2;
-const MAX_DARK_BACKGROUND_LEVEL = 100;
-/** The background is the median of a window that is about two text lines high. */
-const BACKGROUND_REDUCTION = 6;
-const BACKGROUND_WINDOW_PIXELS = 15;
-/** A pixel with this share of the background level is white, which removes the paper's grain. */
-const WHITE_RATIO = 0.93;
+export const MAX_INK_LEVEL = 128;
 
 sharp.cache(false);
 
@@ -32,19 +27,7 @@ function throwDecodeError(error: unknown): never {
   throw new DocumentError('file_corrupt', 'The image cannot be decoded', { cause: error });
 }
 
-/** True for a blackboard or a dark slide: most pixels are dark, and the text raises the mean. */
-function hasLightText(pixels: Uint8Array): boolean {
-  const samples = Uint8Array.from(
-    { length: Math.ceil(pixels.length / 101) },
-    (_, index) => pixels[index * 101] ?? 0,
-  ).sort();
-  const median = samples[samples.length >> 1] ?? 0;
-  const upperQuintile = samples[Math.floor(samples.length * 0.8)] ?? 0;
-  const mean = samples.reduce((sum, level) => sum + level, 0) / samples.length;
-  return upperQuintile < MAX_DARK_BACKGROUND_LEVEL && mean > median;
-}
-
-async function convertToPageImage(image: Sharp): Promise<PageImage> {
+export async function convertToPageImage(image: Sharp): Promise<PageImage> {
   const { data, info } = await image
     .flatten({ background: 'white' })
     .grayscale()
@@ -60,32 +43,8 @@ export async function rotatePage(image: PageImage, degrees: number): Promise<Pag
   return convertToPageImage(openPageImage(image).rotate(degrees, { background: 'white' }));
 }
 
-function getThumbnailLength(length: number): number {
-  return Math.max(BACKGROUND_WINDOW_PIXELS, Math.ceil(length / BACKGROUND_REDUCTION));
-}
-
-/** Returns dark text on white: dividing by the local background level removes shadows and fills. */
-export async function flattenLighting({ pixels, width, height }: PageImage): Promise<PageImage> {
-  const darkTextPixels = hasLightText(pixels) ? pixels.map((level) => 255 - level) : pixels;
-  const thumbnail = await convertToPageImage(
-    openPageImage({ pixels: darkTextPixels, width, height }).resize(
-      getThumbnailLength(width),
-      getThumbnailLength(height),
-      { fit: 'fill', kernel: 'nearest' },
-    ),
-  );
-  const smoothThumbnail = await convertToPageImage(
-    openPageImage(thumbnail).median(BACKGROUND_WINDOW_PIXELS),
-  );
-  const background = await convertToPageImage(
-    openPageImage(smoothThumbnail).resize(width, height, { fit: 'fill', kernel: 'linear' }),
-  );
-  const flatPixels = darkTextPixels.map((level, index) => {
-    const brightness = (level + 1) / (WHITE_RATIO * ((background.pixels[index] ?? 0) + 1));
-    // Squaring darkens hairlines, such as the slash of a date, so that thresholding keeps them.
-    return 255 * Math.min(1, brightness * brightness);
-  });
-  return { pixels: flatPixels, width, height };
+export function cropPage(image: PageImage, region: Region): Promise<PageImage> {
+  return convertToPageImage(openPageImage(image).extract(region));
 }
 
 /** Reads the header only, and throws if the photo is over the pixel limit. */

@@ -1,7 +1,6 @@
 import { getCenter, type Box } from '../pdfLayout/geometry';
-import type { PageImage } from './pageImages';
+import { MAX_INK_LEVEL, type PageImage } from './pageImages';
 
-const MAX_INK_LEVEL = 128;
 const PROFILE_BIN_PIXELS = 3;
 /** A tile holds a few lines, and a line is nearly straight within it. */
 const TILE_PIXELS = 200;
@@ -50,7 +49,12 @@ function scoreProfile(points: Point[], extent: number, degrees: number): number 
     const bin = Math.floor((extent + y * cosine - x * sine) / PROFILE_BIN_PIXELS);
     profile[bin] = (profile[bin] ?? 0) + 1;
   }
-  return profile.reduce((score, count, bin) => score + (count - (profile[bin + 2] ?? 0)) ** 2, 0);
+  let score = 0;
+  for (let bin = 2; bin < profile.length; bin += 1) {
+    const difference = (profile[bin] ?? 0) - (profile[bin - 2] ?? 0);
+    score += difference * difference;
+  }
+  return score;
 }
 
 function findLineAngle(
@@ -78,10 +82,10 @@ export function measureSkew(image: PageImage): number {
   return findLineAngle(image, box, PAGE_SEARCH).degrees;
 }
 
-function measureTileSlopes(image: PageImage): TileSlope[] {
+function measureTileSlopes(image: PageImage, spacingPixels: number): TileSlope[] {
   const tiles: TileSlope[] = [];
-  for (let top = 0; top + TILE_PIXELS <= image.height; top += TILE_SPACING_PIXELS) {
-    for (let left = 0; left + TILE_PIXELS <= image.width; left += TILE_SPACING_PIXELS) {
+  for (let top = 0; top + TILE_PIXELS <= image.height; top += spacingPixels) {
+    for (let left = 0; left + TILE_PIXELS <= image.width; left += spacingPixels) {
       const box = { left, right: left + TILE_PIXELS, top, bottom: top + TILE_PIXELS };
       const { degrees, sharpness } = findLineAngle(image, box, TILE_SEARCH);
       if (sharpness <= MIN_TILE_SHARPNESS) continue;
@@ -133,11 +137,16 @@ function traceRow(
   }
 }
 
+function isCurved(image: PageImage): boolean {
+  const tiles = measureTileSlopes(image, TILE_PIXELS);
+  const curvedTiles = tiles.filter((tile) => Math.abs(tile.slope) >= MIN_CURVED_SLOPE);
+  return curvedTiles.length > MIN_CURVED_TILE_SHARE * tiles.length;
+}
+
 /** Levels the lines of a deskewed page that curves, as in a book, or was photographed at an angle. */
 export function straightenLines(image: PageImage): PageImage {
-  const tiles = measureTileSlopes(image);
-  const curvedTiles = tiles.filter((tile) => Math.abs(tile.slope) >= MIN_CURVED_SLOPE);
-  if (curvedTiles.length <= MIN_CURVED_TILE_SHARE * tiles.length) return image;
+  if (!isCurved(image)) return image;
+  const tiles = measureTileSlopes(image, TILE_SPACING_PIXELS);
   const pixels = new Uint8Array(image.pixels.length);
   for (let rowIndex = 0; rowIndex < image.height; rowIndex += 1)
     traceRow(image, tiles, rowIndex, pixels);
