@@ -4,9 +4,10 @@ export default defineConfig({
   test: {
     // Importing the server takes seconds, so the files of one worker share their modules.
     isolate: false,
-    retry: process.env.CI ? 1 : 0,
+    // The default on two cores is one worker, which would idle while it waits for PostgreSQL.
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    expect: { poll: { timeout: 45_000 } },
+    expect: { poll: { timeout: 45_000, interval: 20 } },
   },
 });

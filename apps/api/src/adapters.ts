@@ -1,17 +1,33 @@
 import type { Config } from './config';
 import type { Adapters } from './dependencies';
 import { createStudyEngine } from './engines/createStudyEngine';
+import type { StudyEngine } from './engines/studyEngine';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './modules/auth/mailer';
 import { createTranscriber } from './transcription/transcriber';
+import { createWorkerPools, type WorkerPools } from './workers/workerPools';
 
 const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
 
-export function createProductionAdapters(config: Config): Adapters {
+/** Extractive generation is CPU-bound, so it runs in a worker process, where it delays no request. */
+function createPooledStudyEngine(config: Config, { generation }: WorkerPools): StudyEngine {
+  const engine = createStudyEngine(config);
+  if (config.LLM_BASE_URL) return engine;
+  return {
+    ...engine,
+    generateStudySet: (request) => generation.runTask('generateStudySet', request),
+  };
+}
+
+export function createProductionAdapters(
+  config: Config,
+  workerPools = createWorkerPools(config),
+): Adapters {
   return {
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    studyEngine: createStudyEngine(config),
+    studyEngine: createPooledStudyEngine(config, workerPools),
+    workerPools,
     receiptVerifier: null,
     transcriber: createTranscriber(config),
     getCurrentTime: () => new Date(),

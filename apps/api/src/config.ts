@@ -30,6 +30,7 @@ export const configSchema = databaseConfigSchema
 
     EXTRACTION_PROCESS_COUNT: positiveIntegerSchema.default(2),
     RECOGNITION_PROCESS_COUNT: positiveIntegerSchema.default(2),
+    GENERATION_PROCESS_COUNT: positiveIntegerSchema.default(2),
     PARSER_TIMEOUT_MS: positiveIntegerSchema.default(180_000),
     PARSER_MEMORY_MB: positiveIntegerSchema.default(1536),
 

@@ -1,19 +1,20 @@
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './db/connection';
-import type { WorkerPools } from './documents/workers/workerPools';
 import type { StudyEngine } from './engines/studyEngine';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './modules/auth/mailer';
 import type { ReceiptVerifier } from './modules/billing/receiptVerifier';
 import type { FileStore } from './storage/fileStore';
 import type { Transcriber } from './transcription/transcriber';
+import type { WorkerPools } from './workers/workerPools';
 
 /** The implementations that an entry point chooses. */
 export interface Adapters {
   logger: Logger;
   mailer: Mailer;
   studyEngine: StudyEngine;
+  workerPools: WorkerPools;
   /** Null when no store billing is available. */
   receiptVerifier: ReceiptVerifier | null;
   /** Null when no transcription endpoint is configured. */
@@ -28,5 +29,4 @@ export interface Dependencies extends Adapters {
   database: Database;
   jobQueue: JobQueue;
   fileStore: FileStore;
-  workerPools: WorkerPools;
 }

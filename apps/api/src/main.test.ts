@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { request as createRequest } from 'node:http';
 import supertest from 'supertest';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createDevRoutes } from '../dev/dev.routes';
@@ -12,7 +11,7 @@ import { buildClass } from '../test/records';
 import { GEOLOGY_NOTES, postStudySet, waitUntilGenerated } from '../test/studySets';
 import { startTestServer } from '../test/testServer';
 import { buildMessage } from '../test/tutorMessages';
-import { createMaterial } from '../test/uploads';
+import { createMaterial, NOTES, openUpload } from '../test/uploads';
 import { startServer } from './server';
 
 // The production entry point runs in its own process, beside this server and on the same database.
@@ -76,15 +75,12 @@ test('finishes an open upload on SIGTERM before it exits', async () => {
   const serverProcess = await startServerProcess(config, { PROCESS_ROLE: 'http' });
   const account = await createAccount(server);
   const materialId = await createMaterial(account);
-  const upload = createRequest(`${serverProcess.baseUrl}/materials/${materialId}/file`, {
-    method: 'PUT',
-    headers: { authorization: `Bearer ${account.token}`, expect: '100-continue' },
-  });
+  const upload = openUpload(serverProcess, account, materialId, { expect: '100-continue' });
   await once(upload, 'continue');
 
   const exitCode = serverProcess.stop('SIGTERM');
   await expect.poll(() => fetch(`${serverProcess.baseUrl}/health`).catch(() => null)).toBeNull();
-  const [response] = await once(upload.end('Tides rise twice a day.'), 'response');
+  const [response] = await once(upload.end(NOTES), 'response');
 
   expect([response.statusCode, await exitCode]).toEqual([200, 0]);
 });
@@ -93,7 +89,6 @@ test('completes a job once after its process is killed', async () => {
   llmServer.createReply = () => ({ isStalled: true });
   const jobProcess = await startServerProcess(config, {
     PROCESS_ROLE: 'jobs',
-    EXTRACTION_PROCESS_COUNT: '1',
     LLM_BASE_URL: llmServer.baseUrl,
     LLM_MODEL: 'test-model',
   });

@@ -3,13 +3,13 @@ import { createApp } from './app';
 import type { Config } from './config';
 import { connectDatabase } from './db/connection';
 import type { Adapters, Dependencies } from './dependencies';
-import { createWorkerPools } from './documents/workers/workerPools';
 import { startHttpServer } from './http/httpServer';
 import { startJobQueue } from './jobs/jobQueue';
 import { healthRoutes } from './modules/health/health.routes';
 import { createJobHandlers, ROUTES } from './modules/registry';
 import { createDiskStore } from './storage/diskStore';
 import { createS3Store } from './storage/s3Store';
+import { stopWorkerPools } from './workers/workerPools';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -31,8 +31,7 @@ export async function startServer(
   const fileStore = config.S3_BUCKET
     ? await createS3Store(config.S3_BUCKET, config)
     : createDiskStore(config.STORAGE_DIRECTORY);
-  const workerPools = createWorkerPools(config);
-  const dependencies = { ...adapters, config, database, jobQueue, fileStore, workerPools };
+  const dependencies = { ...adapters, config, database, jobQueue, fileStore };
 
   if (config.PROCESS_ROLE !== 'http') {
     await jobQueue.startWorkers(createJobHandlers(dependencies));
@@ -46,7 +45,6 @@ export async function startServer(
   async function stopServer(): Promise<void> {
     await httpServer.stop(SHUTDOWN_TIMEOUT_MS);
     await jobQueue.stop(SHUTDOWN_TIMEOUT_MS);
-    await Promise.all(Object.values(workerPools).map((pool) => pool.stop()));
     await database.$client.end();
   }
 
@@ -58,6 +56,7 @@ export function stopOnSignal(server: RunningServer): void {
   void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(async () => {
     server.dependencies.logger.info('Server stopping');
     await server.stop();
+    await stopWorkerPools(server.dependencies.workerPools);
     process.exit(0);
   });
 }

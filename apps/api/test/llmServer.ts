@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { afterAll, beforeEach } from 'vitest';
+import { beforeEach } from 'vitest';
+import { startLoopbackServer } from './loopbackServer';
 
 export interface CompletionRequest {
   messages: { role: string; content: string }[];
@@ -40,21 +39,19 @@ function writeReply(
 
 /** Starts a loopback server that speaks the streamed chat completions protocol. Set `createReply` in each test. */
 export async function startLlmServer() {
-  const httpServer = createServer(async (request, response) => {
+  const origin = await startLoopbackServer(async (request, response) => {
     const body = (await json(request)) as CompletionRequest;
     llmServer.requests.push(body);
     writeReply(response, llmServer.createReply(body));
   });
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 
   const llmServer = {
-    baseUrl: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}/v1`,
+    baseUrl: `${origin}/v1`,
     requests: [] as CompletionRequest[],
     createReply: (() => ({ status: 500 })) as (request: CompletionRequest) => CompletionReply,
   };
   beforeEach(() => {
     llmServer.requests = [];
   });
-  afterAll(() => httpServer.close().closeAllConnections());
   return llmServer;
 }

@@ -1,6 +1,14 @@
 import { getBlockText } from '../src/documents/blocks';
 import { createAccount, pushChanges } from './accounts';
-import { buildCard, buildClass, buildItem, buildRecord, buildTerm } from './records';
+import {
+  buildCard,
+  buildClass,
+  buildItem,
+  buildPreferences,
+  buildRecord,
+  buildStudyBlock,
+  buildTerm,
+} from './records';
 import { createGeneratedSet, GEOLOGY_NOTES } from './studySets';
 import { TEST_TIME, type TestServer } from './testServer';
 import { buildMessage, sendMessage } from './tutorMessages';
@@ -31,13 +39,7 @@ export function buildRecordsByTable(account: PopulatedAccount) {
   const { studySetId, topicId, citation } = card;
   return {
     terms: buildTerm(),
-    preferences: buildRecord({
-      id: account.userId,
-      availableMinutes: [0, 60, 60, 60, 60, 60, 0],
-      preferredStartTime: '16:00',
-      reminderOffsetsMin: [60],
-      examReminderOffsetsMin: null,
-    }),
+    preferences: buildPreferences(account.userId),
     classes: buildClass(account.termId, {
       meetings: [{ weekday: 1, start: '09:00', end: '09:50' }],
       targetGradePct: 90,
@@ -63,14 +65,7 @@ export function buildRecordsByTable(account: PopulatedAccount) {
       durationSec: 300,
       scorePct: 80,
     }),
-    studyBlocks: buildRecord({
-      classId,
-      itemId: account.item.id,
-      start: '2027-02-02T16:00:00.000Z',
-      end: '2027-02-02T17:00:00.000Z',
-      topicIds: [topicId],
-      status: 'done',
-    }),
+    studyBlocks: buildStudyBlock(classId, { itemId: account.item.id, topicIds: [topicId] }),
     chatThreads: buildRecord({ id: account.threadId }),
   };
 }

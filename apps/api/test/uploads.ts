@@ -6,6 +6,8 @@ import { expect, vi } from 'vitest';
 import type { TestAccount } from './accounts';
 import type { TestServer } from './testServer';
 
+export const NOTES = 'Tides rise twice a day.';
+
 export function buildNewMaterial(account: TestAccount, fields = {}) {
   return {
     id: randomUUID() as string,
@@ -107,7 +109,7 @@ export async function waitForIdleQueue(server: TestServer) {
 }
 
 export function openUpload(
-  server: TestServer,
+  server: { baseUrl: string },
   account: TestAccount,
   materialId: string,
   headers = {},

@@ -5,13 +5,13 @@ import {
   createMaterial,
   getPassages,
   listStoredFiles,
+  NOTES,
   uploadMaterial,
   uploadPart,
   waitForMaterial,
 } from '../../test/uploads';
 import { runTransaction } from './connection';
 
-const NOTES = 'Tides rise twice a day.';
 const server = await startTestServer();
 const { database, jobQueue } = server.dependencies;
 

@@ -8,7 +8,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** One client of the pool, between BEGIN and COMMIT. */
+export type Transaction = NodePgDatabase & { $client: PoolClient };
 export type QueryExecutor = Database | Transaction;
 
 export function connectDatabase(config: DatabaseConfig, logger: Logger): Database {
@@ -24,7 +25,7 @@ export function connectDatabase(config: DatabaseConfig, logger: Logger): Databas
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
-/** A Drizzle instance caches its column names, so each client keeps one. */
+/** Each client keeps one Drizzle instance, and with it the queries of `prepareQuery`. */
 const getClientDatabase = memoize((client: PoolClient) => drizzle(client, DRIZZLE_OPTIONS));
 
 /**
@@ -37,7 +38,8 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await getClientDatabase(client).transaction(runQueries);
+    const clientDatabase = getClientDatabase(client);
+    return await clientDatabase.transaction(() => runQueries(clientDatabase));
   } finally {
     client.release();
   }

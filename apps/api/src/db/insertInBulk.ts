@@ -1,14 +1,28 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { escapeIdentifier } from 'pg';
+import { getColumn } from './columns';
 import type { Transaction } from './connection';
+import { prepareQuery } from './prepareQuery';
 
 /** Serializing a batch blocks the event loop, so a large material is sent in several. */
 const BATCH_SIZE = 1000;
 
-function quoteColumn(field: string): string {
-  return escapeIdentifier(toSnakeCase(field));
+/** Selects rows of `table` from the JSON array in the placeholder `rowsJson`. */
+function selectFromJson(table: PgTable): SQL {
+  const fieldTypes = Object.entries(getTableColumns(table)).map(
+    ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`
+    select * from json_to_recordset(${sql.placeholder('rowsJson')}::json)
+    as new_rows (${sql.join(fieldTypes, sql`, `)})
+  `;
+}
+
+function assignNewValues(fields: string[]): Record<string, SQL> {
+  return Object.fromEntries(
+    fields.map((field) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]),
+  );
 }
 
 /**
@@ -22,27 +36,26 @@ export async function insertInBulk<Table extends PgTable>(
   rows: Table['$inferInsert'][],
   overwrittenFields: string[] = [],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns<PgTable>(table)).filter(
-    ([, column]) => !column.generated,
+  const key = `insert ${getTableName(table)} overwriting ${overwrittenFields.join()}`;
+  const query = prepareQuery(transaction, key, () => {
+    const insert = transaction.insert<PgTable>(table).select(selectFromJson(table));
+    if (overwrittenFields.length === 0) return insert;
+    return insert.onConflictDoUpdate({
+      target: getColumn(table, 'id'),
+      set: assignNewValues(overwrittenFields),
+    });
+  });
+  const defaults = Object.fromEntries(
+    Object.entries(getTableColumns<PgTable>(table)).map(([field, column]) => [
+      field,
+      column.default,
+    ]),
   );
-  const defaults = Object.fromEntries(columns.map(([field, column]) => [field, column.default]));
-
-  const columnNames = columns.map(([field]) => quoteColumn(field)).join();
-  const fieldTypes = columns
-    .map(([field, column]) => `${escapeIdentifier(field)} ${column.getSQLType()}`)
-    .join();
-  const assignments = overwrittenFields
-    .map((field) => `${quoteColumn(field)} = excluded.${quoteColumn(field)}`)
-    .join();
 
   for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
     const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
-    const rowsJson = JSON.stringify(batch.map((row) => ({ ...defaults, ...row })));
-    await transaction.execute(sql`
-      insert into ${table} (${sql.raw(columnNames)})
-      select * from json_to_recordset(${rowsJson}::json) as new_rows (${sql.raw(fieldTypes)})
-      ${sql`on conflict (id) do update set ${sql.raw(assignments)}`.if(assignments !== '')}
-    `);
+    await query.execute({
+      rowsJson: JSON.stringify(batch.map((row) => ({ ...defaults, ...row }))),
+    });
   }
 }

@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { detectFormat } from './detectFormat';
 import { DocumentError } from './documentError';
 import type { FileFormat } from './fileFormats';
+import { withPdfDocument } from './pdf/withPdfDocument';
 
 /** A PDF with an owner password alone opens without one. A corrupt PDF fails later, in its job. */
 async function assertPdfNeedsNoPassword(bytes: Buffer): Promise<void> {
-  const { withPdfDocument } = await import('./pdf/withPdfDocument');
   await withPdfDocument(bytes, () => undefined).catch((error: unknown) => {
     if (error instanceof DocumentError && error.code === 'file_encrypted') throw error;
   });

@@ -3,6 +3,7 @@ import { createAccount } from '../../test/accounts';
 import { startTestServer } from '../../test/testServer';
 import { sendMaterial, waitForIdleQueue } from '../../test/uploads';
 import { createProductionAdapters } from '../adapters';
+import { runTransaction } from '../db/connection';
 import { startJobQueue } from './jobQueue';
 
 const PAYLOAD = { userId: 'user', materialId: 'material' };
@@ -10,7 +11,9 @@ const server = await startTestServer({}, { PROCESS_ROLE: 'http' });
 const { config, database, jobQueue, logger } = server.dependencies;
 
 function enqueueJob() {
-  return database.transaction((transaction) => jobQueue.enqueue(transaction, 'extract', PAYLOAD));
+  return runTransaction(database, (transaction) =>
+    jobQueue.enqueue(transaction, 'extract', PAYLOAD),
+  );
 }
 
 /** Starts a second queue on the same database, as a jobs process does. */
@@ -34,9 +37,9 @@ async function skipRetryDelay() {
 }
 
 test('discards a job whose transaction rolls back', async () => {
-  const write = database.transaction(async (transaction) => {
+  const write = runTransaction(database, async (transaction) => {
     await jobQueue.enqueue(transaction, 'extract', PAYLOAD);
-    transaction.rollback();
+    throw new Error('Rollback');
   });
 
   await expect(write).rejects.toThrow('Rollback');

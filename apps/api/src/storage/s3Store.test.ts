@@ -6,11 +6,11 @@ import {
   downloadPart,
   getPassages,
   listStoredFiles,
+  NOTES,
   uploadMaterial,
   waitForIdleQueue,
 } from '../../test/uploads';
 
-const NOTES = 'Tides rise twice a day.';
 const bucket = await startS3Server('materials');
 const server = await startTestServer(
   {},

@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { createAccount, pullRecords, pushChanges } from '../../../test/accounts';
-import { buildClass, buildItem, buildRecord, editRecord } from '../../../test/records';
+import {
+  buildClass,
+  buildItem,
+  buildPreferences,
+  buildStudyBlock,
+  editRecord,
+} from '../../../test/records';
 import { startTestServer, TEST_TIME } from '../../../test/testServer';
 
 const server = await startTestServer();
@@ -55,13 +61,7 @@ describe('tiers', () => {
 
     test('custom reminder defaults', async () => {
       const account = await createAccount(server, { tier });
-      const record = buildRecord({
-        id: account.userId,
-        availableMinutes: Array(7).fill(60),
-        preferredStartTime: '16:00',
-        reminderOffsetsMin: [30],
-        examReminderOffsetsMin: null,
-      });
+      const record = buildPreferences(account.userId);
 
       expect(await pushChanges(account, { preferences: [record] })).toMatchObject(
         expectedRejections,
@@ -70,14 +70,7 @@ describe('tiers', () => {
 
     test('a study block', async () => {
       const account = await createAccount(server, { tier });
-      const block = buildRecord({
-        classId: account.classId,
-        itemId: null,
-        start: TEST_TIME,
-        end: '2027-02-01T16:00:00.000Z',
-        topicIds: [],
-        status: 'done',
-      });
+      const block = buildStudyBlock(account.classId);
 
       expect(await pushChanges(account, { studyBlocks: [block] })).toMatchObject(
         expectedRejections,
@@ -92,15 +85,7 @@ describe('tiers', () => {
     'after a lapse, checks a study block by the tier at its updatedAt $updatedAt',
     async ({ updatedAt, expectedRejections }) => {
       const account = await createAccount(server, { tier: 'premium', tierExpiresAt: EXPIRY_TIME });
-      const block = buildRecord({
-        updatedAt,
-        classId: account.classId,
-        itemId: null,
-        start: TEST_TIME,
-        end: EXPIRY_TIME,
-        topicIds: [],
-        status: 'done',
-      });
+      const block = buildStudyBlock(account.classId, { updatedAt });
       server.setCurrentTime(EXPIRY_TIME);
 
       expect(await pushChanges(account, { studyBlocks: [block] })).toMatchObject(
@@ -115,9 +100,11 @@ describe('tiers', () => {
     await pushChanges(account, { items: [item] });
     server.setCurrentTime(EXPIRY_TIME);
 
-    expect(await pushChanges(account, { items: [editRecord(item, { status: 'done' })] })).toEqual(
-      [],
-    );
+    expect(
+      await pushChanges(account, {
+        items: [editRecord(item, { status: 'done', updatedAt: EXPIRY_TIME })],
+      }),
+    ).toEqual([]);
   });
 });
 

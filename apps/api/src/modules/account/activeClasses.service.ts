@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNull, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notInArray, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/connection';
+import { prepareQuery } from '../../db/prepareQuery';
 import { classes, type ClassRow } from '../../db/schema/planner';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
@@ -7,10 +8,12 @@ import { writeToAccount } from '../sync/accountWriter';
 import type { Limits } from './account.schemas';
 
 export function listClasses(executor: QueryExecutor, userId: string): Promise<ClassRow[]> {
-  return executor
-    .select()
-    .from(classes)
-    .where(and(eq(classes.userId, userId), isNull(classes.deletedAt)));
+  return prepareQuery(executor, 'list classes', () =>
+    executor
+      .select()
+      .from(classes)
+      .where(and(eq(classes.userId, sql.placeholder('userId')), isNull(classes.deletedAt))),
+  ).execute({ userId });
 }
 
 function assertWithinClassLimit(activeClassCount: number, { maxActiveClasses }: Limits): void {

@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Database } from '../../db/connection';
-import { memoize } from '../../db/memoize';
+import { prepareQuery } from '../../db/prepareQuery';
 import { sessions, users, type User } from '../../db/schema/accounts';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
@@ -30,16 +30,6 @@ export async function deleteSession(database: Database, tokenHash: string): Prom
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
-/** Prepared once, because nearly every request runs it. */
-const prepareUserQuery = memoize((database: Database) =>
-  database
-    .select(getTableColumns(users))
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_user_by_token_hash'),
-);
-
 export async function authenticateRequest(
   { database }: Dependencies,
   request: Request,
@@ -48,7 +38,13 @@ export async function authenticateRequest(
   if (!token) throw new ApiError('unauthorized', 'The Authorization header has no Bearer token');
 
   const tokenHash = hashToken(token);
-  const [user] = await prepareUserQuery(database).execute({ tokenHash });
+  const [user] = await prepareQuery(database, 'find user by token hash', () =>
+    database
+      .select(getTableColumns(users))
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+  ).execute({ tokenHash });
   if (!user) throw new ApiError('unauthorized', 'The Bearer token is unknown or revoked');
   return { user, tokenHash };
 }

@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { createAccount, pullRecords, pushChanges, type TestAccount } from '../../../test/accounts';
 import { buildM4a } from '../../../test/audioFiles';
-import { buildItem, buildRecord, buildTombstone } from '../../../test/records';
+import { buildCard, buildItem, buildRecord, buildTombstone } from '../../../test/records';
 import { startTestServer, TEST_TIME } from '../../../test/testServer';
 import { listStoredFiles, uploadMaterial } from '../../../test/uploads';
 import { TABLE_NAMES } from '../sync/syncedTable';
@@ -24,17 +24,7 @@ async function exportAccount(account: TestAccount) {
 async function createCard(account: TestAccount, front: string, back: string) {
   const { classId } = account;
   const studySet = buildRecord({ classId, title: 'Week 1', createdAt: TEST_TIME });
-  const schedule = { ease: 2.5, intervalDays: 1, dueAt: TEST_TIME, firstReviewedAt: null };
-  const card = buildRecord({
-    classId,
-    studySetId: studySet.id,
-    topicId: null,
-    sortIndex: 0,
-    citation: null,
-    front,
-    back,
-    ...schedule,
-  });
+  const card = buildCard(classId, studySet.id, { front, back });
   await pushChanges(account, { studySets: [studySet], cards: [card] });
 }
 

@@ -7,13 +7,13 @@ import { startTestServer } from '../../../test/testServer';
 import {
   createMaterial,
   listStoredFiles,
+  NOTES,
   uploadMaterial,
   uploadPart,
   waitForIdleQueue,
 } from '../../../test/uploads';
 import { sendSignInCode } from '../auth/code.service';
 
-const NOTES = 'Tides rise twice a day.';
 const server = await startTestServer();
 const { database, fileStore, workerPools } = server.dependencies;
 

@@ -2,7 +2,7 @@ import type { Dependencies } from '../../dependencies';
 import type { JobHandlers } from '../../jobs/jobTypes';
 import { extractMaterial } from './extraction.service';
 import { createMaterialHandler } from './materialHandler';
-import { readNextSegment } from './segments.service';
+import { recognizeNextPages, transcribeNextClip } from './segments.service';
 
 /** With the last retry delay of 5 minutes, deletion outlasts a storage outage of a week. */
 const MAX_DELETION_ATTEMPTS = 2000;
@@ -15,12 +15,12 @@ export function createMaterialJobs(dependencies: Dependencies): JobHandlers {
     recognize: createMaterialHandler(
       dependencies,
       config.RECOGNITION_PROCESS_COUNT,
-      readNextSegment,
+      recognizeNextPages,
     ),
     transcribe: createMaterialHandler(
       dependencies,
       config.TRANSCRIPTION_CONCURRENCY,
-      readNextSegment,
+      transcribeNextClip,
     ),
     delete_files: {
       concurrency: 1,

@@ -1,5 +1,6 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/connection';
+import { prepareQuery } from '../../db/prepareQuery';
 import {
   materialParts,
   materials,
@@ -25,12 +26,18 @@ export async function findMaterial(
   userId: string,
   materialId: string,
 ): Promise<MaterialRow | undefined> {
-  const [material] = await executor
-    .select()
-    .from(materials)
-    .where(
-      and(eq(materials.id, materialId), eq(materials.userId, userId), isNull(materials.deletedAt)),
-    );
+  const [material] = await prepareQuery(executor, 'find material', () =>
+    executor
+      .select()
+      .from(materials)
+      .where(
+        and(
+          eq(materials.id, sql.placeholder('materialId')),
+          eq(materials.userId, sql.placeholder('userId')),
+          isNull(materials.deletedAt),
+        ),
+      ),
+  ).execute({ userId, materialId });
   return material;
 }
 
@@ -45,20 +52,24 @@ export async function getMaterial(
 }
 
 export function listParts(executor: QueryExecutor, materialId: string): Promise<MaterialPartRow[]> {
-  return executor
-    .select()
-    .from(materialParts)
-    .where(eq(materialParts.materialId, materialId))
-    .orderBy(materialParts.partIndex);
+  return prepareQuery(executor, 'list parts', () =>
+    executor
+      .select()
+      .from(materialParts)
+      .where(eq(materialParts.materialId, sql.placeholder('materialId')))
+      .orderBy(materialParts.partIndex),
+  ).execute({ materialId });
 }
 
+/** `material` must have been read in the transaction of `writer`. */
 export async function updateMaterial(
   writer: AccountWriter,
   material: MaterialRow,
   values: Partial<MaterialRow>,
 ): Promise<MaterialRow> {
-  await writer.updateRows(materials, eq(materials.id, material.id), values);
-  return { ...material, ...values };
+  const updatedMaterial = { ...material, ...values };
+  await writer.upsertRows(materials, [updatedMaterial], [...Object.keys(values), 'version']);
+  return updatedMaterial;
 }
 
 export async function startProcessing(

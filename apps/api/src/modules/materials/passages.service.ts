@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../db/connection';
 import { insertInBulk } from '../../db/insertInBulk';
+import { prepareQuery } from '../../db/prepareQuery';
 import type { MaterialRow } from '../../db/schema/materials';
 import { classTerms, passages } from '../../db/schema/passages';
 import type { Block } from '../../documents/blocks';
@@ -20,11 +21,13 @@ export const PASSAGE_COLUMNS = {
 };
 
 export function listPassages(executor: QueryExecutor, materialId: string): Promise<Passage[]> {
-  return executor
-    .select(PASSAGE_COLUMNS)
-    .from(passages)
-    .where(eq(passages.materialId, materialId))
-    .orderBy(passages.passageIndex);
+  return prepareQuery(executor, 'list passages', () =>
+    executor
+      .select(PASSAGE_COLUMNS)
+      .from(passages)
+      .where(eq(passages.materialId, sql.placeholder('materialId')))
+      .orderBy(passages.passageIndex),
+  ).execute({ materialId });
 }
 
 /** Adds the terms of the materials' passages to their classes' vocabularies, or subtracts them. */
@@ -72,7 +75,9 @@ export async function replacePassages(
       { ...passage, id: randomUUID(), userId, classId, materialId, passageIndex, searchVector },
     ];
   });
-  await deletePassages(transaction, [materialId]);
+  if ((await listPassages(transaction, materialId)).length > 0) {
+    await deletePassages(transaction, [materialId]);
+  }
   await insertInBulk(transaction, passages, rows);
   await updateVocabulary(transaction, [materialId], 1);
 }

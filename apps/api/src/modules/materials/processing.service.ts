@@ -53,8 +53,8 @@ export async function completeMaterial(
 }
 
 /**
- * Enqueues the next pending segment, or completes the material if there is none. A job reads one
- * segment, so a long scan or lecture takes turns with other students' and resumes where it failed.
+ * Enqueues a job for the next pending segments, or completes the material if there are none. A job
+ * is short, so a long scan or lecture is interleaved with other students' and resumes where it failed.
  */
 export async function advanceMaterial(writer: AccountWriter, material: MaterialRow): Promise<void> {
   const { transaction } = writer;

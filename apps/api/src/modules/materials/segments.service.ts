@@ -8,6 +8,8 @@ import { convertTranscript } from '../../transcription/transcriptBlocks';
 import { listParts } from './materials.service';
 import { advanceMaterial, writeJobResult, type MaterialJob } from './processing.service';
 
+type SegmentRow = typeof materialSegments.$inferSelect;
+
 function recognizeSegment(
   { fileStore, workerPools }: Dependencies,
   part: MaterialPartRow,
@@ -34,36 +36,64 @@ async function transcribeSegment(
   return convertTranscript(await transcriber.transcribeAudio(clip), partStartSec + source.startSec);
 }
 
-/** Recognizes or transcribes the material's first pending segment. */
-export async function readNextSegment(dependencies: Dependencies, job: MaterialJob): Promise<void> {
+async function readSegment(
+  dependencies: Dependencies,
+  parts: MaterialPartRow[],
+  segment: SegmentRow,
+): Promise<SegmentRow> {
+  const { partIndex, source } = segment;
+  const part = parts[partIndex];
+  if (!part || !source) return segment;
+  const blocks = await (source.job === 'recognize'
+    ? recognizeSegment(dependencies, part, source)
+    : transcribeSegment(dependencies, part, source, parts.slice(0, partIndex)));
+  // A page's own short text layer is exact, so it stays unless the image holds clearly more.
+  return countCharacters(blocks) > 2 * countCharacters(segment.blocks)
+    ? { ...segment, blocks }
+    : segment;
+}
+
+/** Reads the material's first `segmentCount` pending segments concurrently. */
+async function readNextSegments(
+  dependencies: Dependencies,
+  job: MaterialJob,
+  segmentCount: number,
+): Promise<void> {
   const { database } = dependencies;
   const isPending = and(
     eq(materialSegments.materialId, job.materialId),
     materialSegments.isPending,
   );
-  const [segment] = await database
+  const pendingSegments = await database
     .select()
     .from(materialSegments)
     .where(isPending)
     .orderBy(materialSegments.segmentIndex)
-    .limit(1);
+    .limit(segmentCount);
   const parts = await listParts(database, job.materialId);
-  const part = segment && parts[segment.partIndex];
-  if (!part || !segment.source) return;
-
-  const readBlocks = await (segment.source.job === 'recognize'
-    ? recognizeSegment(dependencies, part, segment.source)
-    : transcribeSegment(dependencies, part, segment.source, parts.slice(0, part.partIndex)));
-  // A page's own short text layer is exact, so it stays unless the image holds clearly more.
-  const blocks =
-    countCharacters(readBlocks) > 2 * countCharacters(segment.blocks) ? readBlocks : segment.blocks;
+  const segments = await Promise.all(
+    pendingSegments.map((segment) => readSegment(dependencies, parts, segment)),
+  );
 
   await writeJobResult(dependencies, job, async (writer, material) => {
-    const { rowCount } = await writer.transaction
-      .update(materialSegments)
-      .set({ blocks, isPending: false })
-      .where(and(isPending, eq(materialSegments.segmentIndex, segment.segmentIndex)));
-    // If a duplicate of this job stored the segment first, it has also enqueued the next one.
-    if (rowCount) await advanceMaterial(writer, material);
+    let storedCount = 0;
+    for (const { segmentIndex, blocks } of segments) {
+      const { rowCount } = await writer.transaction
+        .update(materialSegments)
+        .set({ blocks, isPending: false })
+        .where(and(isPending, eq(materialSegments.segmentIndex, segmentIndex)));
+      storedCount += rowCount ?? 0;
+    }
+    // If a duplicate of this job stored the segments first, it has also enqueued the next job.
+    if (storedCount > 0) await advanceMaterial(writer, material);
   });
+}
+
+/** Reads a page in each recognition process, so that a single scan can use all of them. */
+export function recognizeNextPages(dependencies: Dependencies, job: MaterialJob): Promise<void> {
+  return readNextSegments(dependencies, job, dependencies.config.RECOGNITION_PROCESS_COUNT);
+}
+
+export function transcribeNextClip(dependencies: Dependencies, job: MaterialJob): Promise<void> {
+  return readNextSegments(dependencies, job, 1);
 }

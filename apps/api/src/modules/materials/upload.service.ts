@@ -1,4 +1,5 @@
 import { stat } from 'node:fs/promises';
+import { insertInBulk } from '../../db/insertInBulk';
 import { materialParts, type MaterialPartRow, type MaterialRow } from '../../db/schema/materials';
 import type { Dependencies } from '../../dependencies';
 import { DocumentError } from '../../documents/documentError';
@@ -10,7 +11,7 @@ import { writeToAccount } from '../sync/accountWriter';
 import { assertFormatsCombine, assertNotEmpty, assertNotTooLarge } from './materials.rules';
 import { getMaterial, listParts, startProcessing, updateMaterial } from './materials.service';
 import { stageFile } from './partFiles.service';
-import { assertCanStoreBytes } from './quota.service';
+import { assertCanStoreBytes, assertCanStorePassages } from './quota.service';
 
 const REJECTION_CODES = [
   'file_empty',
@@ -49,7 +50,8 @@ function commitPart(dependencies: Dependencies, part: MaterialPartRow): Promise<
     );
     await assertClassWritable(transaction, userId, writer.limits, material.classId);
     await assertCanStoreBytes(writer, dependencies.config, part.sizeBytes);
-    await transaction.insert(materialParts).values(part);
+    await assertCanStorePassages(writer, dependencies.config);
+    await insertInBulk(transaction, materialParts, [part]);
 
     if (parts.length < material.partCount) {
       return updateMaterial(writer, material, { status: 'uploading', error: null });

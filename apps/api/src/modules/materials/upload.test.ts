@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { rm, writeFile } from 'node:fs/promises';
+import { rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createAccount, pullRecords } from '../../../test/accounts';
 import { buildAac } from '../../../test/audioFiles';
 import { buildPdf } from '../../../test/pageFiles';
@@ -11,6 +11,7 @@ import {
   createMaterial,
   getPassages,
   listStoredFiles,
+  NOTES,
   openUpload,
   uploadMaterial,
   uploadPart,
@@ -18,7 +19,6 @@ import {
   waitForMaterial,
 } from '../../../test/uploads';
 
-const NOTES = 'Tides rise twice a day.';
 const server = await startTestServer();
 
 describe('uploading', () => {
@@ -99,6 +99,21 @@ describe('faults', () => {
 
     expect(await getPassages(account, materialId)).toMatchObject([{ text: NOTES }]);
     expect(await listStoredFiles(server, account)).toHaveLength(1);
+  });
+
+  test('keeps no partial file from an upload that finds the storage full', async () => {
+    const account = await createAccount(server);
+    const { fileStore } = server.dependencies;
+    const { saveFile } = fileStore;
+    vi.spyOn(fileStore, 'saveFile').mockImplementationOnce(async (key, filePath) => {
+      await truncate(filePath, 5);
+      await saveFile(key, filePath, 5);
+      throw new Error('ENOSPC');
+    });
+
+    await uploadPart(account, await createMaterial(account), NOTES).expect(500);
+
+    expect(await listStoredFiles(server, account)).toEqual([]);
   });
 
   test('accepts the file once unwritable storage is repaired', async () => {

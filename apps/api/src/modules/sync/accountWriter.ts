@@ -1,7 +1,8 @@
-import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableName, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { runTransaction, type Transaction } from '../../db/connection';
 import { insertInBulk } from '../../db/insertInBulk';
+import { prepareQuery } from '../../db/prepareQuery';
 import { users, type User } from '../../db/schema/accounts';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/errors';
@@ -37,11 +38,32 @@ export class AccountWriter {
     this.latestVersion = user.syncVersion;
   }
 
-  /** On an `id` conflict, overwrites `overwrittenFields`, or throws if there are none. */
+  /** True if the account has ACCOUNT_RECORDS_PER_TABLE rows in `table`, deleted ones included. */
+  async isTableFull(table: SyncedPgTable): Promise<boolean> {
+    const maxRowCount = this.dependencies.config.ACCOUNT_RECORDS_PER_TABLE;
+    // Each row has its own version, so most accounts need no count.
+    if (this.latestVersion < maxRowCount) return false;
+    return (await this.transaction.$count(table, eq(table.userId, this.user.id))) >= maxRowCount;
+  }
+
   async insertRows<Table extends SyncedPgTable>(
     table: Table,
     rows: NewRow<Table>[],
-    overwrittenFields: string[] = [],
+  ): Promise<void> {
+    if (rows.length > 0 && (await this.isTableFull(table))) {
+      throw new ApiError(
+        'storage_limit_reached',
+        `The account's rows in ${getTableName(table)} reach ACCOUNT_RECORDS_PER_TABLE`,
+      );
+    }
+    await this.upsertRows(table, rows, []);
+  }
+
+  /** On an `id` conflict, overwrites `overwrittenFields`, or throws if there are none. */
+  async upsertRows<Table extends SyncedPgTable>(
+    table: Table,
+    rows: NewRow<Table>[],
+    overwrittenFields: string[],
   ): Promise<void> {
     const versionedRows = rows.map((row, index) => ({
       updatedAt: this.timestamp,
@@ -89,6 +111,32 @@ export class AccountWriter {
   }
 }
 
+async function lockUser(transaction: Transaction, userId: string): Promise<User> {
+  const [user] = await prepareQuery(transaction, 'lock user', () =>
+    transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, sql.placeholder('userId')))
+      .for('no key update'),
+  ).execute({ userId });
+  if (!user) throw new ApiError('unauthorized', `Account ${userId} is deleted`);
+  return user;
+}
+
+async function storeSyncVersion({
+  transaction,
+  user,
+  latestVersion,
+}: AccountWriter): Promise<void> {
+  if (latestVersion === user.syncVersion) return;
+  await prepareQuery(transaction, 'store sync version', () =>
+    transaction
+      .update(users)
+      .set({ syncVersion: sql`${sql.placeholder('latestVersion')}` })
+      .where(eq(users.id, sql.placeholder('userId'))),
+  ).execute({ userId: user.id, latestVersion });
+}
+
 /**
  * Runs `write` in a transaction that holds the account's row lock. Versions therefore commit in
  * order, and a pull never skips one.
@@ -99,27 +147,13 @@ export function writeToAccount<Result>(
   write: (writer: AccountWriter) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(dependencies.database, async (transaction) => {
-    const [user] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-    if (!user) throw new ApiError('unauthorized', `Account ${userId} is deleted`);
-
-    const writer = new AccountWriter(dependencies, transaction, user);
+    const writer = new AccountWriter(
+      dependencies,
+      transaction,
+      await lockUser(transaction, userId),
+    );
     const result = await write(writer);
-    if (writer.latestVersion > user.syncVersion) {
-      await transaction
-        .update(users)
-        .set({ syncVersion: writer.latestVersion })
-        .where(eq(users.id, userId));
-    }
+    await storeSyncVersion(writer);
     return result;
   });
-}
-
-export function getColumn(table: SyncedPgTable, field: string): PgColumn {
-  const column = getTableColumns(table)[field];
-  if (!column) throw new Error(`The table has no column for field ${field}`);
-  return column;
 }

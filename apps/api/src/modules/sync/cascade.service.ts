@@ -1,5 +1,6 @@
+import { getColumn } from '../../db/columns';
 import { isInList } from '../../db/conditions';
-import { getColumn, type AccountWriter } from './accountWriter';
+import type { AccountWriter } from './accountWriter';
 import { TABLE_NAMES, type TableName } from './syncedTable';
 import { SYNCED_TABLES } from './syncedTables';
 

@@ -1,14 +1,23 @@
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { getColumn } from '../../db/columns';
 import type { Database } from '../../db/connection';
-import { memoize } from '../../db/memoize';
+import { prepareQuery } from '../../db/prepareQuery';
 import type { User } from '../../db/schema/accounts';
-import { getColumn } from './accountWriter';
 import type { PullPage } from './sync.schemas';
 import { TABLE_NAMES, type TableName } from './syncedTable';
 import { SYNCED_TABLES } from './syncedTables';
 
 const PAGE_SIZE = 1000;
+
+/** The versions of an account above `since`, up to and including `until`. */
+type VersionRange = { userId: string; since: number; until: number };
+
+interface PageTable {
+  tableName: TableName;
+  rowCount: number;
+  maxVersion: number;
+}
 
 export function getRecordColumns(tableName: TableName): Record<string, PgColumn> {
   const { table, schema } = SYNCED_TABLES[tableName];
@@ -17,7 +26,7 @@ export function getRecordColumns(tableName: TableName): Record<string, PgColumn>
   );
 }
 
-/** Has the placeholders `userId`, `since` (exclusive) and `until` (inclusive). */
+/** Has a placeholder for each field of a `VersionRange`. */
 function matchVersionRange(tableName: TableName): SQL | undefined {
   const { table } = SYNCED_TABLES[tableName];
   return and(
@@ -27,8 +36,7 @@ function matchVersionRange(tableName: TableName): SQL | undefined {
   );
 }
 
-/** Groups the first PAGE_SIZE versions of a range by table. */
-const preparePageQuery = memoize((database: Database) => {
+function selectPageVersions(): SQL {
   const firstVersions = sql.raw(`order by version limit ${PAGE_SIZE}`);
   const versionQueries = TABLE_NAMES.map(
     (tableName) => sql`(
@@ -36,27 +44,35 @@ const preparePageQuery = memoize((database: Database) => {
       where ${matchVersionRange(tableName)} ${firstVersions}
     )`,
   );
-  return database
-    .select({
-      tableName: sql<TableName>`name`,
-      rowCount: sql`count(*)`.mapWith(Number),
-      maxVersion: sql`max(version)`.mapWith(Number),
-    })
-    .from(sql`(${sql.join(versionQueries, sql` union all `)} ${firstVersions}) as page`)
-    .groupBy(sql`name`)
-    .prepare('pull_page');
-});
+  return sql`${sql.join(versionQueries, sql` union all `)} ${firstVersions}`;
+}
 
-const prepareRecordQueries = memoize((database: Database) =>
-  TABLE_NAMES.map((tableName) => ({
-    tableName,
-    query: database
+/** Groups the first PAGE_SIZE versions of `range` by table. */
+function listPageTables(database: Database, range: VersionRange): Promise<PageTable[]> {
+  return prepareQuery(database, 'list page tables', () =>
+    database
+      .select({
+        tableName: sql<TableName>`name`,
+        rowCount: sql`count(*)`.mapWith(Number),
+        maxVersion: sql`max(version)`.mapWith(Number),
+      })
+      .from(sql`(${selectPageVersions()}) as page`)
+      .groupBy(sql`name`),
+  ).execute(range);
+}
+
+function listRecords(
+  database: Database,
+  tableName: TableName,
+  range: VersionRange,
+): Promise<Record<string, unknown>[]> {
+  return prepareQuery(database, `pull ${tableName}`, () =>
+    database
       .select(getRecordColumns(tableName))
       .from(SYNCED_TABLES[tableName].table)
-      .where(matchVersionRange(tableName))
-      .prepare(`pull_${tableName}`),
-  })),
-);
+      .where(matchVersionRange(tableName)),
+  ).execute(range);
+}
 
 /**
  * Needs no snapshot: every version up to `user.syncVersion` is committed, and a row that changes
@@ -73,14 +89,13 @@ export async function pullChanges(
   // A cursor above `syncVersion` predates a database restore, so the client starts again.
   const since = requestedSince > user.syncVersion ? 0 : requestedSince;
   const range = { userId: user.id, since, until: user.syncVersion };
-  const pageTables = await preparePageQuery(database).execute(range);
+  const pageTables = await listPageTables(database, range);
   const isFullPage = pageTables.reduce((total, row) => total + row.rowCount, 0) === PAGE_SIZE;
   const cursor = isFullPage ? Math.max(...pageTables.map((row) => row.maxVersion)) : range.until;
 
   const changes: PullPage['changes'] = {};
-  for (const { tableName, query } of prepareRecordQueries(database)) {
-    if (pageTables.some((row) => row.tableName === tableName))
-      changes[tableName] = await query.execute({ ...range, until: cursor });
+  for (const { tableName } of pageTables) {
+    changes[tableName] = await listRecords(database, tableName, { ...range, until: cursor });
   }
   return { changes, cursor, hasMore: cursor < user.syncVersion };
 }

@@ -1,10 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { isInList } from '../../db/conditions';
+import { prepareQuery } from '../../db/prepareQuery';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, type ErrorCode } from '../../http/errors';
 import { getLimits, SIZE_LIMITS } from '../account/account.rules';
 import { listClasses } from '../account/activeClasses.service';
-import { writeToAccount, type AccountWriter, type SyncedPgTable } from './accountWriter';
+import { writeToAccount, type AccountWriter } from './accountWriter';
 import { cascadeDeletion } from './cascade.service';
 import { parseRecords } from './parseRecords';
 import type { SyncedRecord } from './records/base.schemas';
@@ -16,15 +17,17 @@ import { SYNCED_TABLES } from './syncedTables';
 
 /** Includes other accounts' rows, so that a push cannot overwrite them. */
 async function loadStoredRows(
-  writer: AccountWriter,
-  table: SyncedPgTable,
+  { transaction }: AccountWriter,
+  tableName: TableName,
   records: SyncedRecord[],
 ): Promise<Map<string, SyncedRecord>> {
-  const ids = records.map((record) => record.id);
-  const rows = (await writer.transaction
-    .select()
-    .from(table)
-    .where(isInList(table.id, ids))) as SyncedRecord[];
+  const { table } = SYNCED_TABLES[tableName];
+  const rows = (await prepareQuery(transaction, `load stored ${tableName}`, () =>
+    transaction
+      .select()
+      .from(table)
+      .where(isInList(table.id, sql.placeholder('ids'))),
+  ).execute({ ids: records.map((record) => record.id) })) as SyncedRecord[];
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -52,21 +55,10 @@ async function loadPushContext({ transaction, user, limits }: AccountWriter): Pr
   };
 }
 
-async function isTableFull(
-  { transaction, user }: AccountWriter,
-  table: SyncedPgTable,
-  maxRowCount: number,
-): Promise<boolean> {
-  // Each row has its own version, so most accounts need no count.
-  if (user.syncVersion < maxRowCount) return false;
-  return (await transaction.$count(table, eq(table.userId, user.id))) >= maxRowCount;
-}
-
 async function pushRecords(
   writer: AccountWriter,
   tableName: TableName,
   inputs: unknown[],
-  maxRowCount: number,
 ): Promise<Rejection[]> {
   const syncedTable = SYNCED_TABLES[tableName];
   const { table, push, isDeletionFinal, tombstoneValues } = syncedTable;
@@ -76,9 +68,9 @@ async function pushRecords(
   // Deletions go first, so that one push can replace a class on an account that is at its limit.
   records.sort((left, right) => Number(left.deletedAt === null) - Number(right.deletedAt === null));
   const context = await loadPushContext(writer);
-  const storedRows = await loadStoredRows(writer, table, records);
+  const storedRows = await loadStoredRows(writer, tableName, records);
   const validateReferences = await createReferenceValidator(writer, syncedTable, records);
-  const isFull = await isTableFull(writer, table, maxRowCount);
+  const isFull = await writer.isTableFull(table);
 
   const acceptedRows = new Map<string, SyncedRecord>();
   for (const record of records) {
@@ -105,7 +97,7 @@ async function pushRecords(
 
   const rows = [...acceptedRows.values()];
   const writtenFields = Object.keys({ ...push.schema.shape, ...tombstoneValues });
-  await writer.insertRows(table, rows, [...writtenFields, 'version']);
+  await writer.upsertRows(table, rows, [...writtenFields, 'version']);
   const deletedIds = rows
     .filter((row) => row.deletedAt && storedRows.get(row.id)?.deletedAt === null)
     .map((row) => row.id);
@@ -118,7 +110,10 @@ export async function pushChanges(
   userId: string,
   changes: PushedChanges,
 ): Promise<Rejection[]> {
-  const recordCount = Object.values(changes).flat().length;
+  const recordCount = Object.values(changes).reduce(
+    (count, inputs = []) => count + inputs.length,
+    0,
+  );
   if (recordCount > SIZE_LIMITS.maxPushRecords) {
     throw new ApiError(
       'too_many_records',
@@ -126,12 +121,10 @@ export async function pushChanges(
     );
   }
 
-  const maxRowCount = dependencies.config.ACCOUNT_RECORDS_PER_TABLE;
   return writeToAccount(dependencies, userId, async (writer) => {
     const rejections: Rejection[] = [];
     for (const tableName of TABLE_NAMES) {
-      const inputs = changes[tableName] ?? [];
-      rejections.push(...(await pushRecords(writer, tableName, inputs, maxRowCount)));
+      rejections.push(...(await pushRecords(writer, tableName, changes[tableName] ?? [])));
     }
     return rejections;
   });

@@ -2,6 +2,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { isInList } from '../../db/conditions';
 import type { Transaction } from '../../db/connection';
+import { prepareQuery } from '../../db/prepareQuery';
 import { passages } from '../../db/schema/passages';
 import { groupBy } from '../../engines/collections';
 import type { ErrorCode } from '../../http/errors';
@@ -33,14 +34,14 @@ function listReferences({ parents = {}, push }: SyncedTable, record: SyncedRecor
   );
 }
 
-function selectReferencedRows(tableName: ReferencedTableName, references: Reference[]): SQL {
+/** The ids are in the placeholder that is named `tableName`. */
+function selectReferencedRows(tableName: ReferencedTableName): SQL {
   const table = tableName === 'passages' ? passages : SYNCED_TABLES[tableName].table;
   const { classId = null, deletedAt = null } = getTableColumns<PgTable>(table);
-  const ids = [...new Set(references.map(({ id }) => id))];
   return sql`
     select ${tableName}::text as "tableName", id, user_id as "userId",
       ${classId}::uuid as "classId", ${deletedAt}::text as "deletedAt"
-    from ${table} where ${isInList(table.id, ids)}
+    from ${table} where ${isInList(table.id, sql.placeholder(tableName))}
   `;
 }
 
@@ -49,10 +50,22 @@ async function loadReferencedRows(
   references: Reference[],
 ): Promise<ReferencedRow[]> {
   if (references.length === 0) return [];
-  const queries = [...groupBy(references, ({ tableName }) => tableName)].map(
-    ([tableName, tableReferences]) => selectReferencedRows(tableName, tableReferences),
+  const referencesByTable = [...groupBy(references, ({ tableName }) => tableName)];
+  const tableNames = referencesByTable.map(([tableName]) => tableName).sort();
+  const idsByTable = Object.fromEntries(
+    referencesByTable.map(([tableName, group]) => [
+      tableName,
+      [...new Set(group.map(({ id }) => id))],
+    ]),
   );
-  return (await transaction.execute<ReferencedRow>(sql.join(queries, sql` union all `))).rows;
+  const results = await prepareQuery(transaction, `load referenced ${tableNames.join()}`, () =>
+    transaction
+      .select({ row: sql<ReferencedRow>`to_json(referenced)` })
+      .from(
+        sql`(${sql.join(tableNames.map(selectReferencedRows), sql` union all `)}) as referenced`,
+      ),
+  ).execute(idsByTable);
+  return results.map(({ row }) => row);
 }
 
 /** Loads what `records` reference, and returns a function that validates one record's references. */

@@ -1,7 +1,7 @@
 // The entry point of a worker process. Its arguments are its memory limit and scheduling priority.
 import { getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
-import { DocumentError } from '../documentError';
+import { DocumentError } from '../documents/documentError';
 import { MEMORY_LIMIT_SIGNAL, TASK_LOADERS, type TaskRequest, type TaskResponse } from './tasks';
 
 const [maxMemoryBytes, priority = 0] = process.argv.slice(2).map(Number);
@@ -18,7 +18,8 @@ new Worker(new URL('watchdog.js', import.meta.url), {
 export default async function handleTask({ name, parameters }: TaskRequest): Promise<TaskResponse> {
   const runTask = (await TASK_LOADERS[name]()) as (...parameters: unknown[]) => Promise<unknown>;
   try {
-    return { result: await runTask(...parameters), memoryBytes: process.memoryUsage.rss() };
+    const result = parameters && (await runTask(...parameters));
+    return { result, memoryBytes: process.memoryUsage.rss() };
   } catch (error) {
     if (!(error instanceof DocumentError)) throw error;
     const { code, message } = error;

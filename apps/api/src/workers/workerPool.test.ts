@@ -1,6 +1,6 @@
 import { truncate, writeFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { createEndlessFile, createTemporaryPath } from '../../../test/temporaryPaths';
+import { createEndlessFile, createTemporaryPath } from '../../test/temporaryPaths';
 import { createWorkerPool } from './workerPool';
 
 function createPool(options = {}) {
@@ -9,6 +9,7 @@ function createPool(options = {}) {
     timeoutMs: 45_000,
     maxMemoryBytes: 400 * 1024 ** 2,
     priority: 0,
+    preloadedModules: [],
     ...options,
   });
   onTestFinished(() => pool.stop());

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
-import { DocumentError } from '../documentError';
+import { DocumentError } from '../documents/documentError';
 import {
   MEMORY_LIMIT_SIGNAL,
   type Task,
@@ -20,6 +20,8 @@ interface WorkerPoolOptions {
   maxMemoryBytes: number;
   /** The processes' scheduling priority, one of `os.constants.priority`. */
   priority: number;
+  /** Imported before tsx, which would spend over a second and 300 MB on transforming pdf.js. */
+  preloadedModules: string[];
 }
 
 export interface WorkerPool {
@@ -28,6 +30,8 @@ export interface WorkerPool {
     name: Name,
     ...parameters: Parameters<Task<Name>>
   ) => Promise<Awaited<ReturnType<Task<Name>>>>;
+  /** Loads a task's libraries in one process, so that its first run does not wait for them. */
+  loadTask: (name: TaskName) => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -39,7 +43,7 @@ interface WorkerProcess {
 
 /** Processes start on demand and stay warm. They inherit no environment variable. */
 export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
-  const { processCount, timeoutMs, maxMemoryBytes, priority } = options;
+  const { processCount, timeoutMs, maxMemoryBytes, priority, preloadedModules } = options;
   const limitConcurrency = pLimit(processCount);
   const workers = new Set<WorkerProcess>();
   let idleWorkers: WorkerProcess[] = [];
@@ -58,7 +62,7 @@ export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
       serialization: 'advanced',
       minThreads: 1,
       maxThreads: 1,
-      execArgv: ['--import', import.meta.resolve('tsx')],
+      execArgv: [...preloadedModules, 'tsx'].map((name) => `--import=${import.meta.resolve(name)}`),
       argv: [maxMemoryBytes, priority].map(String),
     });
     const worker = { tinypool, isOutOfMemory: false };
@@ -96,6 +100,9 @@ export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
       const { result, error } = await limitConcurrency(sendRequest, { name, parameters });
       if (error) throw new DocumentError(error.code, error.message);
       return result as Awaited<ReturnType<Task<Name>>>;
+    },
+    async loadTask(name) {
+      await limitConcurrency(sendRequest, { name, parameters: null });
     },
     async stop() {
       isStopped = true;

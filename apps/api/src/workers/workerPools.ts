@@ -1,0 +1,58 @@
+import { constants } from 'node:os';
+import type { Config } from '../config';
+import { createWorkerPool, type WorkerPool } from './workerPool';
+
+const INSPECTION_PROCESS_COUNT = 2;
+const INSPECTION_TIMEOUT_MS = 30_000;
+const PDFJS_MODULES = ['pdfjs-dist/legacy/build/pdf.mjs', 'pdfjs-dist/legacy/build/pdf.worker.mjs'];
+
+/** Separate pools, so that a scan delays no syllabus, and neither delays an upload's response. */
+export type WorkerPools = Record<
+  'inspection' | 'extraction' | 'recognition' | 'generation',
+  WorkerPool
+>;
+
+export function createWorkerPools(config: Config): WorkerPools {
+  const defaults = {
+    timeoutMs: config.PARSER_TIMEOUT_MS,
+    maxMemoryBytes: config.PARSER_MEMORY_MB * 1024 ** 2,
+    priority: constants.priority.PRIORITY_NORMAL,
+    preloadedModules: PDFJS_MODULES,
+  };
+  return {
+    inspection: createWorkerPool({
+      ...defaults,
+      processCount: INSPECTION_PROCESS_COUNT,
+      timeoutMs: INSPECTION_TIMEOUT_MS,
+    }),
+    extraction: createWorkerPool({ ...defaults, processCount: config.EXTRACTION_PROCESS_COUNT }),
+    recognition: createWorkerPool({
+      ...defaults,
+      processCount: config.RECOGNITION_PROCESS_COUNT,
+      priority: constants.priority.PRIORITY_BELOW_NORMAL,
+    }),
+    generation: createWorkerPool({
+      ...defaults,
+      processCount: config.GENERATION_PROCESS_COUNT,
+      priority: constants.priority.PRIORITY_BELOW_NORMAL,
+      preloadedModules: [],
+    }),
+  };
+}
+
+/** Starts a process for each task that the role runs, except recognition, which takes far longer than a start. */
+export async function warmUpWorkerPools(
+  pools: WorkerPools,
+  role: Config['PROCESS_ROLE'],
+): Promise<void> {
+  const httpTasks = role === 'jobs' ? [] : [pools.inspection.loadTask('inspectFile')];
+  const jobTasks =
+    role === 'http'
+      ? []
+      : [pools.extraction.loadTask('planSegments'), pools.generation.loadTask('generateStudySet')];
+  await Promise.all([...httpTasks, ...jobTasks]);
+}
+
+export async function stopWorkerPools(pools: WorkerPools): Promise<void> {
+  await Promise.all(Object.values(pools).map((pool) => pool.stop()));
+}
