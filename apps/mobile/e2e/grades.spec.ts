@@ -31,6 +31,7 @@ test('a score changes the weighted grade and what the target needs', async ({ ap
   await app.pressButton(/^Lab report 1/);
   await app.fillField('Your score', '47');
   await app.fillField('Out of', '50');
+  await app.checkScreen('grades-score-sheet');
   await app.pressButton('Save');
 
   await expect(app.getText('88%')).toBeVisible();

@@ -91,7 +91,7 @@ test('states of a new class', async ({ app, account }) => {
 
   await app.pressButton('Add an item');
   await app.fillField('Title', 'Lab quiz');
-  await app.getControl('checkbox', 'Quiz').click();
+  await app.getControl('radio', 'Quiz').click();
   await app.pickDateOrTime(/^Due date/, '2027-02-24');
   await app.pickDateOrTime(/^Repeat weekly until/, '2027-04-28');
   await expect(app.getText('Adds 10 items')).toBeVisible();

@@ -48,6 +48,20 @@ test('acceptance 2: an undated syllabus item blocks confirmation until it has a 
   await expect.poll(() => account.listRecords('items')).toHaveLength(6);
 });
 
+test('the undated rows of a syllabus are left out with one tap', async ({ app, account }) => {
+  await account.create();
+  const lines = [DATED_LINES[0], 'Midterm exam: date TBA (20%)', 'Final exam: date TBA (30%)'];
+  const materialId = await account.uploadMaterial('syllabus', 'Syllabus.txt', lines.join('\n\n'));
+  await app.signIn(account);
+  await app.navigateTo(`/material/${materialId}/review`);
+
+  await app.pressButton('Leave them out');
+  await app.checkScreen('review-left-out');
+  await app.pressButton('Add 1 to calendar');
+
+  await expect.poll(() => account.listRecords('items')).toMatchObject([{ title: 'Lab report 1' }]);
+});
+
 test('a revised syllabus moves an item in place and removes nothing unasked', async ({
   app,
   account,

@@ -47,3 +47,23 @@ test('no deadlines, and offline', async ({ app, account }) => {
   await expect(app.getText('No deadlines in this one')).toBeVisible();
   await app.checkScreen('review-no-deadlines');
 });
+
+test('loading, and a syllabus that is already on the calendar', async ({ app, account }) => {
+  await account.create();
+  await account.pushChanges({ items: [buildItem({ classId: account.classId })] });
+  const materialId = await account.uploadMaterial(
+    'syllabus',
+    'Syllabus.txt',
+    'Essay due February 12',
+  );
+  await app.signIn(account);
+  const { promise: heldRoute, resolve: holdRoute } = Promise.withResolvers();
+  await app.page.route(`**/materials/${materialId}/syllabus`, holdRoute, { times: 1 });
+  await app.navigateTo(`/material/${materialId}/review`);
+  await expect(app.getControl('progressbar', 'Loading')).toBeVisible();
+  await app.checkScreen('review-loading');
+
+  await (await heldRoute).continue();
+  await expect(app.getText('You’re up to date')).toBeVisible();
+  await app.checkScreen('review-up-to-date');
+});

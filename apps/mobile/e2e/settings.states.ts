@@ -36,3 +36,22 @@ test('denied calendar access and a new term', async ({ app, account }) => {
   await app.pressButton('Make them read-only');
   await expect(app.getText('Summer 2027 · 0 of 7 classes')).toBeVisible();
 });
+
+test('an edit, an export and a sign-out while offline', async ({ app, account }) => {
+  await account.create();
+  await app.signIn(account, { notifications: { permission: 'blocked' } });
+  await app.pressButton('Settings');
+  await app.setOnline(false);
+  await app.pressButton(/^Spring 2027/);
+  await app.fillField('Term name', 'Second semester of the academic year 2026–2027, in Lisbon');
+  await app.checkScreen('settings-edit-term');
+
+  await app.pressButton('Save');
+  await app.pressButton(/^Export everything/);
+  await expect(app.getText(/^Can’t reach Syllacat/)).toBeVisible();
+  await app.checkScreen('settings-export-offline');
+
+  await app.pressButton('Sign out');
+  await expect(app.getText('Some work isn’t saved yet')).toBeVisible();
+  await app.checkScreen('settings-sign-out-unsynced');
+});

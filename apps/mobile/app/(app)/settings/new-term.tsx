@@ -1,1 +1,1 @@
-export { NewTermScreen as default } from '../../../src/features/settings/NewTermScreen';
+export { NewTermScreen as default } from '../../../src/features/terms/NewTermScreen';

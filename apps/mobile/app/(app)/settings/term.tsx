@@ -1,1 +1,1 @@
-export { EditTermScreen as default } from '../../../src/features/settings/EditTermScreen';
+export { EditTermScreen as default } from '../../../src/features/terms/EditTermScreen';

@@ -1,22 +1,19 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getErrorCode, getErrorMessage } from '../../api/apiError';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/generatedApi';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { InputField } from '../../components/InputField';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
 import { useShowToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../lib/useAsyncAction';
-import { TEXT_STYLES } from '../../theme/tokens';
+import { CODE_LENGTH, CodeField } from './CodeField';
 import { useSessionManager } from './SessionManagerContext';
-
-const CODE_LENGTH = 8;
 
 /** Accepts a pasted "1234 5678" or a whole subject line. */
 function extractCode(text: string): string {
@@ -72,15 +69,10 @@ function CodeForm({ email, initialCode }: { email: string; initialCode: string }
           message={t('auth.code.message', { email })}
         />
       </View>
-      <InputField
-        label={t('auth.code.label')}
-        value={code}
-        onChangeText={changeCode}
+      <CodeField
+        code={code}
         error={isCodeRejected ? getErrorMessage(verification.error) : undefined}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus={initialCode === ''}
-        style={styles.code}
+        onChangeText={changeCode}
       />
       {!isCodeRejected && (
         <ErrorBanner error={verification.error} onRetry={() => submitCode(code)} />
@@ -101,15 +93,7 @@ function CodeForm({ email, initialCode }: { email: string; initialCode: string }
 
 /** The link in the sign-in mail opens this screen with `code`. */
 export function CodeScreen(): ReactNode {
-  const { email = '', code = '' } = useLocalSearchParams<{ email?: string; code?: string }>();
+  const { email, code = '' } = useLocalSearchParams<{ email?: string; code?: string }>();
+  if (!email) return <Redirect href="/welcome" />;
   return <CodeForm key={code} email={email} initialCode={extractCode(code)} />;
 }
-
-const styles = StyleSheet.create({
-  code: {
-    fontFamily: TEXT_STYLES.display.fontFamily,
-    fontSize: 28,
-    letterSpacing: 6,
-    textAlign: 'center',
-  },
-});

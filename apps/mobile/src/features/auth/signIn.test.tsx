@@ -1,18 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/device';
+import { fillField, pressButtons } from '../../../test/interactions';
 import { advanceTime, renderSignedOut } from '../../../test/renderApp';
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 test('keeps the address and offers Retry when the server is unreachable', async () => {
   const { services } = await renderSignedOut('/welcome');
   services.connectivity.state.update({ isOnline: false });
-  await fireEvent.changeText(screen.getByLabelText('Email'), 'ada@school.edu');
+  await fillField('Email', 'ada@school.edu');
 
-  await pressButton('Email me a code');
+  await pressButtons('Email me a code');
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByDisplayValue('ada@school.edu')).toBeOnTheScreen();
@@ -23,7 +19,7 @@ test('keeps a wrong code and explains the error', async () => {
     'POST /auth/verify': () => createErrorResponse(400, 'invalid_code'),
   });
 
-  await fireEvent.changeText(screen.getByLabelText('Code'), '1234 5678');
+  await fillField('Code', '1234 5678');
   await advanceTime();
 
   expect(screen.getByText(/wrong or has expired/)).toBeOnTheScreen();
@@ -36,10 +32,18 @@ test("submits the address and the code of the mail's link", async () => {
     'POST /auth/verify': verifyCode,
   });
 
-  await pressButton('Sign in');
+  await pressButtons('Sign in');
 
   expect(verifyCode.mock.lastCall[0].body).toEqual({
     email: 'ada+bio@school.edu',
     code: '01234567',
   });
+});
+
+test('a link without an address opens Welcome', async () => {
+  await renderSignedOut('/verify?code=01234567');
+  await advanceTime();
+
+  expect(screen.queryByLabelText('Code')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
 });

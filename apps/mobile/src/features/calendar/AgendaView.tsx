@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,10 +18,16 @@ const MAX_DATE = '2999-12-31';
 interface AgendaViewProps extends CalendarViewProps {
   /** Called with the date that the list has scrolled to. */
   onTopDateChange: (date: string) => void;
+  onAddItem: () => void;
 }
 
 /** Lists every day with an entry, from the selected date on. */
-export function AgendaView({ selection, onSelect, onTopDateChange }: AgendaViewProps): ReactNode {
+export function AgendaView({
+  selection,
+  onSelect,
+  onTopDateChange,
+  onAddItem,
+}: AgendaViewProps): ReactNode {
   const { t } = useTranslation();
   const clock = useClock();
   const [maxItemCount, setMaxItemCount] = useState(INITIAL_ITEM_COUNT);
@@ -59,6 +66,7 @@ export function AgendaView({ selection, onSelect, onTopDateChange }: AgendaViewP
         <EmptyState
           title={t('calendar.emptyAgenda.title')}
           message={t('calendar.emptyAgenda.message')}
+          action={{ label: t('calendar.emptyAgenda.action'), icon: Plus, onPress: onAddItem }}
         />
       }
     />

@@ -6,7 +6,9 @@ import { QueryFallback } from '../../components/QueryFallback';
 import type { Item } from '../../db/records';
 import { useClock } from '../../store/ClockContext';
 import { useListClassesQuery } from '../classes/classes.endpoints';
+import { buildItemSection } from '../items/buildItemSection';
 import { ItemRow } from '../items/ItemRow';
+import { useMarkAllDone } from '../items/useMarkAllDone';
 import { usePausableValue } from '../items/usePausableValue';
 import { BacklogChips } from './BacklogChips';
 import { useListBacklogItemsQuery, type BacklogGroup } from './calendar.endpoints';
@@ -22,6 +24,7 @@ export function BacklogView({
   const { data: classRecords } = useListClassesQuery();
   const query = useListBacklogItemsQuery({ group, now, classId: selection.classId });
   const [items, pauseUpdates] = usePausableValue(query.data);
+  const markAllDone = useMarkAllDone();
   if (!items) return <QueryFallback query={query} />;
 
   function renderItem(item: Item): ReactNode {
@@ -31,7 +34,7 @@ export function BacklogView({
 
   return (
     <GroupedList
-      sections={[{ key: group, title: t(`items.groups.${group}`), rows: items }]}
+      sections={[buildItemSection({ name: group, items }, markAllDone)]}
       renderRow={renderItem}
       ListHeaderComponent={<BacklogChips selection={selection} onSelect={onSelect} />}
       ListEmptyComponent={

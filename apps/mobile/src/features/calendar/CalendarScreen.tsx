@@ -18,9 +18,8 @@ import { AgendaView } from './AgendaView';
 import { BacklogView } from './BacklogView';
 import { CALENDAR_VIEWS } from './calendar.rules';
 import { CalendarToolbar } from './CalendarToolbar';
-import { MonthView } from './MonthView';
+import { GridView } from './GridView';
 import { useCalendarSelection, type CalendarSelection } from './useCalendarSelection';
-import { WeekView } from './WeekView';
 
 /** Below this width, the month's name leaves no room for the Study Plan button's text. */
 const MIN_WIDE_HEADER_WIDTH = 370;
@@ -56,14 +55,14 @@ export function CalendarScreen(): ReactNode {
 
   function renderView(): ReactNode {
     const viewProps = { selection, onSelect: updateSelection };
-    if (selection.view === 'month') return <MonthView {...viewProps} />;
-    if (selection.view === 'week') return <WeekView {...viewProps} />;
+    if (selection.view !== 'agenda') return <GridView key={selection.view} {...viewProps} />;
     const group = selection.backlogGroup;
     if (group) return <BacklogView key={group} {...viewProps} group={group} />;
     return (
       <AgendaView
         key={agendaKey}
         {...viewProps}
+        onAddItem={addItem}
         onTopDateChange={(topDate) => setAgendaScroll({ key: agendaKey, topDate })}
       />
     );

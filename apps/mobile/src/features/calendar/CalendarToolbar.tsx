@@ -1,22 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import School from 'lucide-react-native/icons/school';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
-import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
 import { TextButton } from '../../components/TextButton';
 import type { ClassRecord } from '../../db/records';
-import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
 import { SPACING } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
+import { ClassPickerSheet } from '../classes/ClassPickerSheet';
 import { getAdjacentDate } from './calendar.rules';
 import type { CalendarViewProps } from './useCalendarSelection';
 
@@ -32,22 +28,6 @@ export function CalendarToolbar({
   const selectedClass = classRecords.find(({ id }) => id === classId);
   const period = view === 'month' ? 'month' : 'week';
   const selectDate = (newDate: string): void => onSelect({ date: newDate, backlogGroup: null });
-
-  const filterOptions: SheetOption[] = [
-    {
-      title: t('calendar.filter.allClasses'),
-      leading: <IconTile icon={LibraryBig} />,
-      isChecked: classId === null,
-      onSelect: () => onSelect({ classId: null }),
-    },
-    ...classRecords.map(({ id, name, code, color, isActive }) => ({
-      title: name,
-      subtitle: joinDetails(code, !isActive && t('classes.readOnly.title')) || undefined,
-      leading: <IconTile icon={School} color={color} />,
-      isChecked: id === classId,
-      onSelect: () => onSelect({ classId: id }),
-    })),
-  ];
 
   return (
     <>
@@ -74,10 +54,12 @@ export function CalendarToolbar({
           />
         </View>
       </View>
-      <OptionSheet
+      <ClassPickerSheet
         isVisible={isFilterVisible}
         title={t('calendar.filter.title')}
-        options={filterOptions}
+        nullOptionTitle={t('calendar.filter.allClasses')}
+        selectedId={classId}
+        onSelect={(newClassId) => onSelect({ classId: newClassId })}
         onClose={() => setIsFilterVisible(false)}
       />
     </>

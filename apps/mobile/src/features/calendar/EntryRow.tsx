@@ -9,13 +9,24 @@ import { ItemRow } from '../items/ItemRow';
 import { StudyBlockRow } from '../studyPlan/StudyBlockRow';
 import type { CalendarEntry } from './calendar.rules';
 
-/** A row under its day's heading. */
-export const EntryRow = memo(function EntryRow({ entry }: { entry: CalendarEntry }): ReactNode {
+interface EntryRowProps {
+  entry: CalendarEntry;
+  /** For a deadline that is not listed under its day's heading. */
+  isDateShown?: boolean;
+}
+
+export const EntryRow = memo(function EntryRow({ entry, isDateShown }: EntryRowProps): ReactNode {
   const { formatTimeRange } = useClock();
   const { classRecord } = entry;
   if (entry.kind === 'block') return <StudyBlockRow block={entry.block} />;
   if (entry.kind === 'item')
-    return <ItemRow item={entry.item} classRecord={classRecord} omittedDetail="date" />;
+    return (
+      <ItemRow
+        item={entry.item}
+        classRecord={classRecord}
+        omittedDetail={isDateShown ? undefined : 'date'}
+      />
+    );
 
   return (
     <ListRow

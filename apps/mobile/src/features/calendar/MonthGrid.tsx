@@ -9,10 +9,10 @@ import { formatWeekday } from '../../i18n/dateFormat';
 import { listWeekdays } from '../../lib/time';
 import { useClock } from '../../store/ClockContext';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { getMonthRange, listDates, type CalendarEntry } from './calendar.rules';
+import { listDates, type CalendarEntry } from './calendar.rules';
 import { DayNumber } from './DayNumber';
 import { describeDay } from './dayLabels';
-import type { CalendarViewProps } from './useCalendarSelection';
+import type { CalendarGridProps } from './useCalendarSelection';
 
 const MAX_DOT_COUNT = 4;
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -68,12 +68,13 @@ function WeekdayHeader(): ReactNode {
 }
 
 export function MonthGrid({
+  range,
+  entriesByDate,
   selection,
   onSelect,
-  entriesByDate,
-}: CalendarViewProps & { entriesByDate: Map<string, CalendarEntry[]> }): ReactNode {
+}: CalendarGridProps): ReactNode {
   const { today, firstWeekday } = useClock();
-  const range = getMonthRange(selection.date);
+
   // A day cell renders again only if its marking or this callback changes.
   const selectDay = useCallback((day: DateData) => onSelect({ date: day.dateString }), [onSelect]);
 

@@ -20,3 +20,8 @@ export function formatDayHeading(date: string, { today, formatDay }: Clock): str
   const hasRelativeName = Math.abs(countDaysBetween(today, date)) <= 1;
   return hasRelativeName ? `${formatDay(date)}, ${formatDate(date, 'MMM d')}` : formatDay(date);
 }
+
+/** "4 PM" or "16:00". */
+export function formatHourLabel(time: string, { formatTime }: Clock): string {
+  return formatTime(time).replace(':00 ', ' ');
+}

@@ -1,9 +1,14 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { z } from 'zod';
 import { useClock } from '../../store/ClockContext';
 import type { BacklogGroup } from './calendar.endpoints';
-import { CALENDAR_VIEWS, type CalendarView } from './calendar.rules';
+import {
+  CALENDAR_VIEWS,
+  type CalendarEntry,
+  type CalendarView,
+  type DateRange,
+} from './calendar.rules';
+import { parseDateParam } from './parseDateParam';
 
 export interface CalendarSelection {
   view: CalendarView;
@@ -19,17 +24,20 @@ export interface CalendarViewProps {
   onSelect: (changes: Partial<CalendarSelection>) => void;
 }
 
+export interface CalendarGridProps extends CalendarViewProps {
+  range: DateRange;
+  entriesByDate: Map<string, CalendarEntry[]>;
+}
+
 type CalendarParams = { date?: string; view?: string; group?: string };
 
 /** Without a `date`, the selection follows today, also past midnight. */
 type StoredSelection = Omit<CalendarSelection, 'date'> & { date?: string };
 
-const dateSchema = z.iso.date();
-
 function parseParams({ date, view, group }: CalendarParams): StoredSelection {
   return {
     view: CALENDAR_VIEWS.find((name) => name === view) ?? 'month',
-    date: dateSchema.safeParse(date).data,
+    date: parseDateParam(date),
     classId: null,
     backlogGroup: group === 'overdue' ? group : null,
   };

@@ -39,7 +39,7 @@ export function ClassCard({ summary, overline, icon: Icon }: ClassCardProps): Re
           {Icon && <Icon size={20} color={colors.onPrimary} />}
         </View>
       </View>
-      <ProgressBar label={progressText} value={doneShare} tone="onColor" />
+      {itemCount > 0 && <ProgressBar label={progressText} value={doneShare} tone="onColor" />}
       <View style={layout.rowBetween}>
         <Typography variant="caption" color="onPrimary" style={layout.shrink}>
           {progressText}

@@ -12,12 +12,8 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import type { ClassRecord } from '../../db/records';
-import {
-  classFormSchema,
-  expandMeetingGroups,
-  groupMeetings,
-  type MeetingGroup,
-} from './classes.rules';
+import { expandMeetingGroups, groupMeetings, type MeetingGroup } from './classes.rules';
+import { classFormSchema } from './classForm.rules';
 import { ColorField } from './ColorField';
 import { DeleteClassButton } from './DeleteClassButton';
 import { MeetingGroupCard } from './MeetingGroupCard';

@@ -4,18 +4,23 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Tappable } from '../../components/Tappable';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useAccount } from '../../store/account';
 import { useClock } from '../../store/ClockContext';
+import { SPACING } from '../../theme/tokens';
 import { TermEndedBanner } from '../terms/TermEndedBanner';
 import { useListTermsQuery } from '../terms/terms.endpoints';
+import { ClassLimitBanner } from '../upgrade/ClassLimitBanner';
 import { ClassCard } from './ClassCard';
 import { useListClassSummariesQuery, type ClassSummary } from './classes.endpoints';
 import { NoClassesState } from './NoClassesState';
@@ -23,46 +28,45 @@ import { useAddClass } from './useAddClass';
 
 export function ClassesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { limits } = useAccount();
+  const maxClassCount = useAccount().limits.maxActiveClasses;
   const addClass = useAddClass();
   const refreshControl = useSyncRefreshControl();
   const { data: [currentTerm, ...earlierTerms] = [] } = useListTermsQuery();
   const query = useListClassSummariesQuery(useClock().now);
   const activeClasses = query.data?.filter(({ isActive }) => isActive) ?? [];
-  const inactiveClasses = query.data?.filter(({ isActive }) => !isActive) ?? [];
 
-  function renderClass(summary: ClassSummary): ReactNode {
-    const earlierTerm = earlierTerms.find((term) => term.id === summary.termId);
-    const overline = joinDetails(
-      summary.code,
-      earlierTerm?.name,
-      !summary.isActive && t('classes.readOnly.title'),
-    );
+  function describeClass({ code, termId }: ClassSummary): string {
+    return joinDetails(code, earlierTerms.find(({ id }) => id === termId)?.name);
+  }
+
+  function renderActiveClass(summary: ClassSummary): ReactNode {
+    const { id, name, upcomingCount } = summary;
     return (
       <Tappable
-        key={summary.id}
-        label={joinDetails(
-          summary.name,
-          overline,
-          t('classes.upcoming', { upcomingCount: summary.upcomingCount }),
-        )}
-        onPress={() => router.navigate(`/class/${summary.id}`)}
+        key={id}
+        label={joinDetails(name, describeClass(summary), t('classes.upcoming', { upcomingCount }))}
+        onPress={() => router.navigate(`/class/${id}`)}
       >
-        <ClassCard
-          summary={summary}
-          overline={overline}
-          icon={summary.isActive ? ChevronRight : Lock}
-        />
+        <ClassCard summary={summary} overline={describeClass(summary)} icon={ChevronRight} />
       </Tappable>
     );
   }
 
+  function renderInactiveClass(summary: ClassSummary): ReactNode {
+    return (
+      <ListRow
+        title={summary.name}
+        subtitle={describeClass(summary)}
+        label={joinDetails(summary.name, describeClass(summary), t('classes.readOnly.title'))}
+        leading={<IconTile icon={Lock} color={summary.color} />}
+        hasChevron
+        onPress={() => router.navigate(`/class/${summary.id}`)}
+      />
+    );
+  }
+
   const usage =
-    query.data &&
-    t('classes.usage', {
-      classCount: activeClasses.length,
-      maxClassCount: limits.maxActiveClasses,
-    });
+    query.data && t('classes.usage', { classCount: activeClasses.length, maxClassCount });
   const header = (
     <TabHeader title={t('classes.title')} subtitle={joinDetails(currentTerm?.name, usage)}>
       <IconButton icon={Plus} variant="primary" label={t('classes.add')} onPress={addClass} />
@@ -75,20 +79,38 @@ export function ClassesScreen(): ReactNode {
       </Screen>
     );
 
-  return (
-    <ScrollScreen header={header} refreshControl={refreshControl}>
+  const activeSection = (
+    <>
+      <ClassLimitBanner />
       <TermEndedBanner />
-      {activeClasses.length === 0 ? <NoClassesState /> : activeClasses.map(renderClass)}
-      {inactiveClasses.length > 0 && (
-        <SectionHeader
-          title={t('classes.readOnly.section')}
-          action={{
-            label: t('classes.readOnly.manage'),
-            onPress: () => router.navigate('/settings/active-classes'),
-          }}
-        />
-      )}
-      {inactiveClasses.map(renderClass)}
-    </ScrollScreen>
+      {activeClasses.length === 0 ? <NoClassesState /> : activeClasses.map(renderActiveClass)}
+    </>
+  );
+  const inactiveSection = {
+    key: 'inactive',
+    title: t('classes.readOnly.section'),
+    action: {
+      label: t('classes.readOnly.manage'),
+      onPress: () => router.navigate('/settings/active-classes'),
+    },
+    rows: query.data.filter(({ isActive }) => !isActive),
+  };
+  if (inactiveSection.rows.length === 0)
+    return (
+      <ScrollScreen header={header} refreshControl={refreshControl}>
+        {activeSection}
+      </ScrollScreen>
+    );
+
+  return (
+    <Screen header={header}>
+      <GroupedList
+        sections={[inactiveSection]}
+        renderRow={renderInactiveClass}
+        ListHeaderComponent={<View style={styles.activeSection}>{activeSection}</View>}
+      />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ activeSection: { gap: SPACING.md, paddingBottom: SPACING.sm } });

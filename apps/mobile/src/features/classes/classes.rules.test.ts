@@ -1,12 +1,12 @@
 import { buildClass } from '../../../test/records';
 import { CLASS_COLORS } from '../../theme/tokens';
 import {
-  classFormSchema,
   expandMeetingGroups,
   findUnusedColor,
   groupMeetings,
   moveMeetingStart,
 } from './classes.rules';
+import { classFormSchema } from './classForm.rules';
 
 const LECTURES = { weekdays: [1, 3], start: '10:00', end: '10:50' };
 const LAB = { weekdays: [4], start: '14:00', end: '17:00' };

@@ -1,36 +1,16 @@
-import { z } from 'zod';
 import type { Meeting } from '../../api/generatedApi';
 import type { ClassRecord } from '../../db/records';
 import { formatWeekday } from '../../i18n/dateFormat';
-import { i18n } from '../../i18n/i18n';
-import { createTextSchema } from '../../i18n/textSchema';
 import { groupBy } from '../../lib/collections';
 import { DAY_MINUTES, getMinuteOfDay, getTimeAtMinute } from '../../lib/time';
 import { CLASS_COLORS } from '../../theme/tokens';
 
-const MAX_NAME_LENGTH = 60;
-const MAX_CODE_LENGTH = 20;
-
-const meetingGroupSchema = z
-  .object({
-    weekdays: z.array(z.number()).min(1, i18n.t('classes.form.weekdaysRequired')),
-    start: z.string(),
-    end: z.string(),
-  })
-  .refine((group) => group.start < group.end, {
-    path: ['end'],
-    error: i18n.t('classes.form.endBeforeStart'),
-  });
-
 /** The meetings that share their times, such as Monday and Wednesday at 10:00. */
-export type MeetingGroup = z.infer<typeof meetingGroupSchema>;
-
-export const classFormSchema = z.object({
-  name: createTextSchema(MAX_NAME_LENGTH, i18n.t('classes.form.nameRequired')),
-  code: createTextSchema(MAX_CODE_LENGTH),
-  color: z.string(),
-  meetingGroups: z.array(meetingGroupSchema),
-});
+export interface MeetingGroup {
+  weekdays: number[];
+  start: string;
+  end: string;
+}
 
 /** The short name that appears beside a class's color. */
 export function getClassLabel({ code, name }: Pick<ClassRecord, 'code' | 'name'>): string {

@@ -13,7 +13,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { useShowToast } from '../../components/ToastProvider';
 import { useClock } from '../../store/ClockContext';
 import { useSession } from '../../store/SessionContext';
-import { getCalendarErrorMessage } from './calendarError';
+import { getCalendarErrorMessage, isLastingFailure } from './calendarError';
 import { removeCalendarLink } from './calendarLinks';
 import type { CalendarLink } from './courseCalendar.endpoints';
 import { checkCalendarLink } from './importCalendar';
@@ -35,7 +35,8 @@ export function CalendarLinkRow({ link }: { link: CalendarLink }): ReactNode {
         router.navigate(`/course-calendar/${id}?scope=changes`);
       else showToast({ message: t('courseCalendar.noChanges') });
     } catch (error) {
-      showToast({ message: getCalendarErrorMessage(error) });
+      // The row shows a lasting failure.
+      if (!isLastingFailure(error)) showToast({ message: getCalendarErrorMessage(error) });
     }
     setIsChecking(false);
   }

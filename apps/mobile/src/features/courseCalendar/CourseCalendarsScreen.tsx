@@ -70,11 +70,19 @@ export function CourseCalendarsScreen(): ReactNode {
         />
       }
     >
-      <MascotBubble>
-        <Typography>{t('courseCalendar.introduction')}</Typography>
-      </MascotBubble>
+      {links.length === 0 ? (
+        <MascotBubble>
+          <Typography>{t('courseCalendar.introduction')}</Typography>
+        </MascotBubble>
+      ) : (
+        <ListGroup>
+          {links.map((link) => (
+            <CalendarLinkRow key={link.id} link={link} />
+          ))}
+        </ListGroup>
+      )}
       <InputField
-        label={t('courseCalendar.link')}
+        label={t(links.length === 0 ? 'courseCalendar.link' : 'courseCalendar.anotherLink')}
         placeholder={t('courseCalendar.linkPlaceholder')}
         hint={t('courseCalendar.linkHint')}
         error={linkError}
@@ -89,16 +97,7 @@ export function CourseCalendarsScreen(): ReactNode {
       />
       <TextButton label={t('courseCalendar.importFile')} onPress={importFile} />
       {fileError !== undefined && <Banner tone="danger" icon={CircleAlert} message={fileError} />}
-      {links.length > 0 && (
-        <View>
-          <SectionHeader title={t('courseCalendar.savedLinks')} />
-          <ListGroup>
-            {links.map((link) => (
-              <CalendarLinkRow key={link.id} link={link} />
-            ))}
-          </ListGroup>
-        </View>
-      )}
+
       <View>
         <SectionHeader title={t('courseCalendar.help.title')} />
         <ListGroup>

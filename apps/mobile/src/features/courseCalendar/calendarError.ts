@@ -11,6 +11,11 @@ export class CalendarError extends Error {
   }
 }
 
+/** True if checking the same link again would fail in the same way. */
+export function isLastingFailure(error: unknown): error is CalendarError {
+  return error instanceof CalendarError && error.code !== 'unreachable';
+}
+
 export function getCalendarErrorMessage(error: unknown): string {
   return error instanceof CalendarError
     ? i18n.t(`courseCalendar.errors.${error.code}`)

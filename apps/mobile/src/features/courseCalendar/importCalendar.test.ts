@@ -3,7 +3,11 @@ import { buildCalendar, buildEvent } from '../../../test/iCalendar';
 import { courseCalendars } from '../../db/schema/courseCalendars';
 import { DAY_MS } from '../../lib/time';
 import { readCalendarUrl } from './calendarLinks';
-import { listCalendarLinks } from './courseCalendar.endpoints';
+import {
+  findCourseCalendar,
+  listCalendarLinks,
+  updateCourseCalendar,
+} from './courseCalendar.endpoints';
 import { checkCalendarLinksDaily, importCalendarFile, importCalendarLink } from './importCalendar';
 
 const LINK = 'https://courses.example.edu/feed.ics?token=secret';
@@ -66,6 +70,29 @@ test('rejects a file over 5 MB before reading it', async () => {
 
   await expect(importCalendarFile(session, file)).rejects.toMatchObject({ code: 'too_large' });
 });
+
+test.each([
+  ['Biology.ics', 1],
+  ['History.ics', 0],
+])(
+  'after Biology.ics was matched, %s starts with %d course matches',
+  async (name, expectedCount) => {
+    const { session, services } = await startDevice();
+    jest.spyOn(services.files, 'readText').mockResolvedValue(CALENDAR);
+    const calendarId = await importCalendarFile(session, { name: 'Biology.ics', sizeBytes: 1 });
+    const courseMatches = [{ courseName: '', classId: 'biology' }];
+    await session.database.write((executor) =>
+      updateCourseCalendar(executor, calendarId, { courseMatches }),
+    );
+
+    await importCalendarFile(session, { name, sizeBytes: 1 });
+
+    const calendar = await session.database.read((executor) =>
+      findCourseCalendar(executor, calendarId),
+    );
+    expect(calendar.courseMatches).toHaveLength(expectedCount);
+  },
+);
 
 test('checks a link once a day', async () => {
   const { session, services, serveFeed } = await startDeviceWithFeed();

@@ -4,7 +4,7 @@ import { getLocalDate } from '../../lib/time';
 import type { PickedFile } from '../../services/media/pickers';
 import { getAccount } from '../../store/account';
 import type { Session } from '../../store/session';
-import { CalendarError } from './calendarError';
+import { CalendarError, isLastingFailure } from './calendarError';
 import { readCalendarUrl, saveCalendarUrl } from './calendarLinks';
 import {
   FILE_CALENDAR_ID,
@@ -35,10 +35,11 @@ function storeEvents(
     const calendarName = name ?? stored?.name;
     if (calendarName === undefined) return 0;
 
+    // Every file is stored under one id, and another file's review does not apply to this one.
+    const { reviewedEvents = [], courseMatches = [] } = stored?.name === calendarName ? stored : {};
     const calendar = {
-      reviewedEvents: [],
-      courseMatches: [],
-      ...stored,
+      reviewedEvents,
+      courseMatches,
       id,
       name: calendarName,
       events,
@@ -93,7 +94,7 @@ export async function checkCalendarLink(session: Session, calendarId: string): P
       parseCalendar(await downloadCalendar(session.services.fetch, url), clock),
     );
   } catch (error) {
-    if (error instanceof CalendarError && error.code !== 'unreachable') {
+    if (isLastingFailure(error)) {
       await session.database.write((executor) =>
         updateCourseCalendar(executor, calendarId, { errorCode: error.code, checkedAt: clock.now }),
       );

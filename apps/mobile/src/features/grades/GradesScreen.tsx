@@ -1,15 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { ColorCard } from '../../components/ColorCard';
 import { EmptyState } from '../../components/EmptyState';
+import { ProgressBar } from '../../components/ProgressBar';
 import { RowList } from '../../components/RowList';
-import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
-import { ListRow } from '../../components/ListRow';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { Screen, ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -20,9 +18,10 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useGetClassQuery } from '../classes/classes.endpoints';
 import { getClassLabel } from '../classes/classes.rules';
 import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
-import { ITEM_TYPE_ICONS } from '../items/itemTypes';
+import { GradedItemRow } from './GradedItemRow';
 import { useListGradableItemsQuery } from './grades.endpoints';
-import { calculateCourseGrade, formatGrade, getScorePct } from './grades.rules';
+import { calculateCourseGrade, formatGrade } from './grades.rules';
+import { ScoreSheet } from './ScoreSheet';
 import { TargetGradeCard } from './TargetGradeCard';
 
 function GradeOverview({
@@ -35,6 +34,8 @@ function GradeOverview({
   const { t } = useTranslation();
   const grade = calculateCourseGrade(items);
   const { currentGrade, scoredWeight } = grade;
+  const coverage = t('grades.coverage', { weight: formatGrade(scoredWeight) });
+
   return (
     <View style={layout.stack}>
       <ColorCard color={classRecord.color} style={layout.tightStack}>
@@ -48,10 +49,11 @@ function GradeOverview({
         >
           {currentGrade === null ? t('grades.noScores') : formatGrade(currentGrade)}
         </Typography>
+        {currentGrade !== null && (
+          <ProgressBar label={coverage} value={scoredWeight / 100} tone="onColor" />
+        )}
         <Typography variant="caption" color="onPrimary">
-          {currentGrade === null
-            ? t('grades.noScoresHint')
-            : t('grades.coverage', { weight: formatGrade(scoredWeight) })}
+          {currentGrade === null ? t('grades.noScoresHint') : coverage}
         </Typography>
       </ColorCard>
       {!classRecord.isActive && <ReadOnlyBanner />}
@@ -64,43 +66,12 @@ function GradeOverview({
   );
 }
 
-function GradedItemRow({ item, classRecord }: { item: Item; classRecord: ClassRecord }): ReactNode {
-  const { t } = useTranslation();
-  const scorePct = getScorePct(item);
-  const scoreText = scorePct !== null && formatGrade(scorePct);
-  const canAddScore = !scoreText && item.status === 'done' && classRecord.isActive;
-  const subtitle = joinDetails(
-    item.weightPct === null
-      ? t('grades.noWeight')
-      : t('grades.weight', { weight: formatGrade(item.weightPct) }),
-    scoreText &&
-      item.scorePossible !== null &&
-      t('grades.points', { earned: item.scoreEarned, possible: item.scorePossible }),
-  );
-  return (
-    <ListRow
-      title={item.title}
-      subtitle={subtitle}
-      label={joinDetails(item.title, subtitle, scoreText)}
-      leading={<IconTile icon={ITEM_TYPE_ICONS[item.type]} color={classRecord.color} />}
-      trailing={
-        scoreText ? (
-          <Typography variant="heading">{scoreText}</Typography>
-        ) : (
-          canAddScore && <Badge tone="primary" label={t('grades.addScore')} />
-        )
-      }
-      hasChevron={!scoreText && !canAddScore}
-      onPress={() => router.navigate(`/item/${item.id}`)}
-    />
-  );
-}
-
 export function GradesScreen(): ReactNode {
   const { t } = useTranslation();
   const { classId } = useLocalSearchParams<{ classId: string }>();
   const classQuery = useGetClassQuery(classId);
   const itemsQuery = useListGradableItemsQuery(classId);
+  const [editedItem, setEditedItem] = useState<Item | null>(null);
   const { data: classRecord } = classQuery;
   const { data: items } = itemsQuery;
   if (!classRecord) return <QueryFallbackScreen query={classQuery} />;
@@ -128,9 +99,16 @@ export function GradesScreen(): ReactNode {
     <Screen header={header}>
       <RowList
         rows={items}
-        renderRow={(item) => <GradedItemRow item={item} classRecord={classRecord} />}
+        renderRow={(item) => (
+          <GradedItemRow
+            item={item}
+            classRecord={classRecord}
+            onPress={() => setEditedItem(item)}
+          />
+        )}
         ListHeaderComponent={<GradeOverview classRecord={classRecord} items={items} />}
       />
+      <ScoreSheet item={editedItem} onClose={() => setEditedItem(null)} />
     </Screen>
   );
 }

@@ -91,12 +91,9 @@ export function TargetGradeCard({
         message={t(`grades.outlook.${status}.message`, values)}
       />
       {grade.missingWeight > 0 && (
-        <Banner
-          icon={Scale}
-          tone="warning"
-          title={t('grades.missingWeight.title', values)}
-          message={t('grades.missingWeight.message', values)}
-        />
+        <Typography variant="caption" color="textSecondary" isCentered>
+          {t('grades.missingWeight', values)}
+        </Typography>
       )}
     </Card>
   );

@@ -12,10 +12,12 @@ import { useClock } from '../../store/ClockContext';
 import { SPACING } from '../../theme/tokens';
 import type { ClassTabProps } from '../classes/classTab';
 import { GradeSummaryRow } from '../grades/GradeSummaryRow';
+import { buildItemSection } from './buildItemSection';
 import { groupItems } from './itemGroups.rules';
 import { ItemRow } from './ItemRow';
 import { useListItemsByDueTimeQuery } from './items.endpoints';
 import { NoItemsState } from './NoItemsState';
+import { useMarkAllDone } from './useMarkAllDone';
 import { usePausableValue } from './usePausableValue';
 
 export function ClassItemsTab({ classRecord, listHeader }: ClassTabProps): ReactNode {
@@ -23,14 +25,13 @@ export function ClassItemsTab({ classRecord, listHeader }: ClassTabProps): React
   const { now } = useClock();
   const query = useListItemsByDueTimeQuery(classRecord.id);
   const [items, pauseUpdates] = usePausableValue(query.data);
+  const markAllDone = useMarkAllDone();
   const sections = useMemo(
     () =>
-      groupItems(items ?? [], now).map((group) => ({
-        key: group.name,
-        title: t(`items.groups.${group.name}`),
-        rows: group.items,
-      })),
-    [items, now, t],
+      groupItems(items ?? [], now).map((group) =>
+        buildItemSection(group, classRecord.isActive ? markAllDone : null),
+      ),
+    [classRecord.isActive, items, markAllDone, now],
   );
 
   if (!items)

@@ -1,13 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAccount } from '../../../test/accounts';
+import { fillField, pressButtons, pressControl } from '../../../test/interactions';
 import { buildItem, buildRecord, buildSemester } from '../../../test/records';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { items, studyBlocks } from '../../db/schema/planner';
-
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 /** Renders Home with one item, "Essay". */
 async function renderHome({ tier = 'free', itemFields = {} } = {}) {
@@ -24,7 +20,7 @@ async function renderHome({ tier = 'free', itemFields = {} } = {}) {
 
 async function renderEditor(options?: Parameters<typeof renderHome>[0]) {
   const context = await renderHome(options);
-  await pressControl('button', /^Essay/);
+  await pressButtons(/^Essay/);
   return context;
 }
 
@@ -43,31 +39,31 @@ test('Undo restores the status that a done item had', async () => {
   const { listRows } = await renderHome({ itemFields: { status: 'in_progress' } });
   await pressControl('checkbox', 'Mark Essay done');
 
-  await pressControl('button', 'Undo');
+  await pressButtons('Undo');
 
   expect(await listRows()).toMatchObject([{ status: 'in_progress' }]);
 });
 
 test('Undo restores a deleted item', async () => {
   const { item, listRows } = await renderEditor();
-  await pressControl('button', 'Delete item');
+  await pressButtons('Delete item');
   expect(await listRows()).toEqual([]);
 
-  await pressControl('button', 'Undo');
+  await pressButtons('Undo');
 
   expect(await listRows()).toMatchObject([{ id: item.id, title: 'Essay' }]);
 });
 
 test('saving keeps a field that another device changed while the editor was open', async () => {
   const { item, server, session, listRows } = await renderEditor();
-  await fireEvent.changeText(screen.getByLabelText('Title'), 'Final essay');
+  await fillField('Title', 'Final essay');
   await server.pushChanges({
     items: [{ ...item, weightPct: 15, updatedAt: '2027-02-09T15:00:01.000Z' }],
   });
   await act(session.syncNow);
   await advanceTime();
 
-  await pressControl('button', 'Save');
+  await pressButtons('Save');
 
   expect(await listRows()).toMatchObject([{ title: 'Final essay', weightPct: 15 }]);
 });
@@ -76,9 +72,9 @@ test('a done item takes a score in points', async () => {
   const { listRows } = await renderEditor();
 
   await pressControl('tab', 'Done');
-  await fireEvent.changeText(screen.getByLabelText('Your score'), '18,5');
-  await fireEvent.changeText(screen.getByLabelText('Out of'), '20');
-  await pressControl('button', 'Save');
+  await fillField('Your score', '18,5');
+  await fillField('Out of', '20');
+  await pressButtons('Save');
 
   expect(await listRows()).toMatchObject([
     { status: 'done', scoreEarned: 18.5, scorePossible: 20 },
@@ -88,10 +84,10 @@ test('a done item takes a score in points', async () => {
 test('an invalid score does not block saving once its field is hidden', async () => {
   const { listRows } = await renderEditor();
   await pressControl('tab', 'Done');
-  await fireEvent.changeText(screen.getByLabelText('Your score'), 'A+');
+  await fillField('Your score', 'A+');
 
   await pressControl('tab', 'In progress');
-  await pressControl('button', 'Save');
+  await pressButtons('Save');
 
   expect(await listRows()).toMatchObject([{ status: 'in_progress', scoreEarned: null }]);
 });
@@ -102,8 +98,8 @@ test.each([
 ])('an assignment of %d hours becomes an exam of %d hours', async (estHours, expectedHours) => {
   const { listRows } = await renderEditor({ itemFields: { estHours } });
 
-  await pressControl('checkbox', 'Exam');
-  await pressControl('button', 'Save');
+  await pressControl('radio', 'Exam');
+  await pressButtons('Save');
 
   expect(await listRows()).toMatchObject([{ type: 'exam', estHours: expectedHours }]);
 });
@@ -121,7 +117,7 @@ test('an item that moves to another class takes its study blocks along', async (
   await act(() => session.writeRecords((writer) => writer.saveRecords('studyBlocks', [block])));
 
   await pressControl('checkbox', 'ECON 201');
-  await pressControl('button', 'Save');
+  await pressButtons('Save');
 
   expect(await listRows(studyBlocks)).toMatchObject([{ classId: semester.classes[1].id }]);
 });
@@ -129,19 +125,18 @@ test('an item that moves to another class takes its study blocks along', async (
 test('the reminders field opens the upgrade sheet on the free tier', async () => {
   const { session } = await renderEditor();
 
-  await pressControl('button', 'Reminders, 1 day before');
+  await pressButtons('Reminders, 1 day before');
 
   expect(session.store.getState().upgrade.reason).toBe('reminders');
 });
 
 test('a premium student adds a reminder to the defaults', async () => {
   const { listRows } = await renderHome({ tier: 'premium' });
-  await pressControl('button', /^Essay · Assignment/);
+  await pressButtons(/^Essay · Assignment/);
 
-  await pressControl('button', 'Reminders, 3 days and 1 day before');
+  await pressButtons('Reminders, 3 days and 1 day before');
   await pressControl('checkbox', '2 hours');
-  await pressControl('button', 'Done');
-  await pressControl('button', 'Save');
+  await pressButtons('Done', 'Save');
 
   expect(await listRows()).toMatchObject([{ reminderOffsetsMin: [120, 1440, 4320] }]);
 });
@@ -149,7 +144,7 @@ test('a premium student adds a reminder to the defaults', async () => {
 test('granting the permission from the banner schedules the reminders', async () => {
   const { services } = await renderHome();
 
-  await pressControl('button', 'Turn on');
+  await pressButtons('Turn on');
 
   expect(services.notifications.state.get().scheduled).toMatchObject([{ title: 'Essay' }]);
 });

@@ -10,14 +10,12 @@ import { layout } from '../../components/layout';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
-import { Screen, ScreenFooter, ScrollScreen } from '../../components/Screen';
+import { Screen, ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useShowToast } from '../../components/ToastProvider';
-import { Typography } from '../../components/Typography';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import type { Item } from '../../db/records';
-import { i18n } from '../../i18n/i18n';
 import { goBack } from '../../lib/navigation';
 import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
@@ -27,6 +25,7 @@ import { applyReview } from './applyReview';
 import type { Deadline } from './deadline';
 import { useGetReviewRecordsQuery, type ReviewRecords } from './review.endpoints';
 import { buildReviewRows, listBlockingRows, listPastRows, type ReviewRow } from './review.rules';
+import { ReviewFooter } from './ReviewFooter';
 import { ReviewList } from './ReviewList';
 import { ReviewSummary } from './ReviewSummary';
 
@@ -41,13 +40,6 @@ interface DeadlineReviewProps {
   isRemovable: (item: Item) => boolean;
   /** Runs in the transaction that saves the items. */
   markReviewed: (writer: RecordWriter) => Promise<void>;
-}
-
-function getConfirmLabel(checkedRows: ReviewRow[]): string {
-  if (checkedRows.length === 0) return i18n.t('review.confirmNothing');
-  if (checkedRows.every((row) => row.change === 'new'))
-    return i18n.t('review.confirmAdd', { rowCount: checkedRows.length });
-  return i18n.t('review.confirmChanges', { count: checkedRows.length });
 }
 
 /** Opens the month of the next deadline among `rows`, or of the last one if all have passed. */
@@ -84,7 +76,7 @@ function ReviewForm({
   const allowLeaving = useDiscardGuard(rows !== initialRows);
 
   const checkedRows = rows.filter((row) => row.isChecked);
-  const blockingRows = listBlockingRows(rows);
+
   const pastRows = listPastRows(rows, context, now);
   const isReadOnly = records.classes.some(({ isActive }) => !isActive);
 
@@ -126,7 +118,7 @@ function ReviewForm({
       <ReviewSummary
         initialRows={initialRows}
         sourceName={sourceName}
-        blockingCount={blockingRows.length}
+        blockingCount={listBlockingRows(rows).length}
       />
       {isReadOnly && <ReadOnlyBanner />}
       {pastRows.length > 0 && (
@@ -151,18 +143,12 @@ function ReviewForm({
         context={context}
         onChange={setRows}
       />
-      <ScreenFooter>
-        {blockingRows[0] && (
-          <Typography variant="caption" color="textSecondary" isCentered numberOfLines={2}>
-            {t('review.blocked', { count: blockingRows.length, title: blockingRows[0].title })}
-          </Typography>
-        )}
-        <Button
-          label={getConfirmLabel(checkedRows)}
-          isDisabled={blockingRows.length > 0 || isReadOnly}
-          onPress={confirmReview}
-        />
-      </ScreenFooter>
+      <ReviewFooter
+        rows={rows}
+        isReadOnly={isReadOnly}
+        onChange={setRows}
+        onConfirm={confirmReview}
+      />
     </Screen>
   );
 }

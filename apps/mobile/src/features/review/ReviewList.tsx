@@ -14,10 +14,17 @@ import { Toggle } from '../../components/Toggle';
 import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
 import { SPACING } from '../../theme/tokens';
-import { createBlankRow, type ReviewContext, type ReviewRow } from './review.rules';
-import { ReviewRowView, UndatedRowCard } from './ReviewRowView';
+import {
+  createBlankRow,
+  setRowsChecked,
+  suggestDueDate,
+  type ReviewContext,
+  type ReviewRow,
+} from './review.rules';
+import { ReviewRowView } from './ReviewRowView';
 import { RowEditorSheet } from './RowEditorSheet';
 import { buildReviewEntries, type ReviewEntry } from './sections.rules';
+import { UndatedRowCard } from './UndatedRowCard';
 
 const FIXED_SCROLL_POSITION = { disabled: true };
 
@@ -53,7 +60,7 @@ export function ReviewList({
   }
 
   function checkRows(targetRows: ReviewRow[], isChecked: boolean): void {
-    onChange(rows.map((row) => (targetRows.includes(row) ? { ...row, isChecked } : row)));
+    onChange(setRowsChecked(rows, targetRows, isChecked));
   }
 
   function selectDate(dueDate: string): void {
@@ -148,7 +155,7 @@ export function ReviewList({
         isVisible={datePickerRow !== null}
         title={datePickerRow?.title ?? ''}
         mode="date"
-        value={today}
+        value={datePickerRow ? suggestDueDate(datePickerRow, context, today) : today}
         onSelect={selectDate}
         onCancel={() => setDatePickerRow(null)}
       />

@@ -13,7 +13,7 @@ import { itemTitleSchema, itemWeightSchema } from '../items/itemFieldSchemas';
 import { ItemTypeField } from '../items/ItemTypeField';
 import { ITEM_TYPES } from '../items/itemTypes';
 import { getDueTime, type ReviewContext, type ReviewRow } from './review.rules';
-import { SourceLine } from './ReviewRowView';
+import { SourceLine } from './SourceLine';
 
 const formSchema = z.object({
   title: itemTitleSchema,
@@ -105,6 +105,7 @@ export function RowEditorSheet({ row, context, onSave, onClose }: RowEditorSheet
         control={control}
         name="weightPct"
         label={t('items.fields.weight')}
+        placeholder={t('items.fields.optional')}
         inputMode="decimal"
       />
     </Sheet>

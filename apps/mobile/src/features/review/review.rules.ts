@@ -8,6 +8,8 @@ import { matchDeadlines } from './matching.rules';
 
 const MIN_SERIES_LENGTH = 3;
 
+type DeadlineFlag = Deadline['flags'][number];
+
 export interface ReviewContext {
   classes: ClassRecord[];
   terms: Term[];
@@ -28,6 +30,16 @@ function findClass(deadline: Deadline, { classes }: ReviewContext): ClassRecord 
   return classes.find(({ id }) => id === deadline.classId);
 }
 
+function findTerm(deadline: Deadline, context: ReviewContext): Term | undefined {
+  return context.terms.find(({ id }) => id === findClass(deadline, context)?.termId);
+}
+
+/** Where the date picker opens for a deadline without a date. */
+export function suggestDueDate(deadline: Deadline, context: ReviewContext, today: string): string {
+  const term = findTerm(deadline, context);
+  return term && /\bfinal\b/i.test(deadline.title) ? term.endDate : today;
+}
+
 export function getDueTime(deadline: Deadline, context: ReviewContext): string | null {
   if (!deadline.dueDate) return deadline.dueTime;
   return (
@@ -42,15 +54,16 @@ export function getDueAt(deadline: Deadline, context: ReviewContext): string | n
 }
 
 /** The most important flag, given the row's current date and the class's current term. */
-export function getFlag(
-  deadline: Deadline,
-  context: ReviewContext,
-): Deadline['flags'][number] | null {
+export function getFlag(deadline: Deadline, context: ReviewContext): DeadlineFlag | null {
   const { dueDate, flags } = deadline;
   if (!dueDate) return 'needs_date';
-  const term = context.terms.find(({ id }) => id === findClass(deadline, context)?.termId);
+  const term = findTerm(deadline, context);
   if (term && (dueDate < term.startDate || dueDate > term.endDate)) return 'outside_term';
   return flags.find((flag) => flag === 'weekday_mismatch' || flag === 'inferred') ?? null;
+}
+
+export function isDateDoubtful(flag: DeadlineFlag | null): boolean {
+  return flag === 'outside_term' || flag === 'weekday_mismatch';
 }
 
 function convertToDeadline(item: Item, timeZone: string): Deadline {
@@ -173,6 +186,14 @@ export function createBlankRow(id: string, classId: string): ReviewRow {
     sourceTitle: null,
     isChecked: true,
   };
+}
+
+export function setRowsChecked(
+  rows: ReviewRow[],
+  targetRows: ReviewRow[],
+  isChecked: boolean,
+): ReviewRow[] {
+  return rows.map((row) => (targetRows.includes(row) ? { ...row, isChecked } : row));
 }
 
 export function listBlockingRows(rows: ReviewRow[]): ReviewRow[] {

@@ -1,7 +1,14 @@
 import { startDevice } from '../../../test/device';
 import { buildItem, buildSemester, TEST_TIME, TEST_TIME_ZONE } from '../../../test/records';
 import { applyReview, listItemsOfClasses } from './applyReview';
-import { buildReviewRows, getDueAt, getFlag, listBlockingRows, listPastRows } from './review.rules';
+import {
+  buildReviewRows,
+  getDueAt,
+  getFlag,
+  listBlockingRows,
+  listPastRows,
+  suggestDueDate,
+} from './review.rules';
 import { buildReviewEntries } from './sections.rules';
 
 const semester = buildSemester();
@@ -87,6 +94,13 @@ describe('a first review', () => {
 
   test('flags a date outside the term', () => {
     expect(getFlag(buildDeadline({ dueDate: '2027-06-01' }), context)).toBe('outside_term');
+  });
+
+  test.each([
+    ['Final exam', '2027-05-14'],
+    ['Midterm', '2027-02-09'],
+  ])('opens the date picker of an undated "%s" at %s', (title, expectedDate) => {
+    expect(suggestDueDate(buildDeadline({ title }), context, '2027-02-09')).toBe(expectedDate);
   });
 
   test('collapses readings behind one toggle', () => {

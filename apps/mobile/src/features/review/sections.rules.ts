@@ -1,5 +1,5 @@
 import { groupBy } from '../../lib/collections';
-import { getFlag, type ReviewContext, type ReviewRow } from './review.rules';
+import { getFlag, isDateDoubtful, type ReviewContext, type ReviewRow } from './review.rules';
 
 const SECTION_NAMES = ['undated', 'changed', 'flagged', 'new', 'readings', 'removed'] as const;
 type SectionName = (typeof SECTION_NAMES)[number];
@@ -17,7 +17,7 @@ function getSectionName(row: ReviewRow, context: ReviewContext): SectionName | n
   if (flag === 'needs_date') return 'undated';
   if (row.change === 'changed') return 'changed';
   if (row.type === 'reading' && row.sourceTitle !== null) return 'readings';
-  return flag === 'outside_term' || flag === 'weekday_mismatch' ? 'flagged' : 'new';
+  return isDateDoubtful(flag) ? 'flagged' : 'new';
 }
 
 /** A row stays in the section of its initial state, so that it does not jump when it is edited. */

@@ -32,7 +32,7 @@ export function PlanCard(): ReactNode {
   }
 
   return (
-    <ColorCard color={colors.primary}>
+    <ColorCard color={colors.primary} style={layout.stack}>
       <View style={layout.rowBetween}>
         <View style={layout.fill}>
           <Typography variant="caption" color="onPrimary" numberOfLines={1}>

@@ -5,6 +5,7 @@ import { layout } from '../../components/layout';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import { useAccount } from '../../store/account';
 import { ReminderOffsetsField } from '../reminders/ReminderOffsetsField';
+import { RemindersOffBanner } from '../reminders/RemindersOffBanner';
 import { savePreferences, useGetPreferencesQuery } from './preferences';
 
 const LOCKED_FIELDS = [{ name: 'reminderOffsetsMin', labelKey: 'settings.reminders.all' }] as const;
@@ -21,6 +22,7 @@ export function ReminderSettings(): ReactNode {
   const fields = limits.hasCustomReminders ? CUSTOM_FIELDS : LOCKED_FIELDS;
   return (
     <View style={layout.stack}>
+      <RemindersOffBanner />
       {fields.map(({ name, labelKey }) => (
         <ReminderOffsetsField
           key={name}

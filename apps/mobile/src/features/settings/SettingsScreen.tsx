@@ -8,10 +8,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppearance, type ThemePreference } from '../../theme/theme';
 import { AccountSettings } from './AccountSettings';
+import { CalendarSettings } from './CalendarSettings';
 import { DataSettings } from './DataSettings';
 import { PlanCard } from './PlanCard';
 import { ReminderSettings } from './ReminderSettings';
-import { SemesterSettings } from './SemesterSettings';
+import { TermSettings } from './TermSettings';
 
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
 
@@ -31,8 +32,11 @@ export function SettingsScreen(): ReactNode {
     <ScrollScreen header={<ScreenHeader title={t('settings.title')} />}>
       <OfflineBanner />
       <PlanCard />
-      <Section title={t('settings.sections.semester')}>
-        <SemesterSettings />
+      <Section title={t('settings.sections.term')}>
+        <TermSettings />
+      </Section>
+      <Section title={t('settings.sections.calendars')}>
+        <CalendarSettings />
       </Section>
       <Section title={t('settings.sections.reminders')}>
         <ReminderSettings />

@@ -1,13 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAccount } from '../../../test/accounts';
+import { fillField, pressButtons, pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { MINUTE_MS } from '../../lib/time';
 import { savePreferences } from './preferences';
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await advanceTime();
-}
 
 async function renderHomeInTimeZone(timeZone: string) {
   const device = await renderApp('/');
@@ -24,7 +20,7 @@ test('signing out warns about unsynced changes', async () => {
     await session.writeRecords((writer) => savePreferences(writer, session.userId, {}));
   });
 
-  await pressControl('Sign out');
+  await pressButtons('Sign out');
 
   expect(screen.getByText(/only on this phone: 1 change\./)).toBeOnTheScreen();
 });
@@ -32,16 +28,16 @@ test('signing out warns about unsynced changes', async () => {
 test('calendar sync opens the upgrade sheet on the free tier', async () => {
   await renderApp('/settings');
 
-  await pressControl('Calendar sync', 'switch');
+  await pressControl('switch', 'Calendar sync');
 
   expect(screen.getByText('One calendar for it all')).toBeOnTheScreen();
 });
 
 test('saves the default reminders of exams', async () => {
   const { server } = await renderApp('/settings', { account: buildAccount('premium') });
-  await pressControl(/^Exams/);
+  await pressButtons(/^Exams/);
 
-  await pressControl(/^3 days$/, 'checkbox');
+  await pressControl('checkbox', /^3 days$/);
 
   expect(server.listRecords('preferences')).toMatchObject([
     { reminderOffsetsMin: null, examReminderOffsetsMin: [120, 1440] },
@@ -52,10 +48,10 @@ test('a password that fails to save stays in its field', async () => {
   await renderApp('/settings', {
     routes: { 'PUT /me/password': () => Promise.reject(new Error()) },
   });
-  await pressControl(/^Password/);
-  await fireEvent.changeText(screen.getByLabelText('New password'), 'correct horse');
+  await pressButtons(/^Password/);
+  await fillField('New password', 'correct horse');
 
-  await pressControl('Save');
+  await pressButtons('Save');
 
   expect(screen.getByText(/^Can’t reach Syllacat\./)).toBeOnTheScreen();
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('correct horse');
@@ -63,18 +59,18 @@ test('a password that fails to save stays in its field', async () => {
 
 test('renames the term', async () => {
   const { server } = await renderApp('/settings/term');
-  await fireEvent.changeText(screen.getByLabelText('Term name'), 'Lent');
+  await fillField('Term name', 'Lent');
 
-  await pressControl('Save');
+  await pressButtons('Save');
 
   expect(server.listRecords('terms')).toMatchObject([{ name: 'Lent' }]);
 });
 
 test('a new term can keep the current classes active', async () => {
   const { server } = await renderApp('/settings/new-term');
-  await pressControl('Start term');
+  await pressButtons('Start term');
 
-  await pressControl('Keep them active');
+  await pressButtons('Keep them active');
 
   expect(server.listRecords('terms')).toMatchObject([
     { name: 'Spring 2027' },
@@ -86,18 +82,26 @@ test('a new term can keep the current classes active', async () => {
 test('Home offers the time zone of the device', async () => {
   const { routes, server } = await renderHomeInTimeZone('America/Chicago');
   routes['PATCH /me'] = ({ body }) => (server.account = { ...server.account, ...body });
-  await pressControl('Review');
+  await pressButtons('Review');
 
-  await pressControl('Use Chicago time');
+  await pressButtons('Use Chicago time');
 
   expect(server.account.timeZone).toBe('America/Chicago');
 });
 
 test('Home stops offering a time zone that was declined', async () => {
   await renderHomeInTimeZone('America/Chicago');
-  await pressControl('Review');
+  await pressButtons('Review');
 
-  await pressControl('Keep New York time');
+  await pressButtons('Keep New York time');
 
   expect(screen.queryByText('New time zone?')).toBeNull();
+});
+
+test('the reminder settings offer to turn notifications on', async () => {
+  const { services } = await renderApp('/settings');
+
+  await pressButtons('Turn on');
+
+  expect(services.notifications.state.get().permission).toBe('granted');
 });

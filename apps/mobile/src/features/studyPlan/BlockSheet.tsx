@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -112,7 +111,7 @@ export function BlockSheet({ block, onClose }: BlockSheetProps): ReactNode {
     <View style={layout.columns}>
       <Button
         variant="secondary"
-        icon={Check}
+
         label={t('studyPlan.block.markDone')}
         onPress={() => selectAction(completeBlock)}
         style={layout.fill}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,12 +12,12 @@ import { useStudyPlan } from './StudyPlanProvider';
 
 const MAX_ROW_COUNT = 20;
 
-/** Renders nothing unless several items do not fit, since OverloadBanner names the first. */
+/** Each row opens its item, whose estimate the student can lower. Renders nothing while everything fits. */
 export function OverloadList(): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useClock();
   const { overloads } = useStudyPlan();
-  if (overloads.length < 2) return null;
+  if (overloads.length === 0) return null;
   const otherCount = overloads.length - MAX_ROW_COUNT;
   return (
     <View>
@@ -28,6 +29,8 @@ export function OverloadList(): ReactNode {
             title={item.title}
             subtitle={t('studyPlan.due', { time: formatInstant(item.dueAt) })}
             trailing={<Badge tone="warning" label={formatShortDuration(minutes)} />}
+            hasChevron
+            onPress={() => router.navigate(`/item/${item.id}`)}
           />
         ))}
         {otherCount > 0 && (

@@ -5,7 +5,6 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -21,6 +20,7 @@ import { countDaysBetween } from '../../lib/time';
 import { useAccount } from '../../store/account';
 import { useClock } from '../../store/ClockContext';
 import { SPACING } from '../../theme/tokens';
+import { parseDateParam } from '../calendar/parseDateParam';
 import { NoClassesState } from '../classes/NoClassesState';
 import { DayStrip } from './DayStrip';
 import { LockedPlanScreen } from './LockedPlanScreen';
@@ -34,7 +34,7 @@ const openAvailability = (): void => router.navigate('/study-plan/hours');
 
 /** The day strip reaches from `today` to the linked date, so a distant one is ignored. */
 function parseLinkedDate(text: string | undefined, today: string): string | undefined {
-  const date = z.iso.date().safeParse(text).data;
+  const date = parseDateParam(text);
   return date && Math.abs(countDaysBetween(today, date)) <= MAX_DAY_COUNT ? date : undefined;
 }
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAccount } from '../../../test/accounts';
+import { fillField, pressButtons } from '../../../test/interactions';
 import { buildItem, buildSemester } from '../../../test/records';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { MINUTE_MS } from '../../lib/time';
@@ -13,11 +14,6 @@ async function renderPlan(tier = 'premium') {
     records: { ...semester, items: [essay] },
   });
   return { ...device, essay };
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function setTime({ services }, time: string) {
@@ -46,7 +42,7 @@ test('a missed block is planned again', async () => {
 test('Rebuild plans from the current time', async () => {
   await setTime(await renderPlan(), '2027-02-09T21:40:00.000Z');
 
-  await pressButton('Rebuild');
+  await pressButtons('Rebuild');
 
   expect(screen.getByText(/^4:45 – 5:45 PM/)).toBeOnTheScreen();
 });
@@ -62,9 +58,9 @@ test('the plan follows a change to an item', async () => {
 
 test('a skipped block syncs', async () => {
   const { server, essay } = await renderPlan();
-  await pressButton(/^Essay · 4:00/);
+  await pressButtons(/^Essay · 4:00/);
 
-  await pressButton('Skip this block');
+  await pressButtons('Skip this block');
 
   expect(server.listRecords('studyBlocks')).toMatchObject([
     { itemId: essay.id, status: 'skipped' },
@@ -73,10 +69,9 @@ test('a skipped block syncs', async () => {
 
 test('Undo returns a done block to the plan', async () => {
   const { server } = await renderPlan();
-  await pressButton(/^Essay · 4:00/);
-  await pressButton('Mark done');
+  await pressButtons(/^Essay · 4:00/, 'Mark done');
 
-  await pressButton('Undo');
+  await pressButtons('Undo');
 
   expect(screen.getByText(/^4:00 – 5:00 PM/)).toBeOnTheScreen();
   expect(server.listRecords('studyBlocks')).toEqual([]);
@@ -84,15 +79,25 @@ test('Undo returns a done block to the plan', async () => {
 
 test('moving a block to another day through its menu leaves today empty', async () => {
   const { server } = await renderPlan();
-  await pressButton(/^Essay · 4:00/);
-  await pressButton('Move to another time');
+  await pressButtons(/^Essay · 4:00/, 'Move to another time');
   await advanceTime();
-  await pressButton(/^Day/);
-  await fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), '2027-02-12');
-  await pressButton('Set date');
+  await pressButtons(/^Day/);
+  await fillField('YYYY-MM-DD', '2027-02-12');
+  await pressButtons('Set date');
 
-  await pressButton('Move block');
+  await pressButtons('Move block');
 
   expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
   expect(server.listRecords('studyBlocks')).toMatchObject([{ start: '2027-02-12T21:00:00.000Z' }]);
+});
+
+test('an item that does not fit opens from the study hours', async () => {
+  const { session, essay } = await renderPlan();
+  void session.writeRecords((writer) => writer.updateRecord('items', essay.id, { estHours: 40 }));
+  await advanceTime();
+  await pressButtons('Add hours');
+
+  await pressButtons(/^Essay, Due/);
+
+  expect(screen.getByLabelText('Estimated hours')).toHaveDisplayValue('40');
 });

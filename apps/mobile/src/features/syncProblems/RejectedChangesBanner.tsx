@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,8 @@ import {
 } from '../../sync/outbox';
 
 const MAX_LISTED_COUNT = 30;
+/** Retrying fixes these only after the active classes have changed. */
+const CLASS_REJECTION_CODES = ['class_limit_reached', 'class_read_only'];
 
 const { useListRejectedEntriesQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
@@ -78,9 +81,24 @@ export function RejectedChangesBanner(): ReactNode {
     if (isConfirmed) await writeRecords(({ executor }) => discardRejectedEntries(executor));
   }
 
+  function openActiveClasses(): void {
+    setIsSheetVisible(false);
+    router.navigate('/settings/active-classes');
+  }
+
+  const needsClassChoice = entries.some(({ rejectionCode }) =>
+    CLASS_REJECTION_CODES.includes(rejectionCode ?? ''),
+  );
   const footer = (
     <>
-      <Button label={t('syncProblems.retry')} onPress={retryChanges} />
+      {needsClassChoice && (
+        <Button label={t('upgrade.activeClasses.manage')} onPress={openActiveClasses} />
+      )}
+      <Button
+        variant={needsClassChoice ? 'secondary' : 'primary'}
+        label={t('syncProblems.retry')}
+        onPress={retryChanges}
+      />
       <TextButton
         label={t('syncProblems.discard.action')}
         color="dangerText"

@@ -8,6 +8,7 @@ import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { toggleValue } from '../../lib/collections';
@@ -15,6 +16,7 @@ import { goBack } from '../../lib/navigation';
 import { useAsyncAction } from '../../lib/useAsyncAction';
 import { useAccount } from '../../store/account';
 import { useIsOnline, useSession } from '../../store/SessionContext';
+import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
 import { NoClassesState } from '../classes/NoClassesState';
 import { useListTermsQuery } from '../terms/terms.endpoints';
 import { saveActiveClasses } from './activeClasses';
@@ -25,7 +27,9 @@ export function ActiveClassesScreen(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const isOnline = useIsOnline();
-  const maxClassCount = useAccount().limits.maxActiveClasses;
+  const { tier, limits } = useAccount();
+  const maxClassCount = limits.maxActiveClasses;
+  const openUpgradeSheet = useOpenUpgradeSheet();
   const query = useListAcceptedClassesQuery();
   const { data: terms = [] } = useListTermsQuery();
   const [toggledIds, setToggledIds] = useState<string[]>([]);
@@ -70,6 +74,12 @@ export function ActiveClassesScreen(): ReactNode {
         isLoading={isRunning}
         onPress={() => runAction(selectedIds)}
       />
+      {excessCount > 0 && tier === 'free' && (
+        <TextButton
+          label={t('upgrade.activeClasses.upgrade')}
+          onPress={() => openUpgradeSheet('general')}
+        />
+      )}
     </>
   );
   return (

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Typography } from '../../components/Typography';
+import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import { useAccount } from '../../store/account';
 import type { UpgradeReason } from '../../store/upgradeSlice';
 import { useColors } from '../../theme/theme';
@@ -29,16 +30,17 @@ export function PremiumBenefits({ reason }: { reason: UpgradeReason }): ReactNod
   const { t } = useTranslation();
   const colors = useColors();
   const classCount = useAccount().limitsByTier.premium.maxActiveClasses;
+  const isCompact = useIsCompactScreen();
   const firstName = reason === 'calendarSync' ? 'reminders' : reason;
   const benefits = [...BENEFITS].sort(
     (left, right) => Number(right.name === firstName) - Number(left.name === firstName),
   );
   return (
-    <Card>
+    <Card style={isCompact && styles.compactCard}>
       {benefits.map(({ name, icon: Icon }) => (
         <View key={name} style={styles.row}>
-          <Icon size={20} color={colors.primaryText} />
-          <Typography variant="bodyStrong" style={layout.fill}>
+          <Icon size={isCompact ? 16 : 20} color={colors.primaryText} />
+          <Typography variant={isCompact ? 'captionStrong' : 'bodyStrong'} style={layout.fill}>
             {t(`upgrade.benefits.${name}`, { classCount })}
           </Typography>
         </View>
@@ -48,5 +50,6 @@ export function PremiumBenefits({ reason }: { reason: UpgradeReason }): ReactNod
 }
 
 const styles = StyleSheet.create({
+  compactCard: { gap: 6, padding: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

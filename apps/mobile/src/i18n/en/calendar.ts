@@ -4,14 +4,15 @@ export const calendar = {
   previous: { month: 'Previous month', week: 'Previous week' },
   next: { month: 'Next month', week: 'Next week' },
   filter: { title: 'Show on the calendar', allClasses: 'All classes' },
-  due: 'Due',
+  dueLater: 'Due later this week',
   dueCount: '{{itemCount}} due',
   selected: 'Selected',
-  moreEntries: '+{{entryCount}} more, {{day}}',
+
   emptyDay: { title: 'Nothing on this day', message: 'Tap + to add a deadline.' },
   emptyAgenda: {
     title: 'Nothing ahead',
-    message: 'Tap + to add a deadline, or add a syllabus to one of your classes.',
+    message: 'Deadlines from your syllabi show up here.',
+    action: 'Add a deadline',
   },
   backlog: {
     overdue: { chip: '{{itemCount}} overdue', empty: 'Nothing is overdue' },

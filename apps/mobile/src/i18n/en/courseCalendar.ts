@@ -7,7 +7,7 @@ export const courseCalendar = {
   linkHint: 'The link stays private on this phone.',
   importLink: 'Import from link',
   importFile: 'Choose an .ics file instead',
-  savedLinks: 'Your links',
+  anotherLink: 'Another calendar link',
   checked: 'Last checked: {{time}}',
   checking: 'Checking…',
   changes_one: '1 change',

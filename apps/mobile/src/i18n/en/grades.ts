@@ -2,7 +2,7 @@ export const grades = {
   title: 'Grades',
   current: 'Current grade',
   noScores: 'No scores yet',
-  noScoresHint: 'Mark an item done, then add its score.',
+  noScoresHint: 'Tap an item below to add its score.',
   coverage: 'Covers {{weight}} of the course',
   summary: '{{grade}} so far',
   summaryHint: 'Track your scores and what you need',
@@ -34,11 +34,8 @@ export const grades = {
     title: 'No weights yet',
     message: 'Tap an item and enter how much of your grade it’s worth.',
   },
-  missingWeight: {
-    title: 'Weights add up to only {{total}}',
-    message:
-      'I count the missing {{missing}} as work still to come. Tap an item to fix its weight.',
-  },
+  missingWeight:
+    'Your weights add up to {{total}}. I count the other {{missing}} as work still to come.',
   items: 'Scores and weights',
   weight: '{{weight}} of grade',
   noWeight: 'No weight, so it doesn’t count',

@@ -8,6 +8,8 @@ export const items = {
   added_other: 'Added {{count}} items',
   markDone: 'Mark {{title}} done',
   markedDone: '“{{title}}” is done',
+  markAllDone: 'Mark all done',
+  markedAllDone: '{{itemCount}} items are done',
   noDate: 'No date',
   weight: '{{weightPct}}%',
   types: {

@@ -1,7 +1,8 @@
 export const settings = {
   title: 'Settings',
   sections: {
-    semester: 'Semester',
+    term: 'Term',
+    calendars: 'Calendars',
     reminders: 'Default reminders',
     appearance: 'Appearance',
     account: 'Account',
@@ -37,21 +38,6 @@ export const settings = {
       'Syllacat shows {{accountCity}} time now. Your deadlines stay at the same moment either way.',
     switch: 'Use {{deviceCity}} time',
     keep: 'Keep {{accountCity}} time',
-  },
-  term: {
-    edit: 'Edit term',
-    startNew: 'Start a new term',
-    newTitle: 'New term',
-    start: 'Start term',
-    started: '{{name}} is ready for its classes.',
-    tooEarly: 'Pick a day after {{name}} starts.',
-    previous: {
-      title: 'Done with your current classes?',
-      message:
-        'Read-only classes keep their notes and cards, and don’t count toward your class limit.',
-      deactivate: 'Make them read-only',
-      keep: 'Keep them active',
-    },
   },
   courseCalendars: {
     title: 'Course calendars',

@@ -6,6 +6,20 @@ export const terms = {
   endDateHint: 'Include finals week.',
   endBeforeStart: 'The last day can’t be before the first day.',
   suggestedName: { spring: 'Spring {{year}}', summer: 'Summer {{year}}', fall: 'Fall {{year}}' },
+  edit: 'Edit term',
+  startNew: 'Start a new term',
+  newTitle: 'New term',
+  newMessage: 'A fresh start! Classes you add from now on go in this term.',
+  start: 'Start term',
+  started: '{{name}} is ready for its classes.',
+  tooEarly: 'Pick a day after {{name}} starts.',
+  previous: {
+    title: 'Done with your current classes?',
+    message:
+      'Read-only classes keep their notes and cards, and don’t count toward your class limit.',
+    deactivate: 'Make them read-only',
+    keep: 'Keep them active',
+  },
   ended: { title: '{{name}} is over', message: 'Ready for the next one?', action: 'New term' },
   timeZone: {
     label: 'Time zone',

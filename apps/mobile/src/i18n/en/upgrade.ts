@@ -81,10 +81,16 @@ export const upgrade = {
     pickMore: 'Pick {{missingCount}} more',
     confirm: 'Keep these {{classCount}} active',
     renew: 'Renew Premium',
+    banner: {
+      title: 'Premium has ended',
+      message: 'Choose {{classCount}} classes to keep uploading and asking the Cat.',
+      action: 'Choose',
+    },
   },
   activeClasses: {
     title: 'Active classes',
     manage: 'Choose active classes',
+    upgrade: 'Keep more with Premium',
     message: 'An unchecked class becomes read-only and leaves Home. Nothing in it is deleted.',
     excess: 'Your plan covers {{maxClassCount}} classes. Uncheck {{excessCount}}.',
     offline: 'Reconnect to save your choice.',

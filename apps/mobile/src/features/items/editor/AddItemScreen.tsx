@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import type { Meeting } from '../../../api/generatedApi';
 import { QueryFallbackScreen } from '../../../components/QueryFallback';
 import { ScrollScreen } from '../../../components/Screen';
@@ -10,6 +9,7 @@ import { useShowToast } from '../../../components/ToastProvider';
 import { useWriteRecords } from '../../../components/useWriteRecords';
 import { useServices } from '../../../services/ServicesContext';
 import { useClock } from '../../../store/ClockContext';
+import { parseDateParam } from '../../calendar/parseDateParam';
 import { useListClassesQuery } from '../../classes/classes.endpoints';
 import { NoClassesState } from '../../classes/NoClassesState';
 import { createItem } from '../itemDefaults';
@@ -36,7 +36,7 @@ export function AddItemScreen(): ReactNode {
   const initialClass = activeClasses.find(
     ({ id }) => id === params.classId || activeClasses.length === 1,
   );
-  const initialDate = z.iso.date().safeParse(params.date).data;
+  const initialDate = parseDateParam(params.date);
 
   async function addItems(values: ParsedItemForm, meetings: Meeting[]): Promise<boolean> {
     const newItems = listNewItemFields(values, meetings, timeZone).map((fields) =>

@@ -12,15 +12,12 @@ import type { ItemFormMethods } from './itemForm.rules';
 interface ClassFieldProps {
   form: ItemFormMethods;
   classRecords: ClassRecord[];
-  isDisabled: boolean;
 }
 
-export function ClassField({ form, classRecords, isDisabled }: ClassFieldProps): ReactNode {
+export function ClassField({ form, classRecords }: ClassFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: 'classId' });
-  const options = classRecords.filter(({ id, isActive }) =>
-    isDisabled ? id === field.value : isActive,
-  );
+  const options = classRecords.filter(({ isActive }) => isActive);
 
   return (
     <Field label={t('items.fields.class')} error={fieldState.error?.message}>
@@ -31,7 +28,6 @@ export function ClassField({ form, classRecords, isDisabled }: ClassFieldProps):
             label={getClassLabel(classRecord)}
             color={classRecord.color}
             isSelected={classRecord.id === field.value}
-            isDisabled={isDisabled}
             onPress={() => field.onChange(classRecord.id)}
           />
         ))}

@@ -11,10 +11,9 @@ import type { ItemFormMethods } from './itemForm.rules';
 interface DueFieldsProps {
   form: ItemFormMethods;
   meetings: Meeting[];
-  isDisabled: boolean;
 }
 
-export function DueFields({ form, meetings, isDisabled }: DueFieldsProps): ReactNode {
+export function DueFields({ form, meetings }: DueFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const type = useWatch({ control, name: 'type' });
@@ -35,7 +34,6 @@ export function DueFields({ form, meetings, isDisabled }: DueFieldsProps): React
           value={dueDate.value}
           onChange={dueDate.onChange}
           onClear={clearDueDate}
-          isDisabled={isDisabled}
         />
       </View>
       {dueDate.value !== null && (
@@ -45,7 +43,6 @@ export function DueFields({ form, meetings, isDisabled }: DueFieldsProps): React
             label={t('items.fields.dueTime')}
             value={dueTime.value ?? getDefaultDueTime(type, dueDate.value, meetings)}
             onChange={dueTime.onChange}
-            isDisabled={isDisabled}
           />
         </View>
       )}

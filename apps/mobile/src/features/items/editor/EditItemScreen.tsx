@@ -15,6 +15,7 @@ import { useListClassesQuery } from '../../classes/classes.endpoints';
 import { useGetItemQuery } from '../items.endpoints';
 import { ItemForm } from './ItemForm';
 import { getChangedFields, getFormValues, type ParsedItemForm } from './itemForm.rules';
+import { ReadOnlyItem } from './ReadOnlyItem';
 import { updateItem } from './updateItem';
 
 function ItemEditor({
@@ -78,7 +79,9 @@ export function EditItemScreen(): ReactNode {
   if (!itemQuery.data) return <QueryFallbackScreen query={itemQuery} />;
   if (!classesQuery.data) return <QueryFallbackScreen query={classesQuery} />;
 
-  return (
-    <ItemEditor key={itemQuery.data.id} item={itemQuery.data} classRecords={classesQuery.data} />
-  );
+  const item = itemQuery.data;
+  const classRecord = classesQuery.data.find(({ id }) => id === item.classId);
+  if (classRecord?.isActive === false)
+    return <ReadOnlyItem item={item} classRecord={classRecord} />;
+  return <ItemEditor key={item.id} item={item} classRecords={classesQuery.data} />;
 }

@@ -16,7 +16,6 @@ import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import type { ClassRecord } from '../../../db/records';
 import { goBack } from '../../../lib/navigation';
 import { useAccount } from '../../../store/account';
-import { ReadOnlyBanner } from '../../classes/ReadOnlyBanner';
 import { ReminderOffsetsField } from '../../reminders/ReminderOffsetsField';
 import { getDefaultOffsets } from '../../reminders/reminders.rules';
 import { useGetPreferencesQuery } from '../../settings/preferences';
@@ -55,9 +54,7 @@ export function ItemForm({
   const { control, formState } = form;
   const [type, classId] = useWatch({ control, name: ['type', 'classId'] });
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const classRecord = classRecords.find(({ id }) => id === classId);
-  const meetings = classRecord?.meetings ?? [];
-  const isReadOnly = classRecord?.isActive === false;
+  const meetings = classRecords.find(({ id }) => id === classId)?.meetings ?? [];
   const isNew = !onDelete;
 
   async function closeOnSuccess(result: Promise<boolean>): Promise<void> {
@@ -82,10 +79,9 @@ export function ItemForm({
     },
   );
 
-  const existingTitle = isReadOnly ? t(`items.types.${type}`) : t('items.edit');
   const header = (
-    <ScreenHeader title={isNew ? t('items.new') : existingTitle}>
-      {onDelete && !isReadOnly && (
+    <ScreenHeader title={t(isNew ? 'items.new' : 'items.edit')}>
+      {onDelete && (
         <IconButton
           icon={Trash}
           label={t('items.delete')}
@@ -94,7 +90,7 @@ export function ItemForm({
       )}
     </ScreenHeader>
   );
-  const footer = !isReadOnly && (
+  const footer = (
     <Button
       label={t(isNew ? 'items.add' : 'common.save')}
       isLoading={formState.isSubmitting}
@@ -104,7 +100,6 @@ export function ItemForm({
 
   return (
     <ScrollScreen header={header} footer={footer}>
-      {isReadOnly && <ReadOnlyBanner />}
       {children}
       <FormInputField
         control={control}
@@ -112,27 +107,20 @@ export function ItemForm({
         label={t('items.fields.title')}
         placeholder={t('items.fields.titlePlaceholder')}
         autoFocus={isNew}
-        readOnly={isReadOnly}
         returnKeyType="done"
       />
-      <ClassField form={form} classRecords={classRecords} isDisabled={isReadOnly} />
-      <ItemTypeField value={type} onChange={selectType} isDisabled={isReadOnly} />
-      <DueFields form={form} meetings={meetings} isDisabled={isReadOnly} />
+      <ClassField form={form} classRecords={classRecords} />
+      <ItemTypeField value={type} onChange={selectType} />
+      <DueFields form={form} meetings={meetings} />
       {isNew && <RepeatField form={form} />}
-      <StatusFields form={form} isDisabled={isReadOnly} />
+      <StatusFields form={form} />
       <View style={layout.columns}>
-        <NumberField
-          control={control}
-          name="weightPct"
-          label={t('items.fields.weight')}
-          readOnly={isReadOnly}
-        />
+        <NumberField control={control} name="weightPct" label={t('items.fields.weight')} />
         <NumberField
           control={control}
           name="estHours"
           label={t('items.fields.estHours')}
           placeholder={String(DEFAULT_EST_HOURS[type])}
-          readOnly={isReadOnly}
         />
       </View>
       {preferences && (
@@ -145,7 +133,6 @@ export function ItemForm({
               value={field.value}
               defaultOffsets={getDefaultOffsets(type, limits, preferences)}
               onChange={field.onChange}
-              isDisabled={isReadOnly}
             />
           )}
         />

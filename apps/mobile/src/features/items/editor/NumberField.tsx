@@ -10,7 +10,6 @@ interface NumberFieldProps {
   name: 'weightPct' | 'estHours' | 'scoreEarned' | 'scorePossible';
   label: string;
   placeholder?: string;
-  readOnly: boolean;
   trailing?: ReactNode;
 }
 

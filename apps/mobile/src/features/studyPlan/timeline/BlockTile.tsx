@@ -4,7 +4,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { Tappable } from '../../../components/Tappable';
@@ -65,19 +65,22 @@ export function BlockTile({ block, topicNames, onPress }: BlockTileProps): React
   }
 
   const appearance = getAppearance();
+  // The gesture's view stays in place, because a move that crosses its edge can go unreported.
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[frame, draggedStart !== null && styles.dragged, dragStyle]}>
-        <Tappable
-          label={joinDetails(title, ...appearance.details)}
-          onPress={() => onPress()}
-          // A handled long press suppresses onPress, so that a drag does not also open the menu.
-          onLongPress={status === 'planned' ? () => undefined : null}
-          delayLongPress={DRAG_DELAY_MS}
-        >
-          <TimelineTile {...appearance} title={title} height={frame.height} />
-        </Tappable>
-      </Animated.View>
+      <View collapsable={false} style={[frame, draggedStart !== null && styles.dragged]}>
+        <Animated.View style={dragStyle}>
+          <Tappable
+            label={joinDetails(title, ...appearance.details)}
+            onPress={() => onPress()}
+            // A handled long press suppresses onPress, so that a drag does not also open the menu.
+            onLongPress={status === 'planned' ? () => undefined : null}
+            delayLongPress={DRAG_DELAY_MS}
+          >
+            <TimelineTile {...appearance} title={title} height={frame.height} />
+          </Tappable>
+        </Animated.View>
+      </View>
     </GestureDetector>
   );
 }

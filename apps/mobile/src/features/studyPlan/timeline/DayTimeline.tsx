@@ -8,6 +8,7 @@ import { DAY_MINUTES, getTimeAtMinute, HOUR_MINUTES } from '../../../lib/time';
 import { useClock } from '../../../store/ClockContext';
 import { createThemedStyles, useColors } from '../../../theme/theme';
 import { RADIUS, SPACING, TEXT_STYLES } from '../../../theme/tokens';
+import { formatHourLabel } from '../../calendar/dayLabels';
 import { getClassLabel } from '../../classes/classes.rules';
 import { formatInterval } from '../formatPlan';
 import { listClassMeetings } from '../planner/meetings';
@@ -40,7 +41,7 @@ export function DayTimeline({ date, blocks, onPressBlock }: DayTimelineProps): R
   const listTopics = useBlockTopics();
   const scrollView = useRef<ScrollView>(null);
   const topInset = useIsCompactScreen() ? 0 : HOUR_HEIGHT;
-  const { now, today, timeZone, formatTime } = clock;
+  const { now, today, timeZone } = clock;
 
   function scrollToFirstBlock(): void {
     const block = blocks.find(({ status }) => status === 'planned') ?? blocks[0];
@@ -65,7 +66,7 @@ export function DayTimeline({ date, blocks, onPressBlock }: DayTimelineProps): R
               maxFontSizeMultiplier={1.2}
               style={styles.hourLabel}
             >
-              {formatTime(time).replace(':00 ', ' ')}
+              {formatHourLabel(time, clock)}
             </Typography>
             <View style={styles.hourLine} />
           </View>

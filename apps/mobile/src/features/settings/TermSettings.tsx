@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
@@ -10,11 +9,10 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { formatDate } from '../../i18n/dateFormat';
 import { useAccount } from '../../store/account';
-import { CalendarSyncRow } from '../calendarSync/CalendarSyncRow';
 import { useActiveClasses } from '../classes/useActiveClasses';
 import { useGetCurrentTermQuery } from '../terms/terms.endpoints';
 
-export function SemesterSettings(): ReactNode {
+export function TermSettings(): ReactNode {
   const { t } = useTranslation();
   const maxClassCount = useAccount().limits.maxActiveClasses;
   const { data: term } = useGetCurrentTermQuery();
@@ -37,16 +35,9 @@ export function SemesterSettings(): ReactNode {
         hasChevron
         onPress={() => router.navigate('/settings/active-classes')}
       />
+
       <ListRow
-        title={t('settings.courseCalendars.title')}
-        subtitle={t('settings.courseCalendars.subtitle')}
-        leading={<IconTile icon={Link} />}
-        hasChevron
-        onPress={() => router.navigate('/course-calendar')}
-      />
-      <CalendarSyncRow />
-      <ListRow
-        title={t('settings.term.startNew')}
+        title={t('terms.startNew')}
         leading={<IconTile icon={CalendarPlus} />}
         hasChevron
         onPress={() => router.navigate('/settings/new-term')}

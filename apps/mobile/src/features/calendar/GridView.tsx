@@ -10,19 +10,20 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
 import { useClock } from '../../store/ClockContext';
 import { SPACING } from '../../theme/tokens';
-import { getAdjacentDate, getMonthRange } from './calendar.rules';
+import { getAdjacentDate, getMonthRange, getWeekRange } from './calendar.rules';
 import { formatDayHeading } from './dayLabels';
 import { EntryRow } from './EntryRow';
 import { MonthGrid } from './MonthGrid';
 import { SwipePager } from './SwipePager';
 import { useCalendarEntries } from './useCalendarEntries';
 import type { CalendarViewProps } from './useCalendarSelection';
+import { WeekGrid } from './WeekGrid';
 
 function EmptyDay({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeader title={title} />
       <Card style={styles.emptyCard}>
         <Mascot pose="sleeping" size={64} />
@@ -37,38 +38,57 @@ function EmptyDay({ title }: { title: string }): ReactNode {
   );
 }
 
-export function MonthView({ selection, onSelect }: CalendarViewProps): ReactNode {
+/** The month or week grid, above the entries of the selected day. */
+export function GridView({ selection, onSelect }: CalendarViewProps): ReactNode {
+  const { t } = useTranslation();
   const clock = useClock();
-  const { date, classId } = selection;
-  const { entriesByDate, isLoading, query } = useCalendarEntries({
-    ...getMonthRange(date),
-    classId,
-  });
+  const { view, date, classId } = selection;
+  const Grid = view === 'week' ? WeekGrid : MonthGrid;
+  const range = view === 'week' ? getWeekRange(date, clock.firstWeekday) : getMonthRange(date);
+  const { entriesByDate, isLoading, query } = useCalendarEntries({ ...range, classId });
   if (query.error) return <QueryFallback query={query} />;
   const title = formatDayHeading(date, clock);
 
-  const grid = (
-    <SwipePager
-      onPage={(direction) =>
-        onSelect({ date: getAdjacentDate('month', date, direction, clock.today) })
-      }
-      style={styles.grid}
-    >
-      <MonthGrid selection={selection} onSelect={onSelect} entriesByDate={entriesByDate} />
-    </SwipePager>
+  const dayEntries = entriesByDate.get(date) ?? [];
+  const laterDeadlines = [...entriesByDate.values()]
+    .flat()
+    .filter((entry) => entry.kind === 'item' && entry.date > date);
+  const listHeader = (
+    <>
+      <SwipePager
+        onPage={(direction) =>
+          onSelect({ date: getAdjacentDate(view, date, direction, clock.today) })
+        }
+        style={styles.section}
+      >
+        <Grid
+          range={range}
+          entriesByDate={entriesByDate}
+          selection={selection}
+          onSelect={onSelect}
+        />
+      </SwipePager>
+      {dayEntries.length === 0 && !isLoading && <EmptyDay title={title} />}
+    </>
   );
 
   return (
     <GroupedList
-      sections={[{ key: date, title, rows: entriesByDate.get(date) ?? [] }]}
-      renderRow={(entry) => <EntryRow entry={entry} />}
-      ListHeaderComponent={grid}
-      ListEmptyComponent={isLoading ? null : <EmptyDay title={title} />}
+      sections={[
+        { key: date, title, rows: dayEntries },
+        {
+          key: 'later',
+          title: t('calendar.dueLater'),
+          rows: view === 'week' && !isLoading ? laterDeadlines : [],
+        },
+      ]}
+      renderRow={(entry) => <EntryRow entry={entry} isDateShown={entry.date !== date} />}
+      ListHeaderComponent={listHeader}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingBottom: SPACING.sm },
+  section: { paddingBottom: SPACING.sm },
   emptyCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
 });

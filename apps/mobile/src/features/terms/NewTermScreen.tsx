@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { MascotBubble } from '../../components/MascotBubble';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -17,11 +18,11 @@ import type { Term } from '../../db/records';
 import { useAsyncAction } from '../../lib/useAsyncAction';
 import { useClock } from '../../store/ClockContext';
 import { useSession } from '../../store/SessionContext';
-import { useListClassesQuery } from '../classes/classes.endpoints';
-import { TermFields } from '../terms/TermFields';
-import { useGetCurrentTermQuery } from '../terms/terms.endpoints';
-import { suggestNextTerm, termFormSchema, type TermFormValues } from '../terms/terms.rules';
+import { useActiveClasses } from '../classes/useActiveClasses';
 import { saveActiveClasses } from '../upgrade/activeClasses';
+import { TermFields } from './TermFields';
+import { useGetCurrentTermQuery } from './terms.endpoints';
+import { suggestNextTerm, termFormSchema, type TermFormValues } from './terms.rules';
 
 function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
   const { t } = useTranslation();
@@ -29,14 +30,14 @@ function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
   const { today } = useClock();
   const writeRecords = useWriteRecords();
   const showToast = useShowToast();
-  const { data: classRecords = [] } = useListClassesQuery();
+  const hasActiveClass = useActiveClasses().length > 0;
   const [id] = useState(session.services.createId);
   /** Set while the question about the current classes is open. */
   const [pendingFields, setPendingFields] = useState<TermFormValues | null>(null);
   // The term that starts last is the current one, so an earlier term could never be used.
   const schema = termFormSchema.refine(({ startDate }) => startDate > currentTerm.startDate, {
     path: ['startDate'],
-    error: t('settings.term.tooEarly', { name: currentTerm.name }),
+    error: t('terms.tooEarly', { name: currentTerm.name }),
   });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
@@ -48,7 +49,7 @@ function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
   async function startTerm(fields: TermFormValues): Promise<void> {
     setPendingFields(null);
     if (!(await writeRecords((writer) => writer.saveRecords('terms', [{ ...fields, id }])))) return;
-    showToast({ message: t('settings.term.started', { name: fields.name }) });
+    showToast({ message: t('terms.started', { name: fields.name }) });
     allowLeaving();
     router.dismissTo('/classes');
   }
@@ -58,20 +59,20 @@ function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
     await startTerm(fields);
   });
   const submitForm = handleSubmit((fields) =>
-    classRecords.some(({ isActive }) => isActive) ? setPendingFields(fields) : startTerm(fields),
+    hasActiveClass ? setPendingFields(fields) : startTerm(fields),
   );
 
   const answerButtons = pendingFields && (
     <>
       <ErrorBanner error={deactivation.error} />
       <Button
-        label={t('settings.term.previous.deactivate')}
+        label={t('terms.previous.deactivate')}
         isLoading={deactivation.isRunning}
         onPress={() => deactivation.runAction(pendingFields)}
       />
       <Button
         variant="secondary"
-        label={t('settings.term.previous.keep')}
+        label={t('terms.previous.keep')}
         isDisabled={deactivation.isRunning}
         onPress={() => startTerm(pendingFields)}
       />
@@ -79,17 +80,20 @@ function NewTermForm({ currentTerm }: { currentTerm: Term }): ReactNode {
   );
   return (
     <ScrollScreen
-      header={<ScreenHeader title={t('settings.term.newTitle')} />}
-      footer={<Button label={t('settings.term.start')} onPress={submitForm} />}
+      header={<ScreenHeader title={t('terms.newTitle')} />}
+      footer={<Button label={t('terms.start')} onPress={submitForm} />}
     >
+      <MascotBubble>
+        <Typography>{t('terms.newMessage')}</Typography>
+      </MascotBubble>
       <TermFields control={control} />
       <Sheet
         isVisible={pendingFields !== null}
-        title={t('settings.term.previous.title')}
+        title={t('terms.previous.title')}
         onClose={() => setPendingFields(null)}
         footer={answerButtons}
       >
-        <Typography color="textSecondary">{t('settings.term.previous.message')}</Typography>
+        <Typography color="textSecondary">{t('terms.previous.message')}</Typography>
       </Sheet>
     </ScrollScreen>
   );

@@ -10,9 +10,9 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import type { Term } from '../../db/records';
 import { goBack } from '../../lib/navigation';
-import { TermFields } from '../terms/TermFields';
-import { useGetCurrentTermQuery } from '../terms/terms.endpoints';
-import { termFormSchema } from '../terms/terms.rules';
+import { TermFields } from './TermFields';
+import { useGetCurrentTermQuery } from './terms.endpoints';
+import { termFormSchema } from './terms.rules';
 
 function EditTermForm({ term: { id, name, startDate, endDate } }: { term: Term }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function EditTermForm({ term: { id, name, startDate, endDate } }: { term: Term }
 
   return (
     <ScrollScreen
-      header={<ScreenHeader title={t('settings.term.edit')} />}
+      header={<ScreenHeader title={t('terms.edit')} />}
       footer={
         <Button label={t('common.save')} isLoading={formState.isSubmitting} onPress={saveTerm} />
       }
