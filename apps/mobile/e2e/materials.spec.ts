@@ -108,3 +108,30 @@ test('a material that was opened once can be read and searched offline', async (
   await expect(app.getText('in tissue 60')).toBeInViewport();
   await app.checkScreen('reader-search');
 });
+
+test('the contents lead to a late section, from which the earlier text scrolls back in', async ({
+  app,
+  account,
+}) => {
+  await account.create();
+  const sections = Array.from(
+    { length: 60 },
+    (_, index) => `# Lab ${index + 1}\n\nSample ${index + 1} swells in water.`,
+  );
+  const id = await account.uploadMaterial('notes', 'Lab notes.txt', sections.join('\n\n'));
+  await app.signIn(account);
+  await app.navigateTo(`/material/${id}`);
+  await expect(app.getText('Sample 1 swells')).toBeVisible();
+  await app.pressButton('More options');
+  await app.pressButton('Contents');
+  await expect(app.getControl('button', 'Lab 1')).toBeVisible();
+  await app.checkScreen('reader-contents');
+
+  await app.pressButton('Lab 33');
+  await expect(app.getText('Sample 33 swells')).toBeInViewport();
+
+  await expect(async () => {
+    await app.page.mouse.wheel(0, -200);
+    await expect(app.getText('Sample 25 swells')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+});

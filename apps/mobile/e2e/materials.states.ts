@@ -1,3 +1,4 @@
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 import { buildPdfFile, pickFiles } from './support/materials';
 
@@ -36,23 +37,19 @@ test('upload screen', async ({ app, account }) => {
   await account.create();
   await app.signIn(account, { pickers: { permission: 'blocked' } });
   await app.navigateTo(`/class/${account.classId}/upload?kind=syllabus`);
-  await expect(app.getText('I’ll find the deadlines')).toBeVisible();
-  await app.checkScreen('upload-syllabus');
+  await checkState(app, 'upload-syllabus', 'I’ll find the deadlines');
   await app.pressButton('Back');
 
   await app.navigateTo(`/class/${account.classId}/upload`);
-  await expect(app.getText('Record lecture')).toBeVisible();
-  await app.checkScreen('upload');
+  await checkState(app, 'upload', 'Record lecture');
 
   const photo = { name: 'board.png', mimeType: 'image/png', buffer: await app.page.screenshot() };
   await pickFiles(app, 'Choose files', buildTextFile('Week 5 slides.txt', NOTES));
   await pickFiles(app, 'Pick photos', photo, photo, photo);
-  await expect(app.getText('3 photos')).toBeVisible();
-  await app.checkScreen('upload-drafts');
+  await checkState(app, 'upload-drafts', '3 photos');
 
   await app.pressButton('Slides');
-  await expect(app.getText('A review sheet for an exam')).toBeVisible();
-  await app.checkScreen('upload-kind');
+  await checkState(app, 'upload-kind', 'A review sheet for an exam');
   await app.pressButton('Close');
 
   await app.pressButton('Remove 3 photos');
@@ -62,8 +59,7 @@ test('upload screen', async ({ app, account }) => {
   await app.pressButton('Take photo');
   await app.pressButton('Paste text');
   await app.pressButton('Upload');
-  await expect(app.getText('Paste or type some text first.')).toBeVisible();
-  await app.checkScreen('upload-errors');
+  await checkState(app, 'upload-errors', 'Paste or type some text first.');
 });
 
 test('material statuses', async ({ app, account }) => {
@@ -78,8 +74,7 @@ test('material statuses', async ({ app, account }) => {
   await app.navigateTo(`/class/${account.classId}/upload?kind=syllabus`);
   await pickFiles(app, 'Choose files', buildTextFile('Outline.pages', 'PK\u0003\u0004\0\0\0\0'));
   await app.pressButton('Find my deadlines');
-  await expect(app.getText('This file type can’t be read')).toBeVisible();
-  await app.checkScreen('material-failed');
+  await checkState(app, 'material-failed', 'This file type can’t be read');
 
   await app.updateFakeState('files', { stalledProgress: 0.64 });
   await app.navigateTo(`/class/${account.classId}/upload`);
@@ -92,25 +87,21 @@ test('material statuses', async ({ app, account }) => {
     ]),
   );
   await app.pressButton('Upload 2 materials');
-  await expect(app.getText('Uploading · 64%')).toBeVisible();
-  await app.checkScreen('materials');
+  await checkState(app, 'materials', 'Uploading · 64%');
 
   await app.setOnline(false);
   await app.pressButton(/^Respiration slides/);
-  await expect(app.getText('Saved on this phone')).toBeVisible();
-  await app.checkScreen('material-offline');
+  await checkState(app, 'material-offline', 'Saved on this phone');
 
   await app.restart();
-  await expect(app.getText('In the works')).toBeVisible();
-  await app.checkScreen('home-pending-jobs');
+  await checkState(app, 'home-pending-jobs', 'In the works');
 
   await app.page.route('**/materials', (route) =>
     route.fulfill({ status: 403, json: { error: { code: 'storage_limit_reached' } } }),
   );
   await app.setOnline(true);
   await app.navigateTo(`/class/${account.classId}?tab=materials`);
-  await expect(app.getText('Your storage is full')).toBeVisible();
-  await app.checkScreen('materials-retry');
+  await checkState(app, 'materials-retry', 'Your storage is full');
 });
 
 test('reader', async ({ app, account }) => {
@@ -121,13 +112,31 @@ test('reader', async ({ app, account }) => {
   await app.signIn(account);
   await app.syncNow();
   await app.setOnline(false);
-  await app.navigateTo(`/material/${id}`);
-  await expect(app.getText('Not on this phone yet')).toBeVisible();
-  await app.checkScreen('reader-offline');
+  await app.navigateTo(citationPath);
+  await checkState(app, 'reader-offline', 'Not on this phone yet');
+  await app.pressButton('Back');
 
+  const failRequest = Promise.withResolvers<void>();
+  await app.page.route('**/passages', async (route) => {
+    await failRequest.promise;
+    await route.fulfill({ status: 500, json: { error: { code: 'internal_error' } } });
+  });
   await app.setOnline(true);
-  await expect(app.getText('Passive transport')).toBeVisible();
-  await app.checkScreen('reader');
+  await app.navigateTo(`/material/${id}`);
+  await checkState(app, 'reader-loading', 'Membranes notes.txt');
+  failRequest.resolve();
+  await checkState(app, 'reader-error', 'That didn’t work');
+
+  await app.page.unroute('**/passages');
+  await app.pressButton('Retry');
+  await checkState(app, 'reader', 'Passive transport');
+  await app.pressButton('More');
+  await checkState(app, 'reader-study-sheet', 'More ways to study this');
+  await app.setOnline(false);
+  await checkState(app, 'reader-study-sheet-offline', 'Generating needs a connection.');
+  await app.pressButton('Close');
+  await checkState(app, 'reader-cached-offline', 'Making flashcards needs a connection.');
+  await app.setOnline(true);
   await app.getText('Pumps and channels').scrollIntoViewIfNeeded();
   // A stacked table repeats its header's label in each of the two lines.
   await expect(app.page.getByText('Reading', { exact: true })).toHaveCount(3);
@@ -149,27 +158,7 @@ test('reader', async ({ app, account }) => {
   await app.pressButton('Delete');
   await expect(app.getControl('tab', 'Home')).toBeVisible();
   await app.navigateTo(citationPath);
-  await expect(app.getText('This material was deleted')).toBeVisible();
-  await app.checkScreen('reader-deleted');
-});
-
-test('reader at a late passage', async ({ app, account }) => {
-  await account.create();
-  const sections = Array.from(
-    { length: 40 },
-    (_, index) => `# Lab ${index + 1}\n\nSample ${index + 1} swells in water.`,
-  );
-  const id = await account.uploadMaterial('notes', 'Lab notes.txt', sections.join('\n\n'));
-  await app.signIn(account);
-  await app.navigateTo(`/material/${id}`);
-  await app.pressButton('Search this material');
-  await app.fillField('Search this material', 'sample 33');
-  await expect(app.getText('Sample 33')).toBeInViewport();
-  await app.getControl('button', 'Show earlier text').scrollIntoViewIfNeeded();
-  await app.checkScreen('reader-earlier-text');
-
-  await app.pressButton('Show earlier text');
-  await expect(app.getText('Sample 30 swells')).toBeInViewport();
+  await checkState(app, 'reader-deleted', 'This material was deleted');
 });
 
 test('recorder', async ({ app, account }) => {
@@ -185,8 +174,7 @@ test('recorder', async ({ app, account }) => {
   await app.navigateTo(`/class/${account.classId}?tab=materials`);
   await app.pressButton('Add material');
   await app.pressButton('Record lecture');
-  await expect(app.getText('Transcripts aren’t turned on yet')).toBeVisible();
-  await app.checkScreen('recorder-idle');
+  await checkState(app, 'recorder-idle', 'Transcripts aren’t turned on yet');
 
   await app.pressButton('Start recording');
   await expect(app.getControl('button', 'Open Settings')).toBeVisible();
@@ -205,11 +193,11 @@ test('recorder', async ({ app, account }) => {
 
   await app.updateFakeState('recorder', { isInterrupted: true });
   await app.pressButton('Interrupted, open the recorder');
-  await expect(app.getText('A call or app took the microphone')).toBeVisible();
-  await app.checkScreen('recorder-interrupted');
+  await checkState(app, 'recorder-interrupted', 'A call or app took the microphone');
 
   await app.restart();
   await app.navigateTo(`/class/${account.classId}?tab=materials`);
-  await expect(app.getText('Unfinished recording')).toBeVisible();
-  await app.checkScreen('recorder-recovered');
+  await checkState(app, 'recorder-recovered', 'Unfinished recording');
+  await app.pressButton('Finish');
+  await checkState(app, 'recorder-paused', 'Safe on this phone');
 });

@@ -1,4 +1,5 @@
 import { buildItem } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 import { MEMBRANE_NOTES } from './support/sampleNotes';
 import { generateStudySet, uploadNotes } from './support/study';
@@ -23,6 +24,5 @@ test('materials of an exam', async ({ app, account }) => {
   await app.checkScreen('readiness-materials');
 
   await app.pressButton('Done');
-  await expect(app.getText('1 material has no cards yet.')).toBeVisible();
-  await app.checkScreen('readiness-material-without-cards');
+  await checkState(app, 'readiness-material-without-cards', '1 material has no cards yet.');
 });

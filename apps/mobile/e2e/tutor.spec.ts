@@ -69,7 +69,7 @@ test('a class search lists the matching passage', async ({ app, account }) => {
   await app.navigateTo(`/class/${account.classId}`);
 
   await app.pressButton('Search this class');
-  await app.getControl('searchbox', 'Search Cell Biology').fill('pyruv');
+  await app.fillField('Search Cell Biology', 'pyruv');
 
   await expect(app.getControl('button', /^Cellular respiration/)).toBeVisible();
   await app.checkScreen('search-results');

@@ -1,10 +1,13 @@
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 import { askQuestion, openTutor } from './support/tutor';
 
 test('conversation states', async ({ app, account }) => {
   await openTutor(app, account);
-  await expect(app.getText('What are we learning?')).toBeVisible();
-  await app.checkScreen('tutor-empty');
+  await checkState(app, 'tutor-empty', 'What are we learning?');
+  await app.pressButton('Your chats');
+  await checkState(app, 'tutor-history-empty', 'No chats yet');
+  await app.pressButton('Ask a question');
   await app.pressButton('All classes');
   await app.checkScreen('tutor-class-picker');
   await app.getControl('checkbox', /^Cell Biology/).click();
@@ -19,46 +22,43 @@ test('conversation states', async ({ app, account }) => {
     failRequest.promise.then(() => route.abort()),
   );
   await askQuestion(app, 'what is fermentation');
-  await expect(app.getText('Looking through your material…')).toBeVisible();
-  await app.checkScreen('tutor-thinking');
+  await checkState(app, 'tutor-thinking', 'Looking through your material…');
   failRequest.resolve();
-  await expect(app.getText(/^Not answered/)).toBeVisible();
-  await app.checkScreen('tutor-failed-message');
+  await checkState(app, 'tutor-failed-message', /^Not answered/);
 });
 
 test('states without material', async ({ app, account }) => {
   await account.create({ classCount: 2 });
   await app.signIn(account, { files: { stalledProgress: 0.5 } });
   await app.selectTab('Ask The Cat');
-  await expect(app.getText('Give me something to read')).toBeVisible();
-  await app.checkScreen('tutor-no-material');
+  await checkState(app, 'tutor-no-material', 'Give me something to read');
 
   await app.pressButton('Add material');
-  await expect(app.getText('For which class?')).toBeVisible();
-  await app.checkScreen('tutor-upload-class');
+  await checkState(app, 'tutor-upload-class', 'For which class?');
   await app.pressButton(/^Cell Biology/);
   await app.pressButton('Paste text');
   await app.fillField('Text', 'Osmosis moves water.');
   await app.pressButton('Upload');
   await app.pressButton('I’ll check back later');
   await app.navigateTo(`/class/${account.classId}?tab=study`);
-  await expect(app.getText('Still reading your material')).toBeVisible();
-  await app.checkScreen('study-hub-processing');
+  await checkState(app, 'study-hub-processing', 'Still reading your material');
 
   await app.pressButton('Back');
-  await expect(app.getText('Still reading')).toBeVisible();
-  await app.checkScreen('tutor-material-processing');
-
-  await app.navigateTo(`/class/${account.classId}/search`);
-  await app.getControl('searchbox', 'Search Cell Biology').fill('quasar');
-  await expect(app.getText('No match')).toBeVisible();
-  await app.checkScreen('search-no-results');
+  await checkState(app, 'tutor-material-processing', 'Still reading');
 });
 
 test('no class', async ({ app, account }) => {
   await account.create({ classCount: 0 });
   await app.signIn(account);
   await app.selectTab('Ask The Cat');
-  await expect(app.getText('I’m ready when you are')).toBeVisible();
-  await app.checkScreen('tutor-no-class');
+  await checkState(app, 'tutor-no-class', 'I’m ready when you are');
+});
+
+test('read-only class', async ({ app, account }) => {
+  await openTutor(app, account, 1);
+  await account.sendRequest('PUT', '/me/active-classes', { classIds: [] });
+  await app.syncNow();
+  await app.pressButton('Your chats');
+  await app.pressButton(/^what is glycolysis/);
+  await checkState(app, 'tutor-read-only', /splits glucose/);
 });

@@ -53,6 +53,7 @@ export const MaterialRow = memo(function MaterialRow({
   const status = useMaterialStatus(entry);
   const { id, classRecord, durationSec } = entry;
   const isFailed = status.state === 'failed';
+  const isError = isFailed && status.failure !== 'transcription_unavailable';
   const canRetry = isFailed && status.canRetry && classRecord.isActive;
   const duration = durationSec ? formatDuration(Math.max(1, durationSec / 60)) : null;
 
@@ -100,7 +101,7 @@ export const MaterialRow = memo(function MaterialRow({
       hasChevron={isFailed && !canRetry}
       onPress={() => router.navigate(`/material/${id}`)}
     >
-      <Typography variant="caption" color={isFailed ? 'dangerText' : 'textSecondary'}>
+      <Typography variant="caption" color={isError ? 'dangerText' : 'textSecondary'}>
         {subtitle}
       </Typography>
       {status.state === 'pending' && status.progress !== null && (

@@ -13,7 +13,6 @@ const RETRYABLE_FAILURES: Failure[] = [
   'class_read_only',
   'class_limit_reached',
   'storage_limit_reached',
-  'transcription_unavailable',
   'processing_failed',
 ];
 
@@ -36,16 +35,26 @@ function isFailure(code: string | null): code is Failure {
   return code !== null && code in materials.failures;
 }
 
+interface StatusContext {
+  isOnline: boolean;
+  canTranscribe: boolean;
+  /** Null unless the material is being sent. */
+  uploadProgress: number | null;
+}
+
 export function getMaterialStatus(
   entry: MaterialEntry,
-  isOnline: boolean,
-  uploadProgress: number | null,
+  { isOnline, canTranscribe, uploadProgress }: StatusContext,
 ): MaterialStatus {
   if (entry.status === 'ready') return { state: 'ready' };
   if (entry.status === 'failed') {
     const defaultFailure = entry.source === 'upload' ? 'upload' : 'processing_failed';
     const failure = isFailure(entry.error) ? entry.error : defaultFailure;
-    return { state: 'failed', failure, canRetry: RETRYABLE_FAILURES.includes(failure) };
+    const canRetry =
+      failure === 'transcription_unavailable'
+        ? canTranscribe
+        : RETRYABLE_FAILURES.includes(failure);
+    return { state: 'failed', failure, canRetry };
   }
   if (entry.source === 'server') {
     return { state: 'pending', stage: entry.stage ?? 'otherDevice', progress: entry.progress };

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildAccount } from '../../../test/accounts';
 import { fillField, pressButtons } from '../../../test/interactions';
 import { buildMaterial } from '../../../test/materials';
 import { buildSemester } from '../../../test/records';
@@ -50,6 +51,23 @@ test('Retry resumes a recording that had no transcription endpoint', async () =>
   await pressButtons('Retry');
 
   expect(screen.getByText('Transcribing · 25%')).toBeOnTheScreen();
+});
+
+test('offers no Retry for a recording while the server cannot transcribe', async () => {
+  const material = buildMaterial({
+    classId: SEMESTER.classes[0].id,
+    kind: 'recording',
+    status: 'failed',
+    error: 'transcription_unavailable',
+  });
+
+  await renderApp(`/material/${material.id}`, {
+    account: buildAccount('free', { capabilities: { engine: 'extractive', transcription: false } }),
+    records: { ...SEMESTER, materials: [material] },
+  });
+
+  expect(screen.getByText('Audio saved, no transcript yet')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('a push shows the result of a job', async () => {

@@ -8,24 +8,10 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Typography } from '../../components/Typography';
 import type { GradedAnswer } from '../../db/schema/examRuns';
-import { useColors } from '../../theme/theme';
-import { RADIUS, SPACING, TONES, type Tone } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
+import { AnswerBox } from './AnswerBox';
 import { Explanation } from './Explanation';
-import type { QuizQuestion } from './quiz.rules';
-
-function AnswerBox({ label, text, tone }: { label: string; text: string; tone: Tone }): ReactNode {
-  const colors = useColors();
-  return (
-    <View style={[styles.answerBox, { backgroundColor: colors[TONES[tone].fill] }]}>
-      <Typography variant="caption" color={TONES[tone].text}>
-        {label}
-      </Typography>
-      <Typography variant="bodyStrong" color={TONES[tone].text}>
-        {text}
-      </Typography>
-    </View>
-  );
-}
+import { splitPrompt, type QuizQuestion } from './quiz.rules';
 
 interface QuestionCardProps {
   question: QuizQuestion;
@@ -36,6 +22,7 @@ interface QuestionCardProps {
 /** A question with its correct answer and, if given, the student's. */
 export function QuestionCard({ question, answer, onOverride }: QuestionCardProps): ReactNode {
   const { t } = useTranslation();
+  const { instruction, clue } = splitPrompt(question.prompt);
   const verdict = answer?.isCorrect
     ? ({ icon: Check, tone: 'success', label: t('quiz.results.correct') } as const)
     : ({ icon: X, tone: 'danger', label: t('quiz.results.missed') } as const);
@@ -47,7 +34,10 @@ export function QuestionCard({ question, answer, onOverride }: QuestionCardProps
         </Typography>
         {answer && <Badge {...verdict} />}
       </View>
-      <Typography variant="bodyStrong">{question.prompt}</Typography>
+      <View>
+        {instruction !== null && <Typography color="textSecondary">{instruction}</Typography>}
+        <Typography variant="bodyStrong">{clue}</Typography>
+      </View>
       {answer && answer.response !== question.answer && (
         <AnswerBox
           label={t('quiz.yourAnswer')}
@@ -63,5 +53,4 @@ export function QuestionCard({ question, answer, onOverride }: QuestionCardProps
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginBottom: SPACING.md },
-  answerBox: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.md },
 });

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Badge } from '../../components/Badge';
 import { InputField } from '../../components/InputField';
 import { layout } from '../../components/layout';
@@ -10,38 +14,27 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Question } from '../../db/records';
 import { SPACING } from '../../theme/tokens';
 import { PromptText } from '../studySets/PromptText';
+import { AnswerBox } from './AnswerBox';
 import { ChoiceRow, type ChoiceState } from './ChoiceRow';
+import { splitPrompt } from './quiz.rules';
 
 const MAX_RESPONSE_LENGTH = 500;
-/** Keeps the answer field above the footer, which rides on the keyboard. */
+/** Keeps the answer field above the footer, which moves up with the keyboard. */
 const FOOTER_CLEARANCE = 104;
 
-interface QuestionViewProps {
+interface ResponseProps {
   question: Question;
-  badgeLabel: string | null;
   response: string;
-  /** Locks the response, and marks the right and the wrong choice. */
-  isGraded?: boolean;
+  /** Set once the response is graded, which locks it. */
+  isCorrect?: boolean;
   onChoose: (choice: string) => void;
   onType: (text: string) => void;
-  onSubmitText?: () => void;
+  onSubmitText: () => void;
 }
 
-/** Give each question its own `key`, so that it starts at the top. */
-export function QuestionView({
-  question,
-  badgeLabel,
-  response,
-  isGraded = false,
-  onChoose,
-  onType,
-  onSubmitText,
-}: QuestionViewProps): ReactNode {
+function Choices({ question, response, isCorrect, onChoose }: ResponseProps): ReactNode {
   const { t } = useTranslation();
-  // A screen reader's focus stays on the button that showed this question.
-  useAnnouncement(question.prompt);
-  // A prompt with several lines starts with its instruction.
-  const clueIndex = question.prompt.indexOf('\n') + 1;
+  const isGraded = isCorrect !== undefined;
 
   function getChoiceState(choice: string): ChoiceState {
     if (isGraded && choice === question.answer) return 'correct';
@@ -50,47 +43,76 @@ export function QuestionView({
   }
 
   return (
+    <View role="radiogroup" aria-label={t('quiz.yourAnswer')} style={layout.stack}>
+      {question.choices?.map((choice, index) => (
+        <ChoiceRow
+          key={choice}
+          index={index}
+          text={choice}
+          state={getChoiceState(choice)}
+          isChosen={choice === response}
+          isDisabled={isGraded}
+          onPress={() => onChoose(choice)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function TypedResponse({ response, isCorrect, onType, onSubmitText }: ResponseProps): ReactNode {
+  const { t } = useTranslation();
+  const label = t('quiz.yourAnswer');
+  if (isCorrect !== undefined && response === '')
+    return <AnswerBox label={label} text={t('quiz.results.unanswered')} tone="neutral" />;
+  if (isCorrect !== undefined)
+    return <AnswerBox label={label} text={response} tone={isCorrect ? 'success' : 'danger'} />;
+  return (
+    <InputField
+      label={label}
+      placeholder={t('quiz.answerPlaceholder')}
+      value={response}
+      onChangeText={onType}
+      onSubmitEditing={() => onSubmitText()}
+      maxLength={MAX_RESPONSE_LENGTH}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="done"
+    />
+  );
+}
+
+/** Give each question its own `key`, so that it starts at the top. */
+export function QuestionView({
+  badgeLabel,
+  ...responseProps
+}: ResponseProps & { badgeLabel: string }): ReactNode {
+  const { question, isCorrect } = responseProps;
+  const { instruction, clue } = splitPrompt(question.prompt);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isMotionReduced = useReducedMotion();
+  // A screen reader's focus stays on the button that showed this question.
+  useAnnouncement(question.prompt);
+
+  /** The feedback panel shrinks this view, and would hide the marked choices. */
+  function revealGradedResponse(): void {
+    if (isCorrect !== undefined) scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }
+
+  return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={FOOTER_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      onLayout={revealGradedResponse}
       contentContainerStyle={styles.content}
     >
-      {badgeLabel !== null && <Badge label={badgeLabel} tone="primary" style={styles.badge} />}
+      <Badge label={badgeLabel} tone="primary" style={styles.badge} />
       <View style={styles.prompt}>
-        {clueIndex > 0 && (
-          <Typography color="textSecondary">{question.prompt.slice(0, clueIndex - 1)}</Typography>
-        )}
-        <PromptText text={question.prompt.slice(clueIndex)} />
+        {instruction !== null && <Typography color="textSecondary">{instruction}</Typography>}
+        <PromptText text={clue} />
       </View>
-      {question.choices ? (
-        <View role="radiogroup" aria-label={t('quiz.yourAnswer')} style={layout.stack}>
-          {question.choices.map((choice, index) => (
-            <ChoiceRow
-              key={choice}
-              index={index}
-              text={choice}
-              state={getChoiceState(choice)}
-              isChosen={choice === response}
-              isDisabled={isGraded}
-              onPress={() => onChoose(choice)}
-            />
-          ))}
-        </View>
-      ) : (
-        <InputField
-          label={t('quiz.yourAnswer')}
-          placeholder={t(isGraded ? 'quiz.results.unanswered' : 'quiz.answerPlaceholder')}
-          value={response}
-          onChangeText={onType}
-          onSubmitEditing={onSubmitText}
-          readOnly={isGraded}
-          maxLength={MAX_RESPONSE_LENGTH}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-      )}
+      {question.choices ? <Choices {...responseProps} /> : <TypedResponse {...responseProps} />}
     </KeyboardAwareScrollView>
   );
 }

@@ -30,6 +30,7 @@ export function QuizPlayer({
   const recordActivity = useStudyTimer(question.classId);
   const [typedText, setTypedText] = useState('');
   const entry = controller.entries[index];
+  const topicName = entry ? question.topicName : getTopicHint(question.topicName, question.answer);
   const typedResponse = typedText.trim();
 
   function submitResponse(response: string): void {
@@ -55,9 +56,9 @@ export function QuizPlayer({
       <QuestionView
         key={question.id}
         question={question}
-        badgeLabel={entry ? question.topicName : getTopicHint(question.topicName, question.answer)}
+        badgeLabel={topicName ?? t(`quiz.kinds.${question.kind}`)}
         response={entry?.answer.response ?? typedText}
-        isGraded={entry !== undefined}
+        isCorrect={entry?.answer.isCorrect}
         onChoose={submitResponse}
         onType={setTypedText}
         onSubmitText={submitTypedResponse}

@@ -14,6 +14,15 @@ export interface AnsweredQuestion {
   answer: GradedAnswer;
 }
 
+/** A prompt with several lines starts with its instruction. */
+export function splitPrompt(prompt: string): { instruction: string | null; clue: string } {
+  const lineEnd = prompt.indexOf('\n');
+  return {
+    instruction: lineEnd === -1 ? null : prompt.slice(0, lineEnd),
+    clue: prompt.slice(lineEnd + 1),
+  };
+}
+
 /** A repeated question must not be answerable from the position of its correct choice. */
 export function shuffleChoices(question: QuizQuestion): QuizQuestion {
   if (!question.choices) return question;

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
+import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
-import { TextButton } from '../../components/TextButton';
+import { Toggle } from '../../components/Toggle';
 import { Typography } from '../../components/Typography';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import { getMaterialIcon } from '../materials/materialIcons';
@@ -36,15 +38,8 @@ export function ExamMaterialsSheet({
       title={t('readiness.materials.title')}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
+      hasList
     >
-      {exam.materialIds === null ? (
-        <Typography color="textSecondary">{t('readiness.materials.isDefault')}</Typography>
-      ) : (
-        <TextButton
-          label={t('readiness.materials.useDefault')}
-          onPress={() => linkMaterials(null)}
-        />
-      )}
       <SelectionList
         title={t('studySets.form.materials')}
         options={classMaterials.map((material) => ({
@@ -54,7 +49,18 @@ export function ExamMaterialsSheet({
         }))}
         selectedIds={materialIds}
         onChange={linkMaterials}
-      />
+      >
+        <View style={layout.rowBetween}>
+          <Typography color="textSecondary" style={layout.fill}>
+            {t('readiness.materials.useDefault')}
+          </Typography>
+          <Toggle
+            label={t('readiness.materials.useDefault')}
+            isOn={exam.materialIds === null}
+            onChange={(isOn) => linkMaterials(isOn ? null : materialIds)}
+          />
+        </View>
+      </SelectionList>
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ColorCard } from '../../components/ColorCard';
+import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
@@ -119,6 +120,14 @@ export function ExamScreen(): ReactNode {
           />
         )}
         ListHeaderComponent={<ExamOverview readiness={readiness} onChooseMaterials={openSheet} />}
+        ListEmptyComponent={
+          <EmptyState
+            isInline
+            pose="reading"
+            title={t('readiness.empty.title')}
+            message={t('readiness.empty.message')}
+          />
+        }
       />
       {isActive && (
         <ScreenFooter>

@@ -98,7 +98,6 @@ export function RecorderPanel({ state, className, storedSec }: RecorderPanelProp
   const isIdle = state === 'idle';
   return (
     <View style={[styles.panel, isCompact && layout.stack]}>
-      {isIdle && !capabilities.transcription && <Notice name="noTranscription" />}
       <View style={[layout.center, layout.tightStack]}>
         <Badge {...BADGES[state]} label={joinDetails(t(`recording.states.${state}`), className)} />
         <ElapsedTime elapsedSec={elapsedSec} fontSize={isCompact ? 60 : 80} />
@@ -106,8 +105,13 @@ export function RecorderPanel({ state, className, storedSec }: RecorderPanelProp
           {t(isIdle ? 'recording.limit' : 'recording.remaining', { duration })}
         </Typography>
       </View>
-      <LevelMeter height={isCompact ? 48 : 104} isActive={state === 'recording'} />
-      <Notice name={state === 'recording' && !canRunInBackground ? 'foregroundOnly' : state} />
+      {!(isIdle && isCompact) && (
+        <LevelMeter height={isCompact ? 48 : 104} isActive={state === 'recording'} />
+      )}
+      <View style={layout.stack}>
+        <Notice name={state === 'recording' && !canRunInBackground ? 'foregroundOnly' : state} />
+        {isIdle && !capabilities.transcription && <Notice name="noTranscription" />}
+      </View>
     </View>
   );
 }

@@ -60,10 +60,8 @@ export function GenerateSheet({
     setRequestError(undefined);
     const sources =
       type === 'drill' ? { topicIds: selectedIds } : { sourceMaterialIds: selectedIds };
-    if (
-      await generateStudySet({ ...sources, classId, type, size: size === 'all' ? undefined : size })
-    )
-      closeSheet();
+    const request = { ...sources, classId, type, size: size === 'all' ? undefined : size };
+    if (await generateStudySet(request)) closeSheet();
   }
 
   const sheetProps = { isVisible, title: t(`studySets.types.${type}`), onClose: closeSheet };
@@ -95,36 +93,37 @@ export function GenerateSheet({
     </>
   );
   return (
-    <Sheet {...sheetProps} footer={footer}>
-      <Typography color="textSecondary">{t(`studySets.descriptions.${type}`)}</Typography>
-      {sizeChoice && (
-        <Field
-          label={t(
-            type === 'flashcards' ? 'studySets.form.cardCount' : 'studySets.form.questionCount',
-          )}
-        >
-          <SegmentedControl
-            options={sizeChoice.options}
-            value={size}
-            getLabel={(option) =>
-              option === 'all' ? t('studySets.form.allTerms') : String(option)
-            }
-            onChange={setSize}
-          />
-        </Field>
-      )}
+    <Sheet {...sheetProps} footer={footer} hasList>
       <SelectionList
         title={title}
         options={options ?? []}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
-      />
-      {pendingMaterialCount > 0 && (
-        <Banner
-          icon={Hourglass}
-          message={t('studySets.form.pending', { count: pendingMaterialCount })}
-        />
-      )}
+      >
+        <Typography color="textSecondary">{t(`studySets.descriptions.${type}`)}</Typography>
+        {sizeChoice && (
+          <Field
+            label={t(
+              type === 'flashcards' ? 'studySets.form.cardCount' : 'studySets.form.questionCount',
+            )}
+          >
+            <SegmentedControl
+              options={sizeChoice.options}
+              value={size}
+              getLabel={(option) =>
+                option === 'all' ? t('studySets.form.allTerms') : String(option)
+              }
+              onChange={setSize}
+            />
+          </Field>
+        )}
+        {pendingMaterialCount > 0 && (
+          <Banner
+            icon={Hourglass}
+            message={t('studySets.form.pending', { count: pendingMaterialCount })}
+          />
+        )}
+      </SelectionList>
     </Sheet>
   );
 }

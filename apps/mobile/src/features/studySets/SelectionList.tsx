@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListGroup } from '../../components/ListGroup';
+import { layout } from '../../components/layout';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SheetList } from '../../components/SheetList';
 import { toggleValue } from '../../lib/collections';
 
 export interface SelectionOption extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
@@ -15,13 +16,17 @@ interface SelectionListProps {
   options: SelectionOption[];
   selectedIds: string[];
   onChange: (ids: string[]) => void;
+  /** Shown above the list. */
+  children: ReactNode;
 }
 
+/** The child of a Sheet with `hasList`. */
 export function SelectionList({
   title,
   options,
   selectedIds,
   onChange,
+  children,
 }: SelectionListProps): ReactNode {
   const { t } = useTranslation();
   const toggleAllAction =
@@ -32,18 +37,21 @@ export function SelectionList({
           onPress: () => onChange(options.map(({ id }) => id)),
         };
   return (
-    <View>
-      <SectionHeader title={title} action={options.length > 1 ? toggleAllAction : undefined} />
-      <ListGroup>
-        {options.map(({ id, ...rowProps }) => (
-          <ListRow
-            key={id}
-            {...rowProps}
-            isChecked={selectedIds.includes(id)}
-            onPress={() => onChange(toggleValue(selectedIds, id))}
-          />
-        ))}
-      </ListGroup>
-    </View>
+    <SheetList
+      rows={options}
+      renderRow={({ id, ...rowProps }) => (
+        <ListRow
+          {...rowProps}
+          isChecked={selectedIds.includes(id)}
+          onPress={() => onChange(toggleValue(selectedIds, id))}
+        />
+      )}
+      header={
+        <View style={layout.stack}>
+          {children}
+          <SectionHeader title={title} action={options.length > 1 ? toggleAllAction : undefined} />
+        </View>
+      }
+    />
   );
 }

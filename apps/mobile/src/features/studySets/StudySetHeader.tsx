@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAskConfirmation } from '../../components/ConfirmProvider';
 import { IconButton } from '../../components/IconButton';
@@ -13,9 +13,11 @@ import { goBack } from '../../lib/navigation';
 import type { StudySetViewProps } from './StudySetCover';
 import { MAX_TITLE_LENGTH } from './studySets.rules';
 
+/** `children` are buttons, which come before Rename and Delete. */
 export function StudySetHeader({
   studySet: { id, title, classRecord },
-}: StudySetViewProps): ReactNode {
+  children,
+}: PropsWithChildren<StudySetViewProps>): ReactNode {
   const { t } = useTranslation();
   const askConfirmation = useAskConfirmation();
   const writeRecords = useWriteRecords();
@@ -39,6 +41,7 @@ export function StudySetHeader({
   return (
     <>
       <ScreenHeader>
+        {children}
         {classRecord.isActive && (
           <IconButton
             icon={Pencil}

@@ -11,15 +11,6 @@ import { StudySetHeader } from './StudySetHeader';
 import { useGetStudySetOverviewQuery } from './studySets.endpoints';
 import { UnfinishedSetView } from './UnfinishedSetView';
 
-const VIEWS_BY_TYPE = {
-  flashcards: FlashcardSetView,
-  questions: QuestionSetView,
-  practice_exam: QuestionSetView,
-  drill: QuestionSetView,
-  summary: ReaderView,
-  guide: ReaderView,
-};
-
 type StudySetParams = {
   studySetId: string;
   /** Set right after generation, when a quiz or a drill starts as soon as it is ready. */
@@ -36,7 +27,11 @@ export function StudySetScreen(): ReactNode {
   const { type, status } = studySet;
   if (isNew && status === 'ready' && (type === 'questions' || type === 'drill'))
     return <Redirect href={getQuizHref({ studySetId })} />;
-  const SetView = status === 'ready' ? VIEWS_BY_TYPE[type] : UnfinishedSetView;
+  if (status === 'ready' && (type === 'summary' || type === 'guide'))
+    return <ReaderView studySet={studySet} />;
+
+  const ReadyView = type === 'flashcards' ? FlashcardSetView : QuestionSetView;
+  const SetView = status === 'ready' ? ReadyView : UnfinishedSetView;
   return (
     <Screen header={<StudySetHeader studySet={studySet} />}>
       <SetView studySet={studySet} />

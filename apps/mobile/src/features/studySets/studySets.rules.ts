@@ -1,16 +1,12 @@
-import type { Citation, ContentSection, StudySetType } from '../../api/generatedApi';
+import type { StudySetType } from '../../api/generatedApi';
 import type { Material } from '../../db/records';
-import { sumBy } from '../../lib/collections';
 import { normalizeText } from '../../lib/normalizeText';
 import { isWeakTopic, sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
-import { listDistinctCitations } from '../materials/listDistinctCitations';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SOURCE_COUNT = 100;
 export const MAX_TOPIC_COUNT = 50;
 const DEFAULT_DRILL_TOPIC_COUNT = 3;
-const MAX_SECTION_CITATIONS = 3;
-const WORDS_PER_MINUTE = 200;
 
 /** A syllabus describes the course instead of teaching it, so it is a source only if nothing else is. */
 export function omitSyllabi<Source extends Pick<Material, 'kind'>>(materials: Source[]): Source[] {
@@ -35,21 +31,6 @@ export function selectDrillTopicIds(topics: TopicMastery[]): string[] {
   return sortByMastery(weakTopics.length > 0 ? weakTopics : topics)
     .slice(0, DEFAULT_DRILL_TOPIC_COUNT)
     .map(({ id }) => id);
-}
-
-export function estimateReadingMinutes(sections: ContentSection[]): number {
-  const texts = sections.flatMap(({ points, keyTerms, selfChecks }) => [
-    ...points.map(({ text }) => text),
-    ...keyTerms.flatMap(({ term, definition }) => [term, definition]),
-    ...selfChecks.flatMap(({ question, answer }) => [question, answer]),
-  ]);
-  return Math.ceil(sumBy(texts, (text) => text.split(' ').length) / WORDS_PER_MINUTE);
-}
-
-/** Returns the first citation of each page, slide or time that the section draws on. */
-export function listSectionCitations({ points, keyTerms, selfChecks }: ContentSection): Citation[] {
-  const citations = [...points, ...keyTerms, ...selfChecks].map(({ citation }) => citation);
-  return listDistinctCitations(citations).slice(0, MAX_SECTION_CITATIONS);
 }
 
 /** Returns the topic to show before the answer is revealed, or null if its name contains the answer. */

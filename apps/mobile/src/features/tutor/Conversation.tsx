@@ -140,6 +140,7 @@ export function Conversation({
             key={materialCounts?.readyCount}
             classId={classId}
             askedQuestions={exchanges.map(({ question }) => question)}
+            isHidden={draft !== ''}
             isDisabled={isAnswering}
             onSelect={askQuestion}
           />

@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
-import { layout } from '../../components/layout';
 import { MascotBubble } from '../../components/MascotBubble';
 import { TextButton, type Action } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { CitationChip } from '../materials/CitationChip';
-import { listDistinctCitations } from '../materials/listDistinctCitations';
+import { CitationChips } from '../materials/CitationChips';
 import { AnswerText } from './AnswerText';
 import type { Exchange } from './exchanges.rules';
 
@@ -55,13 +53,7 @@ export function ExchangeView({
           ) : (
             <AnswerText markdown={answer.text} />
           )}
-          {answer.citations.length > 0 && (
-            <View style={layout.wrap}>
-              {listDistinctCitations(answer.citations).map((citation, index) => (
-                <CitationChip key={index} citation={citation} />
-              ))}
-            </View>
-          )}
+          <CitationChips citations={answer.citations} />
           {actionButtons}
         </MascotBubble>
       )}

@@ -9,6 +9,8 @@ import { SPACING } from '../../theme/tokens';
 interface StarterChipsProps {
   classId: string | null;
   askedQuestions: string[];
+  /** Leaves the room above the keyboard to the chat, and keeps the fetched starters. */
+  isHidden: boolean;
   isDisabled: boolean;
   onSelect: (question: string) => void;
 }
@@ -16,6 +18,7 @@ interface StarterChipsProps {
 export function StarterChips({
   classId,
   askedQuestions,
+  isHidden,
   isDisabled,
   onSelect,
 }: StarterChipsProps): ReactNode {
@@ -25,7 +28,7 @@ export function StarterChips({
   );
   const starters =
     currentData?.starters.filter((starter) => !askedQuestions.includes(starter)) ?? [];
-  if (starters.length === 0) return null;
+  if (isHidden || starters.length === 0) return null;
   return (
     <ScrollView
       horizontal

@@ -36,6 +36,7 @@ function SourceRow({
 }: SourcePickerProps & { sources: MaterialSource[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const labelGroup = sources.length > 2 ? 'shortSources' : 'sources';
   return (
     <View style={styles.row}>
       {sources.map((source) => (
@@ -46,8 +47,8 @@ function SourceRow({
           style={styles.tile}
         >
           <IconTile {...SOURCE_ICONS[source]} />
-          <Typography variant="label" isCentered>
-            {t(`uploads.sources.${source}`)}
+          <Typography variant="label" isCentered maxFontSizeMultiplier={1.3}>
+            {t(`uploads.${labelGroup}.${source}`)}
           </Typography>
         </Tappable>
       ))}
@@ -124,7 +125,6 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: 5,
     paddingVertical: 14,
     borderRadius: RADIUS.lg,
     borderWidth: 1,

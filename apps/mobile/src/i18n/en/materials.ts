@@ -14,7 +14,7 @@ export const materials = {
   ready: 'Ready',
   empty: {
     title: 'No materials yet',
-    message: 'Add a syllabus, notes or slides, or record a lecture.',
+    message: 'Add notes, slides or a recorded lecture, and I’ll turn them into study sets.',
   },
   status: {
     offline: 'Waiting for connection',
@@ -85,7 +85,7 @@ export const materials = {
     transcription_unavailable: {
       summary: 'Audio saved, no transcript yet',
       advice:
-        'Transcripts aren’t turned on for Syllacat yet. Your audio is safe, and Retry will work once they are.',
+        'Transcripts weren’t turned on when you saved this. You can listen now, and get one once they are.',
     },
     processing_failed: {
       summary: 'Reading didn’t finish',
@@ -96,7 +96,7 @@ export const materials = {
     title: 'The Cat is on it',
     offlineTitle: 'Saved on this phone',
     message: 'You can leave this screen. Home shows how it’s going.',
-    offlineMessage: 'It uploads by itself as soon as you’re back online.',
+    offlineMessage: 'It uploads when you’re back online.',
     uploaded: 'Uploaded',
     read: 'Read the text',
     transcribe: 'Write the transcript',
@@ -107,6 +107,8 @@ export const materials = {
   menu: {
     open: 'More options',
     review: 'Review deadlines',
+    files_one: 'Your file',
+    files_other: 'Your {{count}} files',
     original: 'Open original',
     part: 'Part {{number}} of {{total}}',
     noViewer: 'No app on this phone can open that kind of file.',
@@ -121,13 +123,12 @@ export const materials = {
   deleted: {
     chip: 'Deleted material',
     title: 'This material was deleted',
-    message: 'Anything you made from it is still yours to study.',
+    message: 'What you made from it is still here.',
   },
   reader: {
     page: 'Page {{value}}',
     slide: 'Slide {{value}}',
-    showEarlier: 'Show earlier text',
-    goToStart: 'Go to the start',
+    contents: 'Contents',
     speakerNotes: 'Speaker notes',
     search: 'Search this material',
     matchPosition: 'Match {{number}} of {{total}}',

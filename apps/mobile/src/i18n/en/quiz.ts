@@ -2,6 +2,7 @@ export const quiz = {
   count_one: '{{count}} question',
   count_other: '{{count}} questions',
   progress: 'Quiz progress',
+  kinds: { mcq: 'Multiple choice', short: 'Short answer' },
   yourAnswer: 'Your answer',
   answerPlaceholder: 'Type your answer',
   correctAnswer: 'Correct answer',

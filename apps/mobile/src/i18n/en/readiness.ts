@@ -9,16 +9,19 @@ export const readiness = {
   notStarted_other: '{{count}} topics not started',
   notCounted_one: '1 material not studied yet',
   notCounted_other: '{{count}} materials not studied yet',
-  noTopics: 'Make flashcards to see how ready you are',
+  noTopics: 'Make flashcards to measure it',
   noMaterials: 'Add the notes or slides that it covers',
   topics: 'Topics',
+  empty: {
+    title: 'How ready are you?',
+    message: 'Study what this exam covers, and I’ll show which topics still need work.',
+  },
   materials: {
     title: 'What it covers',
     count_zero: 'Nothing yet',
     count_one: '1 material',
     count_other: '{{count}} materials',
-    isDefault: 'This starts as everything added since the class’s last exam.',
-    useDefault: 'Use everything since the last exam',
+    useDefault: 'Everything added since the last exam',
   },
   uncited: {
     message_one: '1 material has no cards yet.',

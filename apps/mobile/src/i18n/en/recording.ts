@@ -12,9 +12,8 @@ export const recording = {
   states: { idle: 'Ready', recording: 'Recording', paused: 'Paused', interrupted: 'Interrupted' },
   notices: {
     idle: {
-      title: 'Syllacat uses your microphone',
-      message:
-        'Only while you record. Sit near the front, and check that your instructor allows it.',
+      title: 'Before you start',
+      message: 'Sit near the front, and check that your instructor allows recording.',
     },
     recording: {
       title: 'Saving to this phone',

@@ -1,11 +1,11 @@
 export const search = {
-  title: 'Search',
   label: 'Search {{name}}',
-  placeholder: 'A word or a phrase',
-  offline: 'Searching a whole class needs a connection.',
+  titles: 'By name',
+  passages: 'Inside your materials',
+  offline: 'I can find things by name, but looking inside materials needs a connection.',
   prompt: {
     title: 'What are you looking for?',
-    message: 'I’ll look through every page, slide and transcript in this class.',
+    message: 'I’ll look through this class’s deadlines, study sets, pages, slides and transcripts.',
   },
   noResults: {
     title: 'No match',

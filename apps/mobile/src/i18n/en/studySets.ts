@@ -87,6 +87,9 @@ export const studySets = {
     offline: 'You’re offline. Making flashcards needs a connection.',
   },
   reader: {
+    sectionCount_one: '1 section',
+    sectionCount_other: '{{count}} sections',
+    sourceHint: 'Opens the passage in your material',
     readingTime: '{{duration}} read',
     keyTerms: 'Key terms',
     selfChecks: 'Check yourself',

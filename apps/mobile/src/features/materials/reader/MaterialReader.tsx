@@ -14,9 +14,11 @@ import { MaterialHeader } from '../MaterialHeader';
 import type { MaterialEntry } from '../materials.endpoints';
 import { needsReview } from '../materialStatus.rules';
 import { SnippetCard } from '../SnippetCard';
+import { listContents } from './contents.rules';
+import { ContentsSheet } from './ContentsSheet';
 import { PlayerBar } from './PlayerBar';
 import { ReaderList } from './ReaderList';
-import { buildReaderDocument } from './readerRows.rules';
+import { buildReaderDocument, type TextRange } from './readerRows.rules';
 import { MatchNavigator, SearchHeader } from './SearchHeader';
 import { findCitedRange, type TextMark } from './textMarks.rules';
 import { useMaterialContent } from './useMaterialContent';
@@ -50,25 +52,33 @@ function LoadedReader({
 }: MaterialReaderProps & { content: CachedContent }): ReactNode {
   const { t } = useTranslation();
   const document = useMemo(() => buildReaderDocument(content.passages), [content]);
-  // The citation stays marked until the student searches.
-  const [citedRange, setCitedRange] = useState(() => findCitedRange(document, passageId, snippet));
+  const contents = useMemo(() => listContents(document.rows), [document]);
+  const [citedRange] = useState(() => findCitedRange(document, passageId, snippet));
+  const [target, setTarget] = useState<TextRange | undefined>(citedRange);
+  const [isContentsVisible, setIsContentsVisible] = useState(false);
   const search = useTextSearch(document.text);
   const playback = usePlayback(entry, content.parts);
 
   const isSearching = search.query !== null;
   const currentMatch = search.matches[search.matchIndex];
-  const marks = (citedRange ? [citedRange] : search.matches).map((range): TextMark => ({
-    ...range,
-    style: range === currentMatch ? 'currentMatch' : 'match',
-  }));
+  const marks = (citedRange && !isSearching ? [citedRange] : search.matches).map(
+    (range): TextMark => ({
+      ...range,
+      style: range === currentMatch ? 'currentMatch' : 'match',
+    }),
+  );
 
   function openSearch(): void {
-    setCitedRange(undefined);
+    setTarget(undefined);
     search.setQuery('');
   }
 
   const header = (
-    <MaterialHeader entry={entry} parts={content.parts}>
+    <MaterialHeader
+      entry={entry}
+      parts={content.parts}
+      onShowContents={contents.length > 1 ? () => setIsContentsVisible(true) : undefined}
+    >
       <IconButton icon={Search} label={t('materials.reader.search')} onPress={openSearch} />
     </MaterialHeader>
   );
@@ -77,7 +87,7 @@ function LoadedReader({
       <ReaderList
         rows={document.rows}
         marks={marks}
-        target={citedRange ?? currentMatch}
+        target={currentMatch ?? target}
         playback={playback}
       />
       <ScreenFooter>
@@ -85,6 +95,12 @@ function LoadedReader({
         {!isSearching && playback && <PlayerBar playback={playback} />}
         {!isSearching && !passageId && <NextStep entry={entry} />}
       </ScreenFooter>
+      <ContentsSheet
+        isVisible={isContentsVisible}
+        entries={contents}
+        onSelect={({ start, end }) => setTarget({ start, end })}
+        onClose={() => setIsContentsVisible(false)}
+      />
     </Screen>
   );
 }

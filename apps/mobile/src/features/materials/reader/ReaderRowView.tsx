@@ -26,7 +26,6 @@ interface TextBlockViewProps {
 }
 
 function TextBlockView({ block, ...markedTextProps }: TextBlockViewProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const textProps = { ...markedTextProps, text: block.text };
   if (block.type === 'heading') {
@@ -51,12 +50,12 @@ function TextBlockView({ block, ...markedTextProps }: TextBlockViewProps): React
   }
   return (
     <View style={[styles.paragraph, block.isSpeakerNote && styles.speakerNote]}>
-      {block.isSpeakerNote && (
-        <Typography variant="captionStrong" color="textSecondary">
-          {t('materials.reader.speakerNotes')}
-        </Typography>
-      )}
-      <MarkedText {...textProps} marks={marks} style={styles.bodyText} />
+      <MarkedText
+        {...textProps}
+        marks={marks}
+        color={block.isSpeakerNote ? 'textSecondary' : 'text'}
+        style={styles.bodyText}
+      />
     </View>
   );
 }
@@ -116,6 +115,13 @@ export function ReaderRowView({ row, marks, isPlaying, onPlay }: ReaderRowViewPr
           <View style={styles.rule} />
         </View>
       )}
+      {row.startsSpeakerNotes && (
+        <View style={[styles.speakerNote, styles.speakerNotesTitle]}>
+          <Typography variant="captionStrong" color="primaryText">
+            {t('materials.reader.speakerNotes')}
+          </Typography>
+        </View>
+      )}
       {body}
     </>
   );
@@ -124,13 +130,10 @@ export function ReaderRowView({ row, marks, isPlaying, onPlay }: ReaderRowViewPr
 const useStyles = createThemedStyles((colors) => ({
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   bodyText: { lineHeight: 25 },
-  paragraph: { marginVertical: 6 },
+  paragraph: { paddingVertical: 6 },
   listItem: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: 3 },
-  speakerNote: {
-    padding: SPACING.md,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.surfaceMuted,
-  },
+  speakerNote: { paddingLeft: SPACING.md, borderLeftWidth: 3, borderColor: colors.border },
+  speakerNotesTitle: { marginTop: SPACING.md },
   divider: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
   transcriptLine: {

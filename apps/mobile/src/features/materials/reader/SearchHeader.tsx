@@ -4,44 +4,23 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { useFieldStyles } from '../../../components/Field';
+import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../components/layout';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SearchInput } from '../../../components/SearchInput';
 import { Typography } from '../../../components/Typography';
-import { useTextInputColors } from '../../../components/useTextInputColors';
-import { createThemedStyles } from '../../../theme/theme';
-import { RADIUS, SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { MAX_MATCH_COUNT } from './textMarks.rules';
 import type { TextSearch } from './useTextSearch';
 
-const MAX_QUERY_LENGTH = 200;
-
-export function SearchHeader({ search }: { search: TextSearch }): ReactNode {
+export function SearchHeader({ search: { query, setQuery } }: { search: TextSearch }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const fieldStyles = useFieldStyles();
-  const inputColors = useTextInputColors();
-  const closeSearch = (): void => search.setQuery(null);
+  const closeSearch = (): void => setQuery(null);
   // Android's back button closes the search before the screen.
   usePreventRemove(true, closeSearch);
 
   const input = (
-    <TextInput
-      aria-label={t('materials.reader.search')}
-      placeholder={t('materials.reader.search')}
-      {...inputColors}
-      value={search.query ?? ''}
-      onChangeText={search.setQuery}
-      maxLength={MAX_QUERY_LENGTH}
-      maxFontSizeMultiplier={1.5}
-      autoFocus
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="search"
-      style={[fieldStyles.box, fieldStyles.focusedBox, styles.input]}
-    />
+    <SearchInput label={t('materials.reader.search')} text={query ?? ''} onChange={setQuery} />
   );
   return <ScreenHeader center={input} closeIcon={X} onBack={closeSearch} />;
 }
@@ -72,18 +51,3 @@ export function MatchNavigator({ search }: { search: TextSearch }): ReactNode {
     </View>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  input: {
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.lg,
-    paddingVertical: 0,
-    borderRadius: RADIUS.full,
-    fontFamily: TEXT_STYLES.body.fontFamily,
-    fontSize: TEXT_STYLES.body.fontSize,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-}));

@@ -47,7 +47,8 @@ export function TableLineView({ line, offset, marks }: TableLineViewProps): Reac
     if (!isStacked)
       return renderCell(column, { width: getMinWidth(column), flexGrow: column.textLength });
     if (!cells[column.index]) return null;
-    if (isHeader) return renderCell(column);
+    // Each stacked line repeats the header's labels, so the header shows only a search match.
+    if (isHeader) return marks.length > 0 && renderCell(column);
     return (
       <View key={column.index} style={layout.columns}>
         {column.label !== null && (

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import { listContents } from './contents.rules';
 import { listPartSpans } from './playback.rules';
 import { buildReaderDocument } from './readerRows.rules';
 import {
+  findAnchor,
   findCitedRange,
   findMatches,
   foldText,
@@ -31,6 +33,35 @@ const DOCUMENT = buildReaderDocument([
 
 test('marks the first row of each page', () => {
   expect(DOCUMENT.rows.map((row) => row.startsLocation)).toEqual([true, true, false, false]);
+});
+
+test("marks the first of a slide's speaker notes", () => {
+  const blocks = [1, 1, 2].map((page) => ({
+    ...buildParagraph('Ask.', page),
+    isSpeakerNote: true,
+  }));
+
+  const { rows } = buildReaderDocument([{ id: 'notes', blocks }]);
+
+  expect(rows.map((row) => row.startsSpeakerNotes)).toEqual([true, false, true]);
+});
+
+test('the contents list the headings of the first three levels', () => {
+  const blocks = [1, 3, 4].map((level) => ({
+    type: 'heading',
+    text: 'Pumps',
+    level,
+    location: getPage(level),
+  }));
+
+  expect(listContents(buildReaderDocument([{ id: 'headings', blocks }]).rows)).toMatchObject([
+    { depth: 0, location: 'page 1' },
+    { depth: 2, location: 'page 3' },
+  ]);
+});
+
+test('anchors a range at its position within its paragraph', () => {
+  expect(findAnchor(DOCUMENT.rows, { start: 25, end: 28 })).toEqual({ index: 1, fraction: 0.5 });
 });
 
 test.each([

@@ -34,6 +34,7 @@ export interface ReaderRow extends TextRange {
   passageId: string;
   /** True for the first row of a page, a slide or a transcript's time. */
   startsLocation: boolean;
+  startsSpeakerNotes: boolean;
 }
 
 export interface ReaderDocument {
@@ -86,6 +87,10 @@ function splitBlock(block: Block): ReaderRow['content'][] {
   }));
 }
 
+function isSpeakerNote(content: ReaderRow['content'] | undefined): boolean {
+  return content?.type === 'paragraph' && content.isSpeakerNote === true;
+}
+
 export function buildReaderDocument(passages: Pick<Passage, 'id' | 'blocks'>[]): ReaderDocument {
   const rows: ReaderRow[] = [];
   const rowTexts: string[] = [];
@@ -95,7 +100,16 @@ export function buildReaderDocument(passages: Pick<Passage, 'id' | 'blocks'>[]):
       const previousRow = rows.at(-1);
       const start = previousRow ? previousRow.end + 1 : 0;
       const startsLocation = content.location?.value !== previousRow?.content.location?.value;
-      rows.push({ content, passageId, startsLocation, start, end: start + text.length });
+      const startsSpeakerNotes =
+        isSpeakerNote(content) && (startsLocation || !isSpeakerNote(previousRow?.content));
+      rows.push({
+        content,
+        passageId,
+        startsLocation,
+        startsSpeakerNotes,
+        start,
+        end: start + text.length,
+      });
       rowTexts.push(text);
     }
   }

@@ -1,4 +1,5 @@
-import type { ReaderDocument, TextRange } from './readerRows.rules';
+import type { ListAnchor } from '../../../components/AnchoredList';
+import type { ReaderDocument, ReaderRow, TextRange } from './readerRows.rules';
 
 export const MAX_MATCH_COUNT = 999;
 
@@ -52,6 +53,15 @@ export function findCitedRange(
 
 export function hasOverlap(left: TextRange, right: TextRange): boolean {
   return left.start < right.end && right.start < left.end;
+}
+
+/** A heading needs no context above it, so its anchor has no `fraction`. */
+export function findAnchor(rows: ReaderRow[], range: TextRange): ListAnchor | undefined {
+  const index = rows.findIndex((row) => hasOverlap(row, range));
+  const row = rows[index];
+  if (!row) return undefined;
+  if (row.content.type === 'heading') return { index };
+  return { index, fraction: (range.start - row.start) / (row.end - row.start) };
 }
 
 /** `boldTerms` are in reading order, so each is looked for after the previous one. */

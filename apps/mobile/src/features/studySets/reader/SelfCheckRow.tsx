@@ -1,6 +1,7 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../components/layout';
 import { Tappable } from '../../../components/Tappable';
@@ -17,7 +18,7 @@ export function SelfCheckRow({
   answer: string;
 }): ReactNode {
   const colors = useColors();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [question]);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
     <Tappable
@@ -40,6 +41,7 @@ export function SelfCheckRow({
 const styles = StyleSheet.create({
   row: {
     gap: SPACING.xs,
+    marginBottom: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
