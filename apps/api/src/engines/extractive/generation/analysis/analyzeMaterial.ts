@@ -6,13 +6,13 @@ import { selectConcepts, type Concept } from './concepts';
 import type { Definition } from './definition';
 import { findFacts, type Fact } from './facts';
 import { findLayoutDefinition } from './layoutDefinitions';
-import { isProse, readLines, type Finding, type Line } from './lines';
+import { isProse, readLines, type Line } from './lines';
 import { findTopics, splitIntoSections, type Section } from './outline';
 import { findSentenceDefinitions } from './sentenceDefinitions';
 import { detectStyle, type MaterialStyle } from './style';
 
-/** A material with fewer concepts and facts than this also gets fill-in-the-blank facts. */
-const MIN_FINDING_COUNT = 6;
+/** A brief material with fewer concepts and facts than this also gets fill-in-the-blank facts. */
+const MIN_FINDING_COUNT = 3;
 
 export interface MaterialAnalysis {
   style: MaterialStyle;
@@ -30,20 +30,6 @@ function findDefinitions(line: Line, style: MaterialStyle): Definition[] {
   return isWholeLine ? [layoutDefinition] : [layoutDefinition, ...findSentenceDefinitions(line)];
 }
 
-/** A student's notes hold only what matters, so each of their remaining sentences is worth a card. */
-async function findRemainingFacts(
-  lines: Line[],
-  findings: Finding[],
-  style: MaterialStyle,
-): Promise<Fact[]> {
-  if (style.isSpoken || (findings.length >= MIN_FINDING_COUNT && !style.isGlossary)) return [];
-  const usedSources = new Set(findings.map((finding) => finding.source));
-  const clozes = await flatMapYielding(lines, findClozes);
-  return clozes.filter(
-    ({ source, line }) => !usedSources.has(source) && !usedSources.has(line.source),
-  );
-}
-
 export async function analyzeMaterial({
   fileName,
   passages,
@@ -52,11 +38,12 @@ export async function analyzeMaterial({
   const style = detectStyle(lines);
   const definitions = await flatMapYielding(lines, (line) => findDefinitions(line, style));
   const concepts = await selectConcepts(definitions, lines, style);
-  const statedFacts = style.isSpoken
-    ? []
-    : await flatMapYielding(lines, (line) => findFacts(line, lines[line.index + 1]));
-  const remainingFacts = await findRemainingFacts(lines, [...concepts, ...statedFacts], style);
-  const facts = [...statedFacts, ...remainingFacts];
+  const statedFacts = await flatMapYielding(lines, (line) => findFacts(line, style));
+  const findings = [...concepts, ...statedFacts];
+  const needsClozes = style.isBrief && !style.isSpoken && findings.length < MIN_FINDING_COUNT;
+  const facts = needsClozes
+    ? [...statedFacts, ...(await findClozes(lines, findings))]
+    : statedFacts;
 
   const title = getMaterialTitle(fileName, passages);
   const sections = splitIntoSections(lines, title);

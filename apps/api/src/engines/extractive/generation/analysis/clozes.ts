@@ -1,25 +1,30 @@
+import { flatMapYielding, removeDuplicates } from '../../../collections';
 import { maskTerm } from '../text/blanks';
 import { isSelfContained } from '../text/filters';
 import { ARTICLE, FINITE_VERB, TERM } from '../text/phrases';
 import { compilePattern, findMatches, tagText } from '../text/tokenPattern';
+import { isTechnicalTerm } from '../text/wordFrequency';
+import { getHeadStem, getTermKey } from '../text/words';
 import type { Fact } from './facts';
 import { countInformativeWords } from './informativeness';
 import { splitLabel } from './labels';
-import type { Line } from './lines';
-import { isGeneralReference, isPlausibleTerm, isVagueTerm } from './terms';
+import { isInExample, type Finding, type Line } from './lines';
+import { isPlausibleTerm, isVagueTerm, namesEventOrTheory } from './terms';
 
 const MIN_CLUE_WORDS = 3;
-const MAX_SENTENCE_LENGTH = 220;
-const PERSONAL_PRONOUN = /\b(?:we|you|your|our|us)\b/i;
+const MAX_SENTENCE_LENGTH = 140;
+/** Marks of a sentence that belongs to a story, an argument or an exercise. */
+const NARRATION =
+  /\b(?:we|you|your|our|us|he|she|him|his|her|also|had|may|might|must|could|would|said)\b|["“$;]|\d:\d/i;
 const SUBJECT_TERM = compilePattern(
-  `^ (ADP ANY{1,4} COMMA)? (${ARTICLE}|NUM)? (?<term> ${TERM}) ADV? (${FINITE_VERB}|PAST)`,
+  `^ (ADP ANY{1,4} COMMA)? (?! the (ADJ|GERUND)) ${ARTICLE}? (?! GERUND) (?<term> ${TERM}) ADV? (${FINITE_VERB}|PAST)`,
 );
 
 function isPlainFact(text: string): boolean {
   return (
     text.length <= MAX_SENTENCE_LENGTH &&
     isSelfContained(text) &&
-    !PERSONAL_PRONOUN.test(text) &&
+    !NARRATION.test(text) &&
     !splitLabel(text)
   );
 }
@@ -28,14 +33,13 @@ function isWorthRecalling(term: string, text: string): boolean {
   return (
     isPlausibleTerm(term) &&
     !isVagueTerm(term) &&
-    isGeneralReference(term, text) &&
+    (isTechnicalTerm(getHeadStem(term)) || namesEventOrTheory(term)) &&
     countInformativeWords({ term, text }) >= MIN_CLUE_WORDS
   );
 }
 
-/** Turns each plain statement of fact into a sentence whose subject is to be filled in. */
-export function findClozes(line: Line): Fact[] {
-  if (line.type === 'heading' || line.isSpeakerNote) return [];
+function findLineClozes(line: Line): Fact[] {
+  if (line.type === 'heading' || line.isSpeakerNote || isInExample(line)) return [];
   return line.sentences
     .filter(({ text }) => isPlainFact(text))
     .flatMap(({ text, source }): Fact[] => {
@@ -43,4 +47,13 @@ export function findClozes(line: Line): Fact[] {
       if (!term || !isWorthRecalling(term, text)) return [];
       return [{ kind: 'cloze', prompt: maskTerm(text, term), answers: [term], source, line }];
     });
+}
+
+/** Blanks the subject of the first plain statement about each subject that no finding covers. */
+export async function findClozes(lines: Line[], findings: Finding[]): Promise<Fact[]> {
+  const clozes = await flatMapYielding(lines, findLineClozes);
+  const usedSources = new Set(findings.map((finding) => finding.source));
+  return removeDuplicates(clozes, ({ answers }) => getTermKey(answers.join())).filter(
+    ({ source, line }) => !usedSources.has(source) && !usedSources.has(line.source),
+  );
 }

@@ -1,10 +1,13 @@
 import { flatMapYielding, groupBy } from '../../../collections';
 import { countWords, getStems, getTermKey, getWordOverlap } from '../text/words';
+import { isAdjective } from './context';
 import { isWeakEvidence, type Definition } from './definition';
+import { findElaboration } from './elaborations';
 import { countInformativeWords, isInformative, isOpinion, isSideRemark } from './informativeness';
 import type { Line } from './lines';
-import { findElaboration, rankDefinitions, scoreImportance } from './ranking';
-import { isProperName, isSalient, measureSalience, type Salience } from './salience';
+import { rankDefinitions, scoreImportance } from './ranking';
+import { isProperName, measureSalience, type Salience } from './salience';
+import { isSalient } from './signals';
 import type { MaterialStyle } from './style';
 
 /** Bounds the work on a term that a whole book repeats. */
@@ -33,7 +36,7 @@ function hasShortForm({ alias = '', source }: Definition): boolean {
     : alias !== '' && /\((?:singular|plural)/.test(source);
 }
 
-/** Returns one concept for each context in which the term is defined. Most terms have one. */
+/** Returns one concept, or for an adjective one for each context in which it is defined. */
 function selectBestDefinitions(
   candidates: Definition[],
   salience: Salience,
@@ -43,12 +46,14 @@ function selectBestDefinitions(
     (candidate) => isInformative(candidate, style) && (salience.isBold || !isOpinion(candidate)),
   );
   const salient = informative.filter((candidate) => isSalient(candidate, salience, style));
-  return [...groupBy(salient, ({ context }) => context).values()]
+  const getSense = ({ term, context }: Definition): string | undefined =>
+    context && isAdjective(term) ? context : undefined;
+  return [...groupBy(salient, getSense).values()]
     .flatMap((group) => rankDefinitions(group).slice(0, 1))
     .map((best) => ({
       ...best,
       alias: best.alias ?? candidates.find(hasShortForm)?.alias,
-      elaboration: findElaboration(best, style.isSpoken ? salient : informative),
+      elaboration: findElaboration(best, style.isSpoken ? salient : informative, style.isSpoken),
       isProperName: isProperName(best, salience),
       isTestable:
         style.isGlossary || (countInformativeWords(best) >= MIN_CLUE_WORDS && !isSideRemark(best)),
@@ -95,7 +100,7 @@ export async function selectConcepts(
   style: MaterialStyle,
 ): Promise<Concept[]> {
   const definitionsByKey = groupBy(definitions, getConceptKey);
-  const getSalience = await measureSalience(lines, [...definitionsByKey.keys()]);
+  const getSalience = await measureSalience(lines, definitionsByKey);
   const concepts = await flatMapYielding([...definitionsByKey], ([key, candidates]) =>
     selectBestDefinitions(candidates.slice(0, MAX_CANDIDATE_COUNT), getSalience(key), style),
   );

@@ -3,16 +3,20 @@ import type { Finding } from './lines';
 /**
  * What marks a text as a definition, strongest first:
  * - explicit: "X is defined as Y", "Y is called X", "X: Y"
+ * - description: "X is a Y that ..."
  * - naming: "... in a process called X"
- * - description: "X is a Y that ...", "X, a Y that ..."
+ * - aside: "... X, a Y that ..."
+ * - label: "X" above a line that is worded as a definition, or "X: " before any other text
  * - subject: "X produces Y"
- * - mention: any sentence that has X in bold
+ * - topic: "X" above any other line
+ * - mention: a sentence that has X in bold
  */
-export type Evidence = 'explicit' | 'naming' | 'description' | 'subject' | 'mention';
+export type Evidence =
+  'explicit' | 'description' | 'naming' | 'aside' | 'label' | 'subject' | 'topic' | 'mention';
 
 /** True if the text is about the term, but not worded as its definition. */
 export function isWeakEvidence(evidence: Evidence): boolean {
-  return evidence === 'subject' || evidence === 'mention';
+  return evidence === 'subject' || evidence === 'topic' || evidence === 'mention';
 }
 
 /** A candidate: `selectConcepts` decides whether it is worth a card. */

@@ -1,23 +1,21 @@
-import { capitalize, CONTINUATION_SUFFIX } from '../../../titles';
-import { isAssertion, isBoilerplate, isSelfContained } from '../text/filters';
-import { PROPERTY_LABELS } from '../text/vocabulary';
-import { countWords, getContentStems, getTermKey } from '../text/words';
-import { isListLabel, splitLabel } from './labels';
-import type { Finding, Line } from './lines';
-import { isNounTerm, parseLabel } from './terms';
+import { capitalize } from '../../../titles';
+import { isBoilerplate, isSelfContained } from '../text/filters';
+import { getContentStems } from '../text/words';
+import { isInExample, type Finding, type Line } from './lines';
+import { readList } from './lists';
+import { readProperty } from './properties';
+import type { MaterialStyle } from './style';
 
 const MAX_ANSWER_LENGTH = 400;
 const MAX_ANSWER_COUNT = 3;
 const MIN_QUESTION_WORDS = 2;
-const MAX_LIST_ITEM_COUNT = 8;
-const MAX_LIST_ITEM_WORDS = 8;
-const MIN_MEMBER_COUNT = 3;
-const PLURAL_COMPOUND = /^(?:[\p{L}-]+ ){1,2}\p{L}+[^siu]s:?$/u;
-const MEMBER_NAME = /^[\p{L}-]+(?: [\p{L}-]+){0,2}$/u;
 const QUESTION_MARKER = /^(?:q|question) ?\d*[:.)] ?/i;
 const ANSWER_MARKER = /(?:^| )(?:a|ans|answer) ?\d*[:)] ?/i;
+const SECOND_CHOICE = /(?:^|\s)\(?b\) |^b[.:] /i;
 const OPEN_QUESTION =
   /^(?<question>(?:what|why|how|who|when|where|which) [^?.]{10,150}\?)[ –—>=-]*(?<answer>.*)$/i;
+/** Any number of several digits but a year. */
+const EXERCISE_VALUE = /\b\d{2,3}\b|\$\d/;
 const PERSONAL_WORD =
   /\b(?:[Ii]|we|you|your|it|they|them|this|these|that|those|about|the following)\b/;
 
@@ -29,13 +27,20 @@ export interface Fact extends Finding {
   answers: string[];
 }
 
-type FactContent = Pick<Fact, 'kind' | 'prompt' | 'answers'>;
+export type FactContent = Pick<Fact, 'kind' | 'prompt' | 'answers'>;
+
+/** The first choice of a multiple-choice question is not its answer. */
+function hasChoices({ source, next }: Line): boolean {
+  return [source, next?.source, next?.next?.source].some((text) => SECOND_CHOICE.test(text ?? ''));
+}
 
 /** "Q: ..." with "A: ..." on the same or the next line. */
-function readMarkedQuestion(line: Line, nextLine: Line | undefined): FactContent | null {
+function readMarkedQuestion(line: Line): FactContent | null {
   if (!QUESTION_MARKER.test(line.source) && !line.text.endsWith('?')) return null;
-  const isAnsweredBelow = nextLine?.source.search(ANSWER_MARKER) === 0;
-  const text = isAnsweredBelow ? `${line.text} ${nextLine.source}` : line.text;
+  if (hasChoices(line)) return null;
+  const { next } = line;
+  const isAnsweredBelow = next?.source.search(ANSWER_MARKER) === 0;
+  const text = isAnsweredBelow ? `${line.text} ${next.source}` : line.text;
   const [prompt, answer] = text.replace(QUESTION_MARKER, '').split(ANSWER_MARKER);
   return prompt && answer ? { kind: 'question', prompt, answers: [answer] } : null;
 }
@@ -46,9 +51,17 @@ function isDirectAnswer(text: string): boolean {
 }
 
 /** A question with its answer after it, or in nested bullets. */
-function readOpenQuestion({ text, type, children }: Line): FactContent | null {
+function readOpenQuestion(line: Line): FactContent | null {
+  const { text, type, children } = line;
   const { question, answer: inlineAnswer } = OPEN_QUESTION.exec(text)?.groups ?? {};
-  if (!question || type === 'table' || PERSONAL_WORD.test(question)) return null;
+  if (
+    !question ||
+    type === 'table' ||
+    PERSONAL_WORD.test(question) ||
+    EXERCISE_VALUE.test(question) ||
+    hasChoices(line)
+  )
+    return null;
   const bullets = children.filter((child) => child.type === 'listItem').map((child) => child.text);
   const answers = inlineAnswer ? [inlineAnswer] : bullets;
   const isUsable =
@@ -58,60 +71,19 @@ function readOpenQuestion({ text, type, children }: Line): FactContent | null {
   return isUsable ? { kind: 'question', prompt: question, answers } : null;
 }
 
-/** "Igneous rocks" above bullets that are only names. */
-function isCategory({ text, type, children }: Line): boolean {
-  return (
-    type === 'listItem' &&
-    PLURAL_COMPOUND.test(text) &&
-    children.length >= MIN_MEMBER_COUNT &&
-    children.every((child) => MEMBER_NAME.test(child.text) && isNounTerm(child.text)) &&
-    parseLabel(text) !== null
-  );
+function readFact(line: Line, style: MaterialStyle): FactContent | null {
+  const markedQuestion = readMarkedQuestion(line);
+  if (markedQuestion || isInExample(line)) return markedQuestion;
+  // In the title of a slide, a question opens a discussion.
+  const openQuestion =
+    line.passage.location?.kind === 'slide' && line.type === 'heading'
+      ? null
+      : readOpenQuestion(line);
+  return openQuestion ?? readProperty(line, style) ?? readList(line, style);
 }
 
-/** "Types of rock", with the items after a colon or in bullets. */
-function readList(line: Line): FactContent | null {
-  const { text, children } = line;
-  const { label = text, text: inlineItems } = splitLabel(text) ?? {};
-  if (!isListLabel(label) && !isCategory(line)) return null;
-  // The rest of a continued list is on another slide.
-  if (CONTINUATION_SUFFIX.test(label) || !isSelfContained(label.replace(/:$|^the /gi, '')))
-    return null;
-  const items =
-    inlineItems?.replace(/\.$/, '').split(/[,;] (?:and )?(?![^(]*\))/) ??
-    children
-      .filter((child) => child.type === 'listItem')
-      .map((child) => splitLabel(child.text)?.label ?? child.text);
-  const isMemorable =
-    items.length > 1 &&
-    items.length <= MAX_LIST_ITEM_COUNT &&
-    items.every((item) => countWords(item) <= MAX_LIST_ITEM_WORDS && isAssertion(item));
-  return isMemorable
-    ? { kind: 'list', prompt: label.replace(/(?: include| are)?:?$/, ''), answers: items }
-    : null;
-}
-
-/** "Side effects: ..." under "Beta blockers". */
-export function readProperty({ text, parent }: Line): FactContent | null {
-  const parts = splitLabel(text);
-  if (!parts || !PROPERTY_LABELS.has(getTermKey(parts.label)) || !isAssertion(parts.text))
-    return null;
-  const subject = parent && parseLabel(splitLabel(parent.text)?.label ?? parent.text);
-  return subject
-    ? {
-        kind: 'property',
-        prompt: `${subject.term}: ${parts.label.toLowerCase()}`,
-        answers: [parts.text],
-      }
-    : null;
-}
-
-export function findFacts(line: Line, nextLine: Line | undefined): Fact[] {
-  const content =
-    readMarkedQuestion(line, nextLine) ??
-    readOpenQuestion(line) ??
-    readList(line) ??
-    readProperty(line);
+export function findFacts(line: Line, style: MaterialStyle): Fact[] {
+  const content = style.isSpoken || line.isSpeakerNote ? null : readFact(line, style);
   if (!content || isBoilerplate(content.prompt)) return [];
   const answerLength = content.answers.join('').length;
   if (answerLength === 0 || answerLength > MAX_ANSWER_LENGTH) return [];

@@ -1,15 +1,26 @@
 import { LIST_NOUNS } from '../text/vocabulary';
 
 /** A separator inside parentheses does not count. */
-const LABELLED_TEXT =
-  /^(?<label>(?:[^():=]|\([^()]{0,40}\)){1,70}?)(?: ?::? | ?(?:[=-]+>|→|—) ?| ?= ?| ?[-–]{1,2} )(?<text>.+)$/;
+const LABEL = String.raw`(?:[^():=]|\([^()]{0,60}\)){1,70}?`;
+const ARROW = '[=-]+>|→|⇒';
+/** The dash of a range, as in "1914 - 1918", is no separator. */
+const DASH = String.raw`—|[-–]{1,2}(?= )(?!(?<=\d{4} .) \d{4})`;
+const LABELLED_TEXT = new RegExp(
+  `^(?<label>${LABEL}) ?(?:::?(?= |[A-Z][a-z])|(?<arrow>${ARROW})|=|${DASH}) ?(?<text>.+)$`,
+);
 const LIST_LABEL =
   /^(?:the )?(?:[\w-]+ ){0,2}?(?<noun>\w+s|criteria) (?:of|for|in|that) [^.?!:]{3,50}:?$/i;
 
+export interface Entry {
+  label: string;
+  text: string;
+  hasArrow: boolean;
+}
+
 /** Splits "label: text" at its first colon, dash, equals sign or arrow. */
-export function splitLabel(line: string): { label: string; text: string } | null {
-  const { label, text } = LABELLED_TEXT.exec(line)?.groups ?? {};
-  return label && text ? { label, text } : null;
+export function splitLabel(line: string): Entry | null {
+  const { label, text, arrow } = LABELLED_TEXT.exec(line)?.groups ?? {};
+  return label && text ? { label, text, hasArrow: arrow !== undefined } : null;
 }
 
 /** True for "Three types of rock" and "Causes of the war:". */

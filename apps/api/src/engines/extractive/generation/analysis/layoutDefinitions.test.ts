@@ -16,6 +16,7 @@ async function findDefinitions(blocks, styleFields = {}) {
     isSpoken: false,
     isBrief: true,
     hasBoldKeyTerms: false,
+    repeatedLabels: new Set<string>(),
     ...styleFields,
   };
   return (await buildLines(...blocks)).flatMap((line) => findLayoutDefinition(line, style) ?? []);

@@ -1,46 +1,77 @@
-import { isAssertion, isBoilerplate } from '../text/filters';
+import { isAssertion, isBoilerplate, isSelfContained } from '../text/filters';
 import { removeAsides, splitSentences } from '../text/sentences';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
-import { countWords } from '../text/words';
-import type { Definition } from './definition';
-import { readProperty } from './facts';
+import { EMPTY_ANSWERS } from '../text/vocabulary';
+import { countWords, mentionsTerm } from '../text/words';
+import { findContext, isAdjective } from './context';
+import type { Definition, Evidence } from './definition';
 import { isListLabel } from './labels';
-import { LAYOUT_RULES, readDescription, REMARK_OPENING, type LabelledText } from './layoutRules';
-import { findHeading, isProse, type Line } from './lines';
+import {
+  findLabelledText,
+  readDescription,
+  removePronounSubject,
+  type LabelledText,
+} from './layoutRules';
+import { isInExample, type Line } from './lines';
+import { readProperty } from './properties';
 import type { MaterialStyle } from './style';
-import { isNounTerm, parseLabel } from './terms';
+import { isNounTerm, parseLabel, spellsOutAcronym } from './terms';
+import { classifyWording, isDefiningWording, type Wording } from './wording';
 
-const MAX_DEFINITION_LENGTH = 300;
+/** A longer text is cut to its first sentence. */
+const MAX_DEFINITION_LENGTH = 220;
+const MAX_SENTENCE_LENGTH = 380;
+const MAX_TERSE_WORD_COUNT = 12;
 const MIN_PLAIN_WORD_COUNT = 3;
 const MIN_PLAIN_WORD_SHARE = 0.7;
-const PLAIN_WORD = /(?<!\S)\(?(?:[A-Za-z][A-Za-z'’/-]+|[aA-Z])(?![^\s,.;?)])/g;
-/** "Trial 2", or a plural followed by what must be its verb: "Deep roots slow erosion". */
-const NUMBERED_OR_CLAUSAL = /^\w+ \d$|^\S+ \S+s (?!of)/;
+const PLAIN_WORD = /(?<!\S)[("“]?(?:\p{L}[\p{L}'’/-]+|[aA-Z])(?![^\s,.;:?)"”])/gu;
 /** A question can define a criterion: "Validity: does the test measure what it claims to?" */
 const CRITERION_QUESTION = /^(?:is|are|can|does|do) (.*?) ?\?$/i;
-/** Several entries that share one line. */
-const FURTHER_LABELS = /; [^;]+: .*; [^;]+: |\p{Ll} = \p{Ll}+ |…|\t|^\w: /u;
-/** "120 / 4 = 30 km/h" or "12%/4%": the solution of one exercise. */
-const WORKED_CALCULATION = /\d[\w%]* ?[*/+] ?\d.*= ?\.?\d|^[\d.]+%\/[\d.]+%$/;
-const PRONOUN_SUBJECT = /^(?:(?:[Tt]his|[Ii]t) is|[Tt]hey are|[Ii]t|[Tt]hey) /;
 const NEXT_ENTRY = / \| [^|:()]{1,30}: .*/;
 /** A colon after a whole clause introduces the examples below it. */
-const COLON_AFTER_CLAUSE = /(?<=(?: \S+){10}):$/;
-const ADJECTIVE = compilePattern('^ ADJ $');
-/** For technical adjectives that the tagger does not know. */
-const ADJECTIVE_FORM = /^(?:uni|bi|multi|non|inter|intra)\S+(?:ate|ar|al)$/i;
+const COLON_AFTER_CLAUSE = /:$(?<=(?: \S+){10})/;
+const COMMAND = compilePattern('^ VERB ANY');
 
-function applyLayoutRules(line: Line): LabelledText | null {
-  for (const readLayout of LAYOUT_RULES) {
-    const labelledText = readLayout(line);
-    if (labelledText) return labelledText;
-  }
-  return null;
+const NON_DEFINITION_PATTERNS = Object.values({
+  /** "120 / 4 = 30 km/h" or "12%/4%" */
+  workedCalculation: /\d[\w%]* ?[*/+] ?\d.*= ?\.?\d|^[\d.]+%\/[\d.]+%$/,
+  pageNumberOrPrice: /^[$€£]?[\d,.]{0,3}%?$|^[$€£][\d,.]+$/,
+  surveyResult: /^\d+% \w+/,
+  example: /^(?:examples?|ex|e\.?g|step \d|purpose)\b/i,
+  unfinishedText: /(?:,| an?| the| and| or)$|…|\.\.\.|\t|\?\?/,
+  quotedTitle: /^[^:]{0,40}: ["“]\p{Lu}|^["“][^"”]{0,40}["”]\.?$/u,
+});
+
+function isImpersonalAssertion(text: string): boolean {
+  return isAssertion(text) && !/^(?:We|You) /.test(text);
 }
 
-function isPlainWording(text: string): boolean {
+function shortenText(text: string): string {
+  const sentences = splitSentences(text).map(({ source }) => source);
+  const isComplete =
+    text.length <= MAX_DEFINITION_LENGTH && sentences.slice(1).every(isImpersonalAssertion);
+  return removePronounSubject(removeAsides(isComplete ? text : (sentences[0] ?? '')))
+    .replace(NEXT_ENTRY, '')
+    .replace(COLON_AFTER_CLAUSE, '');
+}
+
+function canBeMeaning(text: string): boolean {
+  return (
+    text.length <= MAX_SENTENCE_LENGTH &&
+    !EMPTY_ANSWERS.has(text.toLowerCase()) &&
+    !NON_DEFINITION_PATTERNS.some((pattern) => pattern.test(text)) &&
+    !isBoilerplate(text)
+  );
+}
+
+/** False for code, for figures, and for a subtitle in title case. */
+function isPlainText(text: string): boolean {
   const minWordCount = Math.max(MIN_PLAIN_WORD_COUNT, countWords(text) * MIN_PLAIN_WORD_SHARE);
-  return (text.match(PLAIN_WORD)?.length ?? 0) >= minWordCount;
+  return (
+    (text.match(PLAIN_WORD)?.length ?? 0) >= minWordCount &&
+    /(?:^| )\p{Ll}{4}/u.test(text) &&
+    isAssertion(text.replace(CRITERION_QUESTION, '$1'))
+  );
 }
 
 /** "Density = mass / volume" */
@@ -50,71 +81,63 @@ function isFormula(term: string, text: string, line: Line): boolean {
   );
 }
 
-function isSubtitle(term: string, text: string): boolean {
-  // After an acronym, title case spells it out.
-  return /\p{Ll}/u.test(term) && !/(?:^| )\p{Ll}{4}/u.test(text);
+/** A short line among others like it: "el río - river". It may be in any language, or in symbols. */
+function isGlossaryEntry({ text, isJoined, line }: LabelledText, style: MaterialStyle): boolean {
+  const isTerse = countWords(text) <= MAX_TERSE_WORD_COUNT && !/[.?!]$/.test(text);
+  return style.isGlossary && isJoined && isTerse && !(line.entry?.hasArrow && /->|→|=>/.test(text));
 }
 
-/** Outside a glossary, a colon or a dash also introduces subtitles, remarks and examples. */
-function readsAsDefinition(term: string, text: string, line: Line): boolean {
+function gradeEvidence(isJoined: boolean, wording: Wording): Evidence {
+  if (isJoined) return wording === 'nounPhrase' ? 'explicit' : 'label';
+  return isDefiningWording(wording) ? 'label' : 'topic';
+}
+
+/** Returns null if the label and the text are not a term and its meaning. */
+function findEvidence(
+  term: string,
+  labelledText: LabelledText,
+  wording: Wording,
+  style: MaterialStyle,
+): Evidence | null {
+  const { text, isJoined, line } = labelledText;
+  // A sentence that names the term itself is left to the sentence rules.
+  if (
+    wording === 'remark' ||
+    (wording === 'clause' && (mentionsTerm(text, term) || !isSelfContained(text)))
+  )
+    return null;
+  if (!isDefiningWording(wording) && matchesPattern(term.toLowerCase(), COMMAND)) return null;
+  if (isFormula(term, text, line) || spellsOutAcronym(text, term)) return 'explicit';
+  if (isGlossaryEntry(labelledText, style))
+    return style.isBrief ? 'explicit' : gradeEvidence(isJoined, wording);
   const isTerm =
-    line.boldTerms.includes(term) || (isNounTerm(term) && !NUMBERED_OR_CLAUSAL.test(term));
-  if (!isTerm || /^["“]/.test(line.text) || !isAssertion(text.replace(CRITERION_QUESTION, '$1')))
-    return false;
-  if (line.type !== 'heading' && REMARK_OPENING.test(text)) return false;
-  if (isFormula(term, text, line)) return true;
-  return (
-    isPlainWording(text) &&
-    !isSubtitle(term, text) &&
-    (line.type === 'table' || !FURTHER_LABELS.test(text))
-  );
-}
-
-/**
- * An adjective such as "Chemical" means little without its heading, "Weathering". Nor does a label
- * in a list of factors that interrupts a textbook's prose.
- */
-function findContext(term: string, line: Line, { isGlossary }: MaterialStyle): string | undefined {
-  const heading = findHeading(line);
-  const subject = parseLabel(heading?.text ?? '')?.term;
-  if (!subject || subject === term || line.boldTerms.length > 0) return undefined;
-  const isAdjective = ADJECTIVE_FORM.test(term) || matchesPattern(term.toLowerCase(), ADJECTIVE);
-  const isFactor =
-    !isGlossary && line.type === 'listItem' && heading?.children.slice(0, 1).some(isProse);
-  return (isAdjective && isNounTerm(subject)) || isFactor ? subject : undefined;
-}
-
-function shortenText(text: string): string {
-  return text.length > MAX_DEFINITION_LENGTH
-    ? (splitSentences(text)[0]?.text ?? '')
-    : removeAsides(text)
-        .replace(PRONOUN_SUBJECT, '')
-        .replace(NEXT_ENTRY, '')
-        .replace(COLON_AFTER_CLAUSE, '');
+    line.boldTerms.includes(term) ||
+    isNounTerm(term) ||
+    isAdjective(term) ||
+    (isJoined && style.isGlossary);
+  return isTerm && isPlainText(text) ? gradeEvidence(isJoined, wording) : null;
 }
 
 /** Finds the definition that the layout of a line marks. */
 export function findLayoutDefinition(labelLine: Line, style: MaterialStyle): Definition | null {
-  const labelledText =
-    style.isSpoken || labelLine.isSpeakerNote ? null : applyLayoutRules(labelLine);
+  if (style.isSpoken || labelLine.isSpeakerNote || isInExample(labelLine)) return null;
+  const labelledText = findLabelledText(labelLine);
   if (!labelledText) return null;
-  const { label, evidence, line } = labelledText;
+  const { label, line, detailLines } = labelledText;
   const name = parseLabel(label);
-  if (!name || isListLabel(label) || readProperty(labelLine)) return null;
-
   const text = shortenText(labelledText.text);
-  if (text === '' || isBoilerplate(text) || WORKED_CALCULATION.test(text)) return null;
-  if (!style.isGlossary && !readsAsDefinition(name.term, text, labelLine)) return null;
+  if (!name || isListLabel(label) || !canBeMeaning(text)) return null;
+  if (style.repeatedLabels.has(label) || readProperty(labelLine, style)) return null;
 
-  const elaboration =
-    evidence === 'explicit' && line.type !== 'heading' ? readDescription(line) : undefined;
-  const context = findContext(name.term, labelLine, style);
+  const wording = classifyWording(text);
+  const evidence = findEvidence(name.term, { ...labelledText, text }, wording, style);
+  if (!evidence) return null;
   return {
     ...name,
-    context,
+    context: findContext(name.term, wording, labelLine),
     text,
     form: 'phrase',
-    elaboration,
+    elaboration: readDescription(detailLines),
     evidence,
     source: line.source,
     line,

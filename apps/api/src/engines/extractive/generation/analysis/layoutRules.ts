@@ -1,60 +1,80 @@
 import { isSelfContained } from '../text/filters';
-import { ARTICLE, BE, FINITE_VERB, MODIFIED_NOUN, TERM } from '../text/phrases';
-import { compilePattern, matchesPattern } from '../text/tokenPattern';
 import { DEFINITION_LABELS } from '../text/vocabulary';
-import { countWords, getHeadStem, getStems, getTermKey, mentionsTerm } from '../text/words';
-import type { Evidence } from './definition';
-import { splitLabel } from './labels';
-import { findHeading, isProse, type Line } from './lines';
-import { isNounTerm, namesEventOrTheory, parseLabel, spellsOutAcronym } from './terms';
+import { countWords, getHeadStem, getTermKey } from '../text/words';
+import { findSubject } from './context';
+import { isProse, joinCellLines, type Line } from './lines';
+import { parseLabel, spellsOutAcronym } from './terms';
+import { classifyWording, isDefiningWording } from './wording';
 
-const MIN_DESCRIPTION_WORDS = 4;
+const MIN_DESCRIPTION_WORDS = 3;
 const MAX_DESCRIPTION_LINE_COUNT = 3;
-const MIN_SLIDE_SENTENCE_WORDS = 7;
 const MAX_COLUMN_NAME_WORDS = 4;
+const MAX_COLUMN_COUNT = 3;
 
-/** The "m = " of "m = slope = rise over run". */
-const SYMBOL_PREFIX = /^\p{L} = (?=.* = )/u;
-const CHECK_MARK_OR_NUMBER = /^(?:yes|no|\P{L}+)$/iu;
-const USAGE_OPENING = /^use (?:these |this |it )?(?=when|for|if)/i;
-export const REMARK_OPENING =
-  /^(?:(?:we|you|if|so|now|also|and|but|sometimes|doesn['’]t|note|in particular|may ?be) |(?!“\w+(?: \w+)?” )[^\p{L}\p{N}#$])/iu;
-
-const REST_OF_SENTENCE = compilePattern(
-  `^ (ADV? (${FINITE_VERB}|PAST) | CCONJ|ADP|SCONJ|PRON|COMMA|OPEN|SYM|vs | ANY{0,5} AUX)`,
+/** The "slope = " of "m = slope = rise over run". */
+const NAME_AFTER_SYMBOL = /^\p{L} = (?<label>[^=]+) = (?<text>.+)/u;
+const CHECK_MARK_OR_NUMBER = /^(?:(?:yes|no)\b.*|\P{L}+)$/iu;
+/** The first column of a table that compares its other columns. */
+const ATTRIBUTE_COLUMN =
+  /^(?:aspect|attribute|basis|characteristic|criteri|feature|function|propert)/i;
+const LINKING_VERB = '(?:is|are|refers? to|means?)';
+const PRONOUN_SUBJECTS = [
+  `(?:it|they|these|this|this [a-z]+) ${LINKING_VERB}`,
+  `it['’]s|it|they|refers to|(?:is|are)(?= (?:an?|the) [^?]+$)`,
+  'this(?= [a-z]+[^s]s )|this [a-z]+(?= [a-z]+s )',
+];
+const PRONOUN_SUBJECT = new RegExp(
+  `^(?:${PRONOUN_SUBJECTS.join('|')}) (?!(?:clear|likely|plausible|possible|true) )`,
+  'i',
 );
-const CLAIM = compilePattern('^ (?! ANY* (what|how|why|which)) ANY+ AUX');
-const OWN_DEFINITION = compilePattern(`^ ${ARTICLE}? ${TERM} ${BE} (${MODIFIED_NOUN} | ANY that)`);
-const OPENING_VERB = compilePattern('^ VERB');
-const DEFINING_OPENING = compilePattern(`^ (${MODIFIED_NOUN} | when | how | whether)`);
+/** "Measuring the flow" */
+const SUBTITLE = /^\w+ing(?: \S+){1,3}$/;
+const USAGE_OPENING = /^use (?:these |this |it )?(?=when|for|if)/i;
+const WORD_OPENING = /^["“]?[\p{L}\p{N}]/u;
 
 export interface LabelledText {
   label: string;
   text: string;
-  evidence: Evidence;
+  /** True if a separator or a table joins the two, and false if they are only next to each other. */
+  isJoined: boolean;
   /** The line that holds `text`. */
   line: Line;
+  /** The lines that may say more about the label. */
+  detailLines: Line[];
 }
 
 type LayoutRule = (line: Line) => LabelledText | null;
 
-function isDescription({ text, sentences, boldTerms }: Line): boolean {
+/** Under "Levee", "It is a ridge of mud" reads better as "a ridge of mud". */
+export function removePronounSubject(text: string): string {
+  return text.replace(PRONOUN_SUBJECT, '');
+}
+
+function getOpeningText({ sentences }: Line): string {
+  return removePronounSubject(sentences[0]?.source ?? '');
+}
+
+/** True for a line that can describe the line above it. */
+function isDescription(line: Line): boolean {
+  const text = getOpeningText(line);
   return (
-    sentences.length === 1 &&
-    getStems(text).length >= MIN_DESCRIPTION_WORDS &&
-    !splitLabel(text) &&
-    !REMARK_OPENING.test(text) &&
-    !boldTerms.some((term) => text.startsWith(term)) &&
-    isSelfContained(text.replace(USAGE_OPENING, ''))
+    line.type !== 'heading' &&
+    !line.isSpeakerNote &&
+    !line.entry &&
+    countWords(text) >= MIN_DESCRIPTION_WORDS &&
+    WORD_OPENING.test(text) &&
+    !line.boldTerms.some((term) => text.startsWith(term) && parseLabel(term)) &&
+    isSelfContained(text.replace(USAGE_OPENING, '')) &&
+    classifyWording(text) !== 'remark'
   );
 }
 
-/** Joins those of the first bullets under `line` that describe it. */
-export function readDescription({ children }: Line): string {
-  return children
+/** Joins those of the first `lines` that describe the line above them. */
+export function readDescription(lines: Line[]): string {
+  return lines
     .slice(0, MAX_DESCRIPTION_LINE_COUNT)
-    .filter(isDescription)
-    .map(({ text }) => text.replace(/\.$/, ''))
+    .filter((line) => line.type === 'listItem' && isDescription(line))
+    .map((line) => getOpeningText(line).replace(/\.$/, ''))
     .join('; ');
 }
 
@@ -67,33 +87,49 @@ const readTableRow: LayoutRule = (line) => {
   );
   if (hasHeader && cells === firstRowCells) return null;
 
-  const [label = '', ...values] = cells.map((cell) => cell.replaceAll('\n', ' '));
-  if (values.length === 1) return { label, text: values.join(''), evidence: 'explicit', line };
-  if (!hasHeader) return null;
-  const columns = values
-    .map((value, index) => ({ name: firstRowCells[index + 1] ?? '', value }))
-    .filter(({ value }) => !CHECK_MARK_OR_NUMBER.test(value));
-  const text =
-    columns.find(({ name }) => DEFINITION_LABELS.has(getTermKey(name)))?.value ??
-    columns.map(({ name, value }) => `${name}: ${value}`).join('; ');
-  return { label, text, evidence: 'description', line };
+  const [label = '', ...values] = cells.map(joinCellLines);
+  const columns = values.map((value, index) => ({
+    name: firstRowCells[index + 1]?.replace(/:$/, '') ?? '',
+    value,
+  }));
+  const definition = columns.find(
+    ({ name }) => columns.length === 1 || DEFINITION_LABELS.has(getTermKey(name)),
+  );
+  if (definition) return { label, text: definition.value, isJoined: true, line, detailLines: [] };
+  if (!hasHeader || ATTRIBUTE_COLUMN.test(firstRowCells.join())) return null;
+  const text = columns
+    .filter(({ value }) => !CHECK_MARK_OR_NUMBER.test(value))
+    .slice(0, MAX_COLUMN_COUNT)
+    .map(({ name, value }) => `${name}: ${value}`)
+    .join('; ');
+  return { label, text, isJoined: false, line, detailLines: [] };
 };
 
 /** "Inertia: resistance to a change in motion", or "Definition: ..." under "Inertia". */
-const readLabelledLine: LayoutRule = (line) => {
-  const { label, text } = splitLabel(line.text.replace(SYMBOL_PREFIX, '')) ?? {};
+const readEntry: LayoutRule = (line) => {
+  const { label, text } = NAME_AFTER_SYMBOL.exec(line.text)?.groups ?? line.entry ?? {};
   if (!label || !text || line.row) return null;
   const isSubtitle =
     line.type === 'heading' &&
     !line.text.startsWith(`${label} =`) &&
     !spellsOutAcronym(text, label);
-  const isInterruptedSentence = isProse(line) && line.text.startsWith(`${label}—`);
+  const isInterruptedSentence =
+    isProse(line) &&
+    !line.text.startsWith(`${label}:`) &&
+    /[—–]/.test(line.text) &&
+    !line.boldTerms.includes(label);
   if (isSubtitle || isInterruptedSentence) return null;
   const term =
     DEFINITION_LABELS.has(getHeadStem(label)) && line.parent && parseLabel(line.parent.text)
       ? line.parent.text
       : label;
-  return { label: term, text, evidence: text.endsWith('?') ? 'subject' : 'explicit', line };
+  return {
+    label: term,
+    text,
+    isJoined: true,
+    line,
+    detailLines: line.type === 'heading' ? [] : line.children,
+  };
 };
 
 /** "**inertia** resistance to a change in motion" */
@@ -101,50 +137,57 @@ const readBoldOpening: LayoutRule = (line) => {
   const [label] = line.boldTerms;
   if (!label || !line.text.startsWith(`${label} `) || isProse(line)) return null;
   const text = line.text.slice(label.length + 1);
-  const isSentence = /^\p{Ll}.*\.$/u.test(text) || matchesPattern(text, REST_OF_SENTENCE);
-  return isSentence ? null : { label, text, evidence: 'description', line };
+  const isRestOfSentence =
+    /^\p{Ll}.*\.$|^\P{L}/u.test(text) || classifyWording(text) !== 'nounPhrase';
+  return isRestOfSentence
+    ? null
+    : { label, text, isJoined: false, line, detailLines: line.children };
 };
 
-/** A bullet that is only a term, above the bullets that describe it. */
-const readNestedBullets: LayoutRule = (labelLine) => {
-  const {
-    text: label,
-    type,
-    children: [line],
-  } = labelLine;
-  if (type === 'heading' || !line || !isDescription(line) || mentionsTerm(line.text, label))
-    return null;
-  // Under "Bridges are hard to build", the bullets are reasons, not terms.
-  if (matchesPattern(findHeading(line)?.text.toLowerCase() ?? '', CLAIM)) return null;
-  return { label, text: readDescription(labelLine), evidence: 'description', line };
-};
-
-function definesTitle(line: Line, title: string): boolean {
-  if (namesEventOrTheory(title))
-    return !isProse(line) && countWords(line.text) >= MIN_SLIDE_SENTENCE_WORDS;
-  if (!isDescription(line) || !isNounTerm(title) || matchesPattern(line.text, OWN_DEFINITION))
-    return false;
-  const text = line.text.toLowerCase();
-  const isSlideSentence = line.type === 'listItem' && countWords(text) >= MIN_SLIDE_SENTENCE_WORDS;
-  if (matchesPattern(text, DEFINING_OPENING)) return true;
-  // "Holds back the water" describes the title. "Hold back the water" is a command.
-  return matchesPattern(text, OPENING_VERB) ? /^\w+[^su]s /.test(text) : isSlideSentence;
+function getOwnLabel(line: Line): string {
+  if (DEFINITION_LABELS.has(getTermKey(line.source))) return findSubject(line) ?? '';
+  // In the title "Rivers: Meanders", the subtitle is the term.
+  return line.type === 'heading' ? (line.entry?.text ?? line.text) : line.text;
 }
 
-/** A slide title that is only a term, above a line that defines it without repeating it. */
-const readSlideTitle: LayoutRule = ({ text: label, type, children }) => {
-  const line = children.find((child) => !child.row);
-  if (type !== 'heading' || !line || line.type === 'heading' || line.isSpeakerNote) return null;
-  const title = parseLabel(label)?.term;
-  const isDefinition = title && !mentionsTerm(line.text, label) && definesTitle(line, title);
-  return isDefinition ? { label, text: line.text, evidence: 'subject', line } : null;
+/** A slide title or a bullet that is only a term, above the lines that describe it. */
+const readNestedLines: LayoutRule = (labelLine) => {
+  const { children } = labelLine;
+  if (children.length === 0) return null;
+  const label = getOwnLabel(labelLine);
+  const term = parseLabel(label)?.term;
+  if (!term) return null;
+  const [line, ...detailLines] = children.filter(
+    (child) => !child.row && getTermKey(child.text) !== getTermKey(term),
+  );
+  if (!line || !isDescription(line)) return null;
+  const description = getOpeningText(line);
+  const isIntroduction =
+    isProse(line) &&
+    description === line.sentences[0]?.source &&
+    classifyWording(description) !== 'predicate';
+  const isSubtitle = labelLine.type === 'heading' && SUBTITLE.test(description);
+  if (isIntroduction || isSubtitle) return null;
+  return { label, text: description, isJoined: false, line, detailLines };
+};
+
+/** "Inertia:" or "**Inertia**" on a line of its own, with its definition on the next line. */
+const readNextLine: LayoutRule = ({ text: label, boldTerms, next: line }) => {
+  const isLabel = label.endsWith(':') || boldTerms.includes(label);
+  if (!isLabel || !line || !isDescription(line)) return null;
+  const text = getOpeningText(line);
+  return isDefiningWording(classifyWording(text))
+    ? { label, text, isJoined: false, line, detailLines: line.children }
+    : null;
 };
 
 /** The first rule that matches a line applies. */
-export const LAYOUT_RULES = [
-  readTableRow,
-  readLabelledLine,
-  readBoldOpening,
-  readNestedBullets,
-  readSlideTitle,
-];
+const LAYOUT_RULES = [readTableRow, readEntry, readBoldOpening, readNestedLines, readNextLine];
+
+export function findLabelledText(line: Line): LabelledText | null {
+  for (const readLayout of LAYOUT_RULES) {
+    const labelledText = readLayout(line);
+    if (labelledText) return labelledText;
+  }
+  return null;
+}

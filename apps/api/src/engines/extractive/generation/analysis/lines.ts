@@ -4,14 +4,19 @@ import { flatMapYielding } from '../../../collections';
 import type { Citation, Passage } from '../../../studyEngine';
 import { getHeadingSubject } from '../../../titles';
 import { splitSentences, type Sentence } from '../text/sentences';
+import { splitLabel, type Entry } from './labels';
 
 const OBJECTIVES_HEADING =
   /^(?:(?:learning|chapter|lesson|course) (?:objective|outcome|goal)|objectives$)/i;
 const NON_CONTENT_HEADING =
-  /^(?:agenda|outline|(?:table of )?contents|announcements?|logistics|administrivia|housekeeping|reminders|(?:acknowledge?ments|image credits)\b.*|references|bibliography|works cited|further reading|homework|exercises|next (?:time|week|class)|(?:any )?questions\?|thank you!?)$/i;
+  /^(?:agenda|outline|(?:table of )?contents|announcements?|logistics|administrivia|housekeeping|reminders|(?:acknowledge?ments|image credits)\b.*|references?|sources|readings?|icebreaker|bibliography|works cited|further reading|homework|exercises|next (?:time|week|class)|(?:any )?questions\?|thank you!?)$/i;
+const EXAMPLE_LABEL =
+  /^(?:an? |worked |class )?(?:examples?|ex\b|exercise|activity|practice (?:problem|exercise)|proof:?$|solution:?$)/i;
 const CAPTION = /^(?:Figure|Fig\.|Table|Exhibit) \d+(?:\.\d+)?[.:]?(?: [\p{Lu}(“]|$)/u;
 const PAGE_FOOTER = /\t\d+$/;
-const ENUMERATOR = /^(?:\d{1,2}[.)]|\(?[a-z]\)|[a-z]\.|\([ivx]+\)) |^\d{1,2}\.(?=\p{Lu}\p{Ll})/u;
+const ENUMERATOR =
+  /^(?:[-–•*>]|\d{1,2}[.)]|\(?[a-z]\)|[a-z]\.|\([ivx]+\)) |^\d{1,2}\.(?=\p{Lu}\p{Ll})/u;
+const BOLD_TERM_FRAME = /^(?:called|[Tt]he) |(?:, or | \().*|[\s.,:;–—-]+$/g;
 /** Deeper than every heading level. */
 const PARAGRAPH_DEPTH = 10;
 const MIN_PROSE_LENGTH = 200;
@@ -36,6 +41,9 @@ export interface Line extends LineContent {
   index: number;
   /** Empty for a table row. */
   sentences: Sentence[];
+  /** The two parts of "label: text", or of a table row with two cells. */
+  entry: Entry | null;
+  next?: Line;
   parent: Line | undefined;
   children: Line[];
   passage: Passage;
@@ -56,18 +64,36 @@ export function isProse({ type, text }: LineContent): boolean {
   return type === 'paragraph' && text.length >= MIN_PROSE_LENGTH;
 }
 
+/** A capital after a line break starts a new item of the cell. */
+export function joinCellLines(cell: string): string {
+  return cell.replace(/\.?\n(?=\p{Lu})/gu, '; ').replaceAll('\n', ' ');
+}
+
 export function getTextLength(lines: Line[]): number {
   return lines.reduce((length, line) => length + line.text.length, 0);
 }
 
-export function findHeading({ parent }: Line): Line | undefined {
-  return !parent || parent.type === 'heading' ? parent : findHeading(parent);
+/** True in a worked example or an exercise, whose labels name its data and not concepts. */
+export function isInExample({ parent }: Line): boolean {
+  if (!parent) return false;
+  return EXAMPLE_LABEL.test(parent.source) || (parent.type !== 'heading' && isInExample(parent));
 }
 
 function cleanBoldTerms(boldTerms: string[]): string[] {
   return [...new Set(boldTerms)]
-    .map((term) => term.replace(/^(?:called|the) | \(.*|[\s.,:;–—-]+$/, ''))
+    .map((term) => term.replace(ENUMERATOR, '').replace(BOLD_TERM_FRAME, ''))
     .filter((term) => term.length > 1 && term.length <= MAX_BOLD_TERM_LENGTH);
+}
+
+/** Splits "**Sill:** flat rock **Dike:** steep rock" before each bold label. */
+function splitEntries(text: string, boldTerms: string[]): string[] {
+  const offsets = boldTerms
+    .map((term) => text.indexOf(`${term}: `))
+    .filter((offset) => offset >= 0);
+  const isInOrder = offsets.every((offset, index) => offset < (offsets[index + 1] ?? Infinity));
+  if (offsets[0] !== 0 || !isInOrder) return [text];
+  const parts = offsets.map((offset, index) => text.slice(offset, offsets[index + 1]).trim());
+  return parts.every((part) => part.includes(': ')) ? parts : [text];
 }
 
 function readBlock(block: Block): LineContent[] {
@@ -85,10 +111,17 @@ function readBlock(block: Block): LineContent[] {
     const text = getHeadingSubject(source) ?? '';
     return [{ type, source, text, boldTerms: [], depth: block.level }];
   }
-  const text = source.replace(ENUMERATOR, '').replace(/;$/, '');
   const depth = PARAGRAPH_DEPTH + (type === 'listItem' ? block.depth + 1 : 0);
   const isSpeakerNote = type === 'paragraph' && block.isSpeakerNote;
-  return [{ type, source, text, boldTerms: cleanBoldTerms(block.boldTerms), depth, isSpeakerNote }];
+  const boldTerms = cleanBoldTerms(block.boldTerms);
+  return splitEntries(source, boldTerms).map((part) => ({
+    type,
+    source: part,
+    text: part.replace(ENUMERATOR, '').replace(/;$/, ''),
+    boldTerms: boldTerms.filter((term) => part.includes(term)),
+    depth,
+    isSpeakerNote,
+  }));
 }
 
 function isStudyContent(content: LineContent, heading: string): boolean {
@@ -101,6 +134,12 @@ function isStudyContent(content: LineContent, heading: string): boolean {
   );
 }
 
+function readEntry({ row, text }: LineContent): Entry | null {
+  if (!row) return splitLabel(text);
+  const [label, value, ...otherCells] = row.cells.map(joinCellLines);
+  return label && value && otherCells.length === 0 ? { label, text: value, hasArrow: false } : null;
+}
+
 function createLine(content: LineContent, passage: Passage, previousLine: Line | undefined): Line {
   let parent = previousLine;
   while (parent && parent.depth >= content.depth) parent = parent.parent;
@@ -108,7 +147,9 @@ function createLine(content: LineContent, passage: Passage, previousLine: Line |
   const sentences = content.row
     ? []
     : splitSentences(content.type === 'heading' ? content.source : content.text);
-  const line: Line = { ...content, index, sentences, parent, children: [], passage };
+  const entry = readEntry(content);
+  const line: Line = { ...content, index, sentences, entry, parent, children: [], passage };
+  if (previousLine) previousLine.next = line;
   parent?.children.push(line);
   return line;
 }

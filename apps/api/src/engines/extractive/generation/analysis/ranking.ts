@@ -1,108 +1,59 @@
-import { rankBy } from '../../../collections';
-import { getWordOverlap, mentionsTerm } from '../text/words';
-import type { Definition, Evidence } from './definition';
-import {
-  countInformativeWords,
-  isBareNaming,
-  isNounPhrase,
-  isOpinion,
-  isSideRemark,
-} from './informativeness';
+import { mentionsTerm } from '../text/words';
+import { isWeakEvidence, type Definition, type Evidence } from './definition';
+import { countInformativeWords, isOpinion, isSideRemark } from './informativeness';
 import { isBoldIntroduction, type Salience } from './salience';
+import { classifyWording } from './wording';
 
-const EVIDENCE_SCORES: Record<Evidence, number> = {
+/** The weight of each kind of evidence in a concept's importance. */
+const EVIDENCE_STRENGTHS: Record<Evidence, number> = {
   explicit: 3,
-  naming: 2,
   description: 2,
-  subject: 0.8,
+  naming: 2,
+  aside: 2,
+  label: 2,
+  subject: 1,
+  topic: 0,
   mention: 0,
 };
-
-const SCORE_ADJUSTMENTS: { score: number; applies: (definition: Definition) => boolean }[] = [
-  { score: 1.3, applies: ({ form }) => form === 'phrase' },
-  { score: 0.3, applies: isNounPhrase },
-  { score: 0.6, applies: isBoldIntroduction },
-  { score: -1, applies: isOpinion },
-  { score: -0.5, applies: isSideRemark },
-  { score: -2, applies: ({ text, elaboration }) => isBareNaming(text) && !elaboration },
-  { score: -1.5, applies: ({ form, text, term }) => form === 'phrase' && mentionsTerm(text, term) },
-  { score: -1.5, applies: ({ line }) => line.isSpeakerNote === true },
-];
-
-/** A term is usually defined where it is introduced, so each later candidate scores this much less. */
-const ORDER_PENALTY = 0.05;
-const BOLD_IMPORTANCE = 1.5;
 /** A phrase with this many informative words needs no second sentence. */
 const COMPLETE_WORD_COUNT = 10;
+const MIN_SUBSTANTIAL_WORD_COUNT = 4;
 
-/** How many lines away a sentence may be and still complete a definition. */
-const MAX_ELABORATION_DISTANCES: Record<Evidence, number> = {
-  explicit: 12,
-  naming: 12,
-  description: 12,
-  subject: 4,
-  mention: 0,
-};
-const MAX_ELABORATED_LENGTH = 380;
-const MAX_ELABORATION_OVERLAP = 0.35;
-/** A sentence is about a term that starts within this many characters. */
-const MAX_SUBJECT_OFFSET = 20;
+/** What makes one definition better than another. The first criterion that differs decides. */
+const CRITERIA: ((definition: Definition) => boolean | number)[] = [
+  ({ evidence }) => !isWeakEvidence(evidence),
+  (definition) => !isOpinion(definition) && !isSideRemark(definition),
+  ({ line }) => !line.isSpeakerNote,
+  ({ form, text, term }) =>
+    form === 'phrase' && !mentionsTerm(text, term) && classifyWording(text) === 'nounPhrase',
+  (definition) => countInformativeWords(definition) >= MIN_SUBSTANTIAL_WORD_COUNT,
+  ({ evidence }) => EVIDENCE_STRENGTHS[evidence],
+  isBoldIntroduction,
+];
 
-function getCompleteness(definition: Definition): number {
+function compareDefinitions(left: Definition, right: Definition): number {
+  const decisive = CRITERIA.find((getRank) => getRank(left) !== getRank(right));
+  return decisive ? Number(decisive(right)) - Number(decisive(left)) : 0;
+}
+
+/** Sorts from best to worst. Of equal definitions the earlier wins, since it introduces the term. */
+export function rankDefinitions(definitions: Definition[]): Definition[] {
+  return definitions.toSorted(compareDefinitions);
+}
+
+/** From 0 to 1. */
+export function getCompleteness(definition: Definition): number {
   return Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
 }
 
-function scoreDefinition(definition: Definition): number {
-  const { evidence } = definition;
-  const baseScore =
-    EVIDENCE_SCORES[evidence] + (evidence === 'explicit' ? 1 : getCompleteness(definition));
-  return SCORE_ADJUSTMENTS.reduce(
-    (total, { score, applies }) => total + (applies(definition) ? score : 0),
-    baseScore,
-  );
-}
-
-/** Sorts the definitions of one term, given in reading order, from best to worst. */
-export function rankDefinitions(definitions: Definition[]): Definition[] {
-  return rankBy(
-    definitions,
-    (definition) => scoreDefinition(definition) - ORDER_PENALTY * definitions.indexOf(definition),
-  );
-}
-
+/** Adds to the evidence a point each for a complete text, bold type, a heading and every tenfold of mentions. */
 export function scoreImportance(
   definition: Definition,
   { isBold, headings, mentionLines }: Salience,
 ): number {
-  const emphasis = (isBold ? BOLD_IMPORTANCE : 0) + Math.min(headings.length, 1);
+  const emphasis = Number(isBold) + Math.min(headings.length, 1);
   const frequency = Math.log10(1 + mentionLines.length);
-  return EVIDENCE_SCORES[definition.evidence] + getCompleteness(definition) + emphasis + frequency;
-}
-
-function canElaborate(best: Definition, candidate: Definition): boolean {
-  const { term, text, form, evidence, source, line } = candidate;
-  const isOneSentence = text.length <= source.length && !line.row;
-  const isAboutTerm =
-    form === 'phrase'
-      ? evidence === 'explicit' || isNounPhrase(candidate)
-      : evidence !== 'mention' || text.indexOf(term) <= MAX_SUBJECT_OFFSET;
   return (
-    source !== best.source &&
-    isOneSentence &&
-    isAboutTerm &&
-    !isSideRemark(candidate) &&
-    !isBareNaming(text) &&
-    Math.abs(line.index - best.line.index) <= MAX_ELABORATION_DISTANCES[evidence] &&
-    getWordOverlap(text, best.text) <= MAX_ELABORATION_OVERLAP
+    EVIDENCE_STRENGTHS[definition.evidence] + getCompleteness(definition) + emphasis + frequency
   );
-}
-
-/** A short or indirect definition is completed by the best nearby sentence about its term. */
-export function findElaboration(best: Definition, candidates: Definition[]): string | undefined {
-  if (best.form === 'phrase' && getCompleteness(best) === 1) return undefined;
-  const additions = rankDefinitions(
-    candidates.filter((candidate) => canElaborate(best, candidate)),
-  );
-  const texts = [best.elaboration, ...additions.map(({ text }) => text)];
-  return texts.find((text) => text && best.text.length + text.length <= MAX_ELABORATED_LENGTH);
 }

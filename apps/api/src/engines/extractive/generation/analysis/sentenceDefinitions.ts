@@ -3,12 +3,16 @@ import { findMatches, tagText } from '../text/tokenPattern';
 import { countWords } from '../text/words';
 import type { Definition } from './definition';
 import { isBareNaming } from './informativeness';
+import { splitLabel } from './labels';
 import { readDescription } from './layoutRules';
 import type { Line } from './lines';
 import { SENTENCE_RULES, type SentenceRule } from './sentenceRules';
 import { isPlausibleTerm } from './terms';
 
 const MAX_STATEMENT_LENGTH = 380;
+/** A longer main clause before "X, which ..." is about something else. */
+const MAX_LEAD_IN_LENGTH = 110;
+const MAX_LABEL_WORDS = 3;
 const NEIGHBOR_COUNT = 2;
 const MIN_CLAUSE_WORDS = 7;
 /** A sentence whose opening refers back to the one before it. */
@@ -17,8 +21,25 @@ const CONTINUATION =
 /** Ends a bullet that is complete without the bullets under it, unlike "... has three parts:". */
 const COLON_BEFORE_DETAILS =
   /(?<!\b(?:are|is|be|by|for|from|in|of|on|to|with|when|through|includes?|(?:\d+|two|three|four|five|several) [\w -]+)):$/;
-const PRONOUN_DEFINITION =
-  /^(?:that|it|this)(?:(?:['’]s| is| means) (?=(?:an?|the|how|when|what) )| (?:says|states|means) that )(?<phrase>.{15,}?)\.?$/i;
+/** The openings of a sentence that gives the meaning of a name in the sentence before it. */
+const MEANING_OPENINGS = [
+  `(?:that|it|this)(?:['’]s| is| means| refers to) (?=(?:an?|the|how|when|what) )`,
+  `(?:they|these)(?:['’]re| are) (?=(?:\\S+ ){1,3}(?:that|who|which) )`,
+  '(?:it|this) (?:says|states|means) that ',
+  'that (?:says|states) that ',
+  'what (?:that|it|this) (?:is|means|says|refers to)[^,.]{0,30}?,? is,? (?:that )?',
+  'the idea (?:here )?is,? that ',
+];
+const PRONOUN_DEFINITION = new RegExp(
+  `^(?:${MEANING_OPENINGS.join('|')})(?<phrase>.{15,}?)[.]?$`,
+  'i',
+);
+/** "... the outer core of the planet" names the outer core. */
+const POSSESSOR_AFTER_TERM = /(?<=^\S+(?: \S+)+) of the \p{Ll}.*/u;
+
+/** Without its subject, "a dark rock and is the base of ..." needs no "is". */
+const SECOND_COPULA = /^((?:(?! that | wh).)+? and) (?:is|are)(?= )/;
+const NOUN_SUBSTITUTE = /^(?:those|one)(?= (?:that|in which|which|who|whose|where|we|you) )/;
 
 /** The cleaned text of a sentence and of its neighbors in the same line. */
 interface SentenceContext {
@@ -56,12 +77,12 @@ function readStatement(
 
 function readPhrase(phrase: string | undefined): Meaning | null {
   // "One in which ..." and "The first step of ..." refer to nothing earlier.
-  const opening = /^(?:one|the \w+(?= \w+ (?:in|of) )) /i;
+  const opening = /^(?:one(?: that| which)?|the \w+(?= \w+ (?:in|of) )) /i;
   if (!phrase || !isSelfContained(phrase.replace(opening, ''))) return null;
   const startsInQuotation = /^[^“]*”/.test(phrase);
   if (startsInQuotation) return null;
   const balancedPhrase = phrase.replace(/^([^(]*)\).*/, '$1').replace(/“[^”]*$/, '$&”');
-  return { text: balancedPhrase, form: 'phrase' };
+  return { text: balancedPhrase.replace(SECOND_COPULA, '$1'), form: 'phrase' };
 }
 
 /** Turns "zoning laws, which limit heights" into "zoning laws limit heights". */
@@ -81,19 +102,25 @@ function readNextSentence({
   return readPhrase(match?.groups?.phrase);
 }
 
+function addArticle(noun: string): string {
+  return `${/^[aeio]/i.test(noun) ? 'an' : 'a'} ${noun}`;
+}
+
 /** "Fixed costs are those that ..." gives "costs that ...", and "This flow of ..." "the flow of ...". */
 function resolveDemonstrative(phrase: string, term: string, rule: SentenceRule): string {
   if (rule.evidence === 'naming')
     return phrase.replace(/^this (?=(?:\w+ ){1,2}(?:of|between|in|to) )/i, 'the ');
   const headNoun = / (\S+)$/.exec(term)?.[1];
-  return headNoun && /^those (?:that|in which|which|we|you) /.test(phrase)
-    ? headNoun + phrase.slice('those'.length)
+  return headNoun && !term.includes(' of ')
+    ? phrase.replace(NOUN_SUBSTITUTE, (word) => (word === 'one' ? addArticle(headNoun) : headNoun))
     : phrase;
 }
 
 /** Of "Lava flows on land, while magma stays below it", each term gets its own half. */
 function selectOwnClause(statement: string, term: string): string {
-  const clauses = statement.split(/, (?:while|whereas) (?!\w+ing )/);
+  const { label = '', text = '' } = splitLabel(statement) ?? {};
+  if (countWords(label) <= MAX_LABEL_WORDS && startsWithTerm(text, term)) return text;
+  const clauses = statement.split(/,? (?:while|whereas) (?!\w+ing )/);
   const ownClause = clauses.find((clause) => startsWithTerm(clause, term));
   const areIndependent = clauses.every(
     (clause) => countWords(clause) >= MIN_CLAUSE_WORDS && !clause.includes(':'),
@@ -110,7 +137,11 @@ function readMeaning(
   if (context.text.endsWith('?')) return null;
   if (phrase) return readPhrase(resolveDemonstrative(phrase, term, rule));
   const statement = readStatement(context, rule);
-  if (!statement?.text.includes(term)) return readPredicate(term, predicate);
+  const hasLongLeadIn =
+    rule.evidence === 'subject' &&
+    predicate !== undefined &&
+    context.text.indexOf(term) > MAX_LEAD_IN_LENGTH;
+  if (hasLongLeadIn || !statement?.text.includes(term)) return readPredicate(term, predicate);
   return { ...statement, text: selectOwnClause(statement.text, term) };
 }
 
@@ -125,7 +156,8 @@ function findContinuation(
 ): string | undefined {
   const [nextText] = laterTexts;
   const isSubject = startsWithTerm(text, term);
-  if (!nextText) return isSubject && line.type !== 'paragraph' ? readDescription(line) : undefined;
+  if (!nextText)
+    return isSubject && line.type !== 'paragraph' ? readDescription(line.children) : undefined;
   if (isBareNaming(text) && isAssertion(nextText)) return nextText;
   const isAntecedent = isSubject || text.endsWith(`${term}.`) || line.boldTerms.includes(term);
   return isAntecedent &&
@@ -145,13 +177,16 @@ function findDefinitionsInSentence(
   const definitions: Definition[] = [];
   for (const rule of SENTENCE_RULES) {
     for (const groups of findMatches(taggedText, rule.pattern)) {
-      const { term = '', alias } = groups;
-      const meaning = isPlausibleTerm(term) && readMeaning(context, rule, groups);
+      const term = groups.term?.replace(POSSESSOR_AFTER_TERM, '') ?? '';
+      const meaning = isPlausibleTerm(term) && readMeaning(context, rule, { ...groups, term });
       if (!meaning) continue;
-      const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
+      const { definedIn = 'continuation' } = rule;
+      const elaboration =
+        definedIn === 'continuation' ? findContinuation(term, context, line) : undefined;
+      if (rule.definedIn === 'continuation' && !elaboration) continue;
       definitions.push({
         term,
-        alias,
+        alias: groups.alias,
         ...meaning,
         elaboration,
         evidence: rule.evidence,

@@ -6,10 +6,33 @@ import {
   MODIFIED_NOUN,
   NOUN_PHRASE,
   PARENTHESIS,
-  RELATIVE_WORD,
   TERM,
 } from '../text/phrases';
 import { compilePattern } from '../text/tokenPattern';
+import {
+  ALIAS,
+  APPOSITIVE,
+  ASIDE_PHRASE,
+  CALLED,
+  CLAUSE_END,
+  CLAUSE_START,
+  DEMONSTRATIVE,
+  DESCRIBED_REFERENCE,
+  DESCRIBING_VERB,
+  EXPLAINING_LINK,
+  IS_CALLED,
+  NAME,
+  NAMED_TERM,
+  NAMING_SUBJECT,
+  NON_COMMA,
+  NON_VERB,
+  PHRASE,
+  PREDICATE,
+  SUBJECT,
+  INFORMATIVE_VERB,
+  THEORY,
+  TOOL,
+} from './clausePatterns';
 import type { Evidence } from './definition';
 
 /**
@@ -20,56 +43,8 @@ export interface SentenceRule {
   pattern: RegExp;
   evidence: Evidence;
   /** Set if the sentence only gives the name, and its neighbor gives the meaning. */
-  definedIn?: 'previousSentence' | 'nextSentence';
+  definedIn?: 'previousSentence' | 'nextSentence' | 'continuation';
 }
-
-const CALLED = '(called|termed|dubbed|(known|referred to) ADV? as)';
-const IS_CALLED = `((${BE}|became|can be|(has|have)? (come|came) to be) ADV{0,2} (${CALLED}|what (we|NOUN) call))`;
-const NON_VERB = `((?! ${FINITE_VERB}|COMMA) ANY)`;
-const NON_COMMA = '((?! COMMA|DASH) ANY)';
-const DEMONSTRATIVE = '(this|these|that|those|it|they|them|such)';
-
-const OPENING_PHRASE = `((ADP|ADV|GERUND|PAST|like|unlike) ${NON_VERB}{0,9} COMMA (for (example|instance) COMMA)?)`;
-const CLAUSE_START = `(^ ${OPENING_PHRASE}? | ^ (SCONJ|PAST) ANY{3,25}? COMMA | COMMA (and|but|while|whereas) | SEMICOLON | OPEN because
-  | ^ ANY? (concept|definition|idea|note) COLON)`;
-const CLAUSE_END = `(?= COLON? $ | SEMICOLON | COMMA (while|whereas|but|so (?! that)|just as) | COMMA and (PRON|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST))`;
-const PHRASE = `(?<phrase> ANY{2,70}?) ${CLAUSE_END}`;
-
-/** ", also called X," or "or X" or "(ABC)" */
-const ALIAS = `(
-  (COMMA|OPEN)? (or ADV? | ADV{1,2} ${CALLED} | (?<= OPEN) ((?= PROPN CLOSE) | (singular|plural) (SYM|COLON|COMMA)?))
-  ${ARTICLE}? (?<alias> ${TERM}) (CLOSE|COMMA)?
-)`;
-const NAMED_TERM = `(?<term> ${TERM}) ${ALIAS}? ${PARENTHESIS}?`;
-const SUBJECT = `${CLAUSE_START} (${ARTICLE}|his|her)? (term|word)? ${NAMED_TERM}`;
-/** After "called", any last word is the name, even one that the tagger takes for a verb. */
-const NAME = `(
-  (${ARTICLE}|its|their|your)? ((?<= the) POSSESSIVE)?
-  (?<term> ${TERM} (PAST $)? | ADJ? (ADJ|VERB|PAST) (?= $|COMMA|OPEN)) ${ALIAS}?
-)`;
-const NAMING_SUBJECT = `^ ${OPENING_PHRASE}? (we|i|he|she|they|${NOUN_PHRASE}) (AUX|ADV){0,2}`;
-
-/** A noun phrase in which any verb is a participle or belongs to a relative clause. */
-const APPOSITIVE = `(
-  (that is COMMA | which ${BE} | or (?= the))? (?= ${MODIFIED_NOUN}) (?= ${ARTICLE} | (?<= COLON) NOUN of | ANY{2,3} (PAST by|who))
-  (?<phrase>
-    ((?! ${FINITE_VERB}|PAST|DASH|COMMA CCONJ) ANY | to VERB | PAST (?= ADV? (ADP|to)) | (?<= DET|of) PAST){2,30}?
-    ((${RELATIVE_WORD}|it) ((?! DASH|COMMA (has|have|is|are)) ANY){2,50}?)?
-  )
-)`;
-/** The fallback definition, for a sentence that cannot stand alone. */
-const PREDICATE = `((COMMA|OPEN) (which (?! ${BE}|PRON|DET) | (?= GERUND)) (?<predicate> ANY{4,70}?) ${CLAUSE_END})`;
-/** "This tendency of a body to keep moving" is complete without the sentence that it refers to. */
-const DESCRIBED_REFERENCE = `(?<phrase> this (?! type|kind) (?= ${MODIFIED_NOUN}) ${NON_COMMA}{6,20}?)`;
-const THEORY = `((ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} (law|principle|theorem|rule|theory|hypothesis))`;
-const TOOL = '((?! ADJ) ANY (function|method|command|keyword|operator))';
-const DESCRIBING_VERB = `(
-  (occurs|occur|happens|happen|arises|exists|results) (when|if|where)
-  | (?<= BOLD | which | (ADJ|POSSESSIVE|ADP|${HEAD_NOUN}) ${HEAD_NOUN}) that? (states|says|holds|posits|asserts|proposes|predicts) that
-  | describes|describe|involves|involve|measures|indicate|expresses|comprises|encompasses|(consists|consist) of|(rests|relies) on|(focuses|focus) on
-  | (${BE}|can be) (described|characterized|thought of) as
-  | ${BE} (used (for|to) | (made up|composed) of | concerned with|focused on|characterized by|equal to|given by)
-)`;
 
 function defineRules(
   evidence: Evidence,
@@ -112,7 +87,7 @@ const NAMING_RULES = [
       `^ ((${NOUN_PHRASE} of)? ${DEMONSTRATIVE}|the resulting) ${NON_VERB}{0,6} (?! ${BE} also) ${IS_CALLED} ${NAME}`,
       // Physicists call this tendency inertia.
       `${NAMING_SUBJECT} (call|calls|called|refer to) ${DEMONSTRATIVE}
-        (${NON_COMMA}{0,9}? (as|(?<! ADP) (?= ${ARTICLE}|BOLD)) | NOUN (?= ADJ))?
+        (${NON_COMMA}{0,9}? (as|(?<! ADP) (?= ${ARTICLE}|BOLD)) | things | NOUN (?= ADJ))?
         ${NAME} (of the NOUN)? ($|COMMA)`,
     ],
     'previousSentence',
@@ -131,13 +106,14 @@ const NAMING_RULES = [
   ),
   ...defineRules('naming', [
     // Bodies keep moving because of a property called inertia.
-    `((NOUN|BOLD|CLOSE|COMMA|DASH) (?! also) ADV? ${CALLED} | (?! ${BE} also) ${IS_CALLED} | what (we|NOUN) call) ${NAME} ${PREDICATE}?`,
+    `((NOUN|BOLD|CLOSE|(?<! BOLD) COMMA|DASH) (?! also) ADV? ${CALLED}
+      | (?<! (^|SCONJ|COMMA and) the? ${HEAD_NOUN} ${PARENTHESIS}?) (?! ${BE} also) ${IS_CALLED} | what (we|NOUN) call) ${NAME} ${PREDICATE}?`,
     // This tendency of a body to keep moving is called inertia.
     `^ ${DESCRIBED_REFERENCE} ${IS_CALLED} ${NAME}`,
     // Physicists call this tendency of a body to keep moving the inertia.
     `${NAMING_SUBJECT} call ${DESCRIBED_REFERENCE} (?<! ADP) (?= ${ARTICLE}) ${NAME} $`,
     // Bodies keep moving; this is called inertia.
-    `^ (?<phrase> ANY{6,60}) (SEMICOLON|COMMA and) (this|that) ${IS_CALLED} ${NAME}`,
+    `^ (?<phrase> ANY{6,60}) (SEMICOLON|COMMA and|(?<= (if|when) ANY+) and) (this|that) ${IS_CALLED} ${NAME}`,
     // When a body keeps moving, that's called inertia.
     `^ (?<phrase> when ANY{5,40}?) COMMA? ((this|that) ${IS_CALLED} | we call (this|that|it)) ${NAME}`,
     // This is called an inert gas because it forms no compounds.
@@ -145,7 +121,11 @@ const NAMING_RULES = [
     // The crash is a case of inelastic collision: when two bodies stick together.
     `(?<= of|in|using) (?= (ADJ|NOUN) NOUN COLON) (?<term> ${TERM}) COLON (?= when|${MODIFIED_NOUN}) ${PHRASE}`,
     // A body that keeps moving is said to have momentum.
-    `${BE} ADV? said to (be|have|support|exhibit) ${NAME} $`,
+    `(is|are) ADV? said to (be|have|support|exhibit) ${NAME} ($|with|if|when)`,
+    // Bodies that keep their shape are classified as solids.
+    `^ (?= ${MODIFIED_NOUN}) ANY{4,40} (is|are) (considered|classified as) (?! ADJ $) ${NAME} $`,
+    // A collision is elastic if it conserves kinetic energy.
+    `^ (a|an) ${NON_VERB}{1,6} is (called|said to be)? (?<term> ADJ) (if|iff)`,
     // A body resists any change in its motion, which is its inertia.
     `COMMA which ${BE} (?= its|their) ${NAME} $`,
     // We need the impulse, and that's the force multiplied by the time.
@@ -155,16 +135,20 @@ const NAMING_RULES = [
 
 const DESCRIPTION_RULES = defineRules('description', [
   // Inertia is the tendency of a body to keep moving.
-  `${SUBJECT} ((?<= BOLD) of ${NON_VERB}{1,5})? ${BE} ((?! how|when|where) ADV)? (?! PAST|(?! how|when|where) ADV|GERUND|much|NUM (?! in|that|where|whose))
-    (?= one|what|how|when|where|something|someone|anything|those|${MODIFIED_NOUN}) ${PHRASE}`,
+  `${SUBJECT} ((?<= BOLD) of ${NON_VERB}{1,5})? ${BE} ((?! how|when|where) ADV)? (?! PAST (?! COMMA? (ADJ|PAST)* NOUN)|(?! how|when|where) ADV|GERUND|much|NUM (?! in|that|who|where|whose))
+    (?= one|what|how|when|where|those|${MODIFIED_NOUN}|${NOUN_PHRASE} (minus|plus|times)) ${PHRASE}`,
+  // The inertia, that's the tendency of a body to keep moving.
+  `^ ${ARTICLE}? ${NAMED_TERM} COMMA (it|that|this) ('s|is) (?= when|${MODIFIED_NOUN}) ${PHRASE}`,
+  // What inertia means is that a body keeps moving.
+  `^ what ${ARTICLE}? ${NAMED_TERM} (is|means|says|does|do) COMMA? is (that|it|they)? ${PHRASE}`,
   // The period of a pendulum is the time that one swing takes.
   `^ the (?<term> ADJ? NOUN{1,2}) of (a|an) ${NON_VERB}{1,3} is (?= the) ${MODIFIED_NOUN}`,
   // In an **elastic** collision, no kinetic energy is lost.
   `^ in (a|an) (?<term> BOLD) NOUN (COMMA|OPEN)`,
   // Equilibrium means that the forces on a body cancel.
-  `${SUBJECT} ADV? means that? ${PHRASE}`,
+  `(?! having|being|GERUND ANY means) ${SUBJECT} (?<! ANY GERUND) ADV? means that? ${PHRASE}`,
   // The book is in equilibrium, which means that the forces on it cancel.
-  `(?<= COLON | is|are|called) ${NAMED_TERM} COMMA (which means|meaning) that? ${PHRASE}`,
+  `(?<= COLON | is|are|called|as) ${NAMED_TERM} COMMA (which means|meaning) that? ${PHRASE}`,
   // Levers, which turn on a pivot
   `^ ${NAMED_TERM} COMMA which ${BE}? (?<phrase> ${NON_COMMA}{3,25}) $`,
   // **Levers** and **pulleys** are machines that multiply a force.
@@ -176,6 +160,21 @@ const DESCRIPTION_RULES = defineRules('description', [
   `the ADJ? (idea|concept|principle) (behind|of) ${NAME} (is that|COLON) ${PHRASE}`,
   // Use the sort function to order a list.
   `use the (?<term> ${TOOL}) (?= to VERB) ${PHRASE}`,
+  // Resonance occurs when a force matches a natural frequency.
+  `${SUBJECT} (COMMA ${NON_VERB}{1,9} COMMA)? ADV? ${DESCRIBING_VERB}`,
+  // Bodies undergo free fall, in which only gravity acts on them.
+  `(?<term> BOLD NOUN?) ${ALIAS}? ${EXPLAINING_LINK}`,
+  // Cells have a **membrane** made up of lipids.
+  `${ARTICLE} (ADJ COMMA?)? (?<term> BOLD) (?= that VERB | (made up|composed|consisting) of)`,
+  // Newton proposed the first law, which states that bodies keep moving.
+  `(?<term> ${TERM}) COMMA which ${DESCRIBING_VERB}`,
+  // The tendency of a body to keep moving is its **inertia**.
+  `^ (?= ${MODIFIED_NOUN}) (?<phrase> ANY{4,40}?) (is|are|was|were|COLON) (${ARTICLE}|its|their)? (?<term> BOLD) ${ALIAS}? ($|or)`,
+  // Collisions can be **elastic**: no kinetic energy is lost.
+  `(?<! ^|^ ANY) (?<term> BOLD) COLON (?= ANY{0,5} ${FINITE_VERB}) ${PHRASE}`,
+]);
+
+const ASIDE_RULES = defineRules('aside', [
   // Inertia, the tendency of a body to keep moving, depends on mass.
   `${SUBJECT} (COMMA|DASH) ${APPOSITIVE} (COMMA|DASH|(?= is about)) ADV? (${FINITE_VERB}|PAST|NOUN (?! ANY* (${FINITE_VERB}|PAST|CCONJ)))`,
   // Mass determines inertia, the tendency of a body to keep moving.
@@ -183,33 +182,46 @@ const DESCRIPTION_RULES = defineRules('description', [
     (?<term> (?! NOUN of) ${TERM}) ${ALIAS}? (COMMA|DASH|COLON) ${APPOSITIVE} (${CLAUSE_END} | DASH | (?= COMMA (and (VERB|PAST)|ADP ANY{1,3} $)))`,
   // Inertia (the tendency of a body to keep moving) depends on mass.
   `(?<term> ${TERM}) OPEN ${APPOSITIVE} CLOSE`,
-  // Resonance occurs when a force matches a natural frequency.
-  `${SUBJECT} (COMMA ${NON_VERB}{1,9} COMMA)? ADV? ${DESCRIBING_VERB}`,
-  // Cells have a **membrane** made up of lipids.
-  `${ARTICLE} (ADJ COMMA?)? (?<term> BOLD) (?= that VERB | (made up|composed|consisting) of)`,
-  // Newton proposed the first law, which states that bodies keep moving.
-  `(?<term> ${TERM}) COMMA which ${DESCRIBING_VERB}`,
-  // The tendency of a body to keep moving is its **inertia**.
-  `^ (?= ${MODIFIED_NOUN}) (?<phrase> ANY{4,40}?) (${BE}|COLON) (${ARTICLE}|its|their)? (?<term> BOLD) ${ALIAS}? ($|or)`,
-  // Collisions can be **elastic**: no kinetic energy is lost.
-  `(?<! ^|^ ANY) (?<term> BOLD) COLON (?= ANY{0,5} ${FINITE_VERB}) ${PHRASE}`,
+  // Mass determines inertia, which is the tendency of a body to keep moving.
+  `(?<! of DET?|ADJ|${HEAD_NOUN}) ${NAMED_TERM} COMMA? which (is|are) (?! PAST|ADV|GERUND|ANY than|ADJ ADP|why) (?= when|${MODIFIED_NOUN})
+    ${ASIDE_PHRASE}`,
+  // Cranes use **pulleys**, or wheels that carry a rope.
+  `(?<! ^) (?<term> BOLD) ${ALIAS}? (COMMA or | DASH (that is COMMA)? | (COMMA|COLON) (?= ${ARTICLE}|one of) | OPEN)
+    (?! ADV | PAST | ${NOUN_PHRASE} (ADP ${NOUN_PHRASE})* ${FINITE_VERB}) (?= ${MODIFIED_NOUN})
+    ${ASIDE_PHRASE}`,
+  // Bodies undergo free fall, in which only gravity acts on them.
+  `(?<! (a|an|ADJ|${HEAD_NOUN})) ${NAMED_TERM} (?= COMMA) ${EXPLAINING_LINK}`,
 ]);
 
 const SUBJECT_RULES = defineRules('subject', [
   // Friction is a contact force.
   `${SUBJECT} ${BE} (?= ${ARTICLE}) ${PHRASE}`,
   // Friction slows a sliding body.
-  `(?! COMMA and) ${SUBJECT} (ADP ${NOUN_PHRASE})? (?! also) ADV? (${FINITE_VERB}|PAST) (?! also)`,
+  `(?! COMMA and) ${SUBJECT} ((?<= BOLD) (in|of) ${NOUN_PHRASE})? ${INFORMATIVE_VERB}`,
   // In free fall, only gravity acts on a body.
   `(^|COMMA) (in|under|during|with|according to|when using) ${ARTICLE}? ${NAMED_TERM} (COMMA|(?<= COMMA))`,
   // The city passed the Zoning Act, which limited the height of buildings.
-  `${NAMED_TERM} (in PROPN? NUM)? (?= (COMMA|OPEN) (which|stating)) ${PREDICATE}`,
+  `${NAMED_TERM} (in PROPN? NUM)? (?= (COMMA|OPEN) (which (?! had)|stating)) ${PREDICATE}`,
+]);
+
+const MENTION_RULES = defineRules('mention', [
+  // A body gains speed, or **accelerates**.
+  `(?<= (COMMA or|DASH|OPEN|${BE}|as|call|considered|named|renamed|titled|form|forms|producing|(example|examples) of|(correspond|corresponds) to)
+    ${ARTICLE}?) (?<term> BOLD) ${ALIAS}? ($|CLOSE|COMMA|DASH|because)`,
+  // Cranes use **pulleys** that redirect a rope.
+  `(?<term> BOLD) ${ALIAS}? ${PARENTHESIS}? NOUN? (that|who|DASH|COLON|COMMA (with|meaning|where|who|which (?! we)|because))`,
+  // His **pulley system**, built of oak, lifts a ton.
+  `((?<! (ADP|when) DET? ADJ*) | (?<= ^ DET? ANY (of|with) DET?)) (?<term> BOLD) ${ALIAS}? NOUN? (of ${NOUN_PHRASE})?
+    (such as ((?! ${FINITE_VERB}) ANY){1,9} | COMMA ((?! COMMA) ANY){1,9} COMMA)? ${INFORMATIVE_VERB}`,
 ]);
 
 export const SENTENCE_RULES: SentenceRule[] = [
   ...EXPLICIT_RULES,
   ...NAMING_RULES,
   ...DESCRIPTION_RULES,
+  ...ASIDE_RULES,
   ...SUBJECT_RULES,
-  ...defineRules('mention', [`(?<term> BOLD) ${ALIAS}?`]),
+  ...MENTION_RULES,
+  // Cranes lift loads with **pulleys**. These wheels carry a rope.
+  ...defineRules('mention', ['(?<term> BOLD) NOUN? $'], 'continuation'),
 ];

@@ -1,14 +1,17 @@
-import { splitLabel } from './labels';
+import { groupBy } from '../../../collections';
 import { getTextLength, isProse, type Line } from './lines';
 
 const MIN_LABELLED_SHARE = 0.35;
 const MIN_CONVERSATIONAL_SHARE = 0.2;
 const MIN_BOLD_TERM_COUNT = 5;
+/** Denser bold type is for stress. */
+const MIN_CHARACTERS_PER_KEY_TERM = 250;
+const MIN_LABEL_SUBJECT_COUNT = 3;
 const MAX_BRIEF_LENGTH = 8000;
 /** The opening lines are enough to tell the style. */
 const SAMPLE_LINE_COUNT = 1000;
 const CONVERSATIONAL_SENTENCE =
-  /^(?:so|and|now|well|ok(?:ay)?|all ?right)\b|\b(?:i['’]m|going to|gonna|um|uh|let['’]s)\b/i;
+  /^(?:so|and|now|well|ok(?:ay)?|all ?right)\b|\b(?:i['’]m|(?:we|you)['’]re|that['’]s|going to|gonna|um|uh|let['’]s)\b/i;
 
 /** How a material is written, which decides how far each kind of evidence can be trusted. */
 export interface MaterialStyle {
@@ -19,14 +22,28 @@ export interface MaterialStyle {
   isBrief: boolean;
   /** True for a textbook whose author has marked the key terms. */
   hasBoldKeyTerms: boolean;
+  /** Labels that recur under different subjects, such as "Habitat", and so are no terms. */
+  repeatedLabels: Set<string>;
 }
 
 function getShare<Item>(items: Item[], isMatch: (item: Item) => boolean): number {
   return items.filter(isMatch).length / (items.length || 1);
 }
 
-function isLabelled(line: Line): boolean {
-  return line.row ? line.row.cells.length === 2 : splitLabel(line.text) !== null;
+function hasBoldKeyTerms(proseLines: Line[]): boolean {
+  const termCount = proseLines.flatMap((line) => line.boldTerms).length;
+  return (
+    termCount >= MIN_BOLD_TERM_COUNT &&
+    getTextLength(proseLines) / termCount >= MIN_CHARACTERS_PER_KEY_TERM
+  );
+}
+
+function findRepeatedLabels(lines: Line[]): Set<string> {
+  const entryLines = lines.filter((line) => line.entry && line.type !== 'heading');
+  const isRepeated = (group: Line[]): boolean =>
+    new Set(group.map((line) => line.parent?.text)).size >= MIN_LABEL_SUBJECT_COUNT;
+  const groups = [...groupBy(entryLines, (line) => line.entry?.label ?? '')];
+  return new Set(groups.filter(([, group]) => isRepeated(group)).map(([label]) => label));
 }
 
 export function detectStyle(lines: Line[]): MaterialStyle {
@@ -35,12 +52,12 @@ export function detectStyle(lines: Line[]): MaterialStyle {
     .filter((line) => line.type !== 'heading' && !line.isSpeakerNote);
   const sentences = sample.flatMap((line) => line.sentences);
   return {
-    isGlossary: getShare(sample, isLabelled) >= MIN_LABELLED_SHARE,
+    isGlossary: getShare(sample, (line) => line.entry !== null) >= MIN_LABELLED_SHARE,
     isBrief: getTextLength(sample) <= MAX_BRIEF_LENGTH,
     isSpoken:
       getShare(sentences, ({ source }) => CONVERSATIONAL_SENTENCE.test(source)) >=
       MIN_CONVERSATIONAL_SHARE,
-    hasBoldKeyTerms:
-      sample.filter(isProse).flatMap((line) => line.boldTerms).length >= MIN_BOLD_TERM_COUNT,
+    hasBoldKeyTerms: hasBoldKeyTerms(sample.filter(isProse)),
+    repeatedLabels: findRepeatedLabels(lines),
   };
 }

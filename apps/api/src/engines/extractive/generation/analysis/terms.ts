@@ -4,6 +4,7 @@ import { TERM } from '../text/phrases';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
 import {
   ANNOTATION_LABELS,
+  ASPECT_NOUNS,
   DISCOURSE_NOUNS,
   EVENT_NOUNS,
   FUNCTION_WORDS,
@@ -17,21 +18,30 @@ import {
 import { countWords, getFirstWord, getHeadStem, getStems, getTermKey } from '../text/words';
 
 const MAX_TERM_WORDS = 6;
+const MAX_ALIAS_LENGTH = 30;
 const TERM_SPELLING = /^[\p{L}\p{N}](?:[\p{L}\p{M}\p{N} '’./&–-]|(?<! )[+#]){1,59}(?:\(\))?$/u;
 const ACRONYM = /^\p{Lu}{2,5}$/u;
-/** "Step 2", "Case B" or "March 3": a position in the material or in the calendar. */
-const POSITION_LABEL =
-  /\b(?:step|case|example|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area) (?:\d+|[a-z])$|^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$|^[a-z]\d$|^\d{1,2}$|^\d+[/.]\d+$|^\d{4}\. /i;
+/** Labels that give a position in the material or in the calendar. */
+const POSITION_PATTERNS = Object.values({
+  numberedPart:
+    /\b(?:step|case|example|experiment|group|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area|scenario|study|trial) (?:\d+|[a-z]|one|two|three|four)$/i,
+  ordinalPart: /^(?:\d(?:st|nd|rd|th)|first|second|third)(?: (?:group|half|part|stage|type))?$/i,
+  numberedName:
+    /^(?!type|phase|stage|class|level|layer)\p{L}+ \d$|^\d(?:st|nd|rd|th) (?!amendment|law|degree|order)/iu,
+  date: /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$/i,
+  number: /^(?:[a-z]|lo)?\d{1,2}$|^\d+[/.]\d+$|^\d+\. /i,
+});
 /** "Key point" or "Why it matters": a label that announces a remark. */
 const REMARK_LABEL =
-  /^(?:key|main|teaching|talking) (?:concept|insight|message|point|term)s?$|^why | when$|^real[ -]world |^(?:knowledge|concept|self)[ -]check$/i;
-const LABEL_WITH_ALIAS = /^(?<name>.+?) \((?<alias>[^()]{1,30})\)$/;
+  /^(?:key|main|teaching|talking) (?:concept|insight|message|point|term)s?$|^why | when$|^real[ -]world |^(?:knowledge|concept|self)[ -]check$|rule of thumb$|^(?:e\.g|i\.e)\b|^bottom line$|^so far$|^(?:example|today)\b/i;
+const LABEL_WITH_NOTE = /^(?<name>.+?) \((?<note>[^()]+)\):?$/;
 const LABEL_DECORATION =
-  /^(?:what(?: is| are|['’]s) )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?[:?]*$/gi;
-const CLAUSE = compilePattern(
-  '(?! i|us) PRON | AUX | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | (ADP|DET) $ | (VERB|PAST) DET',
-);
-const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|vs|or) ${TERM})? | ANY) $`);
+  /^(?:what(?: is| are|['’]s) |defining |definition of |introduction to )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?(?: definition| defined)?[:?]*$/gi;
+const CLAUSE = compilePattern(`
+  (?! i|us) PRON | AUX | this | these | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | (ADP|DET|include|includes) $
+  | (VERB|PAST|GERUND|^ ADJ) DET | ^ (VERB|PAST) (ADP|to|when) | ^ (at|for|from|with|after|before|during|in (?! vitro|vivo|situ)) ANY
+`);
+const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|or|to) ${TERM})? | ANY) $`);
 
 /** True for "work" and "major scale", which are terms only where the material marks them so. */
 export function isVagueTerm(term: string): boolean {
@@ -40,16 +50,8 @@ export function isVagueTerm(term: string): boolean {
   return (
     VAGUE_NOUNS.has(key) ||
     PROPERTY_LABELS.has(key) ||
+    ASPECT_NOUNS.has(getHeadStem(term)) ||
     (VAGUE_MODIFIERS.has(getFirstWord(term)) && !isName)
-  );
-}
-
-/** "The valley is a ..." is about one valley. "A valley is a ..." is about the word. */
-export function isGeneralReference(term: string, sentence: string): boolean {
-  if (/\b\p{Ll}+ of the | of the \p{Ll}/u.test(term)) return false;
-  return (
-    countWords(term) > 1 ||
-    !sentence.replaceAll('The ', 'the ').includes(`the ${term.toLowerCase()}`)
   );
 }
 
@@ -62,7 +64,7 @@ export function isPlausibleTerm(term: string): boolean {
     !SELECTING_WORDS.has(getFirstWord(term)) &&
     !ANNOTATION_LABELS.has(getTermKey(term)) &&
     !DISCOURSE_NOUNS.has(getHeadStem(term)) &&
-    !POSITION_LABEL.test(term) &&
+    !POSITION_PATTERNS.some((pattern) => pattern.test(term)) &&
     !REMARK_LABEL.test(term) &&
     !COURSE_CODE.test(term) &&
     !isBoilerplate(term)
@@ -72,7 +74,9 @@ export function isPlausibleTerm(term: string): boolean {
 /** "Stamp Act", "Treaty of Paris", "law of supply" */
 export function namesEventOrTheory(term: string): boolean {
   const isEvent = /^\p{Lu}.* \p{Lu}/u.test(term) && EVENT_NOUNS.has(getHeadStem(term));
-  return isEvent || (countWords(term) > 1 && THEORY_NOUNS.has(getHeadStem(term)));
+  const isTheory =
+    countWords(term) > 1 && THEORY_NOUNS.has(getHeadStem(term)) && !/theories/i.test(term);
+  return isEvent || isTheory;
 }
 
 /** True for "Global Positioning System" and "GPS". */
@@ -91,7 +95,8 @@ export function isNounTerm(term: string): boolean {
  * recognizably an English clause, so that labels in other languages pass.
  */
 export function parseLabel(label: string): { term: string; alias?: string } | null {
-  const { name = label, alias } = LABEL_WITH_ALIAS.exec(label)?.groups ?? {};
+  const { name = label, note = '' } = LABEL_WITH_NOTE.exec(label)?.groups ?? {};
+  const alias = note !== '' && note.length <= MAX_ALIAS_LENGTH ? note : undefined;
   const term = name.replace(LABEL_DECORATION, '');
   if (!isPlausibleTerm(term) || isBoilerplate(`${label}:`)) return null;
   if (ACRONYM.test(term)) return { term, alias };

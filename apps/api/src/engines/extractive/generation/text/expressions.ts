@@ -8,7 +8,7 @@ function createAlternation(phrases: string): string {
 
 export const ADMINISTRATIVE_PHRASES = createAlternation(`
   office h(?:ou)?rs?, homework, hw[0-9]*, problem sets?, midterm(?! election), final exam, syllabus,
-  extra credit, due (?:on|by|date|next|[0-9]+), in class, your notes,
+  extra credit, (?:the|your) textbook, (?:for|in) the course(?! of), due (?:on|by|date|next|[0-9]+), in class, your notes,
   (?:next|last) (?:week|time|class|lecture), (?:on|for) the (?:test|exam|quiz|final)(?! [a-z]),
   (?:quiz|exam|test|due) (?:is )?(?:on )?(?:mon|tues|wednes|thurs|fri)day,
   (?:this|the next|the previous|the last|a later) (?:book|course|class|lecture|lesson|chapter|module|section|slide|video)
@@ -16,7 +16,7 @@ export const ADMINISTRATIVE_PHRASES = createAlternation(`
 
 export const ADMINISTRATIVE_LABELS = createAlternation(`
   instructor, professor, prof, ta, e-?mail, phone, office, room, readings?, textbook, attendance,
-  grading, prerequisites?, deadline, due, late work, (?:exam|quiz|lab|assignment)(?: [0-9]+)?
+  grading, prerequisites?, deadline, due, late work, assignments, (?:exam|quiz|lab|assignment)(?: [0-9]+)?
 `);
 
 /** Openings whose meaning depends on an earlier sentence. */
@@ -32,20 +32,21 @@ export const SUBORDINATORS = createAlternation(
 );
 
 export const DANGLING_WORDS = createAlternation(
-  'if, as, and, or, the, including, that, where, based on, made up of, vs[.]?',
+  'if, as, and, or, the, including, that, where, based on, made up of, such as, vs[.]?',
 );
 
 /** Phrases that point at the speaker, the board or the page. */
 export const SITUATED_PHRASES = createAlternation(`
   i'(?:m|ve|ll|d), let's, let me, here, my, we'll, we will, we're going, we've, the following,
-  you (?:can |will )?see, this (?:figure|graph|diagram|example), shaded area,
-  (?:shown|discussed|described|mentioned) (?:above|below|earlier|previously)
+  you (?:can |will )?see, this (?:figure|graph|diagram|example|shows), shaded area, on the (?:slide|board),
+  we (?:were|had|did|just|saw|said|talked|discussed|learned|looked),
+  (?:shown|discussed|described|mentioned) (?:above|below|earlier|previously|at (?:the )?(?:left|right))
 `);
 
 /** Connectives that open a sentence with or without a comma. */
 export const BARE_CONNECTIVES = createAlternation(`
   and, but, so, now(?! that), then, therefore, thus, yet, ok, okay, alright, all right, um+, uh+,
-  basically, well(?= an? | the ), (?:remember|recall|note|notice|keep in mind) that,
+  basically, actually, it turns out that, well(?= an? | the ), (?:remember|recall|note|notice|keep in mind) that,
   it is (?:also )?(?:believed|thought|known|important to [a-z]+) that
 `);
 
@@ -57,16 +58,16 @@ export const COMMA_CONNECTIVES = createAlternation(`
   in response, in summary, in the end, at the same time, indeed,
   instead, interestingly, lastly, likewise, meanwhile, moreover, nevertheless,
   next, nonetheless, of course, on the other hand, rather, remember, second, similarly, simply put,
-  specifically, still, that is, third, together, ultimately, well, yeah, yes
+  specifically, still, i mean, you know, obviously, in essence, essentially, that is, third, together, ultimately, well, yeah, yes
 `);
 
 /** Remarks that commas set off and that add nothing to the sentence. */
 export const INTERJECTIONS = createAlternation(`
   you know, I mean, like, of course, by the way, you recall, however, therefore, in contrast,
-  on the other hand, in turn, if you like, as (?:already )?mentioned, as described in the text
+  on the other hand, in turn, for instance(?=, (?:is|are) ), if you like, as (?:already )?mentioned, as described in the text
 `);
 
 /** Hedges between "is" and a definition. */
 export const HEDGES = createAlternation(
-  'basically, essentially, just, really, actually, simply, kind of, sort of',
+  'basically, essentially, just, really, actually, simply, kind of, sort of, nothing but',
 );

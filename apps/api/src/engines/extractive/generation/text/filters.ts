@@ -15,7 +15,8 @@ const BOILERPLATE_PATTERNS = Object.values({
   copyright:
     /©|\b(?:copyright \d+|all rights reserved|creative commons|licensed under|CC[ -]BY|ISBN)\b/i,
   address: /https?:|www\.|\w@\w+\.\w|\.(?:com|org|edu)\b/i,
-  crossReference: /\b(?:figure|fig\.|table|slide|page|chapter|exhibit|activity|see section)s? \d/i,
+  crossReference:
+    /\b(?:figure|fig\.|table|slide|page|chapter|exhibit|activity|lesson|see section)s? \d/i,
 });
 
 const NON_ASSERTION_PATTERNS = Object.values({
@@ -26,7 +27,7 @@ const NON_ASSERTION_PATTERNS = Object.values({
   firstPerson: /^i |\bI\b(?!\/)(?<!(?:\b(?:[A-Z]\w+|\w+(?:in|system|phase)|type|class) |[“"])I)/,
   bareDemonstrative: /\b(?:this|that)(?: one)?[.,]/,
   diagramLabel: /\b(?:area|point|labeled) [A-Z]\d?\b/,
-  sourceCode: /\w\$\w|[a-z]\[|[a-z]{4}\([^ s]|\(\)|##|[{}]|=>|==|\);/,
+  sourceCode: /\w\$\w|[a-z]\[|[a-z]{4}\([^ s]|\(\)|##|[{}]|\\[a-z]{2}|=>|==|\);/,
 });
 
 const ANAPHORA_PATTERNS = Object.values({

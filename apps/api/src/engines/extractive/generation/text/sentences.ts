@@ -5,7 +5,7 @@ import { countWords } from './words';
 const MAX_SENTENCE_LENGTH = 600;
 /** Transcripts often omit the space after a sentence. An abbreviation does not end one. */
 const SENTENCE_BOUNDARY =
-  /(?<=[.!?]["”’)]? )(?<!\b(?:\p{Lu}|Dr|Mrs?|Ms|Prof|St|Jr|Fig|vs?|e\.g|i\.e|cf|al)\. )(?=["“(]?\p{Lu})|(?<=\p{Ll}{2}[.!?]|OK\.)(?=\p{Lu})|(?<=\p{Ll}{5}\. )/u;
+  /(?<=[.!?]["”’)]? )(?<!\b(?:\p{Lu}|Dr|Mrs?|Ms|Prof|St|Jr|Fig|vs?|e\.g|i\.e|cf|al)\. )(?=["“(]?\p{Lu})|(?<=\p{Ll}{2}[.!?]”?|OK\.)(?=“?\p{Lu})|(?<=\p{Ll}{5}\. )/u;
 /** Where a speaker starts a new thought, for captions that have no punctuation. */
 const SPOKEN_BOUNDARY =
   / (?=(?:okay|alright|all right|and then|and so|so|now|well|but|next|for example) )/;
@@ -14,6 +14,8 @@ const FIGURE = String.raw`(?:Figure|Fig\.|Table|Exhibit|Chapter|Section|Equation
 const ASIDE_PATTERNS = [
   // "(Figure 2)", "(Lee & Park, 2009)"
   String.raw` ?\([^()]*(?:${FIGURE}|\p{L}\.?, (?:19|20)\d\d)[^()]*\)`,
+  // "(Lee 2009)", "(Lee et al. 2009; Park 2011)"
+  String.raw` \((?:\p{Lu}[\p{L} .,&’-]+ (?:19|20)\d\d[a-z]?(?:; )?)+\)`,
   // "(see below)", "(credit: ...)", "[12]"
   String.raw` ?\((?:see |credit:)[^()]*\)|(?<=[ .,])\[\d+\]`,
   // "(you want this)", "(ouch!)", "(to be discussed shortly)"
@@ -27,7 +29,12 @@ const ASIDE_PATTERNS = [
   String.raw`, ${INTERJECTIONS}(?:,|(?=\.))`,
   String.raw`(?<=\b(?:is|are|was|means)|['’]s) ${HEDGES}(?= (?:an?|the|how|when|what) )`,
   String.raw` (?:thus|therefore)(?= \w+ed )|(?<=law|theorem|rule) that(?= says that)`,
-].map((source) => new RegExp(source, 'gu'));
+];
+const ASIDE = new RegExp(ASIDE_PATTERNS.join('|'), 'gu');
+/** "... through these vents called fumaroles" refers to nothing earlier. */
+const INDEFINITE_THESE = / these(?=(?: (?!are )\w+){1,2} called )/;
+const PARENTHESIZED_SENTENCE = /^\(([^()]+\.)\)$/;
+const TAG_QUESTION = /, (?:right|all right|ok|okay)\?$/i;
 const LEADING_CONNECTIVES = new RegExp(`^(?:${BARE_CONNECTIVES},? |${COMMA_CONNECTIVES}, )+`, 'i');
 /** "a lever, a lever is ..." */
 const STUTTER = /\b((?:an?|the) \w+),? \1(?= is )/i;
@@ -40,13 +47,16 @@ export interface Sentence {
 }
 
 export function removeAsides(text: string): string {
-  return ASIDE_PATTERNS.reduce((result, pattern) => result.replace(pattern, ''), text).trim();
+  return text.replace(ASIDE, '').trim();
 }
 
 function cleanSentence(source: string): string {
   const text = removeAsides(source)
+    .replace(PARENTHESIZED_SENTENCE, '$1')
     .replace(LEADING_CONNECTIVES, '')
     .replace(STUTTER, '$1')
+    .replace(TAG_QUESTION, '.')
+    .replace(INDEFINITE_THESE, '')
     .replace(/\b(is|are) going to be\b/, '$1');
   return /^\p{Lu}/u.test(source) ? capitalize(text) : text;
 }

@@ -1,3 +1,4 @@
+import { TAG_CORRECTIONS } from './tagCorrections';
 import { tokenize, type Token } from './tokens';
 
 const PATTERN_ATOM = /\(\?<\w+>|[A-Za-z'][\w'-]*|\s+/g;
@@ -35,18 +36,46 @@ export function compilePattern(source: string): RegExp {
   return new RegExp(source.replace(/\((?!\?)/g, '(?:').replace(PATTERN_ATOM, compileAtom), 'dg');
 }
 
+const CORRECTIONS = TAG_CORRECTIONS.map((correction) => ({
+  ...correction,
+  pattern: compilePattern(correction.pattern),
+}));
+
+function getSymbol(atom: string): string {
+  return symbolsByAtom.get(atom) ?? OTHER_SYMBOL;
+}
+
 function encodeToken({ text, tag }: Token): string {
-  const word = text.toLowerCase().replace('’', "'");
-  return (symbolsByAtom.get(word) ?? OTHER_SYMBOL) + (symbolsByAtom.get(tag) ?? OTHER_SYMBOL);
+  return getSymbol(text.toLowerCase().replace('’', "'")) + getSymbol(tag);
+}
+
+/** Updates the tags of `tokens`, and returns their encoding. */
+function correctTags(tokens: Token[]): string {
+  let encoding = tokens.map(encodeToken).join('');
+  for (const { pattern, spelling, previousSpelling, tag } of CORRECTIONS) {
+    encoding = encoding.replace(pattern, (symbols, offset: number) => {
+      const index = offset / TOKEN_WIDTH;
+      const token = tokens[index];
+      if (!token || spelling?.test(token.text) === false) return symbols;
+      if (previousSpelling?.test(tokens[index - 1]?.text ?? '') === false) return symbols;
+      token.tag = tag;
+      return encodeToken(token);
+    });
+  }
+  return encoding;
 }
 
 export function tagText(text: string, boldTerms: string[] = []): TaggedText {
   const tokens = tokenize(text, boldTerms);
-  return { text, tokens, encoding: tokens.map(encodeToken).join('') };
+  return { text, tokens, encoding: correctTags(tokens) };
+}
+
+export function hasMatch({ encoding }: TaggedText, pattern: RegExp): boolean {
+  return encoding.search(pattern) >= 0;
 }
 
 export function matchesPattern(text: string, pattern: RegExp): boolean {
-  return tagText(text).encoding.search(pattern) >= 0;
+  return hasMatch(tagText(text), pattern);
 }
 
 function readGroups(match: RegExpExecArray, { text, tokens }: TaggedText): Record<string, string> {

@@ -24,38 +24,15 @@ const PUNCTUATION_TAGS = new Map(
     '--': 'DASH',
   }),
 );
-const IGNORED_PUNCTUATION = /^[.!“”"‘’']$/;
+const IGNORED_PUNCTUATION = new Set(`.!“”"‘’'`);
 const PAST_FORM =
-  /(?:[^e]ed|[^p]en|ught|own|made|held|found|built|sent|kept|lost|paid|sold|bound)$/;
+  /(?:[^e]ed|[^p]en|ught|own|made|held|found|built|sent|kept|lost|paid|sold|bound|sunk|gave|took|came|went|began|wrote|grew|^led|^won|^saw)$/;
+const WORD_JOINER = /[-/+'’]/;
 const WORD_OR_COMPOUND = /[\p{L}\p{N}]+(?:[-/][\p{L}\p{N}]+)*\+?(?:['’]s\b|(?<=s)['’](?= ))?/gu;
 const OPEN_CLASS_TAGS = new Set(['NOUN', 'VERB', 'ADJ', 'X', 'INTJ']);
 
-/** The tagger's frequent errors. The patterns match a token and its neighbors, each as "word TAG". */
-const TAG_CORRECTIONS = [
-  // The government sets a limit.
-  {
-    previous: / (?:NOUN|PROPN|BOLD)$/,
-    token: / NOUN$/,
-    next: /^(?:an?|the|its|their|how|what) /,
-    tag: 'VERB',
-  },
-  // Rain causes erosion.
-  { previous: /[^s] NOUN$/, token: /[^csiu]s NOUN$/, next: / NOUN$/, tag: 'VERB' },
-  // The solar constant is ...
-  { previous: /^(?:an?|the) | ADJ$/, token: / ADJ$/, next: / (?:AUX|OPEN)$/, tag: 'NOUN' },
-  // Lists are sets of ...
-  { previous: /^(?:is|are) | ADJ$/, token: / VERB$/, next: /^of /, tag: 'NOUN' },
-  // ... passed zoning acts, which ...
-  { previous: /(?:tion|ment|ing) NOUN$/, token: / VERB$/, next: / (?:COMMA|AUX)$/, tag: 'NOUN' },
-  // Transport of sand is ...
-  { previous: /^$/, token: /^(?!think )\w+[^s] VERB$/, next: /^of /, tag: 'NOUN' },
-  // The mean value ...
-  { previous: /^(?:an?|the) DET$/, token: / VERB$/, next: /^/, tag: 'NOUN' },
-];
-
 function refineTag(text: string, tag: string, index: number): string {
   if (index > 0 && OPEN_CLASS_TAGS.has(tag) && /^\p{Lu}/u.test(text)) return 'PROPN';
-  if (index === 0 && /^(?:when|where|while|once)$/i.test(text)) return 'SCONJ';
   if (tag === 'VERB' && text.endsWith('ing')) return 'GERUND';
   if (tag === 'VERB' && PAST_FORM.test(text)) return 'PAST';
   return PUNCTUATION_TAGS.get(text) ?? tag;
@@ -95,22 +72,12 @@ function getCompoundTag(parts: Token[]): string | null {
   return tag === 'ADJ' || tag === 'PAST' || text === 'like' ? 'ADJ' : 'NOUN';
 }
 
-function correctTags(tokens: Token[]): Token[] {
-  const descriptions = ['', ...tokens.map(({ text, tag }) => `${text.toLowerCase()} ${tag}`)];
-  return tokens.map((token, index) => {
-    const [previous = '', current = '', next = ''] = descriptions.slice(index, index + 3);
-    const correction = TAG_CORRECTIONS.find(
-      (rule) => rule.token.test(current) && rule.next.test(next) && rule.previous.test(previous),
-    );
-    return correction ? { ...token, tag: correction.tag } : token;
-  });
-}
-
 export function tokenize(text: string, boldTerms: string[] = []): Token[] {
   // The tagger takes a final "in." or "I." for an abbreviation.
   const tokens = runTagger(text.replace(/\.$/, ''));
-  for (const { 0: word, index } of text.matchAll(WORD_OR_COMPOUND)) {
-    if (/[-/+'’]/.test(word)) mergeTokens(tokens, { text: word, start: index }, getCompoundTag);
+  const words = WORD_JOINER.test(text) ? text.matchAll(WORD_OR_COMPOUND) : [];
+  for (const { 0: word, index } of words) {
+    if (WORD_JOINER.test(word)) mergeTokens(tokens, { text: word, start: index }, getCompoundTag);
   }
   for (const term of boldTerms) {
     // A plural ending is often left outside the bold type.
@@ -118,5 +85,5 @@ export function tokenize(text: string, boldTerms: string[] = []): Token[] {
     const inflectedTerm = text.startsWith(`${term}s`, start) ? `${term}s` : term;
     mergeTokens(tokens, { text: inflectedTerm, start }, () => 'BOLD');
   }
-  return correctTags(tokens.filter((token) => !IGNORED_PUNCTUATION.test(token.text)));
+  return tokens.filter((token) => !IGNORED_PUNCTUATION.has(token.text));
 }
