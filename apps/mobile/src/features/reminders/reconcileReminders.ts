@@ -2,11 +2,14 @@ import { Mutex } from 'async-mutex';
 import { and, eq, gt } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { classes, items } from '../../db/schema/planner';
-import type { Reminder } from '../../services/notifications';
+import { i18n } from '../../i18n/i18n';
+import type { Reminder, TimedNotification } from '../../services/notifications';
 import { getAccount } from '../../store/account';
 import type { Session } from '../../store/session';
 import { IS_OPEN } from '../items/items.endpoints';
 import { readPreferences } from '../settings/preferences';
+import { getEndTimeMs } from '../studyPlan/focus/focusTimer.rules';
+import { readFocusTimer } from '../studyPlan/studyPlan.endpoints';
 import { diffReminders, listExpectedReminders, type ReminderItem } from './reminders.rules';
 
 /** iOS rejects a time that passes while the reminder is being scheduled. */
@@ -17,6 +20,14 @@ const schedulerMutex = new Mutex();
 
 /** After a force stop, Android lists reminders whose alarms it has dropped, so a session's first run schedules all. */
 const reconciledSessions = new WeakSet<Session>();
+
+async function hasPermission({ services }: Session): Promise<boolean> {
+  return (await services.notifications.getPermission()) === 'granted';
+}
+
+function canSchedule({ services }: Session, fireTimeMs: number): boolean {
+  return fireTimeMs - services.getCurrentTime().getTime() >= MIN_LEAD_TIME_MS;
+}
 
 function listUpcomingItems(executor: QueryExecutor, now: string): Promise<ReminderItem[]> {
   return executor
@@ -35,7 +46,7 @@ function listUpcomingItems(executor: QueryExecutor, now: string): Promise<Remind
 
 async function loadExpectedReminders(session: Session): Promise<Reminder[]> {
   const { database, services } = session;
-  if ((await services.notifications.getPermission()) !== 'granted') return [];
+  if (!(await hasPermission(session))) return [];
   const { limits, timeZone } = getAccount(session);
   const { uses24HourClock } = services.getDeviceLocale();
   const now = services.getCurrentTime().toISOString();
@@ -46,7 +57,7 @@ async function loadExpectedReminders(session: Session): Promise<Reminder[]> {
 
 /** Makes the system's scheduled reminders equal to the expected ones. The system's list is the only record of them. */
 export function reconcileReminders(session: Session): Promise<void> {
-  const { notifications, getCurrentTime } = session.services;
+  const { notifications } = session.services;
   return schedulerMutex.runExclusive(async () => {
     if (session.hasEnded) return;
     const expected = await loadExpectedReminders(session);
@@ -54,10 +65,31 @@ export function reconcileReminders(session: Session): Promise<void> {
     const { obsoleteIds, changedReminders } = diffReminders(expected, scheduled);
     for (const id of obsoleteIds) await notifications.cancelReminder(id);
     for (const reminder of reconciledSessions.has(session) ? changedReminders : expected) {
-      if (Date.parse(reminder.fireAt) - getCurrentTime().getTime() >= MIN_LEAD_TIME_MS)
+      if (canSchedule(session, Date.parse(reminder.fireAt)))
         await notifications.scheduleReminder(reminder);
     }
     reconciledSessions.add(session);
+  });
+}
+
+async function loadFocusNotification(session: Session): Promise<TimedNotification | null> {
+  if (!getAccount(session).limits.hasStudyPlan) return null;
+  const timer = await session.database.read(readFocusTimer);
+  if (!timer || !(await hasPermission(session))) return null;
+  const endTimeMs = getEndTimeMs(timer);
+  if (endTimeMs === null || !canSchedule(session, endTimeMs)) return null;
+  return {
+    fireAt: new Date(endTimeMs).toISOString(),
+    title: i18n.t('studyPlan.focus.notification.title'),
+    body: i18n.t('studyPlan.focus.notification.body', { title: timer.block.title }),
+  };
+}
+
+/** Schedules the notification for the end of a running focus timer, and otherwise cancels it. */
+export function reconcileFocusNotification(session: Session): Promise<void> {
+  return schedulerMutex.runExclusive(async () => {
+    if (session.hasEnded) return;
+    await session.services.notifications.setFocusNotification(await loadFocusNotification(session));
   });
 }
 
