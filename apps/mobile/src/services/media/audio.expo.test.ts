@@ -4,6 +4,7 @@ import {
   requestNotificationPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { expoPlayer } from './player.expo';
 import { expoRecorder } from './recorder.expo';
@@ -16,6 +17,9 @@ jest.mock('expo-audio', () => ({
   requestNotificationPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
+jest.mock('expo-keep-awake');
+
+beforeEach(() => jest.clearAllMocks());
 
 function createNativeObject() {
   const addListener = jest.fn(() => ({ remove: jest.fn() }));
@@ -80,6 +84,12 @@ test('only Android needs the notification permission to record in the background
   expect(jest.mocked(setAudioModeAsync).mock.lastCall[0].allowsBackgroundRecording).toBe(
     Platform.OS === 'ios',
   );
+});
+
+test('keeps the screen on while it cannot record in the background', async () => {
+  await startCapture({ allowsNotifications: false });
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('converts decibels to a level', async () => {

@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
 import type { PlaybackStatus, Player } from './player';
 
-function getPlaybackState(status: AudioStatus): PlaybackStatus['state'] {
+function convertAudioStatus(status: AudioStatus): PlaybackStatus['state'] {
   if (status.error) return 'failed';
   if (status.didJustFinish) return 'finished';
   if (status.playing) return 'playing';
@@ -24,7 +24,7 @@ export const expoPlayer: Player = {
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       const positionSec = pendingPositionSec ?? status.currentTime;
       if (pendingPositionSec === null || !status.isLoaded) {
-        return onStatus({ state: getPlaybackState(status), positionSec });
+        return onStatus({ state: convertAudioStatus(status), positionSec });
       }
       pendingPositionSec = null;
       seekTo(positionSec);

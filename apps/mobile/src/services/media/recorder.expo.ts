@@ -8,10 +8,12 @@ import {
   setAudioModeAsync,
   type RecordingOptions,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { getPermissionStatus } from '../permission';
 import type { Recorder } from './recorder';
 
+const KEEP_AWAKE_TAG = 'recorder';
 const SILENCE_DB = -60;
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
@@ -57,6 +59,8 @@ export const expoRecorder: Recorder = {
       recorder.release();
       throw error;
     }
+    // The screen's timeout would move the app to the background, and pause the recording.
+    if (!canRunInBackground) void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     let hasFailed = false;
     const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
       if (status.hasError || status.mediaServicesDidReset) hasFailed = true;
@@ -77,6 +81,7 @@ export const expoRecorder: Recorder = {
       },
       async stop() {
         subscription.remove();
+        if (!canRunInBackground) void deactivateKeepAwake(KEEP_AWAKE_TAG);
         await recorder.stop().finally(() => recorder.release());
         await setAudioModeAsync({ allowsRecording: false, allowsBackgroundRecording: false });
       },
