@@ -2,16 +2,17 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const EXPORT_PORT = 8090;
 /** Set PREVIEW_URL to test against a running `npm run dev` instead of a new export. */
 const previewUrl = process.env.PREVIEW_URL;
 
-function findChromium(): string {
-  const candidates = String(process.env.PATH)
-    .split(delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
-    );
+/** Returns CHROMIUM_PATH, or the first of `executableNames` that is on PATH. */
+function findChromium(executableNames: string[]): string {
+  const directories = String(process.env.PATH).split(delimiter);
+  const candidates = executableNames.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
@@ -33,10 +34,24 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/New_York',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(CHROMIUM_NAMES) },
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts' },
+    {
+      name: 'flows',
+      testMatch: '*.spec.ts',
+      fullyParallel: true,
+      use: {
+        // Playwright waits for animations to end before each click. The screenshots keep them.
+        contextOptions: { reducedMotion: 'reduce' },
+        launchOptions: {
+          // The headless shell opens a page with less work, since it has no browser window.
+          executablePath: findChromium(['chromium-headless-shell', ...CHROMIUM_NAMES]),
+          // A page lives for seconds, too briefly for V8's optimizing compilers to repay their cost.
+          args: ['--js-flags=--no-turbofan --no-maglev --liftoff-only'],
+        },
+      },
+    },
     { name: 'screenshots', testMatch: ['*.spec.ts', '*.states.ts'], timeout: 300_000 },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],

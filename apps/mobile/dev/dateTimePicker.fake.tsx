@@ -5,18 +5,15 @@ import { InputField } from '../src/components/InputField';
 import { Sheet } from '../src/components/Sheet';
 import type { DateTimePickerProps } from '../src/services/services';
 
-const FORMATS = {
-  date: { label: 'YYYY-MM-DD', schema: z.iso.date() },
-  time: { label: 'HH:mm', schema: z.iso.time({ precision: -1 }) },
-};
+const LABELS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 function PickerForm({ mode, value, onSelect }: DateTimePickerProps): ReactNode {
   const [text, setText] = useState(value);
-  const { label, schema } = FORMATS[mode];
+  const schema = mode === 'date' ? z.iso.date() : z.iso.time({ precision: -1 });
   return (
     <>
       <InputField
-        label={label}
+        label={LABELS[mode]}
         hint="A phone shows its own picker here."
         value={text}
         onChangeText={setText}
