@@ -50,6 +50,7 @@ export function createFakeServices(
       uses24HourClock: false,
       firstWeekday: 0,
     }),
+    isScreenReaderEnabled: () => Promise.resolve(false),
     openSystemSettings: () => systemState.update({ hasOpenedSettings: true }),
     setSystemColorScheme: () => undefined,
     playHaptic: () => undefined,

@@ -17,6 +17,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
 // React records a stack for each element, which at Jest's limit of 100 frames dominates a render.
 Error.stackTraceLimit = 10;

@@ -146,7 +146,8 @@ export class AppDriver {
   async checkScreen(name: string) {
     if (test.info().project.name !== 'screenshots') return this.checkAccessibility(name);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await this.page.emulateMedia({ colorScheme });
+      // With `emulateMedia`, Chromium drops the change event if a render reads the media query first.
+      await this.page.evaluate((theme) => globalThis.testControls.setTheme(theme), colorScheme);
       for (const viewport of VIEWPORTS) {
         await this.page.setViewportSize(viewport);
         await this.page.waitForTimeout(LAYOUT_DELAY_MS);

@@ -1,9 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../theme/theme';
+import { useAppearance, useColors } from '../theme/theme';
 import { RADIUS, SPACING, TONES, type Tone } from '../theme/tokens';
-import { layout } from './layout';
 import { TextButton, type Action } from './TextButton';
 import { Typography } from './Typography';
 import { useAnnouncement } from './useAnnouncement';
@@ -24,6 +23,7 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const colors = useColors();
+  const { isLargeText } = useAppearance();
   const { fill, text } = TONES[tone];
   useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
@@ -32,19 +32,25 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
       <Icon size={22} color={colors[text]} />
-      <View accessible style={layout.fill}>
-        {Boolean(title) && (
-          <Typography variant="bodyStrong" color={text}>
-            {title}
-          </Typography>
-        )}
-        {Boolean(message) && (
-          <Typography variant="caption" color={text}>
-            {message}
-          </Typography>
+      <View style={styles.content}>
+        <View accessible style={[styles.text, isLargeText && styles.fullWidthText]}>
+          {Boolean(title) && (
+            <Typography variant="bodyStrong" color={text}>
+              {title}
+            </Typography>
+          )}
+          {Boolean(message) && (
+            <Typography variant="caption" color={text}>
+              {message}
+            </Typography>
+          )}
+        </View>
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} color={text} isUnderlined />
+          </View>
         )}
       </View>
-      {action && <TextButton {...action} color={text} isUnderlined />}
     </View>
   );
 }
@@ -59,4 +65,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.md,
   },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  // The action wraps under the text if it would leave the text less than this basis.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
+  fullWidthText: { flexBasis: '100%' },
+  action: { marginVertical: -SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { layout } from './layout';
 import { ListGroupCell } from './ListGroup';
+import { ScrollFrame } from './ScrollFrame';
 import { SectionHeader } from './SectionHeader';
 import type { Action } from './TextButton';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
@@ -74,20 +75,26 @@ export function GroupedList<Row extends { id: string }>({
   }
 
   return (
-    <FlashList
-      {...listProps}
-      data={cells}
-      renderItem={renderCell}
-      keyExtractor={(cell) => cell.key}
-      getItemType={(cell) => cell.type}
-      onViewableItemsChanged={({ viewableItems: [topCell] }) =>
-        topCell && onTopSectionChange?.(topCell.item.sectionKey)
-      }
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={layout.listContent}
-    />
+    <ScrollFrame>
+      {(scrollProps) => (
+        <FlashList
+          {...scrollProps}
+          {...listProps}
+          data={cells}
+          renderItem={renderCell}
+          keyExtractor={(cell) => cell.key}
+          getItemType={(cell) => cell.type}
+          onViewableItemsChanged={({ viewableItems: [topCell] }) =>
+            topCell && onTopSectionChange?.(topCell.item.sectionKey)
+          }
+          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={layout.listContent}
+        />
+      )}
+    </ScrollFrame>
   );
 }
 

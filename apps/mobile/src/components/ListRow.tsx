@@ -1,11 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../theme/theme';
+import { useAppearance, useColors } from '../theme/theme';
 import { SPACING, type ColorName } from '../theme/tokens';
 import { CheckboxMark } from './Checkbox';
+import { RadioMark } from './RadioMark';
 import { Tappable } from './Tappable';
 import { Typography } from './Typography';
+
+const CHECKBOX = { role: 'checkbox', Mark: CheckboxMark } as const;
+const RADIO_BUTTON = { role: 'radio', Mark: RadioMark } as const;
 
 export interface ListRowProps {
   title: string;
@@ -21,6 +25,8 @@ export interface ListRowProps {
   hasChevron?: boolean;
   /** Makes the whole row a checkbox. */
   isChecked?: boolean;
+  /** Makes the checkbox a radio button. */
+  isSingleChoice?: boolean;
   isCompleted?: boolean;
   onPress?: () => void;
   /** Shown under the subtitle. */
@@ -38,11 +44,14 @@ export function ListRow({
   trailingControl,
   hasChevron,
   isChecked,
+  isSingleChoice,
   isCompleted,
   onPress,
   children,
 }: ListRowProps): ReactNode {
   const colors = useColors();
+  const { isLargeText } = useAppearance();
+  const { role, Mark } = isSingleChoice ? RADIO_BUTTON : CHECKBOX;
   // A screen reader cannot reach a control inside a group, and `children` may hold one.
   const isTextGrouped = !onPress && !children;
   const content = (
@@ -52,7 +61,7 @@ export function ListRow({
         <Typography
           variant="bodyStrong"
           color={isCompleted ? 'textSecondary' : titleColor}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
           style={isCompleted && styles.completed}
         >
           {title}
@@ -63,9 +72,10 @@ export function ListRow({
           </Typography>
         )}
         {children}
+        {isLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing}
-      {isChecked !== undefined && <CheckboxMark isChecked={isChecked} />}
+      {!isLargeText && trailing}
+      {isChecked !== undefined && <Mark isChecked={isChecked} />}
       {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
     </>
   );
@@ -75,7 +85,7 @@ export function ListRow({
       {onPress ? (
         <Tappable
           label={label ?? (typeof subtitle === 'string' ? `${title}, ${subtitle}` : title)}
-          role={isChecked === undefined ? 'button' : 'checkbox'}
+          role={isChecked === undefined ? 'button' : role}
           aria-checked={isChecked}
           onPress={() => onPress()}
           style={styles.content}
@@ -101,5 +111,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1, gap: 1 },
+  stackedTrailing: { alignItems: 'flex-start' },
   completed: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 import avatar from '../../assets/mascot/avatar.svg';
 import celebrating from '../../assets/mascot/celebrating.svg';
 import reading from '../../assets/mascot/reading.svg';
@@ -12,6 +12,12 @@ const XML_BY_POSE = { avatar, celebrating, reading, sleeping, thinking, worried 
 
 export type MascotPose = keyof typeof XML_BY_POSE;
 
+const syntaxTreesByPose: Partial<Record<MascotPose, JsxAST | null>> = {};
+
+function getSyntaxTree(pose: MascotPose): JsxAST | null {
+  return (syntaxTreesByPose[pose] ??= parse(XML_BY_POSE[pose]));
+}
+
 export const Mascot = memo(function Mascot({
   pose,
   size,
@@ -21,7 +27,7 @@ export const Mascot = memo(function Mascot({
 }): ReactNode {
   return (
     <View aria-hidden>
-      <SvgXml xml={XML_BY_POSE[pose]} width={size} height={size} />
+      <SvgAst ast={getSyntaxTree(pose)} override={{ width: size, height: size }} />
     </View>
   );
 });

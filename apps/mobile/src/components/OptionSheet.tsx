@@ -26,6 +26,7 @@ export function OptionSheet({ options, ...sheetProps }: OptionSheetProps): React
           <ListRow
             key={index}
             {...rowProps}
+            isSingleChoice
             onPress={() => {
               sheetProps.onClose();
               onSelect();

@@ -36,7 +36,7 @@ export function PickerField({
   const fieldStyles = useFieldStyles();
   const colors = useColors();
 
-  function openPicker(): void {
+  function handlePress(): void {
     Keyboard.dismiss();
     onPress();
   }
@@ -52,7 +52,7 @@ export function PickerField({
       >
         <Tappable
           label={`${label}, ${valueText ?? placeholder}`}
-          onPress={openPicker}
+          onPress={handlePress}
           disabled={isDisabled}
           style={styles.target}
         >

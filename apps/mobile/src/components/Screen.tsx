@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
+import { DIVIDER_HEIGHT, ScrollFrame } from './ScrollFrame';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -56,17 +57,23 @@ export function ScrollScreen({
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen header={header}>
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xl}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom) },
-        ]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <ScrollFrame>
+        {(scrollProps) => (
+          <KeyboardAwareScrollView
+            {...scrollProps}
+            bottomOffset={footerHeight + SPACING.xl}
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom) },
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+      </ScrollFrame>
       {Boolean(footer) && (
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {footer}
@@ -82,7 +89,8 @@ const useStyles = createThemedStyles((colors) => ({
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.sm,
+    marginTop: DIVIDER_HEIGHT,
+    paddingTop: 10,
     backgroundColor: colors.background,
   },
 }));

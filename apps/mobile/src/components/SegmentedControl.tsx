@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { Tappable } from './Tappable';
 import { Typography } from './Typography';
+
+const SLIDE_TIMING = { duration: 160 };
 
 interface SegmentedControlProps<Value> {
   options: readonly Value[];
@@ -19,18 +22,26 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const selectedIndex = options.indexOf(value);
+  const segmentWidthPct = 100 / options.length;
+  const thumbStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${selectedIndex * segmentWidthPct}%` as const, SLIDE_TIMING),
+  }));
   return (
-    <View role="tablist" style={styles.track}>
-      {options.map((option) => (
-        <Tappable
-          key={option}
-          role="tab"
-          label={getLabel(option)}
-          aria-selected={option === value}
-          onPress={() => onChange(option)}
-          style={styles.target}
-        >
-          <View style={[styles.segment, option === value && styles.selectedSegment]}>
+    <View style={styles.track}>
+      <View role="tablist" style={styles.segments}>
+        {selectedIndex >= 0 && (
+          <Animated.View style={[styles.thumb, { width: `${segmentWidthPct}%` }, thumbStyle]} />
+        )}
+        {options.map((option) => (
+          <Tappable
+            key={option}
+            role="tab"
+            label={getLabel(option)}
+            aria-selected={option === value}
+            onPress={() => onChange(option)}
+            style={styles.segment}
+          >
             <Typography
               variant="label"
               color={option === value ? 'text' : 'textSecondary'}
@@ -39,21 +50,31 @@ export function SegmentedControl<Value extends string | number>({
             >
               {getLabel(option)}
             </Typography>
-          </View>
-        </Tappable>
-      ))}
+          </Tappable>
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
-    flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.md,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, paddingVertical: SPACING.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.md - SPACING.xs },
-  selectedSegment: { backgroundColor: colors.surface },
+  segments: { flexDirection: 'row' },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.xs,
+  },
+  thumb: {
+    position: 'absolute',
+    top: SPACING.xs,
+    bottom: SPACING.xs,
+    borderRadius: RADIUS.md - SPACING.xs,
+    backgroundColor: colors.surfaceRaised,
+  },
 }));

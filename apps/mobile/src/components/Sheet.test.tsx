@@ -2,9 +2,11 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { useState } from 'react';
-import { AccessibilityInfo, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { Suspense, use, useState } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import '../i18n/i18n';
+import { ServicesContext } from '../services/ServicesContext';
 import { ConfirmProvider, useAskConfirmation } from './ConfirmProvider';
 import { InputField } from './InputField';
 import { Sheet } from './Sheet';
@@ -12,11 +14,17 @@ import { TextButton } from './TextButton';
 import { ToastProvider, useShowToast } from './ToastProvider';
 import { ModalLockContext } from './useModalLock';
 
+const services = { isScreenReaderEnabled: async () => false };
+const pendingPromise = new Promise(() => undefined);
+
 function FormScreen() {
   const [isVisible, setIsVisible] = useState(true);
   const [error, setError] = useState();
+  const [isFrozen, setIsFrozen] = useState(false);
   const showToast = useShowToast();
   const askConfirmation = useAskConfirmation();
+  // A navigator freezes a screen by suspending it.
+  if (isFrozen) use(pendingPromise);
 
   function confirmDeletion() {
     setIsVisible(false);
@@ -29,6 +37,13 @@ function FormScreen() {
       <TextButton label="Validate" onPress={() => setError('Enter a term')} />
       <TextButton label="Save" onPress={() => showToast({ message: 'Not saved' })} />
       <TextButton label="Delete" onPress={confirmDeletion} />
+      <TextButton
+        label="Freeze and delete"
+        onPress={() => {
+          setIsFrozen(true);
+          confirmDeletion();
+        }}
+      />
     </Sheet>
   );
 }
@@ -39,14 +54,24 @@ const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name 
 async function renderOpenSheet() {
   const modalLock = new Mutex();
   await renderRouter(
-    { _layout: () => <Stack />, index: FormScreen, other: () => null },
+    {
+      _layout: () => <Stack />,
+      index: () => (
+        <Suspense>
+          <FormScreen />
+        </Suspense>
+      ),
+      other: () => null,
+    },
     {
       wrapper: ({ children }) => (
-        <ModalLockContext value={modalLock}>
-          <ToastProvider>
-            <ConfirmProvider>{children}</ConfirmProvider>
-          </ToastProvider>
-        </ModalLockContext>
+        <ServicesContext value={services}>
+          <ModalLockContext value={modalLock}>
+            <ToastProvider>
+              <ConfirmProvider>{children}</ConfirmProvider>
+            </ToastProvider>
+          </ModalLockContext>
+        </ServicesContext>
       ),
     },
   );
@@ -82,6 +107,27 @@ test('opens the next sheet only after the native dismissal of the previous one',
   expect(await screen.findByText('Delete the card?')).toBeOnTheScreen();
 });
 
+test('the sheet of a frozen screen does not block the next sheet', async () => {
+  await renderOpenSheet();
+
+  await pressButton('Freeze and delete');
+
+  expect(await screen.findByText('Delete the card?')).toBeOnTheScreen();
+});
+
+test('focuses the autofocused input again once Android shows the modal', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await renderOpenSheet();
+  platform.restore();
+  const input = { blur: jest.fn(), focus: jest.fn() };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+
+  await fireEvent(screen.getByText('Edit card'), 'show');
+  await advanceTime();
+
+  expect(input.focus).toHaveBeenCalled();
+});
+
 test('hides while another screen covers its own', async () => {
   await renderOpenSheet();
 
@@ -107,7 +153,8 @@ test('scrolls to the focused input when the keyboard appears', async () => {
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValueOnce({ measureLayout: (_ancestor, onSuccess) => onSuccess(0, 300) });
 
-  await act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  const [, handleKeyboardShown] = jest.mocked(KeyboardEvents.addListener).mock.lastCall;
+  await act(handleKeyboardShown);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 252 });
 });

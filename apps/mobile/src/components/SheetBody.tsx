@@ -1,6 +1,9 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { SPACING } from '../theme/tokens';
+import { layout } from './layout';
+import { ScrollFrame } from './ScrollFrame';
 
 /** Leaves room for the label above an input. */
 const INPUT_TOP_OFFSET = 48;
@@ -11,7 +14,8 @@ export function SheetBody({ children }: PropsWithChildren): ReactNode {
   const contentRef = useRef<View>(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // On Android, React Native's own keyboard events observe only the main window.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       const input = TextInput.State.currentlyFocusedInput() as TextInput | null;
       if (!input || !contentRef.current) return;
       input.measureLayout(contentRef.current, (_left, top) =>
@@ -22,16 +26,21 @@ export function SheetBody({ children }: PropsWithChildren): ReactNode {
   }, []);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      style={styles.scrollView}
-    >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-    </ScrollView>
+    <ScrollFrame style={layout.shrink}>
+      {(scrollProps) => (
+        <ScrollView
+          {...scrollProps}
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+        >
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </ScrollView>
+      )}
+    </ScrollFrame>
   );
 }
 

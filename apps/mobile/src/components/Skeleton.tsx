@@ -1,24 +1,49 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withRepeat,
+  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 import { createThemedStyles } from '../theme/theme';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, SPACING } from '../theme/tokens';
 import { layout } from './layout';
+import { ListGroup } from './ListGroup';
 
-const DEFAULT_HEIGHTS = [120, 68, 68, 68];
+/** Most local queries finish sooner, and their skeleton would only flash. */
+const APPEARANCE_DELAY_MS = 120;
+const PULSE_TIMING = { duration: 700 };
+const TITLE_WIDTHS = ['62%', '78%', '54%', '70%'] as const;
 
-export function Skeleton({ heights = DEFAULT_HEIGHTS }: { heights?: number[] }): ReactNode {
+function SkeletonRow({ titleWidth }: { titleWidth: DimensionValue }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.tile} />
+      <View style={styles.lines}>
+        <View style={[styles.line, { width: titleWidth }]} />
+        <View style={[styles.line, styles.subtitle]} />
+      </View>
+    </View>
+  );
+}
+
+/** Stands in for a list while it loads, or for cards of the given `heights`. */
+export function Skeleton({ heights }: { heights?: number[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(0.4);
+  const opacity = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(1, { duration: 700 }), -1, true)), [opacity]);
+
+  useEffect(() => {
+    const pulse = withRepeat(withTiming(0.55, PULSE_TIMING), -1, true);
+    opacity.set(withDelay(APPEARANCE_DELAY_MS, withSequence(withTiming(1), pulse)));
+  }, [opacity]);
+
   return (
     <Animated.View
       accessible
@@ -26,13 +51,24 @@ export function Skeleton({ heights = DEFAULT_HEIGHTS }: { heights?: number[] }):
       aria-label={t('common.loading')}
       style={[layout.stack, pulseStyle]}
     >
-      {heights.map((height, index) => (
-        <View key={index} style={[styles.block, { height }]} />
-      ))}
+      {heights ? (
+        heights.map((height, index) => <View key={index} style={[styles.card, { height }]} />)
+      ) : (
+        <ListGroup>
+          {TITLE_WIDTHS.map((titleWidth) => (
+            <SkeletonRow key={titleWidth} titleWidth={titleWidth} />
+          ))}
+        </ListGroup>
+      )}
     </Animated.View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  block: { borderRadius: RADIUS.lg, backgroundColor: colors.surfaceMuted },
+const useStyles = createThemedStyles(({ surfaceMuted }) => ({
+  card: { borderRadius: RADIUS.lg, backgroundColor: surfaceMuted },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  tile: { width: 40, height: 40, borderRadius: 13, backgroundColor: surfaceMuted },
+  lines: { flex: 1, gap: SPACING.sm },
+  line: { height: 14, borderRadius: RADIUS.full, backgroundColor: surfaceMuted },
+  subtitle: { width: '40%', height: 10 },
 }));

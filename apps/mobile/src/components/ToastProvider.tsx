@@ -8,33 +8,20 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
 import { useRequiredContext } from '../lib/useRequiredContext';
-import { createThemedStyles } from '../theme/theme';
-import { RADIUS, SPACING } from '../theme/tokens';
-import { TextButton, type Action } from './TextButton';
-import { Typography } from './Typography';
+import { useServices } from '../services/ServicesContext';
+import { ToastView, type Toast, type ToastEdge } from './ToastView';
 
 const VISIBLE_MS = 5000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
-
-interface Toast {
-  message: string;
-  action?: Action;
-}
+/** Leaves time to move the screen reader's focus to the toast's action. */
+const SCREEN_READER_VISIBLE_MS = 30_000;
 
 interface ToastState {
   toast: Toast | null;
   hideToast: () => void;
   topOutletId: string | undefined;
   setOutletIds: Dispatch<SetStateAction<string[]>>;
-}
-
-interface ToastOutletProps {
-  edge: 'top' | 'bottom';
 }
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -44,43 +31,8 @@ export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
-function ToastView({
-  toast,
-  edge,
-  onHide,
-}: ToastOutletProps & { toast: Toast; onHide: () => void }): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  const position =
-    edge === 'top'
-      ? { top: insets.top + SPACING.sm }
-      : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
-
-  function runAction(): void {
-    onHide();
-    toast.action?.onPress();
-  }
-
-  return (
-    <View role="status" style={[styles.toast, position]}>
-      <Typography variant="label" color="background" numberOfLines={3} style={styles.message}>
-        {toast.message}
-      </Typography>
-      {toast.action && (
-        <TextButton
-          label={toast.action.label}
-          color="background"
-          isUnderlined
-          onPress={runAction}
-        />
-      )}
-    </View>
-  );
-}
-
 /** A modal covers the app's views, so each has its own outlet. The one mounted last shows the toast. */
-export function ToastOutlet({ edge }: ToastOutletProps): ReactNode {
+export function ToastOutlet({ edge }: { edge: ToastEdge }): ReactNode {
   const outletId = useId();
   const { toast, hideToast, topOutletId, setOutletIds } = useRequiredContext(
     ToastStateContext,
@@ -93,10 +45,11 @@ export function ToastOutlet({ edge }: ToastOutletProps): ReactNode {
   }, [outletId, setOutletIds]);
 
   if (!toast || outletId !== topOutletId) return null;
-  return <ToastView toast={toast} edge={edge} onHide={hideToast} />;
+  return <ToastView {...toast} edge={edge} onHide={hideToast} />;
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const { isScreenReaderEnabled } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
   const hideToast = (): void => setToast(null);
@@ -104,9 +57,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, VISIBLE_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    const pendingTimer = isScreenReaderEnabled().then((isEnabled) =>
+      setTimeout(hideToast, isEnabled && toast.action ? SCREEN_READER_VISIBLE_MS : VISIBLE_MS),
+    );
+    return () => void pendingTimer.then(clearTimeout);
+  }, [isScreenReaderEnabled, toast]);
 
   return (
     <ShowToastContext value={setToast}>
@@ -117,18 +72,3 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     </ShowToastContext>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  toast: {
-    position: 'absolute',
-    left: SPACING.screen,
-    right: SPACING.screen,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.text,
-  },
-  message: { flex: 1, paddingVertical: 14 },
-}));

@@ -32,9 +32,20 @@ export function Typography({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       {...textProps}
-      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        textProps.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TEXT_STYLES, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  centered: { textAlign: 'center' },
+  // A fixed line height does not shrink with the font, so iOS can shrink the text to its minimum.
+  fitted: { lineHeight: undefined },
+});

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useLayoutEffect, useState } from 'react';
 
 /** iOS dismisses a modal after React has unmounted it, and until then refuses to present the next. */
 const DISMISSAL_MS = 100;
@@ -20,7 +20,8 @@ export function useModalLock(isVisible: boolean): ModalLock {
   const [isHeld, setIsHeld] = useState(false);
   if (isVisible && !isRequested) setIsRequested(true);
 
-  useEffect(() => {
+  // A frozen screen cannot finish closing its modal. React cleans up only its layout effects.
+  useLayoutEffect(() => {
     if (!isRequested) return;
     let isCancelled = false;
     const acquisition = mutex.acquire();

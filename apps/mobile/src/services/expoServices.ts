@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { fetch } from 'expo/fetch';
-import { Appearance, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking } from 'react-native';
 import { unavailableBilling } from './billing';
 import { expoConnectivity } from './connectivity.expo';
 import { ExpoDateTimePicker } from './dateTimePicker.expo';
@@ -22,6 +22,7 @@ export function createExpoServices(apiUrl: string): Services {
     getCurrentTime: () => new Date(),
     createId: randomUUID,
     getDeviceLocale,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     openSystemSettings: () => void Linking.openSettings(),
     setSystemColorScheme: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),

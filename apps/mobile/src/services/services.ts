@@ -57,6 +57,7 @@ export interface Services extends MediaServices {
   /** Returns a random UUID. */
   createId: () => string;
   getDeviceLocale: () => DeviceLocale;
+  isScreenReaderEnabled: () => Promise<boolean>;
   openSystemSettings: () => void;
   /** Makes the keyboard and system dialogs follow the app's theme. */
   setSystemColorScheme: (preference: ThemePreference) => void;

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { createObservable, type Observable } from '../lib/observable';
 import { useServices } from '../services/ServicesContext';
 import { AppearanceContext, type ThemePreference } from './theme';
 
 const STORAGE_KEY = 'themePreference';
+const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** The value is held outside React, because Android can mount the app again in the same process. */
 export async function loadThemePreference(): Promise<Observable<ThemePreference>> {
@@ -30,12 +31,13 @@ export function AppearanceProvider({
   const preference = useSyncExternalStore(themePreference.subscribe, themePreference.get);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preference === 'system' ? systemScheme : preference;
+  const isLargeText = useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
 
   useEffect(() => setSystemColorScheme(preference), [preference, setSystemColorScheme]);
 
   const appearance = useMemo(
-    () => ({ colorScheme, preference, setPreference: themePreference.set }),
-    [colorScheme, preference, themePreference],
+    () => ({ colorScheme, isLargeText, preference, setPreference: themePreference.set }),
+    [colorScheme, isLargeText, preference, themePreference],
   );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }

@@ -7,6 +7,8 @@ export type ThemePreference = ColorScheme | 'system';
 
 interface Appearance {
   colorScheme: ColorScheme;
+  /** True at the system's accessibility text sizes, where side-by-side content is stacked. */
+  isLargeText: boolean;
   preference: ThemePreference;
   setPreference: (preference: ThemePreference) => void;
 }
@@ -16,6 +18,7 @@ const COLORS_BY_SCHEME = { light: LIGHT_COLORS, dark: DARK_COLORS };
 /** The default serves the crash screen, which can render without a provider. */
 export const AppearanceContext = createContext<Appearance>({
   colorScheme: 'light',
+  isLargeText: false,
   preference: 'system',
   setPreference: () => undefined,
 });

@@ -4,6 +4,8 @@ export const LIGHT_COLORS = {
   background: '#FBF9EE',
   surface: '#FFFFFF',
   surfaceMuted: '#F1EEDF',
+  /** Stands out on `surfaceMuted`. */
+  surfaceRaised: '#FFFFFF',
   border: '#E7E2CF',
   text: '#221F2E',
   textSecondary: '#615C6E',
@@ -31,6 +33,7 @@ export const DARK_COLORS: Colors = {
   background: '#181517',
   surface: '#252124',
   surfaceMuted: '#322D31',
+  surfaceRaised: '#514A50',
   border: '#3B353A',
   text: '#FBF9EE',
   textSecondary: '#B7B0BA',

@@ -3,16 +3,16 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { TextButton } from '../../components/TextButton';
 import { Toggle } from '../../components/Toggle';
 import { useAsyncAction } from '../../lib/useAsyncAction';
 import { useAccount } from '../../store/account';
 import { useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
+import { SPACING } from '../../theme/tokens';
 import { disableCalendarSync, enableCalendarSync } from './calendarExport';
 import { isSyncEnabled, useGetCalendarSyncStatusQuery } from './calendarSync.endpoints';
 
@@ -53,25 +53,31 @@ export function CalendarSyncRow(): ReactNode {
         }
       />
       {status === 'denied' && (
-        <>
+        <View style={styles.banner}>
           <Banner
             tone="warning"
             icon={CalendarOff}
             title={t('calendarSync.denied.title')}
             message={t('calendarSync.denied.message')}
+            action={{
+              label: t('common.openSettings'),
+              onPress: session.services.openSystemSettings,
+            }}
           />
-          <TextButton
-            label={t('common.openSettings')}
-            onPress={session.services.openSystemSettings}
-          />
-        </>
+        </View>
       )}
       {(status === 'failed' || Boolean(error)) && (
-        <>
-          <Banner tone="danger" icon={CircleAlert} message={t('calendarSync.failed')} />
-          <TextButton label={t('common.retry')} onPress={() => setIsOn(isOn)} />
-        </>
+        <View style={styles.banner}>
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            message={t('calendarSync.failed')}
+            action={{ label: t('common.retry'), onPress: () => setIsOn(isOn) }}
+          />
+        </View>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ banner: { paddingBottom: SPACING.md } });

@@ -1,0 +1,27 @@
+import { act, renderHook, screen } from '@testing-library/react-native';
+import { ServicesContext } from '../services/ServicesContext';
+import { ToastProvider, useShowToast } from './ToastProvider';
+
+jest.useFakeTimers();
+
+test.each([
+  { isScreenReaderEnabled: false, expectedCount: 0 },
+  { isScreenReaderEnabled: true, expectedCount: 1 },
+])(
+  'with isScreenReaderEnabled $isScreenReaderEnabled, $expectedCount Undo buttons remain after 10 seconds',
+  async ({ isScreenReaderEnabled, expectedCount }) => {
+    const services = { isScreenReaderEnabled: async () => isScreenReaderEnabled };
+    const { result } = await renderHook(useShowToast, {
+      wrapper: ({ children }) => (
+        <ServicesContext value={services}>
+          <ToastProvider>{children}</ToastProvider>
+        </ServicesContext>
+      ),
+    });
+    await act(() => result.current({ message: 'Deleted', action: { label: 'Undo' } }));
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(expectedCount);
+  },
+);
