@@ -7,7 +7,7 @@ Mar 3 | Enzymes | Chapter 3 | Annotated bibliography for the independent researc
 
 Essay due Monday, March 9
 
-Final exam on June 20`;
+Final exam on May 20`;
 
 test('flags, readings, past dates and the row editor', async ({ app, account }) => {
   await account.create();

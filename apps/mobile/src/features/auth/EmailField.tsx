@@ -7,13 +7,15 @@ import { FormInputField } from '../../components/InputField';
 
 /** The `email` field of the surrounding form. */
 export function EmailField(
-  props: Pick<TextInputProps, 'returnKeyType' | 'onSubmitEditing'>,
+  props: Pick<
+    TextInputProps,
+    'autoComplete' | 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
+  >,
 ): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<{ email: string }>();
   return (
     <FormInputField
-      {...props}
       control={control}
       name="email"
       label={t('auth.email')}
@@ -23,6 +25,7 @@ export function EmailField(
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
+      {...props}
     />
   );
 }

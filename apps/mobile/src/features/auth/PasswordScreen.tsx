@@ -65,7 +65,12 @@ export function PasswordScreen(): ReactNode {
         <EmptyState isInline pose="reading" title={t('auth.password.title')} />
       </View>
       <FormProvider {...form}>
-        <EmailField returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
+        <EmailField
+          autoComplete="username"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
         <PasswordField
           label={t('auth.password.label')}
           autoComplete="current-password"

@@ -26,18 +26,16 @@ export function BacklogChips({
 
   return (
     <View style={layout.wrap}>
-      {CHIPS.filter(({ group }) => counts[group] > 0 || group === backlogGroup).map(
-        ({ group, icon, tone }) => (
-          <Chip
-            key={group}
-            label={t(`calendar.backlog.${group}.chip`, { itemCount: counts[group] })}
-            icon={group === backlogGroup ? X : icon}
-            tone={tone}
-            isSelected={group === backlogGroup}
-            onPress={() => onSelect({ backlogGroup: group === backlogGroup ? null : group })}
-          />
-        ),
-      )}
+      {CHIPS.filter(({ group }) => counts[group] > 0).map(({ group, icon, tone }) => (
+        <Chip
+          key={group}
+          label={t(`calendar.backlog.${group}.chip`, { itemCount: counts[group] })}
+          icon={group === backlogGroup ? X : icon}
+          tone={tone}
+          isSelected={group === backlogGroup}
+          onPress={() => onSelect({ backlogGroup: group === backlogGroup ? null : group })}
+        />
+      ))}
     </View>
   );
 }

@@ -10,11 +10,15 @@ import type { CalendarEntry } from './calendar.rules';
 
 const MARKER_SIZE = 17;
 const MAX_MARKER_COUNT = 2;
+/** The most important type keeps its icon. */
+const TYPE_RANKS = { exam: 0, quiz: 1, assignment: 2, other: 3, reading: 4 };
 
 /** An icon for each deadline among `entries`. If they do not fit, a count replaces the last icon. */
 export function DueMarkers({ entries }: { entries: CalendarEntry[] }): ReactNode {
   const colors = useColors();
-  const deadlines = entries.filter((entry) => entry.kind === 'item');
+  const deadlines = entries
+    .filter((entry) => entry.kind === 'item')
+    .sort((left, right) => TYPE_RANKS[left.item.type] - TYPE_RANKS[right.item.type]);
   const iconCount = deadlines.length > MAX_MARKER_COUNT ? MAX_MARKER_COUNT - 1 : deadlines.length;
 
   return (

@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
@@ -6,19 +8,18 @@ import { Typography } from '../../components/Typography';
 import { formatDate } from '../../i18n/dateFormat';
 import { getLocalDateTime, getMinuteOfDay } from '../../lib/time';
 import { useClock } from '../../store/ClockContext';
-import { createThemedStyles } from '../../theme/theme';
+import { createThemedStyles, useColors } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
 import type { CalendarEntry } from './calendar.rules';
 import { describeDay } from './dayLabels';
 import { DayNumber } from './DayNumber';
 import { DueMarkers } from './DueMarkers';
-import { getEntryRange, type MinuteRange } from './weekLayout.rules';
+import { abbreviateClassLabel, getEntryRange, type MinuteRange } from './weekLayout.rules';
 
-export const POINTS_PER_MINUTE = 0.36;
+export const POINTS_PER_MINUTE = 0.4;
 
 const LABEL_HEIGHT = 14;
-const MAX_LABEL_LENGTH = 4;
 /** Alpha channels that turn a color into a tint. */
 const BLOCK_ALPHA = '40';
 const SELECTION_ALPHA = '1F';
@@ -40,11 +41,30 @@ export function WeekDayColumn({
   onPress,
 }: WeekDayColumnProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const { now, today, timeZone } = useClock();
   const getOffset = (minute: number): number =>
     (minute - gridRange.startMinute) * POINTS_PER_MINUTE;
   const gridHeight = getOffset(gridRange.endMinute);
   const nowOffset = getOffset(getMinuteOfDay(getLocalDateTime(now, timeZone).time));
+
+  function renderBarContent(entry: CalendarEntry): ReactNode {
+    if (entry.kind === 'block') {
+      const Icon = entry.block.status === 'done' ? Check : Timer;
+      return <Icon size={12} color={colors.text} />;
+    }
+    return (
+      <Typography
+        variant="small"
+        color="onPrimary"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {abbreviateClassLabel(getClassLabel(entry.classRecord))}
+      </Typography>
+    );
+  }
 
   function renderBar(entry: CalendarEntry): ReactNode {
     const range = getEntryRange(entry);
@@ -58,17 +78,7 @@ export function WeekDayColumn({
         key={entry.id}
         style={[layout.center, styles.bar, { top, height, backgroundColor, borderColor: color }]}
       >
-        {entry.kind === 'meeting' && height >= LABEL_HEIGHT && (
-          <Typography
-            variant="small"
-            color="onPrimary"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.label}
-          >
-            {getClassLabel(entry.classRecord).split(' ')[0]?.slice(0, MAX_LABEL_LENGTH)}
-          </Typography>
-        )}
+        {height >= LABEL_HEIGHT && renderBarContent(entry)}
       </View>
     );
   }

@@ -5,6 +5,7 @@ import type { CalendarEntry } from './calendar.rules';
 const LATEST_START_MINUTE = 10 * HOUR_MINUTES;
 const EARLIEST_END_MINUTE = 16 * HOUR_MINUTES;
 const GRID_STEP_MINUTES = 2 * HOUR_MINUTES;
+const MAX_LABEL_LENGTH = 4;
 
 export interface MinuteRange {
   startMinute: number;
@@ -36,4 +37,9 @@ export function getGridRange(entries: CalendarEntry[]): MinuteRange {
 export function listGridLineMinutes({ startMinute, endMinute }: MinuteRange): number[] {
   const length = (endMinute - startMinute) / GRID_STEP_MINUTES;
   return Array.from({ length }, (_, index) => startMinute + index * GRID_STEP_MINUTES);
+}
+
+/** "BIOL" for "BIOL 110", and "Stat" for "Statistics". */
+export function abbreviateClassLabel(label: string): string {
+  return Array.from(label.replace(/ .*/, '')).slice(0, MAX_LABEL_LENGTH).join('');
 }

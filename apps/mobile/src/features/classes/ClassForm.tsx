@@ -85,6 +85,7 @@ export function ClassForm({
         autoCapitalize="words"
         autoFocus={initialFields.name === ''}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('code')}
       />
       <FormInputField

@@ -4,7 +4,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Target from 'lucide-react-native/icons/target';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -35,7 +35,10 @@ export function TargetGradeCard({
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const { id, isActive } = classRecord;
-  const targetGrade = classRecord.targetGradePct ?? DEFAULT_TARGET_GRADE;
+  // The stored value lags behind quick presses, which would then be lost.
+  const [targetGrade, setTargetGrade] = useState(
+    classRecord.targetGradePct ?? DEFAULT_TARGET_GRADE,
+  );
   const { status, neededAverage, remainingWeight, worstGrade, bestGrade } = calculateOutlook(
     grade,
     targetGrade,
@@ -59,7 +62,8 @@ export function TargetGradeCard({
       />
     );
 
-  function setTargetGrade(targetGradePct: number): void {
+  function saveTargetGrade(targetGradePct: number): void {
+    setTargetGrade(targetGradePct);
     void writeRecords((writer) => writer.updateRecord('classes', id, { targetGradePct }));
   }
 
@@ -70,7 +74,7 @@ export function TargetGradeCard({
           icon={Minus}
           label={t('grades.target.decrease')}
           isDisabled={!isActive || targetGrade <= 1}
-          onPress={() => setTargetGrade(targetGrade - 1)}
+          onPress={() => saveTargetGrade(targetGrade - 1)}
         />
         <View accessible aria-live="polite" style={layout.center}>
           <Typography variant="caption" color="textSecondary">
@@ -82,7 +86,7 @@ export function TargetGradeCard({
           icon={Plus}
           label={t('grades.target.increase')}
           isDisabled={!isActive || targetGrade >= MAX_TARGET_GRADE}
-          onPress={() => setTargetGrade(targetGrade + 1)}
+          onPress={() => saveTargetGrade(targetGrade + 1)}
         />
       </View>
       <Banner

@@ -1,4 +1,4 @@
-import { calculateCourseGrade, calculateOutlook } from './grades.rules';
+import { calculateAverageScore, calculateCourseGrade, calculateOutlook } from './grades.rules';
 
 function buildScoredItem(weightPct, scoreEarned, scorePossible = null) {
   return { status: 'done', weightPct, scoreEarned, scorePossible };
@@ -56,4 +56,10 @@ test('gives no outlook when the weights exceed 100', () => {
   expect(
     calculateOutlook(calculateCourseGrade([buildScoredItem(60, 90), buildOpenItem(60)]), 80).status,
   ).toBe('unknown');
+});
+
+test('averages the scored items alone', () => {
+  const items = [buildScoredItem(null, 18, 20), buildScoredItem(null, 70), buildOpenItem(null)];
+
+  expect(calculateAverageScore(items)).toBe(80);
 });

@@ -30,6 +30,12 @@ export function getScorePct({ status, scoreEarned, scorePossible }: GradedItem):
   return scorePossible === null ? scoreEarned : (100 * scoreEarned) / scorePossible;
 }
 
+/** Ignores weights. Returns null if no item has a score. */
+export function calculateAverageScore(items: GradedItem[]): number | null {
+  const scores = items.flatMap((item) => getScorePct(item) ?? []);
+  return scores.length === 0 ? null : sumBy(scores, (score) => score) / scores.length;
+}
+
 export function calculateCourseGrade(items: GradedItem[]): CourseGrade {
   const getWeight = (item: GradedItem): number => item.weightPct ?? 0;
   const scoredItems = items.filter((item) => getScorePct(item) !== null);

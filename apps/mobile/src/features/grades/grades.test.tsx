@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { fillField, pressButtons } from '../../../test/interactions';
 import { buildItem, buildSemester } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
@@ -28,4 +29,13 @@ test('a weight alone leaves its item open', async () => {
   await pressButtons('Save');
 
   expect(server.listRecords('items')).toMatchObject([{ weightPct: 25, status: 'todo' }]);
+});
+
+test('a score without a weight gives an average instead of a grade', async () => {
+  await openScoreSheet();
+
+  await fillField('Your score', '88');
+  await pressButtons('Save');
+
+  expect(screen.getByText('BIOL 110 · Average score')).toBeOnTheScreen();
 });

@@ -23,6 +23,7 @@ import type { RecordWriter } from '../../sync/recordWriter';
 import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
 import { applyReview } from './applyReview';
 import type { Deadline } from './deadline';
+import { ExtendTermBanner } from './ExtendTermBanner';
 import { useGetReviewRecordsQuery, type ReviewRecords } from './review.endpoints';
 import { buildReviewRows, listBlockingRows, listPastRows, type ReviewRow } from './review.rules';
 import { ReviewFooter } from './ReviewFooter';
@@ -120,7 +121,7 @@ function ReviewForm({
         sourceName={sourceName}
         blockingCount={listBlockingRows(rows).length}
       />
-      {isReadOnly && <ReadOnlyBanner />}
+      {isReadOnly ? <ReadOnlyBanner /> : <ExtendTermBanner rows={rows} context={context} />}
       {pastRows.length > 0 && (
         <ListGroup>
           <ListRow

@@ -10,6 +10,8 @@ import { useGetMaterialEntryQuery } from '../materials/materials.endpoints';
 import { DeadlineReview } from './DeadlineReview';
 import { NoDeadlinesScreen } from './NoDeadlinesScreen';
 
+const TABLE_CELL_SEPARATOR = /\s*\|\s*/;
+
 export function SyllabusReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const { now } = useClock();
@@ -28,7 +30,7 @@ export function SyllabusReviewScreen(): ReactNode {
       classId,
       calendarUid: null,
       sourceLine: joinDetails(
-        t('review.sourceLine', { snippet }),
+        t('review.sourceLine', { snippet: joinDetails(...snippet.split(TABLE_CELL_SEPARATOR)) }),
         location && formatLocation(location),
       ),
     }),

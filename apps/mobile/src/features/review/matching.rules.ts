@@ -1,14 +1,14 @@
 import type { Item } from '../../db/records';
 import { countDaysBetween, getLocalDate } from '../../lib/time';
 import type { Deadline } from './deadline';
-import { areTitlesSimilar, normalizeTitle } from './titles.rules';
+import { areTitlesSimilar, getNumberedLabel, normalizeTitle } from './titles.rules';
 
 /** Strongest first. */
 const MATCH_KINDS = [
   'sameEvent',
   'sameTitleAndDate',
-  'similarTitleSameDate',
   'sameTitle',
+  'similarTitleSameDate',
   'similarNumberedTitle',
 ] as const;
 /** Sorts an undated pair after every dated one. */
@@ -18,6 +18,7 @@ interface MatchKey {
   classId: string;
   calendarUid: string | null;
   titles: string[];
+  numberedLabel: string | null;
   date: string | null;
 }
 
@@ -29,6 +30,13 @@ function findMatchKind(deadline: MatchKey, item: MatchKey): (typeof MATCH_KINDS)
   const [title = ''] = deadline.titles;
   const isSameDate = deadline.date === item.date;
   if (item.titles.includes(title)) return isSameDate ? 'sameTitleAndDate' : 'sameTitle';
+
+  if (
+    isSameDate &&
+    deadline.numberedLabel !== null &&
+    deadline.numberedLabel === item.numberedLabel
+  )
+    return 'similarTitleSameDate';
 
   const similarTitle = item.titles.find((itemTitle) => areTitlesSimilar(title, itemTitle));
   if (similarTitle === undefined) return null;
@@ -43,16 +51,19 @@ export function matchDeadlines(
   timeZone: string,
 ): Map<Deadline, Item> {
   const keyedItems = items.map((item) => {
-    const titles = [item.title, item.sourceTitle ?? item.title].map(normalizeTitle);
-    return {
-      item,
-      key: { ...item, titles, date: item.dueAt && getLocalDate(item.dueAt, timeZone) },
+    const key = {
+      ...item,
+      titles: [item.title, item.sourceTitle ?? item.title].map(normalizeTitle),
+      numberedLabel: getNumberedLabel(item.sourceTitle ?? item.title),
+      date: item.dueAt && getLocalDate(item.dueAt, timeZone),
     };
+    return { item, key };
   });
   const candidates = deadlines.flatMap((deadline) => {
     const deadlineKey = {
       ...deadline,
       titles: [normalizeTitle(deadline.title)],
+      numberedLabel: getNumberedLabel(deadline.title),
       date: deadline.dueDate,
     };
     return keyedItems.flatMap(({ item, key }) => {

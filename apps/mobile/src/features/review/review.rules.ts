@@ -1,12 +1,14 @@
 import type { ClassRecord, Item, Term } from '../../db/records';
 import { groupBy } from '../../lib/collections';
-import { getInstant, getLocalDateTime } from '../../lib/time';
+import { countDaysBetween, getInstant, getLocalDateTime } from '../../lib/time';
 import { getDefaultDueTime } from '../items/itemDefaults';
 import { getSeriesTitle } from '../items/seriesTitle';
 import type { Deadline } from './deadline';
 import { matchDeadlines } from './matching.rules';
 
 const MIN_SERIES_LENGTH = 3;
+/** Covers a finals period. A later date is more likely misread. */
+const MAX_TERM_EXTENSION_DAYS = 21;
 
 type DeadlineFlag = Deadline['flags'][number];
 
@@ -204,4 +206,17 @@ export function listPastRows(rows: ReviewRow[], context: ReviewContext, now: str
   return rows.filter(
     (row) => row.isChecked && row.change === 'new' && (getDueAt(row, context) ?? now) < now,
   );
+}
+
+/** The term as it would be if it included the checked rows that are due shortly after its end. */
+export function findExtendedTerm(rows: ReviewRow[], context: ReviewContext): Term | null {
+  let extendedTerm: Term | null = null;
+  for (const row of rows) {
+    const term = findTerm(row, context);
+    if (!term || !row.isChecked || row.dueDate === null) continue;
+    const isNearEnd = countDaysBetween(term.endDate, row.dueDate) <= MAX_TERM_EXTENSION_DAYS;
+    if (isNearEnd && row.dueDate > (extendedTerm ?? term).endDate)
+      extendedTerm = { ...term, endDate: row.dueDate };
+  }
+  return extendedTerm;
 }

@@ -45,6 +45,12 @@ export function normalizeTitle(title: string): string {
   return splitTitle(title).join(' ');
 }
 
+/** "homework 3" for "HW 3: Paper circuits" and for "Homework 3". Null unless that part ends in a number. */
+export function getNumberedLabel(title: string): string | null {
+  const label = normalizeTitle(title.replace(/:.*/, ''));
+  return /\d$/.test(label) ? label : null;
+}
+
 /** True if one normalized title only adds a description to the other: "quiz 1" and "quiz 1 cells". */
 export function areTitlesSimilar(leftTitle: string, rightTitle: string): boolean {
   const [shorter, longer] =

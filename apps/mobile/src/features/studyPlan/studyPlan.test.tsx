@@ -101,3 +101,22 @@ test('an item that does not fit opens from the study hours', async () => {
 
   expect(screen.getByLabelText('Estimated hours')).toHaveDisplayValue('40');
 });
+
+test('Undo restores the logged time of a block that was marked not done', async () => {
+  const { server } = await renderPlan();
+  await pressButtons(/^Essay · 4:00/, 'Mark done', /^Essay · Done/, 'Mark not done');
+
+  await pressButtons('Undo');
+
+  expect(server.listRecords('studyBlocks')).toMatchObject([{ status: 'done' }]);
+});
+
+test('a block whose timer is running cannot also be marked done', async () => {
+  await renderPlan();
+  await pressButtons(/^Essay · 4:00/, 'Start', 'Close');
+
+  await pressButtons(/^Essay · 4:00/);
+
+  expect(screen.getByRole('button', { name: 'Open timer' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Mark done' })).toBeNull();
+});

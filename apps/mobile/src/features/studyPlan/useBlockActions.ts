@@ -77,6 +77,6 @@ export function useBlockActions(): BlockActions {
       changeBlock(block, t('studyPlan.block.skipped'), (writer, record) =>
         storeBlock(writer, record, { status: 'skipped' }),
       ),
-    resetBlock: (block) => writeRecords((writer) => releaseBlock(writer, block)),
+    resetBlock: (block) => changeBlock(block, t('studyPlan.block.wasReset'), releaseBlock),
   };
 }

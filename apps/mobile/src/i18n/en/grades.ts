@@ -1,6 +1,8 @@
 export const grades = {
   title: 'Grades',
   current: 'Current grade',
+  average: 'Average score',
+  averageHint: 'Give these scores a weight to see your grade.',
   noScores: 'No scores yet',
   noScoresHint: 'Tap an item below to add its score.',
   coverage: 'Covers {{weight}} of the course',
@@ -38,7 +40,7 @@ export const grades = {
     'Your weights add up to {{total}}. I count the other {{missing}} as work still to come.',
   items: 'Scores and weights',
   weight: '{{weight}} of grade',
-  noWeight: 'No weight, so it doesn’t count',
+  noWeight: 'No weight yet',
   points: '{{earned}} of {{possible}}',
   addScore: 'Add score',
   empty: {

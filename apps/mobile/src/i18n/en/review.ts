@@ -46,6 +46,7 @@ export const review = {
   addRow: 'Add one I missed',
   addTitle: 'Add a deadline',
   editTitle: 'Edit deadline',
+  extendTerm: { message: 'Does {{name}} run until {{date}}?', action: 'Extend it' },
   markPastDone: 'Mark past items done',
   pastCount_one: '1 date has already passed',
   pastCount_other: '{{count}} dates have already passed',

@@ -59,6 +59,7 @@ export const studyPlan = {
     move: 'Move to another time',
     moved: 'Moved to {{time}}.',
     reset: { planned: 'Let the plan pick the time', done: 'Mark not done', skipped: 'Undo skip' },
+    wasReset: 'That time is back in your plan.',
     weakTopics: 'Focus on these',
     reviewCards: 'Review cards',
     drill: 'Drill',

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../../../components/layout';
 import { Typography } from '../../../components/Typography';
 import { useColors } from '../../../theme/theme';
-import { RADIUS, TEXT_STYLES, type ColorName } from '../../../theme/tokens';
+import { RADIUS, SPACING, TEXT_STYLES, type ColorName } from '../../../theme/tokens';
 
 export interface TileAppearance {
   fillColor: string;
@@ -31,10 +31,12 @@ export function TimelineTile({
   const { fontScale } = useWindowDimensions();
   const detailHeight = height / fontScale - TEXT_STYLES.bodyStrong.lineHeight;
   const detailCount = Math.max(0, Math.floor(detailHeight / TEXT_STYLES.caption.lineHeight));
+  const spareHeight = detailHeight - details.length * TEXT_STYLES.caption.lineHeight;
+  const titleLineCount = spareHeight >= TEXT_STYLES.bodyStrong.lineHeight + SPACING.sm ? 2 : 1;
   return (
     <View style={[layout.row, styles.tile, { height, backgroundColor: fillColor }]}>
       <View style={layout.fill}>
-        <Typography variant="bodyStrong" color={textColor} numberOfLines={1}>
+        <Typography variant="bodyStrong" color={textColor} numberOfLines={titleLineCount}>
           {title}
         </Typography>
         {details.slice(0, detailCount).map((detail, index) => (
