@@ -27,9 +27,16 @@ export function interleaveTopics<Entry extends { topicName: string }>(entries: E
     .map(({ entry }) => entry);
 }
 
-/** True for every topic unless the request is a drill. */
-export function isRequestedTopic(topicName: string, { topicNames }: StudySetRequest): boolean {
-  return (
-    topicNames.length === 0 || topicNames.map(normalizeText).includes(normalizeText(topicName))
-  );
+/**
+ * Returns the topic to file a passage's entries under, or undefined if a drill excludes the passage.
+ * A stored topic may have another name than `topicName`, which the analysis gives it.
+ */
+export function findRequestedTopic(
+  topicName: string,
+  passageId: string,
+  { topicNames, topicNamesByPassageId }: StudySetRequest,
+): string | undefined {
+  const isRequested =
+    topicNames.length === 0 || topicNames.map(normalizeText).includes(normalizeText(topicName));
+  return isRequested ? topicName : topicNamesByPassageId?.[passageId];
 }

@@ -57,6 +57,8 @@ export interface StudySetRequest {
   size: number | null;
   /** The topics that a drill is restricted to. Empty for the other types. */
   topicNames: string[];
+  /** The passages that the stored cards and questions of those topics cite. */
+  topicNamesByPassageId?: Record<string, string>;
   /** Cards that the class already has. They supply the wrong choices that `materials` lack. */
   classCards?: Pick<GeneratedCard, 'front' | 'back'>[];
 }

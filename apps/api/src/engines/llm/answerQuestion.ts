@@ -3,13 +3,8 @@ import { removeDuplicates } from '../collections';
 import type { Citation, Passage, TutorAnswer, TutorRequest, TutorTurn } from '../studyEngine';
 import { NOT_COVERED_ANSWER } from '../tutorReplies';
 import { LlmError, type LlmClient, type LlmPrompt } from './llmClient';
-import {
-  BYTES_PER_TOKEN,
-  formatPassages,
-  MATERIAL_IS_DATA,
-  resolveQuotation,
-  splitIntoSections,
-} from './passagePrompt';
+import { batchPassages, BYTES_PER_TOKEN } from './passageBatches';
+import { formatPassages, MATERIAL_IS_DATA, resolveQuotation } from './passagePrompt';
 
 const MAX_QUESTION_SHARE_OF_CONTEXT = 0.4;
 const HISTORY_SHARE_OF_CONTEXT = 0.15;
@@ -51,7 +46,7 @@ function createPrompt(
     `Earlier messages:\n${JSON.stringify(turns)}`,
     `Question:\n${JSON.stringify(question)}`,
   ].join('\n\n');
-  return { instructions: INSTRUCTIONS, messages: [{ role: 'user', content }] };
+  return { instructions: INSTRUCTIONS, content };
 }
 
 /** Returns the first quotation of each passage that really contains it. */
@@ -86,7 +81,7 @@ export async function answerQuestionWithLlm(
   );
   const freeTokens =
     client.contextTokens - Buffer.byteLength(INSTRUCTIONS + question) / BYTES_PER_TOKEN;
-  const [passages = []] = splitIntoSections(request.passages, freeTokens);
+  const [passages = []] = batchPassages(request.passages, freeTokens);
 
   let completion = '';
   let sentLength = 0;

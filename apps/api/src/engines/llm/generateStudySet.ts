@@ -1,22 +1,33 @@
 import { groupBy, restoreOrder } from '../collections';
 import { analyzeMaterial } from '../extractive/generation/analysis/analyzeMaterial';
-import { listItemsBySection } from '../extractive/generation/studyItems';
-import { getMaxEntryCount, interleaveTopics, isRequestedTopic } from '../selection';
+import type { Section } from '../extractive/generation/analysis/outline';
+import { findRequestedTopic, getMaxEntryCount, interleaveTopics } from '../selection';
 import type { ContentSection, GeneratedStudySet, Passage, StudySetRequest } from '../studyEngine';
 import { isEmptyStudySet, validateStudySet } from '../validation/validateStudySet';
 import { LlmError, type LlmClient } from './llmClient';
-import { splitIntoSections } from './passagePrompt';
+import { batchPassages, completeBatch, INSTRUCTION_TOKENS } from './passageBatches';
 import { STUDY_SET_TASKS, type PromptSection, type StudySetTask } from './studySetTasks';
 
-/** The instructions and the JSON schema. */
-const INSTRUCTION_TOKENS = 600;
 const MIN_ENTRY_COUNT = 3;
 /** More entries are requested than are needed, because validation drops some. */
 const SURPLUS_FACTOR = 1.5;
-const MAX_SPLIT_DEPTH = 2;
 
 function getTextLength(passages: Passage[]): number {
   return passages.reduce((length, passage) => length + passage.text.length, 0);
+}
+
+/** Returns the passages that `request` covers, by topic name. */
+function groupPassages(topics: Section[], request: StudySetRequest): Map<string, Passage[]> {
+  const entries = topics.flatMap(({ name, lines }) =>
+    [...new Set(lines.map((line) => line.passage))].flatMap((passage) => {
+      const topicName = findRequestedTopic(name, passage.id, request);
+      return topicName && passage.text !== '' ? { topicName, passage } : [];
+    }),
+  );
+  const groups = [...groupBy(entries, (entry) => entry.topicName)];
+  return new Map(
+    groups.map(([topicName, group]) => [topicName, group.map(({ passage }) => passage)]),
+  );
 }
 
 /**
@@ -32,21 +43,19 @@ async function planSections(
   for (const material of request.materials) {
     const analysis = await analyzeMaterial(material);
     const topics = request.type === 'summary' ? analysis.sections : analysis.topics;
-    for (const { name, lines, items } of listItemsBySection(analysis, topics)) {
-      if (!isRequestedTopic(name, request)) continue;
-      const topicPassages = [...new Set(lines.map((line) => line.passage))].filter(
-        ({ text }) => text !== '',
-      );
-      const itemsByPassageId = groupBy(items, (item) => item.line.passage.id);
-      for (const passages of splitIntoSections(topicPassages, contextTokens - INSTRUCTION_TOKENS)) {
+    const findingsByPassageId = groupBy(
+      [...analysis.concepts, ...analysis.facts],
+      ({ line }) => line.passage.id,
+    );
+    for (const [topicName, topicPassages] of groupPassages(topics, request)) {
+      for (const passages of batchPassages(topicPassages, contextTokens - INSTRUCTION_TOKENS)) {
         // Dense notes define more terms than their length suggests.
-        const termCount = passages.flatMap(({ id }) => itemsByPassageId.get(id) ?? []).length;
+        const termCount = passages.flatMap(({ id, text }) =>
+          (findingsByPassageId.get(id) ?? []).filter(({ source }) => text.includes(source)),
+        ).length;
         const countByLength = Math.ceil(getTextLength(passages) / charactersPerEntry);
-        sections.push({
-          topicName: name,
-          passages,
-          entryCount: Math.max(MIN_ENTRY_COUNT, termCount, countByLength),
-        });
+        const entryCount = Math.max(MIN_ENTRY_COUNT, termCount, countByLength);
+        sections.push({ topicName, passages, entryCount });
       }
     }
   }
@@ -65,30 +74,17 @@ function limitSections(sections: PromptSection[], maxEntryCount: number): Prompt
   }));
 }
 
-function halveSection({ topicName, passages, entryCount }: PromptSection): PromptSection[] {
-  const middleIndex = Math.ceil(passages.length / 2);
-  return [passages.slice(0, middleIndex), passages.slice(middleIndex)]
-    .filter((half) => half.length > 0)
-    .map((half) => ({ topicName, passages: half, entryCount: Math.ceil(entryCount / 2) }));
-}
-
-/** A reply that is cut off or malformed is requested again in halves. Other errors fail the job's attempt. */
 async function runSections(
   client: LlmClient,
   runTask: StudySetTask,
   sections: PromptSection[],
-  splitDepth = 0,
 ): Promise<Partial<GeneratedStudySet>[]> {
   const results: Partial<GeneratedStudySet>[] = [];
-  for (const section of sections) {
-    try {
-      results.push(await runTask(client, section));
-    } catch (error) {
-      const isBadReply =
-        error instanceof LlmError && ['truncated', 'invalid_output'].includes(error.reason);
-      if (!isBadReply || splitDepth === MAX_SPLIT_DEPTH) throw error;
-      results.push(...(await runSections(client, runTask, halveSection(section), splitDepth + 1)));
-    }
+  for (const { topicName, passages: batch, entryCount } of sections) {
+    const sectionResults = await completeBatch(batch, (passages, share) =>
+      runTask(client, { topicName, passages, entryCount: Math.ceil(entryCount * share) }),
+    );
+    results.push(...sectionResults);
   }
   return results;
 }

@@ -6,7 +6,7 @@ import { startLlmServer } from '../../../test/llmServer';
 import { createLlmClient } from './llmClient';
 
 const llmServer = await startLlmServer();
-const prompt = { instructions: 'Name a rock.', messages: [] };
+const prompt = { instructions: 'Name a rock.', content: 'It is dark.' };
 
 function requestRock(options = {}) {
   const defaults = {
@@ -49,6 +49,11 @@ test('removes characters that PostgreSQL cannot store', async () => {
 test.each([
   ['persistent 429s', { status: 429 }, 'unavailable'],
   ['a reply that is cut off', { content: '{"na', finishReason: 'length' }, 'truncated'],
+  [
+    'a reply that a filter ends',
+    { content: '{"name":"ba"}', finishReason: 'content_filter' },
+    'truncated',
+  ],
   ['invalid JSON', { content: 'basalt' }, 'invalid_output'],
   ['JSON of another shape', { content: '{"rock":"basalt"}' }, 'invalid_output'],
 ])('reports %s', async (_description, reply, reason) => {

@@ -10,15 +10,11 @@ export interface LlmOptions {
   timeoutMs: number;
 }
 
-interface LlmMessage {
-  role: 'user' | 'assistant';
-  content: string;
-}
-
 export interface LlmPrompt {
   /** The system message. It never holds user text. */
   instructions: string;
-  messages: LlmMessage[];
+  /** The user message. */
+  content: string;
 }
 
 export interface LlmClient {
@@ -60,7 +56,7 @@ export function createLlmClient({
 
   // Always streamed: Node's fetch aborts a response that has no headers after 300 s.
   async function streamCompletion(
-    { instructions, messages }: LlmPrompt,
+    { instructions, content }: LlmPrompt,
     responseFormat?: OpenAI.ResponseFormatJSONSchema,
     onDelta?: (text: string) => void,
   ): Promise<string> {
@@ -72,7 +68,10 @@ export function createLlmClient({
       const stream = await client.chat.completions.create(
         {
           model,
-          messages: [{ role: 'system', content: instructions }, ...messages],
+          messages: [
+            { role: 'system', content: instructions },
+            { role: 'user', content },
+          ],
           response_format: responseFormat,
           stream: true,
         },
@@ -88,8 +87,8 @@ export function createLlmClient({
       status = error instanceof OpenAI.APIError ? error.status : undefined;
     }
 
-    if (finishReason === 'length')
-      throw new LlmError('truncated', `The completion was cut at ${text.length} characters`);
+    if (finishReason === 'length' || finishReason === 'content_filter')
+      throw new LlmError('truncated', `The completion ended with finish_reason ${finishReason}`);
     if (finishReason) return text;
     if (signal.aborted)
       throw new LlmError('timeout', `The completion exceeded timeoutMs ${timeoutMs}`);

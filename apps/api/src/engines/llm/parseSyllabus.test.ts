@@ -14,7 +14,7 @@ const engine = createStudyEngine({
   LLM_TIMEOUT_MS: 10_000,
 });
 
-function parseWithReply(fields, content = [SOURCE_LINE]) {
+function buildReply(fields = {}) {
   const item = {
     title: 'Essay 1',
     type: 'assignment',
@@ -25,7 +25,11 @@ function parseWithReply(fields, content = [SOURCE_LINE]) {
     source: { passage: 1, quote: SOURCE_LINE },
     ...fields,
   };
-  llmServer.createReply = () => ({ content: JSON.stringify({ items: [item] }) });
+  return { content: JSON.stringify({ items: [item] }) };
+}
+
+function parseWithReply(fields, content = [SOURCE_LINE]) {
+  llmServer.createReply = () => buildReply(fields);
   return engine.parseSyllabus(buildSyllabusRequest(content));
 }
 
@@ -55,6 +59,15 @@ test('merges an item that several sections of a long syllabus repeat', async () 
 
   expect(llmServer.requests.length).toBeGreaterThan(1);
   expect(items).toHaveLength(1);
+});
+
+test('requests a schedule again in halves if its reply is truncated', async () => {
+  llmServer.createReply = ({ messages }) =>
+    /Essay 1.*Essay 2/.test(messages[1].content) ? { finishReason: 'length' } : buildReply();
+
+  const items = await engine.parseSyllabus(buildSyllabusRequest([SOURCE_LINE, 'Essay 2: Nov 9']));
+
+  expect(items).toMatchObject([{ title: 'Essay 1' }]);
 });
 
 test('keeps the syllabus out of the system message', async () => {

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import type { Passage, SyllabusItem, SyllabusRequest } from '../studyEngine';
 import { formatDay, parseTerm, resolvePrintedDate, type Term } from '../syllabusDates';
 import type { LlmClient } from './llmClient';
+import { batchPassages, completeBatch, INSTRUCTION_TOKENS } from './passageBatches';
 import {
   formatPassages,
   MATERIAL_IS_DATA,
   quotationSchema,
   resolveQuotation,
-  splitIntoSections,
 } from './passagePrompt';
 
 const INSTRUCTIONS = `List every assignment, exam, quiz and assigned reading in this part of a course syllabus.
@@ -38,10 +38,10 @@ const completionSchema = z.object({ items: z.array(itemSchema) });
 
 function convertItem(
   { date, isInferred, source, ...fields }: z.infer<typeof itemSchema>,
-  section: Passage[],
+  passages: Passage[],
   term: Term,
 ): SyllabusItem | null {
-  const citation = resolveQuotation(section, source);
+  const citation = resolveQuotation(passages, source);
   if (!citation) return null;
   const resolvedDate = date && resolvePrintedDate(date, term);
   const flags = resolvedDate?.flags ?? [];
@@ -53,22 +53,29 @@ function convertItem(
   };
 }
 
-export async function parseSyllabusWithLlm(
+async function requestItems(
   client: LlmClient,
   { passages, term, meetingWeekdays }: SyllabusRequest,
 ): Promise<SyllabusItem[]> {
   const courseFacts = JSON.stringify({ term, meetingWeekdays });
-  const items: SyllabusItem[] = [];
-  for (const section of splitIntoSections(passages, client.contextTokens)) {
-    const content = `Course: ${courseFacts}\n\nCourse material: ${formatPassages(section)}`;
-    const completion = await client.completeJson(
-      { instructions: INSTRUCTIONS, messages: [{ role: 'user', content }] },
-      'syllabus_items',
-      completionSchema,
-    );
-    items.push(
-      ...completion.items.flatMap((item) => convertItem(item, section, parseTerm(term)) ?? []),
+  const content = `Course: ${courseFacts}\n\nCourse material: ${formatPassages(passages)}`;
+  const { items } = await client.completeJson(
+    { instructions: INSTRUCTIONS, content },
+    'syllabus_items',
+    completionSchema,
+  );
+  return items.flatMap((item) => convertItem(item, passages, parseTerm(term)) ?? []);
+}
+
+export async function parseSyllabusWithLlm(
+  client: LlmClient,
+  request: SyllabusRequest,
+): Promise<SyllabusItem[]> {
+  const itemLists: SyllabusItem[][] = [];
+  for (const batch of batchPassages(request.passages, client.contextTokens - INSTRUCTION_TOKENS)) {
+    itemLists.push(
+      ...(await completeBatch(batch, (passages) => requestItems(client, { ...request, passages }))),
     );
   }
-  return items;
+  return itemLists.flat();
 }

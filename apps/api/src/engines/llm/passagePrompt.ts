@@ -2,11 +2,6 @@ import { z } from 'zod';
 import { createCitation } from '../citations';
 import type { Citation, Passage } from '../studyEngine';
 
-/** In UTF-8. Below the usual 4 for English, so that tables, formulas and Chinese fit too. */
-export const BYTES_PER_TOKEN = 3;
-/** The rest of the context holds the instructions and the completion. */
-const MATERIAL_SHARE_OF_CONTEXT = 0.4;
-const JSON_OVERHEAD_PER_PASSAGE = 40;
 const MAX_QUOTE_LENGTH = 500;
 
 export const MATERIAL_IS_DATA =
@@ -50,24 +45,4 @@ export function resolveQuotation(
     if (match) return createCitation(passage, match[0]);
   }
   return numberedPassage ? createCitation(numberedPassage, quotation.quote) : null;
-}
-
-/** Groups passages, in order, into sections that each fit one prompt. A longer passage is split. */
-export function splitIntoSections(passages: Passage[], contextTokens: number): Passage[][] {
-  const maxLength = Math.floor(contextTokens * BYTES_PER_TOKEN * MATERIAL_SHARE_OF_CONTEXT);
-  const partPattern = new RegExp(`.{1,${maxLength}}(?:\\n|$)|.{1,${maxLength}}`, 'gsu');
-  const sections: Passage[][] = [];
-  let sectionLength = Infinity;
-  for (const passage of passages) {
-    for (const text of passage.text.match(partPattern) ?? ['']) {
-      const length = Buffer.byteLength(text + (passage.heading ?? '')) + JSON_OVERHEAD_PER_PASSAGE;
-      if (sectionLength + length > maxLength) {
-        sections.push([]);
-        sectionLength = 0;
-      }
-      sections.at(-1)?.push({ ...passage, text });
-      sectionLength += length;
-    }
-  }
-  return sections;
 }

@@ -58,8 +58,11 @@ function requestEntries<Output>(
   task: string,
 ): Promise<Output> {
   const instructions = `${COMMON_INSTRUCTIONS}\n${task}`;
-  const messages = [{ role: 'user' as const, content: formatPassages(passages) }];
-  return client.completeJson({ instructions, messages }, 'study_set', schema);
+  return client.completeJson(
+    { instructions, content: formatPassages(passages) },
+    'study_set',
+    schema,
+  );
 }
 
 /** Replaces each entry's quotation with a citation. An entry that names no passage is dropped. */
@@ -82,7 +85,7 @@ const writeCards: StudySetTask = async (client, section) => {
 
 const writeQuestions: StudySetTask = async (client, section) => {
   const { topicName, entryCount } = section;
-  const task = `Write at most ${entryCount} exam questions, most important first. Wrong choices are plausible, of the same kind and length as the answer, and surely wrong. Make one question in four a short-answer question, whose answer is a term of at most ${MAX_SHORT_ANSWER_WORDS} words. The explanation says why the answer is right.`;
+  const task = `Write at most ${entryCount} exam questions, most important first. Wrong choices are plausible, of the same kind and length as the answer, and surely wrong. Make one question in four a short-answer question, whose answer is a term of at most ${MAX_SHORT_ANSWER_WORDS} words. The explanation says why the answer is right, and names no choice by its letter or position.`;
   const { questions } = await requestEntries(client, section, questionsSchema, task);
   return {
     questions: citeEntries(questions, section).map(({ wrongChoices, ...question }) => ({

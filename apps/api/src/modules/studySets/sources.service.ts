@@ -1,16 +1,11 @@
-import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/connection';
 import { materials, type MaterialRow } from '../../db/schema/materials';
 import { passages } from '../../db/schema/passages';
-import { cards, topics, type StudySetRow } from '../../db/schema/study';
+import { topics, type StudySetRow } from '../../db/schema/study';
 import { groupBy } from '../../engines/collections';
-import type { StudySetRequest, StudySetType } from '../../engines/studyEngine';
 import { getMaterialTitle, TITLE_PASSAGE_COUNT } from '../../engines/titles';
 import { ApiError } from '../../http/errors';
-import { listPassages } from '../materials/passages.service';
-
-const QUESTION_SET_TYPES: StudySetType[] = ['questions', 'practice_exam', 'drill'];
-const MAX_CLASS_CARD_COUNT = 200;
 
 type SourceIds = Pick<StudySetRow, 'classId' | 'sourceMaterialIds' | 'topicIds'>;
 
@@ -84,32 +79,4 @@ export function assertSourcesReady(
   if (sources.topicNames.length < topicIds.length) {
     throw new ApiError('not_found', `topicIds has an id that is no topic of class ${classId}`);
   }
-}
-
-function listRecentCards(
-  executor: QueryExecutor,
-  classId: string,
-): Promise<StudySetRequest['classCards']> {
-  return executor
-    .select({ front: cards.front, back: cards.back })
-    .from(cards)
-    .where(and(eq(cards.classId, classId), isNull(cards.deletedAt)))
-    .orderBy(desc(cards.updatedAt))
-    .limit(MAX_CLASS_CARD_COUNT);
-}
-
-export async function loadStudySetRequest(
-  executor: QueryExecutor,
-  studySet: StudySetRow,
-): Promise<StudySetRequest> {
-  const sources = await findSources(executor, studySet);
-  const loadedMaterials: StudySetRequest['materials'] = [];
-  for (const { id, fileName } of sources.materials) {
-    loadedMaterials.push({ id, fileName, passages: await listPassages(executor, id) });
-  }
-  const { type, size, classId } = studySet;
-  const classCards = QUESTION_SET_TYPES.includes(type)
-    ? await listRecentCards(executor, classId)
-    : [];
-  return { type, size, materials: loadedMaterials, topicNames: sources.topicNames, classCards };
 }

@@ -4,8 +4,8 @@ import type { Dependencies } from '../../dependencies';
 import { isEmptyStudySet } from '../../engines/validation/validateStudySet';
 import type { JobHandlers, JobPayloads } from '../../jobs/jobTypes';
 import { writeToAccount, type AccountWriter } from '../sync/accountWriter';
+import { loadStudySetRequest } from './engineRequest.service';
 import { saveFailure, saveResult } from './results.service';
-import { loadStudySetRequest } from './sources.service';
 import { findStudySet } from './studySets.service';
 
 const CONCURRENCY = 4;

@@ -155,13 +155,15 @@ describe('a generated set', () => {
     expect(studySet).toMatchObject({ status: 'failed', error: 'insufficient_material' });
   });
 
-  test('is hidden from another account', async () => {
+  test.each([
+    ['get', ''],
+    ['post', '/retry'],
+  ])('is hidden from another account on %s /study-sets/:id%s', async (method, suffix) => {
     const { account, materialId } = await createAccountWithNotes();
     const { id } = await createGeneratedSet(account, materialId);
     const otherAccount = await createAccount(server);
 
-    await otherAccount.request.get(`/study-sets/${id}`).expect(404);
-    await otherAccount.request.post(`/study-sets/${id}/retry`).expect(404);
+    await otherAccount.request[method](`/study-sets/${id}${suffix}`).expect(404);
   });
 });
 
@@ -185,5 +187,20 @@ describe('topics', () => {
     const { questions } = await createGeneratedSet(account, materialId, fields);
 
     expect(new Set(questions.map((question) => question.topicId))).toEqual(new Set([topicId]));
+  });
+
+  test('under another name than their heading are drilled from the passages that their cards cite', async () => {
+    const { account, materialId } = await createAccountWithNotes({ tier: 'premium' });
+    const { cards } = await createGeneratedSet(account, materialId);
+    const topic = buildRecord({ classId: account.classId, name: 'Stones' });
+    await pushChanges(account, {
+      topics: [topic],
+      cards: [editRecord(cards[0], { topicId: topic.id })],
+    });
+
+    const fields = { type: 'drill', topicIds: [topic.id] };
+    const { questions } = await createGeneratedSet(account, materialId, fields);
+
+    expect(questions.map((question) => question.topicId)).toEqual(Array(4).fill(topic.id));
   });
 });

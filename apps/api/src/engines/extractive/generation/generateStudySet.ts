@@ -1,24 +1,13 @@
-import { setImmediate } from 'node:timers/promises';
 import { flatMapYielding, rankBy, removeDuplicates, restoreOrder } from '../../collections';
-import { getMaxEntryCount, interleaveTopics, isRequestedTopic } from '../../selection';
-import type {
-  GeneratedCard,
-  GeneratedQuestion,
-  GeneratedStudySet,
-  StudySetRequest,
-} from '../../studyEngine';
+import { getMaxEntryCount, interleaveTopics } from '../../selection';
+import type { GeneratedCard, GeneratedStudySet, StudySetRequest } from '../../studyEngine';
 import { analyzeMaterial, type MaterialAnalysis } from './analysis/analyzeMaterial';
 import { buildCard } from './cards';
-import { buildGuide, buildSummary } from './content';
-import { readCardTerms } from './distractors';
-import { buildQuestion } from './questions';
+import { buildGuide } from './content/guide';
+import { buildSummary } from './content/summary';
+import { buildQuestions } from './questions/buildQuestions';
 import { listItemsBySection, type StudyItem } from './studyItems';
 import { getTermKey } from './text/words';
-
-/** Wrong choices come from this many items on each side of the one that is asked. */
-const NEIGHBOR_DISTANCE = 25;
-/** Random variation of importance, so that a second quiz on the same material differs. */
-const IMPORTANCE_JITTER = 2;
 
 function getItemKey(item: StudyItem): string {
   return getTermKey(item.kind === 'concept' ? `${item.term} ${item.context ?? ''}` : item.prompt);
@@ -41,35 +30,6 @@ function buildCards(items: StudyItem[], request: StudySetRequest): Promise<Gener
   return flatMapYielding(restoreOrder(selectedItems, items), (item) => [buildCard(item)]);
 }
 
-async function buildQuestions(
-  items: StudyItem[],
-  request: StudySetRequest,
-): Promise<GeneratedQuestion[]> {
-  const requestedItems = items.filter((item) => isRequestedTopic(item.topicName, request));
-  const rankedItems = rankBy(
-    requestedItems,
-    (item) => item.importance + Math.random() * IMPORTANCE_JITTER,
-  );
-  const classTerms = await flatMapYielding(request.classCards ?? [], readCardTerms);
-  const questions: GeneratedQuestion[] = [];
-  for (const item of interleaveTopics(rankedItems)) {
-    if (questions.length >= getMaxEntryCount(request)) break;
-    const index = items.indexOf(item);
-    const neighbors = items.slice(
-      Math.max(0, index - NEIGHBOR_DISTANCE),
-      index + NEIGHBOR_DISTANCE,
-    );
-    const question = buildQuestion(item, {
-      neighbors,
-      classTerms,
-      questionIndex: questions.length,
-    });
-    if (question) questions.push(question);
-    await setImmediate();
-  }
-  return questions;
-}
-
 export async function generateStudySet(request: StudySetRequest): Promise<GeneratedStudySet> {
   const analyses: MaterialAnalysis[] = [];
   for (const material of request.materials) analyses.push(await analyzeMaterial(material));
@@ -83,7 +43,7 @@ export async function generateStudySet(request: StudySetRequest): Promise<Genera
   } else if (request.type === 'flashcards') {
     studySet.cards = await buildCards(listStudyItems(analyses), request);
   } else {
-    studySet.questions = await buildQuestions(listStudyItems(analyses), request);
+    studySet.questions = await buildQuestions(analyses, listStudyItems(analyses), request);
   }
   return studySet;
 }

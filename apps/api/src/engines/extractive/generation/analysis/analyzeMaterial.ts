@@ -1,13 +1,14 @@
 import { flatMapYielding } from '../../../collections';
 import type { StudySetRequest } from '../../../studyEngine';
 import { getMaterialTitle } from '../../../titles';
+import { outlineMaterial } from '../topics/outlineMaterial';
 import { findClozes } from './clozes';
 import { selectConcepts, type Concept } from './concepts';
 import type { Definition } from './definition';
 import { findFacts, type Fact } from './facts';
 import { findLayoutDefinition } from './layoutDefinitions';
 import { isProse, readLines, type Line } from './lines';
-import { findTopics, splitIntoSections, type Section } from './outline';
+import type { Section } from './outline';
 import { findSentenceDefinitions } from './sentenceDefinitions';
 import { detectStyle, type MaterialStyle } from './style';
 
@@ -46,13 +47,5 @@ export async function analyzeMaterial({
     : statedFacts;
 
   const title = getMaterialTitle(fileName, passages);
-  const sections = splitIntoSections(lines, title);
-  const topics = await findTopics(sections, title, { concepts, facts });
-  return {
-    style,
-    concepts,
-    facts,
-    sections: sections.length > 1 ? sections : topics,
-    topics,
-  };
+  return { style, concepts, facts, ...(await outlineMaterial(lines, title, { concepts, facts })) };
 }

@@ -3,7 +3,7 @@ import { buildHeading, buildListItem, buildParagraph } from '../../../../../test
 import { analyzeBlocks } from '../../../../../test/lines';
 
 function buildLongText(sentence = 'Water moves sand toward the sea.') {
-  return buildParagraph(`${sentence} `.repeat(200).trim());
+  return buildParagraph(`${sentence} `.repeat(500).trim());
 }
 
 async function findTopicNames(...blocks) {
@@ -25,22 +25,36 @@ test("a chapter's topics are its numbered sections", async () => {
   expect(topicNames).toEqual(['Rivers', 'Glaciers']);
 });
 
-test("a deck's topics are its recurring subjects and its title, not one a slide", async () => {
-  const titles = [
-    'Coasts',
-    'Cliffs',
-    'Dunes',
-    'Tides',
-    'Why Tides Vary',
-    'Measuring Tides',
-    'Reefs',
-  ];
-  const slides = titles.flatMap((title, index) => [
+function buildSlides(titles: string[], description: string) {
+  return titles.flatMap((title, index) => [
     buildHeading(title),
-    buildListItem(`Zone ${'abcdefg'[index]}x: a strip of land beside the sea`),
+    buildListItem(`${title.slice(-4)}o${'lmnpqr'[index]}ite: ${description}`),
   ]);
+}
 
-  expect(await findTopicNames(...slides)).toEqual(['Coasts', 'Tides']);
+const DECK = [
+  ...buildSlides(
+    ['Dunes', 'Why dunes move', 'Types of dunes', 'Advantages', 'Dating dunes', 'Fixed dunes'],
+    'a ridge of sand that the wind builds',
+  ),
+  ...buildSlides(
+    ['Reefs', 'Reefs are alive!', 'Growth of reefs', 'Practice', 'Bleached reefs', 'Deep reefs'],
+    'a wall of coral under warm water',
+  ),
+];
+
+test("a deck's topics are the subjects that its slides share", async () => {
+  expect(await findTopicNames(...DECK)).toEqual(['Dunes', 'Reefs']);
+});
+
+test("a deck's summary has a section for each topic, not for each slide", async () => {
+  expect((await analyzeBlocks(...DECK)).sections).toHaveLength(2);
+});
+
+test('speech that defines nothing is named after its recurring phrase', async () => {
+  const speech = buildLongText('So the salt marsh keeps growing.');
+
+  expect(await findTopicNames(buildHeading('Lecture 4'), speech, speech)).toEqual(['Salt marsh']);
 });
 
 test('text without headings is divided by the terms that it dwells on', async () => {

@@ -1,0 +1,59 @@
+import type { Definition } from '../analysis/definition';
+import type { Finding } from '../analysis/lines';
+import { classifyWording, type Wording } from '../analysis/wording';
+import { BLANK, maskTerm } from '../text/blanks';
+import { countWords } from '../text/words';
+import { revealsTerm } from './giveaways';
+
+/** A first part of this many words identifies its term without the parts after it. */
+const MIN_COMPLETE_WORDS = 7;
+const PART_BOUNDARY = /(?:(?<=[\p{Ll})]{3})\.|;) (?=\p{Lu})/u;
+/** The note may abbreviate the answer. */
+const NOTE_AFTER_BLANK = new RegExp(String.raw`(?<=${BLANK}) \([^)]*\)`, 'g');
+const ALIAS_BLANK = new RegExp(
+  `(?<=${BLANK})(?:, (?:or|also \\w+(?: as)?) (?:the |a\\(n\\) )?${BLANK},?| or ${BLANK})`,
+  'g',
+);
+const AUTHOR_AND_YEAR = / ?\(\p{Lu}[^()]* (?:19|20)\d\d\)/gu;
+/** "Turning to rivers, _____ is ..." and "_____, for instance, is ..." */
+const TRANSITION = new RegExp(
+  `^(?:(?!During|According)\\w+ing [^,]*|\\w+), (?=(?:the |a\\(n\\) )?${BLANK})|(?<=${BLANK})(?:, for \\w+,| (?:then|therefore|thus)\\b)`,
+  'g',
+);
+
+/** What a question says about a term without naming it. */
+export interface Clue {
+  text: string;
+  /** A cloze is a sentence with a blank for the term. */
+  wording: Wording | 'cloze';
+}
+
+type ClueSource = Pick<Definition, 'term' | 'alias' | 'text' | 'form'> & Partial<Finding>;
+
+function selectMainPart(text: string): string {
+  const [firstPart = ''] = text.split(PART_BOUNDARY);
+  return countWords(firstPart) >= MIN_COMPLETE_WORDS ? firstPart : text;
+}
+
+function maskNames(text: string, { term, alias = term }: ClueSource): string {
+  return maskTerm(maskTerm(text, term), alias)
+    .replace(NOTE_AFTER_BLANK, '')
+    .replace(ALIAS_BLANK, '')
+    .replace(AUTHOR_AND_YEAR, '')
+    .replace(TRANSITION, '')
+    .replace(/\.$/, '');
+}
+
+/** In "The density of a rock is its mass per volume", the pronoun needs the start of the sentence. */
+function findFullSentence({ term, text, source, line }: ClueSource): string | undefined {
+  if (!/\bits?\b/.test(text) || !source?.includes(`${term} of `)) return undefined;
+  return line?.sentences.find((sentence) => sentence.source === source)?.text;
+}
+
+/** Returns null if the definition cannot be stated without its term. */
+export function writeClue(definition: ClueSource): Clue | null {
+  const sentence = definition.form === 'statement' ? definition.text : findFullSentence(definition);
+  const text = maskNames(sentence ?? selectMainPart(definition.text), definition);
+  if (revealsTerm(text, definition.term) || text.includes(BLANK) !== Boolean(sentence)) return null;
+  return { text, wording: sentence ? 'cloze' : classifyWording(text) };
+}

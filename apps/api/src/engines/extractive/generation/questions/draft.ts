@@ -1,0 +1,49 @@
+import type { GeneratedQuestion } from '../../../studyEngine';
+import { capitalize } from '../../../titles';
+import { MAX_SHORT_ANSWER_WORDS } from '../../../validation/validateStudySet';
+import type { Finding } from '../analysis/lines';
+import { formatSentence } from '../text/sentences';
+import { countWords } from '../text/words';
+import { isGivenAway } from './giveaways';
+
+/** A draft with a lower rating is asked only if its material has nothing better. */
+export const MIN_RATING = 3;
+export const DISTRACTOR_COUNT = 3;
+const MIN_DISTRACTOR_COUNT = 2;
+
+export type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
+
+/** Something that a question could be about. */
+export interface QuestionDraft extends Finding {
+  topicName: string;
+  /** How surely the question is fair and worth asking. */
+  rating: number;
+  explanation: string;
+  /** Returns null if no fair question is possible. `questionIndex` varies the format. */
+  writeContent: (questionIndex: number) => QuestionContent | null;
+}
+
+/** The app shows the first line of a prompt as an instruction. */
+export function formatClozePrompt(sentence: string): string {
+  return `Fill in the blank.\n${formatSentence(sentence)}`;
+}
+
+/** The answer is the first choice until the validator shuffles them. */
+export function buildMultipleChoice(
+  prompt: string,
+  answer: string,
+  candidates: string[],
+): QuestionContent | null {
+  const distractors = [...new Set(candidates)].slice(0, DISTRACTOR_COUNT);
+  const clue = prompt.slice(prompt.indexOf('\n') + 1);
+  if (distractors.length < MIN_DISTRACTOR_COUNT || isGivenAway(clue, answer, distractors))
+    return null;
+  const choices = [answer, ...distractors].map(capitalize);
+  return { kind: 'mcq', prompt, choices, answer: capitalize(answer) };
+}
+
+export function buildShortAnswer(prompt: string, answer: string): QuestionContent | null {
+  const isTypable =
+    countWords(answer) <= MAX_SHORT_ANSWER_WORDS && !/[/,;(]| (?:vs|and|or)\b/.test(answer);
+  return isTypable ? { kind: 'short', prompt, choices: null, answer: capitalize(answer) } : null;
+}

@@ -1,0 +1,118 @@
+import { groupBy, rankBy } from '../../../collections';
+import { isNounTerm } from '../analysis/terms';
+import { formatStatement } from '../cards';
+import type { ConceptItem, StudyItem } from '../studyItems';
+import { BLANK } from '../text/blanks';
+import { isTechnicalTerm } from '../text/wordFrequency';
+import { countWords, getFirstWord } from '../text/words';
+import {
+  buildMultipleChoice,
+  buildShortAnswer,
+  formatClozePrompt,
+  MIN_RATING,
+  type QuestionContent,
+  type QuestionDraft,
+} from './draft';
+import { listSharedRoots, revealsTerm } from './giveaways';
+
+const MAX_CHOICE_LENGTH = 130;
+const MAX_PEER_COUNT = 12;
+const MAX_TYPED_LIST_LENGTH = 6;
+const MAX_TYPED_ITEM_WORDS = 2;
+const ORDERED_LIST = /\b(?:phases|stages|steps)\b/i;
+const MARKED_QUESTION = /^(?:q|question) ?\d*[:.)]/i;
+
+type FactItem = Exclude<StudyItem, ConceptItem>;
+
+function askForNextStep(
+  { prompt, answers }: FactItem,
+  questionIndex: number,
+): QuestionContent | null {
+  const index = questionIndex % (answers.length - 1);
+  const [step = '', nextStep = ''] = answers.slice(index);
+  return buildMultipleChoice(
+    `${prompt}\nWhat comes right after “${step}”?`,
+    nextStep,
+    answers.toSpliced(index, 2),
+  );
+}
+
+function askToCompleteList(
+  { prompt, answers }: FactItem,
+  questionIndex: number,
+): QuestionContent | null {
+  const areNames = answers.every(
+    (item) => countWords(item) <= MAX_TYPED_ITEM_WORDS && isNounTerm(item),
+  );
+  if (!areNames || answers.length > MAX_TYPED_LIST_LENGTH) return null;
+  const answer = answers[questionIndex % answers.length] ?? '';
+  const items = answers.map((item) => (item === answer ? BLANK : item));
+  return buildShortAnswer(`Complete the list.\n${prompt}: ${items.join(', ')}`, answer);
+}
+
+/** Equal for "Asthma: symptoms" and "Gout: symptoms", and for two questions that start with "Who". */
+function getPeerKey({ kind, prompt }: FactItem): string {
+  return `${kind} ${kind === 'property' ? prompt.replace(/.*: /, '') : getFirstWord(prompt)}`;
+}
+
+function formatAnswer({ answers }: FactItem): string {
+  return answers.map((answer) => answer.replace(/\.$/, '')).join('; ');
+}
+
+/** The wrong choices are the answers of the nearest `peers` that share no word with the right one. */
+function askToChooseAnswer(
+  prompt: string,
+  fact: FactItem,
+  peers: FactItem[],
+): QuestionContent | null {
+  const answer = formatAnswer(fact);
+  if (answer.length > MAX_CHOICE_LENGTH) return null;
+  const distractors = rankBy(peers, ({ line }) => -Math.abs(line.index - fact.line.index))
+    .slice(0, MAX_PEER_COUNT)
+    .map(formatAnswer)
+    .filter(
+      (choice) =>
+        choice.length <= MAX_CHOICE_LENGTH &&
+        listSharedRoots(answer, choice).length <= 1 &&
+        !revealsTerm(`${prompt} ${answer}`, choice) &&
+        !revealsTerm(choice, answer),
+    );
+  return buildMultipleChoice(prompt, answer, distractors);
+}
+
+function askAboutFact(
+  fact: FactItem,
+  peers: FactItem[],
+  questionIndex: number,
+): QuestionContent | null {
+  const { kind, prompt } = fact;
+  switch (kind) {
+    case 'list':
+      return (ORDERED_LIST.test(prompt) ? askForNextStep : askToCompleteList)(fact, questionIndex);
+    case 'property':
+      return askToChooseAnswer(`Choose the best match.\n${prompt}`, fact, peers);
+    case 'cloze':
+      return buildShortAnswer(formatClozePrompt(prompt), formatAnswer(fact));
+    case 'question':
+      return buildShortAnswer(prompt, formatAnswer(fact)) ?? askToChooseAnswer(prompt, fact, peers);
+  }
+}
+
+/** A question that a slide raises is often rhetorical, and a blank for an everyday word has many answers. */
+function isReliable({ kind, answers, source }: FactItem): boolean {
+  if (kind === 'question') return MARKED_QUESTION.test(source);
+  return kind !== 'cloze' || answers.every(isTechnicalTerm);
+}
+
+export function draftFactQuestions(facts: FactItem[]): QuestionDraft[] {
+  const factsByPeerKey = groupBy(facts, getPeerKey);
+  return facts.map((fact) => ({
+    source: fact.source,
+    line: fact.line,
+    topicName: fact.topicName,
+    rating: isReliable(fact) ? MIN_RATING : MIN_RATING - 1,
+    explanation: formatStatement(fact),
+    writeContent: (questionIndex) =>
+      askAboutFact(fact, factsByPeerKey.get(getPeerKey(fact)) ?? [], questionIndex),
+  }));
+}
