@@ -2,7 +2,7 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'ex
 import type { Sqlite } from './services';
 
 /** A pulled page updates several UUID indexes, which overflows the default cache of 2 MB. */
-const PRAGMAS = 'pragma journal_mode = wal; pragma temp_store = memory; pragma cache_size = -16000';
+const PRAGMAS = 'pragma journal_mode = wal; pragma temp_store = memory; pragma cache_size = -32000';
 
 export const expoSqlite: Sqlite = {
   async openDatabase(name) {

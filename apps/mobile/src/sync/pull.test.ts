@@ -3,7 +3,8 @@ import { buildAccount } from '../../test/accounts';
 import { buildClass, buildItem, TEST_TIME } from '../../test/records';
 import { createTestSqlite } from '../../test/sqlite';
 import { createSyncClient } from '../../test/syncClient';
-import { classes } from '../db/schema/planner';
+import { classes, items } from '../db/schema/planner';
+import { updateSyncState } from './syncState';
 
 const PAGE_SIZE = 2;
 const getCurrentTime = () => new Date(TEST_TIME);
@@ -76,6 +77,23 @@ test('resumes after the pages that it stored before the network failed', async (
   await runSync({ pullChanges });
 
   expect(pullChanges.mock.calls.flat()).toEqual([0, 2, 2, 4, 6, 8]);
+});
+
+test('starts again when the cursor is reset during a download', async () => {
+  const server = await createServer();
+  const { database, runSync, listItems } = await createSyncClient(server, getCurrentTime);
+  await runSync();
+  const pullChanges = jest.fn(server.pullChanges).mockImplementationOnce(async (since) => {
+    await database.write(async (executor) => {
+      await executor.delete(items);
+      await updateSyncState(executor, { cursor: 0 });
+    });
+    return server.pullChanges(since);
+  });
+
+  await runSync({ pullChanges });
+
+  expect(listIds(await listItems())).toEqual(listIds(serverItems));
 });
 
 test("does not store the device's own push again", async () => {

@@ -60,11 +60,10 @@ async function applyRecords(
   await removeRows(executor, tableName, listIds(deletedRecords));
 }
 
-/** Returns whether more pages follow. */
+/** Returns false, and stores nothing, if the cursor was reset during the download. */
 async function applyBatch(executor: QueryExecutor, batch: PageBatch): Promise<boolean> {
   const state = await readSyncState(executor);
-  // The cursor was reset during the download, so the batch no longer continues from it.
-  if (state.cursor !== batch.since) return true;
+  if (state.cursor !== batch.since) return false;
   for (const { tableName, records } of batch.pages.flatMap(listChangedTables))
     await applyRecords(executor, tableName, records);
   await updateSyncState(executor, {
@@ -72,12 +71,12 @@ async function applyBatch(executor: QueryExecutor, batch: PageBatch): Promise<bo
     clockOffsetMs: batch.clockOffsetMs ?? state.clockOffsetMs,
     hasCompletedPull: state.hasCompletedPull || !batch.hasMore,
   });
-  return batch.hasMore;
+  return true;
 }
 
 /**
- * Pulls every page. Each commit rewrites index pages and reruns the screens' queries, so batches
- * double in size. The first has one page, which is enough to show Home.
+ * Pulls every page, and downloads each batch while the previous one is stored. Batches double in
+ * size from one page, because each commit rewrites index pages and reruns the screens' queries.
  */
 export async function pullPages(
   database: LocalDatabase,
@@ -99,10 +98,16 @@ export async function pullPages(
     return batch;
   }
 
-  let hasMore = true;
-  for (let pageCount = 1; hasMore; pageCount = Math.min(2 * pageCount, MAX_BATCH_PAGE_COUNT)) {
-    const { cursor } = await database.read(readSyncState);
-    const batch = await downloadBatch(cursor, pageCount);
-    hasMore = await database.write((executor) => applyBatch(executor, batch));
+  async function applyBatches(batch: PageBatch): Promise<void> {
+    const nextPageCount = Math.min(2 * batch.pages.length, MAX_BATCH_PAGE_COUNT);
+    const [isApplied, nextBatch] = await Promise.all([
+      database.write((executor) => applyBatch(executor, batch)),
+      batch.hasMore && downloadBatch(batch.cursor, nextPageCount),
+    ]);
+    if (!isApplied) return pullPages(database, transport, getCurrentTime);
+    if (nextBatch) return applyBatches(nextBatch);
   }
+
+  const { cursor } = await database.read(readSyncState);
+  return applyBatches(await downloadBatch(cursor, 1));
 }
