@@ -1,11 +1,5 @@
 import type { Page } from '@playwright/test';
 
-const IDLE_DELAY_MS = 1200;
-
-export function getMedian(values: number[]) {
-  return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)];
-}
-
 export async function setCpuSlowdown(page: Page, rate: number) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate });
@@ -15,12 +9,8 @@ export async function setCpuSlowdown(page: Page, rate: number) {
  * Returns the milliseconds from a click on `pressedSelector` until a frame that shows `resultSelector`
  * is painted. Without `pressedSelector`, it counts from the start of the page load.
  */
-export async function measureUntilPainted(
-  page: Page,
-  resultSelector: string,
-  pressedSelector?: string,
-) {
-  const durationMs = await page.evaluate(
+export function measureUntilPainted(page: Page, resultSelector: string, pressedSelector?: string) {
+  return page.evaluate(
     async (selectors) => {
       const findShownElement = (selector) =>
         [...document.querySelectorAll(`${selector}:not([aria-hidden="true"] *)`)].find((element) =>
@@ -38,6 +28,4 @@ export async function measureUntilPainted(
     },
     { resultSelector, pressedSelector },
   );
-  await page.waitForTimeout(IDLE_DELAY_MS);
-  return durationMs;
 }
