@@ -4,13 +4,14 @@ import Cat from 'lucide-react-native/icons/cat';
 import Chart from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { useEffect, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '../components/Tappable';
 import { Typography } from '../components/Typography';
 import { createThemedStyles, useColors } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useTabPreloading } from './useTabPreloading';
 
 const TABS = [
   { name: 'index', Icon: House },
@@ -20,52 +21,65 @@ const TABS = [
   { name: 'progress', Icon: Chart },
 ] as const;
 
-/** Rendered one by one after Home, so that their first opening is instant. */
-const PRELOAD_DELAYS_MS = { calendar: 2000, classes: 2500, tutor: 3000, progress: 3500 };
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+const TabButton = memo(function TabButton({
+  tab: { name, Icon },
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const label = t(`shell.tabs.${name}`);
+  const color = isSelected ? 'primaryText' : 'textSecondary';
 
-  useEffect(() => {
-    const timers = Object.entries(PRELOAD_DELAYS_MS).map(([name, delayMs]) =>
-      setTimeout(() => {
-        const { routes, index } = navigation.getState();
-        const route = routes.find((candidate) => candidate.name === name);
-        if (route !== routes[index]) navigation.preload(name, route?.params);
-      }, delayMs),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [navigation]);
+  function selectTab(): void {
+    const route = navigation.getState().routes.find((candidate) => candidate.name === name);
+    // The selected tab's list scrolls to the top on this event.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(name, route?.params);
+  }
+
+  return (
+    <Tappable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon size={22} color={colors[color]} />
+      </View>
+      <Typography variant="small" color={color} numberOfLines={1}>
+        {label}
+      </Typography>
+    </Tappable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const selectedName = state.routes[state.index]?.name;
+  useTabPreloading(navigation);
 
   return (
     <View
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
-      {TABS.map(({ name, Icon }) => {
-        const route = state.routes.find((candidate) => candidate.name === name);
-        const isSelected = route === state.routes[state.index];
-        const color = isSelected ? 'primaryText' : 'textSecondary';
-        return (
-          <Tappable
-            key={name}
-            role="tab"
-            label={t(`shell.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name, route?.params)}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon size={22} color={colors[color]} />
-            </View>
-            <Typography variant="small" color={color} numberOfLines={1}>
-              {t(`shell.tabs.${name}`)}
-            </Typography>
-          </Tappable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={tab.name === selectedName}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -61,6 +61,10 @@ export function CardFace({
   const { t } = useTranslation();
   const styles = useStyles();
   const topicName = side === 'front' ? getTopicHint(card.topicName, card.back) : card.topicName;
+  const scrollView = useRef<ScrollView>(null);
+
+  useEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [card.id]);
+
   return (
     <>
       <View style={styles.header}>
@@ -72,6 +76,7 @@ export function CardFace({
         </View>
       </View>
       <ScrollView
+        ref={scrollView}
         alwaysBounceVertical={false}
         persistentScrollbar
         contentContainerStyle={styles.scrollContent}

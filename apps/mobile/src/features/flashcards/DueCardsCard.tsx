@@ -11,7 +11,7 @@ import { formatDuration } from '../../i18n/dateFormat';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
 import { useTabQueryOptions } from '../../store/tabVisibility';
-import { useCountStreakDaysQuery } from '../progress/progress.endpoints';
+import { useCountStreakDaysQuery } from '../progress/studyTime.endpoints';
 import { openFlashcards } from './flashcardRoutes';
 import { useDueCount } from './useDueCount';
 

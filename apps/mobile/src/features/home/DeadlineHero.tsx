@@ -3,6 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroCard } from '../../components/HeroCard';
+import { Skeleton } from '../../components/Skeleton';
 import type { ClassRecord, Item } from '../../db/records';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
@@ -11,10 +12,12 @@ import { useSyllabusStep } from '../items/useSyllabusStep';
 import type { HomeSummary } from './home.endpoints';
 import { AGENDA_PATH, OVERDUE_PATH } from './homePaths';
 
+const SKELETON_HEIGHTS = [146];
+
 function SyllabusHero({ classRecord }: { classRecord: ClassRecord }): ReactNode {
   const { t } = useTranslation();
   const step = useSyllabusStep(classRecord.id);
-  if (!step) return null;
+  if (!step) return <Skeleton heights={SKELETON_HEIGHTS} />;
 
   return (
     <HeroCard

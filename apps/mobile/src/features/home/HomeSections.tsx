@@ -35,8 +35,8 @@ export const HomeSections = memo(function HomeSections({
       <Deferred fallback={null}>
         <QuickAddRow />
         <PendingJobsSection />
-        <TodayScheduleSection />
         <DueSection {...sectionProps} name="dueInSevenDays" preview={summary.dueInSevenDays} />
+        <TodayScheduleSection />
         <NextExamCard />
         <WeakTopicsSection />
         <EmptyClassesSection

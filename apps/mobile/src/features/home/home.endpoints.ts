@@ -3,7 +3,9 @@ import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { ClassRecord, Item } from '../../db/records';
 import { classes, items } from '../../db/schema/planner';
+import { syncState } from '../../db/schema/sync';
 import { addDays, getLocalDate, getStartOfDay, WEEK_DAYS } from '../../lib/time';
+import { readSyncState } from '../../sync/syncState';
 import { listActiveClasses } from '../classes/classes.endpoints';
 import { countOpenItems, listOpenItems } from '../items/items.endpoints';
 
@@ -68,10 +70,15 @@ export async function readHomeSummary(
   };
 }
 
+async function hasCompletedPull(executor: QueryExecutor): Promise<boolean> {
+  return (await readSyncState(executor)).hasCompletedPull;
+}
+
 export const homeApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     getHomeSummary: build.query(defineLocalQuery([classes, items], readHomeSummary)),
+    hasCompletedPull: build.query(defineLocalQuery([syncState], hasCompletedPull)),
   }),
 });
 
-export const { useGetHomeSummaryQuery } = homeApi;
+export const { useGetHomeSummaryQuery, useHasCompletedPullQuery } = homeApi;

@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, sql, type SQL } from 'drizzle-orm';
 import { replaceRows } from '../../db/bulk';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
@@ -14,6 +14,7 @@ import {
 
 const WEAKEST_TOPIC_COUNT = 3;
 const SOURCE_TABLES = [classes, topics, attempts];
+export const IS_TOPIC_STARTED = gt(topicMastery.attemptCount, 0);
 const TOPIC_MASTERY_COLUMNS = {
   id: topics.id,
   classId: topics.classId,
@@ -63,6 +64,24 @@ export async function listTopicMastery(
     .innerJoin(topicMastery, eq(topicMastery.topicId, topics.id))
     .where(condition)
     .orderBy(sql`${topics.name} collate nocase`);
+}
+
+/** By class id, for each class with a topic that meets `condition`. Null if none is attempted. */
+export async function readClassMastery(
+  executor: QueryExecutor,
+  condition: SQL | undefined,
+): Promise<Map<string, number | null>> {
+  await fillMasteryCache(executor);
+  const rows = await executor
+    .select({
+      classId: topics.classId,
+      mastery: sql<number | null>`avg(${topicMastery.mastery}) filter (where ${IS_TOPIC_STARTED})`,
+    })
+    .from(topics)
+    .innerJoin(topicMastery, eq(topicMastery.topicId, topics.id))
+    .where(condition)
+    .groupBy(topics.classId);
+  return new Map(rows.map(({ classId, mastery }) => [classId, mastery]));
 }
 
 /** The weak topics of active classes that have the lowest mastery. */

@@ -4,33 +4,29 @@ import { ScrollView, View } from 'react-native';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Tappable } from '../../components/Tappable';
 import { Typography } from '../../components/Typography';
-import type { ClassRecord } from '../../db/records';
 import { formatPercentage } from '../../i18n/formatPercentage';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
-import { calculateMeanMastery, type TopicMastery } from '../mastery/mastery.rules';
+import type { ClassMastery } from './progress.endpoints';
 
 interface ClassMasteryTabsProps {
-  classRecords: ClassRecord[];
-  topicsByClassId: Map<string, TopicMastery[]>;
+  classRecords: ClassMastery[];
   selectedId: string;
   onSelect: (classId: string) => void;
 }
 
 export function ClassMasteryTabs({
   classRecords,
-  topicsByClassId,
   selectedId,
   onSelect,
 }: ClassMasteryTabsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  function renderTab(classRecord: ClassRecord): ReactNode {
-    const { id, color } = classRecord;
+  function renderTab(classRecord: ClassMastery): ReactNode {
+    const { id, color, mastery } = classRecord;
     const name = getClassLabel(classRecord);
-    const mastery = calculateMeanMastery(topicsByClassId.get(id) ?? []);
     return (
       <Tappable
         key={id}

@@ -1,19 +1,18 @@
 import Flame from 'lucide-react-native/icons/flame';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { layout } from '../../components/layout';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useClock } from '../../store/ClockContext';
 import { useTabQueryOptions } from '../../store/tabVisibility';
-import { useListClassesQuery } from '../classes/classes.endpoints';
+import { NoClassesState } from '../classes/NoClassesState';
 import { MasteryList } from './MasteryList';
-import {
-  useCountStreakDaysQuery,
-  useListStudyTopicsQuery,
-  useListWeekMinutesQuery,
-} from './progress.endpoints';
+import { useGetMasteryOverviewQuery } from './progress.endpoints';
+import { useCountStreakDaysQuery, useListWeekMinutesQuery } from './studyTime.endpoints';
 import { WeekMinutesCard } from './WeekMinutesCard';
 
 export function ProgressScreen(): ReactNode {
@@ -22,17 +21,26 @@ export function ProgressScreen(): ReactNode {
   const queryOptions = useTabQueryOptions();
   const { data: streakDays = 0 } = useCountStreakDaysQuery({ today, timeZone }, queryOptions);
   const weeksQuery = useListWeekMinutesQuery({ today, timeZone, firstWeekday }, queryOptions);
-  const classesQuery = useListClassesQuery();
-  const topicsQuery = useListStudyTopicsQuery(undefined, queryOptions);
+  const [selectedClassId, setSelectedClassId] = useState<string | null>(null);
+  const overviewQuery = useGetMasteryOverviewQuery(selectedClassId, queryOptions);
 
   function renderBody(): ReactNode {
     if (!weeksQuery.data) return <QueryFallback query={weeksQuery} />;
-    if (!classesQuery.data) return <QueryFallback query={classesQuery} />;
-    if (!topicsQuery.data) return <QueryFallback query={topicsQuery} />;
+    if (overviewQuery.data === undefined) return <QueryFallback query={overviewQuery} />;
+    if (overviewQuery.data === null) {
+      return (
+        <View style={[layout.fill, layout.screenPadding]}>
+          <NoClassesState
+            title={t('progress.noClasses.title')}
+            message={t('progress.noClasses.message')}
+          />
+        </View>
+      );
+    }
     return (
       <MasteryList
-        classRecords={classesQuery.data}
-        topics={topicsQuery.data}
+        overview={overviewQuery.data}
+        onSelectClass={setSelectedClassId}
         listHeader={<WeekMinutesCard weeks={weeksQuery.data} />}
       />
     );

@@ -1,128 +1,71 @@
-import { and, eq, exists, gt, gte, or, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
-import { classes, studyBlocks } from '../../db/schema/planner';
-import {
-  attempts,
-  cards,
-  questions,
-  studySessions,
-  topicMastery,
-  topics,
-} from '../../db/schema/study';
-import { addDays, getStartOfDay, getStartOfWeek, WEEK_DAYS } from '../../lib/time';
-import type { LocalDay } from '../flashcards/flashcards.endpoints';
-import { listTopicMastery } from '../mastery/mastery.endpoints';
+import type { ClassRecord } from '../../db/records';
+import { classes } from '../../db/schema/planner';
+import { attempts, cards, questions, topics } from '../../db/schema/study';
+import { listClasses } from '../classes/classes.endpoints';
+import { IS_TOPIC_STARTED, listTopicMastery, readClassMastery } from '../mastery/mastery.endpoints';
 import { sortByMastery, type TopicMastery } from '../mastery/mastery.rules';
-import { sumMinutesByWeek, type Interval, type WeekMinutes } from './studyTime.rules';
 
-const WEEK_COUNT = 6;
-const STREAK_PAGE_DAYS = 14;
-const IS_BLOCK_DONE = eq(studyBlocks.status, 'done');
-
-async function listStudyIntervals(executor: QueryExecutor, since: string): Promise<Interval[]> {
-  const sessions = await executor
-    .select({ start: studySessions.startedAt, durationSec: studySessions.durationSec })
-    .from(studySessions)
-    .where(gte(studySessions.startedAt, since));
-  const blocks = await executor
-    .select({ start: studyBlocks.start, end: studyBlocks.end })
-    .from(studyBlocks)
-    .where(and(IS_BLOCK_DONE, gte(studyBlocks.start, since)));
-  return [
-    ...sessions.map(({ start, durationSec }) => ({
-      startMs: Date.parse(start),
-      endMs: Date.parse(start) + durationSec * 1000,
-    })),
-    ...blocks.map(({ start, end }) => ({ startMs: Date.parse(start), endMs: Date.parse(end) })),
-  ];
+export interface ClassMastery extends ClassRecord {
+  /** Null before the first attempt. */
+  mastery: number | null;
 }
 
-/** The last WEEK_COUNT weeks, ending with the current one. */
-export async function listWeekMinutes(
-  executor: QueryExecutor,
-  { today, timeZone, firstWeekday }: LocalDay & { firstWeekday: number },
-): Promise<WeekMinutes[]> {
-  const firstDate = addDays(getStartOfWeek(today, firstWeekday), (1 - WEEK_COUNT) * WEEK_DAYS);
-  const weekStartDates = Array.from({ length: WEEK_COUNT }, (_, index) =>
-    addDays(firstDate, index * WEEK_DAYS),
-  );
-  // An interval that starts on the day before can extend into the first week.
-  const intervals = await listStudyIntervals(
-    executor,
-    getStartOfDay(addDays(firstDate, -1), timeZone),
-  );
-  return sumMinutesByWeek(intervals, weekStartDates, timeZone);
+export interface MasteryOverview {
+  /** The active classes, and then the inactive ones that have topics. */
+  classRecords: ClassMastery[];
+  selectedClass: ClassRecord;
+  selectedTopics: TopicMastery[];
 }
 
-/** Returns those of `dates` on which no session or done block starts, with two index lookups a date. */
-async function listMissedDates(
-  executor: QueryExecutor,
-  dates: string[],
-  timeZone: string,
-): Promise<string[]> {
-  const days = dates.map((date) => ({
-    date,
-    start: getStartOfDay(date, timeZone),
-    end: getStartOfDay(addDays(date, 1), timeZone),
-  }));
-  const isOnDay = (column: SQLiteColumn): SQL =>
-    sql`${column} >= day.value ->> 'start' and ${column} < day.value ->> 'end'`;
-  const rows = await executor.values<[string]>(sql`
-    select day.value ->> 'date' from json_each(${JSON.stringify(days)}) as day
-    where not exists (select 1 from ${studySessions} where ${isOnDay(studySessions.startedAt)})
-      and not exists (select 1 from ${studyBlocks} where ${IS_BLOCK_DONE} and ${isOnDay(studyBlocks.start)})
-  `);
-  return rows.flat();
+function hasTopicRow(table: typeof cards | typeof questions): SQL {
+  return sql`exists (select 1 from ${table} where ${table.topicId} = ${topics.id})`;
 }
 
-/** Counts consecutive days with study time. Today does not break the streak until it is over. */
-export async function countStreakDays(
-  executor: QueryExecutor,
-  { today, timeZone }: LocalDay,
-): Promise<number> {
-  let streakDays = 0;
-  for (let offset = 0; ; offset += STREAK_PAGE_DAYS) {
-    const dates = Array.from({ length: STREAK_PAGE_DAYS }, (_, index) =>
-      addDays(today, -offset - index),
-    );
-    const missedDates = await listMissedDates(executor, dates, timeZone);
-    for (const date of dates) {
-      if (!missedDates.includes(date)) streakDays += 1;
-      else if (date !== today) return streakDays;
-    }
-  }
-}
+const SOURCE_TABLES = [classes, topics, attempts, cards, questions];
+/** A topic of a deleted set may have no attempt, card or question. */
+const IS_TOPIC_USED = or(IS_TOPIC_STARTED, hasTopicRow(cards), hasTopicRow(questions));
 
-/**
- * Lists the topics of `classId`, or of every class, with the weakest first. Omits a topic that has
- * no attempt, card or question, such as one from a deleted set.
- */
-export async function listStudyTopics(
+/** Lists the used topics of `classId`, or of every class, with the weakest first. */
+async function listStudyTopics(
   executor: QueryExecutor,
   classId: string | void,
 ): Promise<TopicMastery[]> {
-  const hasRowIn = (table: typeof cards | typeof questions): SQL =>
-    exists(
-      executor.select({ topicId: table.topicId }).from(table).where(eq(table.topicId, topics.id)),
-    );
-  const isUsed = or(gt(topicMastery.attemptCount, 0), hasRowIn(cards), hasRowIn(questions));
-  return sortByMastery(
-    await listTopicMastery(
-      executor,
-      and(classId ? eq(topics.classId, classId) : undefined, isUsed),
-    ),
-  );
+  const isInClass = classId ? eq(topics.classId, classId) : undefined;
+  return sortByMastery(await listTopicMastery(executor, and(isInClass, IS_TOPIC_USED)));
 }
 
-export const { useListWeekMinutesQuery, useCountStreakDaysQuery, useListStudyTopicsQuery } =
-  localApi.injectEndpoints({
-    endpoints: (build) => ({
-      listWeekMinutes: build.query(defineLocalQuery([studySessions, studyBlocks], listWeekMinutes)),
-      countStreakDays: build.query(defineLocalQuery([studySessions, studyBlocks], countStreakDays)),
-      listStudyTopics: build.query(
-        defineLocalQuery([classes, topics, attempts, cards, questions], listStudyTopics),
-      ),
-    }),
-  });
+/** Selects `selectedId`, or else the first active class with topics. Returns null without a class. */
+export async function readMasteryOverview(
+  executor: QueryExecutor,
+  selectedId: string | null,
+): Promise<MasteryOverview | null> {
+  const masteryByClassId = await readClassMastery(executor, IS_TOPIC_USED);
+  const allClasses = await listClasses(executor);
+  const classRecords = [
+    ...allClasses.filter(({ isActive }) => isActive),
+    ...allClasses.filter(({ id, isActive }) => !isActive && masteryByClassId.has(id)),
+  ].map((classRecord) => ({
+    ...classRecord,
+    mastery: masteryByClassId.get(classRecord.id) ?? null,
+  }));
+  const selectedClass =
+    classRecords.find(({ id }) => id === selectedId) ??
+    classRecords.find(({ id, isActive }) => isActive && masteryByClassId.has(id)) ??
+    classRecords[0];
+  if (!selectedClass) return null;
+  return {
+    classRecords,
+    selectedClass,
+    selectedTopics: await listStudyTopics(executor, selectedClass.id),
+  };
+}
+
+export const { useListStudyTopicsQuery, useGetMasteryOverviewQuery } = localApi.injectEndpoints({
+  endpoints: (build) => ({
+    listStudyTopics: build.query(defineLocalQuery(SOURCE_TABLES, listStudyTopics)),
+    getMasteryOverview: build.query(defineLocalQuery(SOURCE_TABLES, readMasteryOverview)),
+  }),
+});

@@ -15,6 +15,7 @@ export const home = {
   seeAll: 'See all',
   seeAllCount: 'See all {{totalCount}}',
   emptyClasses: 'Finish setting up',
+  firstSync: { title: 'Still syncing', message: 'The rest of your semester is on its way.' },
   hero: {
     upNext: 'Up next',
     open: 'Open',
