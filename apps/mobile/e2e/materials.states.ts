@@ -139,7 +139,7 @@ test('reader', async ({ app, account }) => {
   await app.setOnline(true);
   await app.getText('Pumps and channels').scrollIntoViewIfNeeded();
   // A stacked table repeats its header's label in each of the two lines.
-  await expect(app.page.getByText('Reading', { exact: true })).toHaveCount(3);
+  await expect(app.page.getByText('Reading', { exact: true })).toHaveCount(2);
   await app.checkScreen('reader-stacked-table');
   await app.pressButton('Back');
 

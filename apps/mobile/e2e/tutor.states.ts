@@ -10,7 +10,7 @@ test('conversation states', async ({ app, account }) => {
   await app.pressButton('Ask a question');
   await app.pressButton('All classes');
   await app.checkScreen('tutor-class-picker');
-  await app.getControl('checkbox', /^Cell Biology/).click();
+  await app.getControl('radio', /^Cell Biology/).click();
 
   await askQuestion(app, 'difference between osmosis and active transport');
   await askQuestion(app, 'how does CRISPR work');

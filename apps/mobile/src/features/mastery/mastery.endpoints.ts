@@ -98,11 +98,8 @@ export async function listWeakestTopics(executor: QueryExecutor): Promise<TopicM
   return lowestTopics.filter(isWeakTopic);
 }
 
-export const { useListTopicMasteryQuery, useListWeakestTopicsQuery } = localApi.injectEndpoints({
+export const { useListWeakestTopicsQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
-    listTopicMastery: build.query(
-      defineLocalQuery(SOURCE_TABLES, (executor) => listTopicMastery(executor)),
-    ),
     listWeakestTopics: build.query(defineLocalQuery(SOURCE_TABLES, listWeakestTopics)),
   }),
 });

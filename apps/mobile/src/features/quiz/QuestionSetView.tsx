@@ -15,6 +15,7 @@ import { SPACING } from '../../theme/tokens';
 import { TopicMasteryRow } from '../mastery/TopicMasteryRow';
 import { describeStudySet } from '../studySets/describeStudySet';
 import { StudySetCover, type StudySetViewProps } from '../studySets/StudySetCover';
+import { useFocusedQueryOptions } from '../studySets/useFocusedQueryOptions';
 import { ExamActions } from './ExamActions';
 import { QuestionCard } from './QuestionCard';
 import { QuizActions } from './QuizActions';
@@ -46,7 +47,7 @@ function QuestionList({ studySet }: StudySetViewProps): ReactNode {
 
 function QuestionSetIntro({ studySet }: StudySetViewProps): ReactNode {
   const { t } = useTranslation();
-  const query = useListSetTopicsQuery(studySet.id);
+  const query = useListSetTopicsQuery(studySet.id, useFocusedQueryOptions());
   if (!query.data) return <QueryFallback query={query} />;
 
   const isExam = studySet.type === 'practice_exam';

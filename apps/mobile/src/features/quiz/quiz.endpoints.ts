@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import { deviceValues } from '../../db/schema/deviceValues';
@@ -85,12 +85,11 @@ export async function loadExam(
 
 /** The topics of a set's questions, the weakest first. */
 async function listSetTopics(executor: QueryExecutor, studySetId: string): Promise<TopicMastery[]> {
-  const rows = await executor
-    .selectDistinct({ topicId: questions.topicId })
+  const topicIds = executor
+    .select({ topicId: questions.topicId })
     .from(questions)
     .where(eq(questions.studySetId, studySetId));
-  const topicIds = new Set(rows.map(({ topicId }) => topicId));
-  return sortByMastery((await listTopicMastery(executor)).filter(({ id }) => topicIds.has(id)));
+  return sortByMastery(await listTopicMastery(executor, inArray(topics.id, topicIds)));
 }
 
 export const {

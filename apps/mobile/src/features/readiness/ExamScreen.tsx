@@ -22,6 +22,7 @@ import { getClassLabel } from '../classes/classes.rules';
 import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
 import { calculateMeanMastery } from '../mastery/mastery.rules';
 import { TopicMasteryRow } from '../mastery/TopicMasteryRow';
+import { useFocusedQueryOptions } from '../studySets/useFocusedQueryOptions';
 import { useStudyTopics } from '../studySets/useStudyTopics';
 import { describeCoverage } from './describeCoverage';
 import { ExamMaterialsSheet } from './ExamMaterialsSheet';
@@ -91,7 +92,8 @@ export function ExamScreen(): ReactNode {
   const { t } = useTranslation();
   const { openTopics } = useStudyTopics();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const query = useGetExamReadinessQuery(useLocalSearchParams<{ itemId: string }>().itemId);
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const query = useGetExamReadinessQuery(itemId, useFocusedQueryOptions());
   const readiness = query.data;
   if (!readiness) return <QueryFallbackScreen query={query} />;
 

@@ -11,6 +11,7 @@ import { Typography } from '../../components/Typography';
 import { formatPercentage } from '../../i18n/formatPercentage';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
+import { useTabQueryOptions } from '../../store/tabVisibility';
 import { getClassLabel } from '../classes/classes.rules';
 import { ITEM_TYPE_ICONS } from '../items/itemTypes';
 import { calculateMeanMastery } from '../mastery/mastery.rules';
@@ -21,7 +22,11 @@ import { formatCountdown } from './readiness.rules';
 export function NextExamCard(): ReactNode {
   const { t } = useTranslation();
   const clock = useClock();
-  const readiness = useListUpcomingReadinessQuery({ now: clock.now, examCount: 1 }).data?.[0];
+  const query = useListUpcomingReadinessQuery(
+    { now: clock.now, examCount: 1 },
+    useTabQueryOptions(),
+  );
+  const readiness = query.data?.[0];
   if (!readiness) return null;
 
   const { exam, classRecord, topics } = readiness;

@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, gte, ne } from 'drizzle-orm';
+import { isInList } from '../../db/bulk';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { ClassRecord, Item, Material } from '../../db/records';
@@ -35,14 +36,13 @@ const SOURCE_TABLES = [items, classes, materials, topics, cards, questions, atte
 async function loadReadiness(
   executor: QueryExecutor,
   exam: Item | undefined,
-  allTopics: TopicMastery[],
 ): Promise<ExamReadiness | null> {
   const classRecord = exam && (await findClass(executor, exam.classId));
   if (!exam || !classRecord) return null;
 
   const { classId } = exam;
   const classExams = await executor
-    .select()
+    .select({ dueAt: items.dueAt })
     .from(items)
     .where(and(eq(items.classId, classId), eq(items.type, 'exam')));
   const classMaterials = await listReadyMaterials(executor, classId);
@@ -54,7 +54,7 @@ async function loadReadiness(
       .from(table)
       .where(isInScope(table, { classId, materialIds }));
   const citations = [...(await selectCitations(cards)), ...(await selectCitations(questions))];
-  const topicIds = new Set(citations.map(({ topicId }) => topicId));
+  const topicIds = citations.map(({ topicId }) => topicId);
   const citedIds = new Set(citations.map(({ materialId }) => materialId));
   return {
     exam,
@@ -62,7 +62,7 @@ async function loadReadiness(
     classMaterials,
     materialIds,
     uncitedMaterialIds: materialIds.filter((id) => !citedIds.has(id)),
-    topics: sortByMastery(allTopics.filter(({ id }) => topicIds.has(id))),
+    topics: sortByMastery(await listTopicMastery(executor, isInList(topics.id, topicIds))),
   };
 }
 
@@ -71,7 +71,7 @@ export async function getExamReadiness(
   itemId: string,
 ): Promise<ExamReadiness | null> {
   const [exam] = await executor.select().from(items).where(eq(items.id, itemId));
-  return loadReadiness(executor, exam, await listTopicMastery(executor));
+  return loadReadiness(executor, exam);
 }
 
 /** Returns the open exams of active classes, soonest first. */
@@ -93,11 +93,8 @@ async function listUpcomingReadiness(
     )
     .orderBy(items.dueAt)
     .limit(examCount);
-  if (exams.length === 0) return [];
-
-  const allTopics = await listTopicMastery(executor);
   const results = [];
-  for (const exam of exams) results.push(await loadReadiness(executor, exam, allTopics));
+  for (const exam of exams) results.push(await loadReadiness(executor, exam));
   return results.filter((readiness) => readiness !== null);
 }
 

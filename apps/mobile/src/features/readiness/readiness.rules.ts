@@ -11,7 +11,7 @@ type CurrentTime = Pick<Clock, 'now' | 'today' | 'timeZone'>;
 /** The linked materials, or by default those added between the class's previous exam and this one. */
 export function selectExamMaterials(
   exam: Item,
-  classExams: Item[],
+  classExams: Pick<Item, 'dueAt'>[],
   classMaterials: Material[],
 ): Material[] {
   const { materialIds, dueAt } = exam;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +6,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { QueryFallback } from '../../components/QueryFallback';
-import { RenameSheet } from '../../components/RenameSheet';
 import { RowList } from '../../components/RowList';
 import { ScreenFooter } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
-import { useWriteRecords } from '../../components/useWriteRecords';
-import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
 import { useIsOnline } from '../../store/SessionContext';
 import { SPACING } from '../../theme/tokens';
@@ -22,11 +18,11 @@ import { openFlashcards } from '../flashcards/flashcardRoutes';
 import { useDueCount } from '../flashcards/useDueCount';
 import { useListMaterialEntriesQuery } from '../materials/materials.endpoints';
 import { AddMaterialButton } from '../uploads/AddMaterialButton';
-import { buildBlankSet } from './buildBlankSet';
+import { BlankSetSheet } from './BlankSetSheet';
 import { GenerateSection } from './GenerateSection';
 import { StudySetRow } from './StudySetRow';
 import { useListStudySetSummariesQuery } from './studySets.endpoints';
-import { MAX_TITLE_LENGTH } from './studySets.rules';
+import { useFocusedQueryOptions } from './useFocusedQueryOptions';
 
 export function ClassStudyTab({
   classRecord: { id: classId, isActive },
@@ -34,20 +30,14 @@ export function ClassStudyTab({
 }: ClassTabProps): ReactNode {
   const { t } = useTranslation();
   const { today, timeZone } = useClock();
-  const services = useServices();
   const isOnline = useIsOnline();
-  const writeRecords = useWriteRecords();
-  const setsQuery = useListStudySetSummariesQuery({ classId, today, timeZone });
+  const setsQuery = useListStudySetSummariesQuery(
+    { classId, today, timeZone },
+    useFocusedQueryOptions(),
+  );
   const materialsQuery = useListMaterialEntriesQuery(classId);
   const { cardCount: dueCount } = useDueCount({ classId });
   const [isNamingSet, setIsNamingSet] = useState(false);
-
-  async function createBlankSet(title: string): Promise<boolean> {
-    const studySet = buildBlankSet(services, classId, title);
-    const isSaved = await writeRecords((writer) => writer.saveRecords('studySets', [studySet]));
-    if (isSaved) router.push(`/study-set/${studySet.id}`);
-    return isSaved;
-  }
 
   if (!setsQuery.data || !materialsQuery.data) {
     return (
@@ -107,13 +97,9 @@ export function ClassStudyTab({
           <AddMaterialButton classId={classId} />
         </ScreenFooter>
       )}
-      <RenameSheet
+      <BlankSetSheet
         isVisible={isNamingSet}
-        title={t('studySets.blank.title')}
-        label={t('studySets.name')}
-        initialName=""
-        maxLength={MAX_TITLE_LENGTH}
-        onSave={createBlankSet}
+        classId={classId}
         onClose={() => setIsNamingSet(false)}
       />
     </>

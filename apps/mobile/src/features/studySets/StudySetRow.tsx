@@ -62,7 +62,7 @@ export function StudySetRow({ studySet, isClassActive, isOnline }: StudySetRowPr
     );
   }
   if (status === 'failed') {
-    const reason = t(`studySets.failedCaptions.${error ?? 'generation_failed'}`);
+    const reason = t(`studySets.failures.${error ?? 'generation_failed'}.caption`);
     return (
       <ListRow
         {...rowProps}

@@ -10,6 +10,7 @@ import { ReaderView } from './reader/ReaderView';
 import { StudySetHeader } from './StudySetHeader';
 import { useGetStudySetOverviewQuery } from './studySets.endpoints';
 import { UnfinishedSetView } from './UnfinishedSetView';
+import { useFocusedQueryOptions } from './useFocusedQueryOptions';
 
 type StudySetParams = {
   studySetId: string;
@@ -20,7 +21,10 @@ type StudySetParams = {
 export function StudySetScreen(): ReactNode {
   const { studySetId, isNew } = useLocalSearchParams<StudySetParams>();
   const { today, timeZone } = useClock();
-  const query = useGetStudySetOverviewQuery({ studySetId, today, timeZone });
+  const query = useGetStudySetOverviewQuery(
+    { studySetId, today, timeZone },
+    useFocusedQueryOptions(),
+  );
   const studySet = query.data;
   if (!studySet) return <QueryFallbackScreen query={query} />;
 

@@ -21,7 +21,8 @@ export function UnfinishedSetView({ studySet }: StudySetViewProps): ReactNode {
   const { id, type, status, error, classRecord } = studySet;
   const { retryGeneration, isPending } = useRetryStudySet(id);
   const hasFailed = status === 'failed';
-  const needsMaterial = error === 'insufficient_material';
+  const failure = error ?? 'generation_failed';
+  const needsMaterial = failure === 'insufficient_material';
   const footer = hasFailed && classRecord.isActive && (
     <ScreenFooter>
       {needsMaterial && <AddMaterialButton classId={classRecord.id} />}
@@ -45,8 +46,8 @@ export function UnfinishedSetView({ studySet }: StudySetViewProps): ReactNode {
         {hasFailed ? (
           <EmptyState
             pose="worried"
-            title={t('studySets.failedTitle')}
-            message={t(`studySets.failedMessages.${error ?? 'generation_failed'}`)}
+            title={t(`studySets.failures.${failure}.title`)}
+            message={t(`studySets.failures.${failure}.message`)}
           />
         ) : (
           <View style={styles.generating}>

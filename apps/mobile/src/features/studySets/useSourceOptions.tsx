@@ -31,10 +31,9 @@ export function useSourceOptions(
 ): SourceOptions {
   const { t } = useTranslation();
   const { timeZone, formatDay } = useClock();
-  const { data: allTopics } = useListStudyTopicsQuery(undefined, { skip: type !== 'drill' });
+  const { data: topics } = useListStudyTopicsQuery(classId, { skip: type !== 'drill' });
 
   if (type === 'drill') {
-    const topics = allTopics?.filter((topic) => topic.classId === classId);
     return {
       title: t('studySets.form.topics'),
       options: topics?.map((topic) => ({

@@ -1,10 +1,8 @@
 import Moon from 'lucide-react-native/icons/moon';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layout';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Typography } from '../../components/Typography';
@@ -16,27 +14,15 @@ import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
 import { SPACING } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
 import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
+import { EmptyConversation } from './EmptyConversation';
 import { ExchangeList } from './ExchangeList';
 import type { Exchange } from './exchanges.rules';
 import { QuestionInput } from './QuestionInput';
 import { StarterChips } from './StarterChips';
-import { useCountTutorMaterialsQuery, type MaterialCounts } from './tutor.endpoints';
+import { useSummarizeTutorMaterialsQuery } from './tutor.endpoints';
 import { useConversation } from './useConversation';
+import { useStarters } from './useStarters';
 import { useThreadDeletion } from './useThreadDeletion';
-
-const POSE_BY_AVAILABILITY = {
-  ready: 'reading',
-  processing: 'thinking',
-  missing: 'sleeping',
-} as const;
-
-function getAvailability({
-  readyCount,
-  pendingCount,
-}: MaterialCounts): keyof typeof POSE_BY_AVAILABILITY {
-  if (readyCount > 0) return 'ready';
-  return pendingCount > 0 ? 'processing' : 'missing';
-}
 
 interface ConversationProps {
   threadId: string;
@@ -60,7 +46,9 @@ export function Conversation({
   const openUpgradeSheet = useOpenUpgradeSheet();
   const limit = useAccount().limits.tutorMessagesPerDay;
   const classId = classRecord?.id ?? null;
-  const { currentData: materialCounts } = useCountTutorMaterialsQuery(classId);
+  const { availability, readyCount = 0 } =
+    useSummarizeTutorMaterialsQuery(classId).currentData ?? {};
+  const allStarters = useStarters(classId, readyCount);
   const { exchanges, remainingCount, askQuestion, retryExchange, removeExchange } = useConversation(
     threadId,
     classId,
@@ -68,11 +56,14 @@ export function Conversation({
   useThreadDeletion(threadId, onThreadDeleted);
   const [draft, setDraft] = useState('');
 
-  const availability = materialCounts && getAvailability(materialCounts);
   const isReadOnly = classRecord?.isActive === false;
   const isAvailable = isOnline && !isReadOnly && availability === 'ready';
   const isAnswering = exchanges.some(({ status }) => status === 'pending');
   const addMaterial = isReadOnly ? undefined : onAddMaterial;
+  const starters =
+    isAvailable && remainingCount !== 0
+      ? allStarters.filter((starter) => !exchanges.some(({ question }) => question === starter))
+      : [];
 
   function sendDraft(): void {
     if (askQuestion(draft.trim())) setDraft('');
@@ -83,19 +74,6 @@ export function Conversation({
     removeExchange(exchange);
   }
 
-  const emptyState = availability && (
-    <EmptyState
-      isInline
-      pose={POSE_BY_AVAILABILITY[availability]}
-      title={t(`tutor.empty.${availability}.title`)}
-      message={t(`tutor.empty.${availability}.message`)}
-      action={
-        availability === 'missing' && addMaterial
-          ? { label: t('materials.add'), icon: Plus, onPress: addMaterial }
-          : undefined
-      }
-    />
-  );
   return (
     <>
       <View style={[layout.rowBetween, styles.scopeRow]}>
@@ -118,9 +96,16 @@ export function Conversation({
           onAddMaterial={addMaterial}
         />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
-          {emptyState}
-        </ScrollView>
+        <View style={layout.fill}>
+          {availability && (
+            <EmptyConversation
+              availability={availability}
+              starters={starters}
+              onAsk={askQuestion}
+              onAddMaterial={addMaterial}
+            />
+          )}
+        </View>
       )}
       <View style={styles.footer}>
         <OfflineBanner message={t('tutor.offline')} />
@@ -134,16 +119,8 @@ export function Conversation({
             action={{ label: t('tutor.limit.action'), onPress: () => openUpgradeSheet('tutor') }}
           />
         )}
-        {isAvailable && remainingCount !== 0 && (
-          <StarterChips
-            // A material that becomes ready has new starters.
-            key={materialCounts?.readyCount}
-            classId={classId}
-            askedQuestions={exchanges.map(({ question }) => question)}
-            isHidden={draft !== ''}
-            isDisabled={isAnswering}
-            onSelect={askQuestion}
-          />
+        {exchanges.length > 0 && draft === '' && (
+          <StarterChips starters={starters} isDisabled={isAnswering} onSelect={askQuestion} />
         )}
         {!isReadOnly && availability !== 'missing' && (
           <QuestionInput
@@ -166,7 +143,6 @@ export function Conversation({
 const styles = StyleSheet.create({
   scopeRow: { marginTop: -SPACING.sm, marginBottom: SPACING.xs, paddingHorizontal: SPACING.screen },
   counter: { maxWidth: '60%', textAlign: 'right' },
-  emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.screen },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.screen,

@@ -1,34 +1,17 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useGetTutorStartersQuery } from '../../api/generatedApi';
 import { Chip } from '../../components/Chip';
 import { layout } from '../../components/layout';
 import { SPACING } from '../../theme/tokens';
 
 interface StarterChipsProps {
-  classId: string | null;
-  askedQuestions: string[];
-  /** Leaves the room above the keyboard to the chat, and keeps the fetched starters. */
-  isHidden: boolean;
+  starters: string[];
   isDisabled: boolean;
   onSelect: (question: string) => void;
 }
 
-export function StarterChips({
-  classId,
-  askedQuestions,
-  isHidden,
-  isDisabled,
-  onSelect,
-}: StarterChipsProps): ReactNode {
-  const { currentData } = useGetTutorStartersQuery(
-    { classId: classId ?? undefined },
-    { skip: !useIsFocused() },
-  );
-  const starters =
-    currentData?.starters.filter((starter) => !askedQuestions.includes(starter)) ?? [];
-  if (isHidden || starters.length === 0) return null;
+export function StarterChips({ starters, isDisabled, onSelect }: StarterChipsProps): ReactNode {
+  if (starters.length === 0) return null;
   return (
     <ScrollView
       horizontal

@@ -8,10 +8,11 @@ import { classes } from '../../db/schema/planner';
 import { uploads } from '../../db/schema/uploads';
 import { ENTRY_TABLES } from '../materials/materials.endpoints';
 
-export interface MaterialCounts {
+export type MaterialAvailability = 'ready' | 'processing' | 'missing';
+
+interface MaterialSummary {
+  availability: MaterialAvailability;
   readyCount: number;
-  /** Being uploaded or processed. */
-  pendingCount: number;
 }
 
 export interface ThreadSummary extends ChatThread {
@@ -37,10 +38,10 @@ function listThreadMessages(executor: QueryExecutor, threadId: string): Promise<
 }
 
 /** A null `classId` covers every active class. */
-async function countMaterials(
+async function summarizeMaterials(
   executor: QueryExecutor,
   classId: string | null,
-): Promise<MaterialCounts> {
+): Promise<MaterialSummary> {
   const classIds = executor
     .select({ id: classes.id })
     .from(classes)
@@ -50,18 +51,18 @@ async function countMaterials(
     status: string,
   ): Promise<number> =>
     executor.$count(table, and(inArray(table.classId, classIds), sql`${table.status} = ${status}`));
-  return {
-    readyCount: await countWithStatus(materials, 'ready'),
-    pendingCount:
-      (await countWithStatus(uploads, 'queued')) + (await countWithStatus(materials, 'processing')),
-  };
+  const readyCount = await countWithStatus(materials, 'ready');
+  if (readyCount > 0) return { availability: 'ready', readyCount };
+  const pendingCount =
+    (await countWithStatus(uploads, 'queued')) + (await countWithStatus(materials, 'processing'));
+  return { availability: pendingCount > 0 ? 'processing' : 'missing', readyCount };
 }
 
-export const { useListThreadsQuery, useListThreadMessagesQuery, useCountTutorMaterialsQuery } =
+export const { useListThreadsQuery, useListThreadMessagesQuery, useSummarizeTutorMaterialsQuery } =
   localApi.injectEndpoints({
     endpoints: (build) => ({
       listThreads: build.query(defineLocalQuery([chatThreads, chatMessages], listThreads)),
       listThreadMessages: build.query(defineLocalQuery([chatMessages], listThreadMessages)),
-      countTutorMaterials: build.query(defineLocalQuery(ENTRY_TABLES, countMaterials)),
+      summarizeTutorMaterials: build.query(defineLocalQuery(ENTRY_TABLES, summarizeMaterials)),
     }),
   });

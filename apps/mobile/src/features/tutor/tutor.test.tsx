@@ -12,7 +12,10 @@ const DONE_EVENT =
 async function renderTutor(materialStatus = 'ready') {
   const semester = buildSemester();
   const material = buildMaterial({ classId: semester.classes[0].id, status: materialStatus });
-  const device = await renderApp('/tutor', { records: { ...semester, materials: [material] } });
+  const device = await renderApp('/tutor', {
+    records: { ...semester, materials: [material] },
+    routes: { 'GET /tutor/starters': () => ({ starters: ['What is a pump?'] }) },
+  });
   await advanceTime();
   return device;
 }
@@ -34,6 +37,17 @@ test.each([
   await renderTutor(materialStatus);
 
   expect(screen.getByText(expectedTitle)).toBeVisible();
+});
+
+test('a suggested question is sent with one press', async () => {
+  const { routes } = await renderTutor();
+  const handleMessage = jest.fn(() => new Response(DONE_EVENT));
+  routes['POST /tutor/messages'] = handleMessage;
+  await advanceTime();
+
+  await pressButtons('What is a pump?');
+
+  expect(handleMessage.mock.calls).toMatchObject([[{ body: { text: 'What is a pump?' } }]]);
 });
 
 test('a screen reader speaks the answer', async () => {

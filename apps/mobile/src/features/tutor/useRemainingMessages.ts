@@ -18,7 +18,7 @@ export function useRemainingMessages(): RemainingMessages {
   const isFocused = useIsFocused();
   const [fetchUsage, { data: usage }] = generatedApi.useLazyGetTutorUsageQuery();
   useEffect(() => {
-    if (isOnline && isFocused) void fetchUsage();
+    if (limit !== null && isOnline && isFocused) void fetchUsage();
   }, [fetchUsage, isFocused, isOnline, limit, today]);
 
   const remainingCount =

@@ -39,6 +39,15 @@ test('uploads the remaining note after an earlier draft is removed', async () =>
   expect(createMaterial.mock.calls).toMatchObject([[{ body: { sizeBytes: 10 } }]]);
 });
 
+test("Home's shortcut skips the choice of class when only one is active", async () => {
+  await renderApp('/', { records: SEMESTER });
+  await advanceTime();
+
+  await pressButtons('Add material');
+
+  expect(screen.getByRole('button', { name: 'Choose files' })).toBeVisible();
+});
+
 test('shows the progress of a single material', async () => {
   const { services } = await renderApp(`${CLASS_PATH}/upload`, {
     records: SEMESTER,

@@ -28,15 +28,17 @@ export const studySets = {
   },
   generatingMessage: 'You can leave this screen. It’ll be with your study sets when it’s done.',
   generatingOffline: 'This set will show up when you’re back online.',
-  failedTitle: 'Generation failed',
-  failedCaptions: {
-    generation_failed: 'Failed. Nothing was lost.',
-    insufficient_material: 'Failed. Not enough material.',
-  },
-  failedMessages: {
-    generation_failed: 'Something went wrong on our side. Your material is safe, so try again.',
-    insufficient_material:
-      'There isn’t enough to study in that material. Try fuller notes, slides or a chapter.',
+  failures: {
+    generation_failed: {
+      caption: 'Failed. Nothing was lost.',
+      title: 'Generation failed',
+      message: 'Something went wrong on our side. Your material is safe, so try again.',
+    },
+    insufficient_material: {
+      caption: 'Failed. Not enough material.',
+      title: 'I need more to go on',
+      message: 'There isn’t enough to study in that material. Try fuller notes or a chapter.',
+    },
   },
   offline: 'Generating needs a connection. Your study sets still work.',
   sourcesDeleted: 'That needs material that isn’t in this class anymore.',
@@ -46,7 +48,7 @@ export const studySets = {
   inProgress: 'In progress',
   noMaterial: {
     title: 'Add something to study',
-    message: 'The Cat turns your notes, slides and recordings into cards, quizzes and summaries.',
+    message: 'I turn notes, slides and recordings into cards and quizzes.',
   },
   processing: {
     title: 'Still reading your material',

@@ -12,7 +12,7 @@ export const tutor = {
   thinking: 'Looking through your material…',
   notSent: 'Not answered. {{reason}}',
   makeFlashcard: 'Make a flashcard',
-  offline: 'Your earlier chats are still here.',
+  offline: 'Asking needs a connection. Earlier chats are still here.',
   limit: {
     title: 'That’s all for today',
     message: 'Your free messages come back at midnight.',
