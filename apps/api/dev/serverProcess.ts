@@ -41,7 +41,10 @@ export async function startServerProcess(
     if (entry.msg === 'Server started') baseUrl = `http://127.0.0.1:${entry.port}`;
     if (entry.msg === 'Worker pools ready')
       return { baseUrl, processId: entry.pid, stop: stopProcess };
-    if ('error' in entry) break;
+    if ('error' in entry) {
+      await stopProcess();
+      throw new Error(`The server logged an error while starting: ${line as string}`);
+    }
   }
   throw new Error(`The server did not start. Its exit code is ${String(await stopProcess())}`);
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { materials } from '../src/db/schema/materials';
 import type { Block } from '../src/documents/blocks';
-import { replacePassages } from '../src/modules/materials/passages.service';
+import { createPassages, replacePassages } from '../src/modules/materials/passages.service';
 import { writeToAccount } from '../src/modules/sync/accountWriter';
 import type { TestAccount } from './accounts';
 import { TEST_TIME, type TestServer } from './testServer';
@@ -27,7 +27,7 @@ export async function createReadyMaterial(
   } as const;
   await writeToAccount(server.dependencies, account.userId, async (writer) => {
     await writer.insertRows(materials, [material]);
-    await replacePassages(writer.transaction, material, blocks);
+    await replacePassages(writer.transaction, material, await createPassages(material.id, blocks));
   });
   return material.id;
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createAccount } from '../../test/accounts';
 import { startTestServer } from '../../test/testServer';
@@ -10,10 +11,11 @@ import {
   uploadPart,
   waitForMaterial,
 } from '../../test/uploads';
+import { AccountWriter } from '../modules/sync/accountWriter';
 import { runTransaction } from './connection';
 
 const server = await startTestServer();
-const { database, jobQueue } = server.dependencies;
+const { database } = server.dependencies;
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -28,16 +30,20 @@ async function dropConnections() {
       database.$client.query('select from pg_stat_activity where pid = any($1)', [processIds]),
     )
     .toMatchObject({ rowCount: 0 });
+  // The pool discards a dropped client only once it has read that client's socket.
+  await setImmediate();
 }
 
-/** Drops the connections in the middle of the next transaction that enqueues `jobName`. */
-function dropConnectionsOnEnqueue(jobName: string) {
-  const { enqueue } = jobQueue;
+/** Drops the connections in the middle of the next transaction that sets a material's `status`. */
+function dropConnectionsOnStatus(status: string) {
+  const { upsertRows } = AccountWriter.prototype;
   const dropOnce = vi.fn().mockImplementationOnce(dropConnections);
-  vi.spyOn(jobQueue, 'enqueue').mockImplementation(async (transaction, name, ...parameters) => {
-    await enqueue(transaction, name, ...parameters);
-    if (name === jobName) await dropOnce();
-  });
+  vi.spyOn(AccountWriter.prototype, 'upsertRows').mockImplementation(
+    async function (table, rows, fields) {
+      await upsertRows.call(this, table, rows, fields);
+      if (rows[0]?.status === status) await dropOnce();
+    },
+  );
   return dropOnce;
 }
 
@@ -52,7 +58,7 @@ test('processes an upload after the idle connections are dropped', async () => {
 test('stores a repeated upload once after its first transaction is dropped', async () => {
   const account = await createAccount(server);
   const materialId = await createMaterial(account);
-  dropConnectionsOnEnqueue('extract');
+  dropConnectionsOnStatus('processing');
   await uploadPart(account, materialId, NOTES).expect(500);
 
   await uploadPart(account, materialId, NOTES).expect(200);
@@ -63,8 +69,8 @@ test('stores a repeated upload once after its first transaction is dropped', asy
 
 test("stores a job's result once after its first transaction is dropped", async () => {
   const account = await createAccount(server);
-  const materialId = await createMaterial(account, { kind: 'syllabus' });
-  const dropOnce = dropConnectionsOnEnqueue('syllabus_parse');
+  const materialId = await createMaterial(account);
+  const dropOnce = dropConnectionsOnStatus('ready');
 
   await uploadPart(account, materialId, NOTES);
   // A status request during the drop would lose its own connection.

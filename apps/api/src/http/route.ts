@@ -1,11 +1,9 @@
-import { promisify } from 'node:util';
-import express, { type Request, type Response } from 'express';
+import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { User } from '../db/schema/accounts';
 import type { Dependencies } from '../dependencies';
 import { ApiError, formatIssues } from './errors';
-
-const DEFAULT_MAX_BODY_BYTES = 128 * 1024;
+import { readJsonBody } from './jsonBody';
 
 export interface RouteDefinition<
   Params = unknown,
@@ -74,10 +72,7 @@ async function runHandler<Params, Query, Body, Result>(
 ): Promise<void> {
   const { request, response } = context;
   response.set('Cache-Control', 'no-store');
-  if (definition.body) {
-    const readBody = express.json({ limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES });
-    await promisify(readBody)(request, response);
-  }
+  if (definition.body) await readJsonBody(request, response, definition.maxBodyBytes);
   const result = await handler({
     ...context,
     params: parseInput(definition.params, request.params),

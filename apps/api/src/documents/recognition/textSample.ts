@@ -19,18 +19,21 @@ function countStrokes(row: Uint8Array): number {
 
 /**
  * A pixel row crosses many strokes in a line of text, and none between two lines. In a picture or
- * a table's borders, the count changes little from row to row.
+ * a table's borders, the count changes little from row to row, and jumps one way at an edge.
  */
 function scoreRegion({ pixels, width }: PageImage, region: Region): number {
-  let score = 0;
+  let riseScore = 0;
+  let fallScore = 0;
   let previousCount: number | undefined;
   for (let y = region.top; y < region.top + region.height; y += ROW_STEP_PIXELS) {
     const rowOffset = y * width + region.left;
     const strokeCount = countStrokes(pixels.subarray(rowOffset, rowOffset + region.width));
-    score += (strokeCount - (previousCount ?? strokeCount)) ** 2;
+    const change = strokeCount - (previousCount ?? strokeCount);
+    if (change > 0) riseScore += change ** 2;
+    else fallScore += change ** 2;
     previousCount = strokeCount;
   }
-  return score;
+  return Math.min(riseScore, fallScore);
 }
 
 /** Returns the small region of a deskewed page that looks most like horizontal lines of text. */

@@ -7,10 +7,13 @@ import {
   type MaterialRow,
 } from '../../db/schema/materials';
 import type { Dependencies } from '../../dependencies';
+import type { Block } from '../../documents/blocks';
 import type { SegmentPlan } from '../../documents/segments';
+import { findSyllabusItems, storeSyllabusItems } from '../syllabus/syllabus.service';
 import type { AccountWriter } from '../sync/accountWriter';
 import { listParts, updateMaterial } from './materials.service';
 import { convertAacPart } from './partFiles.service';
+import { createPassages, replacePassages } from './passages.service';
 import {
   advanceMaterial,
   completeMaterial,
@@ -38,44 +41,73 @@ async function storeDurations(
   await updateMaterial(writer, material, { durationSec: Math.round(totalSec) });
 }
 
+/** Stores the segments that need recognition or transcription, and enqueues the first job. */
+async function storeSegments(
+  writer: AccountWriter,
+  material: MaterialRow,
+  parts: PlannedPart[],
+): Promise<void> {
+  const { transaction } = writer;
+  const storedCount = await transaction.$count(
+    materialSegments,
+    eq(materialSegments.materialId, material.id),
+  );
+  // A retry keeps the segments that an earlier attempt has read.
+  if (storedCount === 0) {
+    const rows = parts
+      .flatMap(({ partIndex, segments }) => segments.map((segment) => ({ ...segment, partIndex })))
+      .map((segment, segmentIndex) => ({
+        ...segment,
+        materialId: material.id,
+        segmentIndex,
+        isPending: segment.source !== null,
+      }));
+    await insertInBulk(transaction, materialSegments, rows);
+    await storeDurations(writer, material, parts);
+  }
+  await advanceMaterial(writer, material);
+}
+
+/**
+ * The extractive engine parses a syllabus sooner than a `syllabus_parse` job would start, so it runs
+ * here. A model takes minutes, for which it must not occupy this queue.
+ */
+async function storeText(
+  dependencies: Dependencies,
+  job: MaterialJob,
+  blocks: Block[],
+): Promise<void> {
+  const passages = await createPassages(job.materialId, blocks);
+  const canParseNow = passages.length > 0 && !dependencies.config.LLM_BASE_URL;
+  const syllabusItems = canParseNow
+    ? await findSyllabusItems(dependencies, job.materialId, passages)
+    : null;
+
+  await writeJobResult(dependencies, job, async (writer, material) => {
+    if (!syllabusItems) return completeMaterial(writer, material, passages);
+    await replacePassages(writer.transaction, material, passages);
+    await storeSyllabusItems(writer, material, syllabusItems);
+  });
+}
+
 /** Reads what each part holds as text, and plans the recognition or transcription of the rest. */
 export async function extractMaterial(dependencies: Dependencies, job: MaterialJob): Promise<void> {
   const { database, fileStore, workerPools } = dependencies;
-  const { materialId } = job;
   const parts: PlannedPart[] = [];
-  for (const part of await listParts(database, materialId)) {
+  for (const part of await listParts(database, job.materialId)) {
     const plan = await fileStore.withLocalFile(part.storageKey, (filePath) =>
       workerPools.extraction.runTask('planSegments', filePath, part.format, part.partIndex),
     );
     if (part.format === 'aac') await convertAacPart(dependencies, part);
     parts.push({ partIndex: part.partIndex, ...plan });
   }
-  const segments = parts
-    .flatMap(({ partIndex, segments }) => segments.map((segment) => ({ ...segment, partIndex })))
-    .map((segment, segmentIndex) => ({
-      ...segment,
-      materialId,
-      segmentIndex,
-      isPending: segment.source !== null,
-    }));
 
-  await writeJobResult(dependencies, job, async (writer, material) => {
-    if (!segments.some((segment) => segment.isPending)) {
-      return completeMaterial(
-        writer,
-        material,
-        segments.flatMap((segment) => segment.blocks),
-      );
-    }
-    // A retry keeps the segments that an earlier attempt has read.
-    const { transaction } = writer;
-    if (
-      (await transaction.$count(materialSegments, eq(materialSegments.materialId, materialId))) ===
-      0
-    ) {
-      await insertInBulk(transaction, materialSegments, segments);
-      await storeDurations(writer, material, parts);
-    }
-    await advanceMaterial(writer, material);
-  });
+  const segments = parts.flatMap((part) => part.segments);
+  if (segments.every((segment) => segment.source === null)) {
+    const blocks = segments.flatMap((segment) => segment.blocks);
+    return storeText(dependencies, job, blocks);
+  }
+  await writeJobResult(dependencies, job, (writer, material) =>
+    storeSegments(writer, material, parts),
+  );
 }

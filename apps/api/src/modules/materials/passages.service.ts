@@ -11,6 +11,11 @@ import { flatMapYielding } from '../../engines/collections';
 import { listPassageTerms } from '../../engines/retrieval/passageTerms';
 import type { Passage } from '../../engines/studyEngine';
 
+export interface IndexedPassage extends Passage {
+  /** Separated by spaces. */
+  searchTerms: string;
+}
+
 export const PASSAGE_COLUMNS = {
   id: passages.id,
   materialId: passages.materialId,
@@ -64,17 +69,24 @@ export async function deletePassages(
     .where(and(inArray(classTerms.classId, classIds), eq(classTerms.passageCount, 0)));
 }
 
+export function createPassages(materialId: string, blocks: Block[]): Promise<IndexedPassage[]> {
+  return flatMapYielding(splitIntoPassages(blocks), (content) => [
+    { ...content, id: randomUUID(), materialId, searchTerms: listPassageTerms(content).join(' ') },
+  ]);
+}
+
 export async function replacePassages(
   transaction: Transaction,
   { id: materialId, userId, classId }: Pick<MaterialRow, 'id' | 'userId' | 'classId'>,
-  blocks: Block[],
+  newPassages: IndexedPassage[],
 ): Promise<void> {
-  const rows = await flatMapYielding(splitIntoPassages(blocks), (passage, passageIndex) => {
-    const searchVector = [classId, ...listPassageTerms(passage)].join(' ');
-    return [
-      { ...passage, id: randomUUID(), userId, classId, materialId, passageIndex, searchVector },
-    ];
-  });
+  const rows = newPassages.map(({ searchTerms, ...passage }, passageIndex) => ({
+    ...passage,
+    passageIndex,
+    userId,
+    classId,
+    searchVector: `${classId} ${searchTerms}`,
+  }));
   if ((await listPassages(transaction, materialId)).length > 0) {
     await deletePassages(transaction, [materialId]);
   }

@@ -1,12 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { materialSegments, type MaterialRow } from '../../db/schema/materials';
 import type { Dependencies } from '../../dependencies';
-import type { Block } from '../../documents/blocks';
 import { ApiError } from '../../http/errors';
 import type { JobPayloads } from '../../jobs/jobTypes';
 import { writeToAccount, type AccountWriter } from '../sync/accountWriter';
 import { findMaterial, updateMaterial } from './materials.service';
-import { replacePassages } from './passages.service';
+import { createPassages, replacePassages, type IndexedPassage } from './passages.service';
 
 const STAGE_BY_JOB = { recognize: 'recognizing', transcribe: 'transcribing' } as const;
 
@@ -40,10 +39,10 @@ export async function failMaterial(
 export async function completeMaterial(
   writer: AccountWriter,
   material: MaterialRow,
-  blocks: Block[],
+  passages: IndexedPassage[],
 ): Promise<void> {
-  if (blocks.length === 0) return failMaterial(writer, material, 'no_text');
-  await replacePassages(writer.transaction, material, blocks);
+  if (passages.length === 0) return failMaterial(writer, material, 'no_text');
+  await replacePassages(writer.transaction, material, passages);
   if (material.kind === 'syllabus') {
     await updateMaterial(writer, material, { stage: 'parsing_syllabus', progress: null });
     await writer.enqueueJob('syllabus_parse', { userId: material.userId, materialId: material.id });
@@ -74,9 +73,6 @@ export async function advanceMaterial(writer: AccountWriter, material: MaterialR
   }
   const readSegments = await transaction.delete(materialSegments).where(isOfMaterial).returning();
   readSegments.sort((left, right) => left.segmentIndex - right.segmentIndex);
-  await completeMaterial(
-    writer,
-    material,
-    readSegments.flatMap((segment) => segment.blocks),
-  );
+  const blocks = readSegments.flatMap((segment) => segment.blocks);
+  await completeMaterial(writer, material, await createPassages(material.id, blocks));
 }

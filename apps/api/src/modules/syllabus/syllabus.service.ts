@@ -1,23 +1,24 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/connection';
 import { insertInBulk } from '../../db/insertInBulk';
-import { materials } from '../../db/schema/materials';
+import { prepareQuery } from '../../db/prepareQuery';
+import { materials, type MaterialRow } from '../../db/schema/materials';
 import { classes, terms } from '../../db/schema/planner';
 import { syllabusItems } from '../../db/schema/syllabus';
 import type { Dependencies } from '../../dependencies';
-import type { SyllabusRequest } from '../../engines/studyEngine';
+import type { Passage, SyllabusItem, SyllabusRequest } from '../../engines/studyEngine';
 import { ApiError } from '../../http/errors';
 import { getMaterial, updateMaterial } from '../materials/materials.service';
 import { listPassages } from '../materials/passages.service';
 import { writeJobResult, type MaterialJob } from '../materials/processing.service';
+import type { AccountWriter } from '../sync/accountWriter';
 import type { Syllabus } from './syllabus.schemas';
 
-/** Returns null if the material is deleted or no longer processing. */
-async function loadSyllabusRequest(
+async function findCourse(
   executor: QueryExecutor,
   materialId: string,
-): Promise<SyllabusRequest | null> {
-  const [[course], passages] = await Promise.all([
+): Promise<Omit<SyllabusRequest, 'passages'> | null> {
+  const [course] = await prepareQuery(executor, 'find course of syllabus', () =>
     executor
       .select({
         term: { startDate: terms.startDate, endDate: terms.endDate },
@@ -28,39 +29,56 @@ async function loadSyllabusRequest(
       .innerJoin(terms, eq(terms.id, classes.termId))
       .where(
         and(
-          eq(materials.id, materialId),
+          eq(materials.id, sql.placeholder('materialId')),
+          eq(materials.kind, 'syllabus'),
           eq(materials.status, 'processing'),
           isNull(materials.deletedAt),
         ),
       ),
-    listPassages(executor, materialId),
-  ]);
+  ).execute({ materialId });
   if (!course) return null;
   const meetingWeekdays = [...new Set(course.meetings.map((meeting) => meeting.weekday))];
-  return { passages, term: course.term, meetingWeekdays };
+  return { term: course.term, meetingWeekdays };
 }
 
-/** Parses a syllabus's passages, stores its items and makes the material ready. */
-export async function processSyllabus(dependencies: Dependencies, job: MaterialJob): Promise<void> {
-  const { materialId } = job;
-  const request = await loadSyllabusRequest(dependencies.database, materialId);
-  if (!request) return;
-  const items = await dependencies.studyEngine.parseSyllabus(request);
+/** Returns null unless the material is a syllabus that is still processing. */
+export async function findSyllabusItems(
+  { database, studyEngine }: Dependencies,
+  materialId: string,
+  passages: Passage[],
+): Promise<SyllabusItem[] | null> {
+  const course = await findCourse(database, materialId);
+  return course && studyEngine.parseSyllabus({ ...course, passages });
+}
+
+/** Also makes the material ready. */
+export async function storeSyllabusItems(
+  writer: AccountWriter,
+  material: MaterialRow,
+  items: SyllabusItem[],
+): Promise<void> {
   const rows = items.map((item, itemIndex) => ({
-    materialId,
+    materialId: material.id,
     itemIndex,
     passageId: item.citation.passageId,
     item,
   }));
-
-  await writeJobResult(dependencies, job, async (writer, material) => {
-    await insertInBulk(writer.transaction, syllabusItems, rows);
-    await updateMaterial(writer, material, {
-      status: 'ready',
-      stage: null,
-      deadlineCount: items.length,
-    });
+  await insertInBulk(writer.transaction, syllabusItems, rows);
+  await updateMaterial(writer, material, {
+    status: 'ready',
+    stage: null,
+    deadlineCount: items.length,
   });
+}
+
+/** Parses a syllabus's stored passages, and stores its items. */
+export async function processSyllabus(dependencies: Dependencies, job: MaterialJob): Promise<void> {
+  const passages = await listPassages(dependencies.database, job.materialId);
+  const items = await findSyllabusItems(dependencies, job.materialId, passages);
+  if (!items) return;
+  await writeJobResult(dependencies, job, (writer, material) =>
+    storeSyllabusItems(writer, material, items),
+  );
 }
 
 export async function getSyllabus(

@@ -34,6 +34,29 @@ test('refuses a push of more than 10 MB', async () => {
   expect(body.error.code).toBe('request_too_large');
 });
 
+test.each([
+  ['empty objects', `${'{},'.repeat(1_000_000)}{}`],
+  ['nested arrays', '['.repeat(1_000_000) + ']'.repeat(1_000_000)],
+])('refuses a push of a million %s before parsing it', async (_name, itemsJson) => {
+  const { request } = await createAccount(server);
+
+  const { body } = await request
+    .post('/sync')
+    .type('json')
+    .send(`{"changes":{"items":[${itemsJson}]}}`);
+
+  expect(body.error.code).toBe('request_too_large');
+});
+
+test("does not count the punctuation in a record's text as JSON values", async () => {
+  const account = await createAccount(server);
+  const items = Array.from({ length: 600 }, () =>
+    buildItem(account.classId, { calendarUid: '"'.padEnd(500, ',') }),
+  );
+
+  expect(await pushChanges(account, { items })).toEqual([]);
+});
+
 test('rejects a new record at ACCOUNT_RECORDS_PER_TABLE', async () => {
   const { account } = await createFullAccount();
 
