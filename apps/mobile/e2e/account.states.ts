@@ -1,27 +1,24 @@
 import { buildClass } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('sign-in and onboarding errors', async ({ app, account }) => {
   await app.launch({ connectivity: { isOnline: false } });
   await app.fillField('Email', account.email);
   await app.pressButton('Email me a code');
-  await expect(app.getText(/^Can’t reach Syllacat/)).toBeVisible();
-  await app.checkScreen('welcome-unreachable');
+  await checkState(app, 'welcome-unreachable', /^Can’t reach Syllacat/);
 
   await app.setOnline(true);
   await app.pressButton('Retry');
   await app.fillField('Code', '00000000');
-  await expect(app.getText(/wrong or has expired/)).toBeVisible();
-  await app.checkScreen('code-entry-wrong');
+  await checkState(app, 'code-entry-wrong', /wrong or has expired/);
 
   await app.fillField('Code', await account.getLatestCode());
   await app.pickDateOrTime(/^Last day/, '2027-01-01');
-  await expect(app.getText('The last day can’t be before the first day.')).toBeVisible();
-  await app.checkScreen('onboarding-term-error');
+  await checkState(app, 'onboarding-term-error', 'The last day can’t be before the first day.');
 
   await app.pressButton(/^Time zone/);
-  await expect(app.getText('Chicago')).toBeVisible();
-  await app.checkScreen('time-zone-sheet');
+  await checkState(app, 'time-zone-sheet', 'Chicago');
 });
 
 test('a rejected change and an expired session', async ({ app, account }) => {
@@ -39,11 +36,23 @@ test('a rejected change and an expired session', async ({ app, account }) => {
   await app.pressButton('Back');
   await app.setOnline(true);
   await app.pressButton('See why');
-  await expect(app.getText(/more active classes than your plan/)).toBeVisible();
-  await app.checkScreen('rejected-changes');
+  await checkState(app, 'rejected-changes', /more active classes than your plan/);
 
   await account.sendRequest('PUT', '/me/password', { password: 'revokes other tokens' });
   await app.pressButton('Try again');
-  await expect(app.getText('Please sign in again')).toBeVisible();
-  await app.checkScreen('welcome-session-expired');
+  await checkState(app, 'welcome-session-expired', 'Please sign in again');
+});
+
+test('a first sync that fails, and a phone in another time zone', async ({ app, account }) => {
+  await account.create();
+  await app.launch({ connectivity: { isOnline: false }, system: { timeZone: 'America/Denver' } });
+  await app.page.evaluate(
+    (result) => globalThis.testControls.sessionManager.signIn(result),
+    await account.createSession(),
+  );
+  await checkState(app, 'first-sync-offline', 'That didn’t work');
+
+  await app.setOnline(true);
+  await app.pressButton('Review');
+  await checkState(app, 'time-zone-question', 'Switch to Denver time?');
 });

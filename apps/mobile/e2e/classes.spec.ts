@@ -1,4 +1,5 @@
 import { buildItem } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('adds a class with meeting times', async ({ app, account }) => {
@@ -31,8 +32,7 @@ test('deleting a class removes its items', async ({ app, account }) => {
   await app.pressButton('Edit class');
 
   await app.pressButton('Delete class');
-  await expect(app.getText('Delete Cell Biology?')).toBeVisible();
-  await app.checkScreen('class-delete-confirmation');
+  await checkState(app, 'class-delete-confirmation', 'Delete Cell Biology?');
   await app.pressButton('Delete class');
 
   await expect(app.getText('Nothing to chase yet')).toBeVisible();

@@ -1,5 +1,6 @@
 import { addMinutes } from '../src/lib/time';
 import { buildItem, TEST_TIME } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('the errors of the class form, and leaving it', async ({ app, account }) => {
@@ -8,12 +9,10 @@ test('the errors of the class form, and leaving it', async ({ app, account }) =>
   await app.navigateTo('/class/new');
   await app.pressButton('Add meeting time');
   await app.pressButton('Add class');
-  await expect(app.getText('Give your class a name.')).toBeVisible();
-  await app.checkScreen('class-form-errors');
+  await checkState(app, 'class-form-errors', 'Give your class a name.');
 
   await app.pressButton('Back');
-  await expect(app.getText('Discard your changes?')).toBeVisible();
-  await app.checkScreen('class-form-discard');
+  await checkState(app, 'class-form-discard', 'Discard your changes?');
 });
 
 test('a dismissed lapse prompt, read-only classes and an ended term', async ({ app, account }) => {
@@ -23,8 +22,7 @@ test('a dismissed lapse prompt, read-only classes and an ended term', async ({ a
   await app.signIn(account);
   await app.pressButton('Not now');
   await app.selectTab('Classes');
-  await expect(app.getText('Premium has ended')).toBeVisible();
-  await app.checkScreen('classes-over-limit');
+  await checkState(app, 'classes-over-limit', 'Premium has ended');
 
   await app.pressButton('Choose');
   await app.getControl('checkbox', /^Cell Biology/).click();
@@ -34,12 +32,10 @@ test('a dismissed lapse prompt, read-only classes and an ended term', async ({ a
   await app.pressButton('Save');
   await expect(app.getText('Read-only classes')).toBeVisible();
   await app.setTime('2027-05-15T15:00:00.000Z');
-  await expect(app.getText('Spring 2027 is over')).toBeVisible();
-  await app.checkScreen('classes-read-only');
+  await checkState(app, 'classes-read-only', 'Spring 2027 is over');
 
   await app.pressButton(/^Cell Biology/);
-  await expect(app.getText('Essay')).toBeVisible();
-  await app.checkScreen('class-read-only');
+  await checkState(app, 'class-read-only', 'Essay');
 });
 
 test('hundreds of items', async ({ app, account }) => {
@@ -54,8 +50,7 @@ test('hundreds of items', async ({ app, account }) => {
   await account.pushChanges({ items });
   await app.signIn(account);
   await app.navigateTo('/calendar?view=week');
-  await expect(app.getText('Worksheet 121')).toBeVisible();
-  await app.checkScreen('calendar-week-crowded');
+  await checkState(app, 'calendar-week-crowded', 'Worksheet 121');
 
   await app.selectTab('Agenda');
   await app.getControl('checkbox', /overdue$/).click();
@@ -63,8 +58,7 @@ test('hundreds of items', async ({ app, account }) => {
   await app.checkScreen('calendar-overdue');
 
   await app.pressButton('Mark all done');
-  await expect(app.getText('Nothing is overdue')).toBeVisible();
-  await app.checkScreen('calendar-overdue-cleared');
+  await checkState(app, 'calendar-overdue-cleared', 'Nothing is overdue');
 
   await app.navigateTo('/study-plan/hours');
   await app.getText('What doesn’t fit').scrollIntoViewIfNeeded();

@@ -1,4 +1,5 @@
 import { buildCalendar, buildEvent } from '../test/iCalendar';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 import { pickFiles } from './support/materials';
 
@@ -17,13 +18,11 @@ test('a truncated file, and a complete one', async ({ app, account }) => {
   await app.signIn(account);
   await app.navigateTo('/course-calendar');
   await pickFiles(app, /^Choose an/, buildCalendarFile(CALENDAR.slice(0, -30)));
-  await expect(app.getText(/^That isn’t a complete calendar file/)).toBeVisible();
-  await app.checkScreen('course-calendar-file-error');
+  await checkState(app, 'course-calendar-file-error', /^That isn’t a complete calendar file/);
 
   await pickFiles(app, /^Choose an/, buildCalendarFile(CALENDAR));
   await app.pressButton('Continue');
-  await expect(app.getText('Quiz 3')).toBeVisible();
-  await app.checkScreen('course-calendar-file-review');
+  await checkState(app, 'course-calendar-file-review', 'Quiz 3');
 });
 
 test('a sign-in page, a saved link, and a link that stopped working', async ({ app, account }) => {
@@ -36,8 +35,7 @@ test('a sign-in page, a saved link, and a link that stopped working', async ({ a
   await app.navigateTo('/course-calendar');
   await app.fillField('Calendar link', FEED_URL);
   await app.pressButton('Import from link');
-  await expect(app.getText(/^That link opens a sign-in/)).toBeVisible();
-  await app.checkScreen('course-calendar-link-error');
+  await checkState(app, 'course-calendar-link-error', /^That link opens a sign-in/);
 
   response = { status: 200, body: CALENDAR };
   await app.pressButton('Import from link');
@@ -45,8 +43,7 @@ test('a sign-in page, a saved link, and a link that stopped working', async ({ a
   await app.pressButton('Add 4 to calendar');
   await expect(app.getControl('tab', 'Month')).toBeVisible();
   await app.navigateTo('/course-calendar');
-  await expect(app.getText(/^Last checked/)).toBeVisible();
-  await app.checkScreen('course-calendar-saved-link');
+  await checkState(app, 'course-calendar-saved-link', /^Last checked/);
 
   response = { status: 404, body: '' };
   await app.pressButton(/^courses\.school\.test/);

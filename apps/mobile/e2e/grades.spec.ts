@@ -1,4 +1,5 @@
 import { buildItem } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('a score changes the weighted grade and what the target needs', async ({ app, account }) => {
@@ -35,6 +36,5 @@ test('a score changes the weighted grade and what the target needs', async ({ ap
   await app.pressButton('Save');
 
   await expect(app.getText('88%')).toBeVisible();
-  await expect(app.getText('You need 92%')).toBeVisible();
-  await app.checkScreen('grades');
+  await checkState(app, 'grades', 'You need 92%');
 });

@@ -1,5 +1,6 @@
 import { buildItem } from '../test/records';
 import type { AppDriver } from './support/AppDriver';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 async function listReminders(app: AppDriver) {
@@ -21,8 +22,7 @@ test('acceptance 9: with notifications denied, an item due tomorrow is saved and
   await app.selectTab('Home');
 
   await expect(app.getText('BIOL 110 · Tomorrow, 11:59 PM')).toBeVisible();
-  await expect(app.getText('Reminders are off')).toBeVisible();
-  await app.checkScreen('home-reminders-blocked');
+  await checkState(app, 'home-reminders-blocked', 'Reminders are off');
   expect(await listReminders(app)).toEqual([]);
 
   await app.pressButton('Open Settings');

@@ -1,4 +1,5 @@
 import { buildItem } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 import { buildPdfFile, pickFiles } from './support/materials';
 
@@ -84,8 +85,7 @@ test('a revised syllabus moves an item in place and removes nothing unasked', as
   );
   await app.signIn(account);
   await app.navigateTo(`/material/${materialId}/review`);
-  await expect(app.getText(/^Was Fri, Feb 12/)).toBeVisible();
-  await app.checkScreen('review-revision');
+  await checkState(app, 'review-revision', /^Was Fri, Feb 12/);
 
   await app.pressButton('Apply 2 changes');
 

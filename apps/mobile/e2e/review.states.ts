@@ -1,3 +1,5 @@
+import { buildItem } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 const SCHEDULE = `Date | Topic | Reading | Due
@@ -14,9 +16,10 @@ test('flags, readings, past dates and the row editor', async ({ app, account }) 
   const materialId = await account.uploadMaterial('syllabus', 'Schedule.txt', SCHEDULE);
   await app.signIn(account);
   await app.navigateTo(`/material/${materialId}/review`);
-  await expect(app.getText('Outside your term')).toBeVisible();
-  await app.checkScreen('review-flags');
+  await checkState(app, 'review-flags', 'Outside your term');
 
+  await app.pressButton('Extend it');
+  await expect(app.getText('Outside your term')).toBeHidden();
   await app.pressButton(/^Add 3 readings/);
   await app.page.mouse.wheel(0, 2000);
   await app.checkScreen('review-readings');
@@ -39,13 +42,11 @@ test('no deadlines, and offline', async ({ app, account }) => {
   await app.signIn(account);
   await app.setOnline(false);
   await app.navigateTo(`/material/${materialId}/review`);
-  await expect(app.getText('That didn’t work')).toBeVisible();
-  await app.checkScreen('review-offline');
+  await checkState(app, 'review-offline', 'That didn’t work');
 
   await app.setOnline(true);
   await app.pressButton('Retry');
-  await expect(app.getText('No deadlines in this one')).toBeVisible();
-  await app.checkScreen('review-no-deadlines');
+  await checkState(app, 'review-no-deadlines', 'No deadlines in this one');
 });
 
 test('loading, and a syllabus that is already on the calendar', async ({ app, account }) => {
@@ -64,6 +65,5 @@ test('loading, and a syllabus that is already on the calendar', async ({ app, ac
   await app.checkScreen('review-loading');
 
   await (await heldRoute).continue();
-  await expect(app.getText('You’re up to date')).toBeVisible();
-  await app.checkScreen('review-up-to-date');
+  await checkState(app, 'review-up-to-date', 'You’re up to date');
 });

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 8: calendar sync creates, moves and removes an event', async ({
@@ -54,8 +55,7 @@ test('deleting the account signs out and ends its sessions', async ({ app, accou
   await app.pressButton('Settings');
 
   await app.pressButton('Delete account');
-  await expect(app.getText('Delete your account?')).toBeVisible();
-  await app.checkScreen('settings-delete-account');
+  await checkState(app, 'settings-delete-account', 'Delete your account?');
   await app.pressButton('Delete everything');
 
   await expect(app.getControl('button', 'Email me a code')).toBeVisible();

@@ -1,11 +1,11 @@
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('the account settings of a free student', async ({ app, account }) => {
   await account.create();
   await app.signIn(account);
   await app.pressButton('Settings');
-  await expect(app.getText('Free plan')).toBeVisible();
-  await app.checkScreen('settings');
+  await checkState(app, 'settings', 'Free plan');
 
   await app.pressButton(/^Name/);
   await app.fillField('What should we call you?', 'Ada');
@@ -17,8 +17,7 @@ test('the account settings of a free student', async ({ app, account }) => {
   await app.pressButton(/^Password/);
   await app.fillField('New password', 'short');
   await app.pressButton('Save');
-  await expect(app.getText('Use at least 8 characters.')).toBeVisible();
-  await app.checkScreen('settings-password');
+  await checkState(app, 'settings-password', 'Use at least 8 characters.');
 });
 
 test('denied calendar access and a new term', async ({ app, account }) => {
@@ -26,13 +25,11 @@ test('denied calendar access and a new term', async ({ app, account }) => {
   await app.signIn(account, { deviceCalendar: { dialogResult: 'blocked' } });
   await app.pressButton('Settings');
   await app.getControl('switch', 'Calendar sync').click();
-  await expect(app.getText('No calendar access')).toBeVisible();
-  await app.checkScreen('settings-calendar-denied');
+  await checkState(app, 'settings-calendar-denied', 'No calendar access');
 
   await app.pressButton('Start a new term');
   await app.pressButton('Start term');
-  await expect(app.getText('Done with your current classes?')).toBeVisible();
-  await app.checkScreen('settings-new-term');
+  await checkState(app, 'settings-new-term', 'Done with your current classes?');
   await app.pressButton('Make them read-only');
   await expect(app.getText('Summer 2027 · 0 of 7 classes')).toBeVisible();
 });
@@ -48,10 +45,8 @@ test('an edit, an export and a sign-out while offline', async ({ app, account })
 
   await app.pressButton('Save');
   await app.pressButton(/^Export everything/);
-  await expect(app.getText(/^Can’t reach Syllacat/)).toBeVisible();
-  await app.checkScreen('settings-export-offline');
+  await checkState(app, 'settings-export-offline', /^Can’t reach Syllacat/);
 
   await app.pressButton('Sign out');
-  await expect(app.getText('Some work isn’t saved yet')).toBeVisible();
-  await app.checkScreen('settings-sign-out-unsynced');
+  await checkState(app, 'settings-sign-out-unsynced', 'Some work isn’t saved yet');
 });

@@ -1,3 +1,4 @@
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('a new student signs in with a code and sets up a term', async ({ app, account }) => {
@@ -12,8 +13,7 @@ test('a new student signs in with a code and sets up a term', async ({ app, acco
   await app.pickDateOrTime(/^Last day/, '2027-05-07');
   await app.checkScreen('onboarding-term');
   await app.pressButton('Continue');
-  await expect(app.getText('Never miss a deadline')).toBeVisible();
-  await app.checkScreen('onboarding-reminders');
+  await checkState(app, 'onboarding-reminders', 'Never miss a deadline');
   await app.pressButton('Turn on reminders');
 
   await expect(app.getControl('textbox', 'Class name')).toBeVisible();
@@ -36,6 +36,5 @@ test('a returning student signs in with a password and sees their classes', asyn
   await app.pressButton('Sign in');
   await app.selectTab('Classes');
 
-  await expect(app.getText('Microeconomics')).toBeVisible();
-  await app.checkScreen('classes-without-items');
+  await checkState(app, 'classes-without-items', 'Microeconomics');
 });

@@ -1,4 +1,5 @@
 import { buildItem } from '../test/records';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 /** The plan then has one block a day until Thursday, from 4:00 PM. */
@@ -19,8 +20,7 @@ test('acceptance 7: the Study Plan reports overload', async ({ app, account }) =
     const { width, height } = await slider.boundingBox();
     await slider.click({ position: { x: width / 7.5, y: height / 2 } });
   }
-  await expect(app.getText(/^7 h a week/)).toBeVisible();
-  await app.checkScreen('study-hours');
+  await checkState(app, 'study-hours', /^7 h a week/);
   await app.pressButton('Done');
 
   await app.pressButton('Rebuild');

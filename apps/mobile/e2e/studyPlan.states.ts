@@ -1,5 +1,6 @@
 import { buildItem } from '../test/records';
 import { buildAttempts, buildCard, buildStudySet, buildTopic } from '../test/studyRecords';
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 async function openBusyPlan(app, account) {
@@ -47,13 +48,14 @@ test('the plan of a free account, and an empty plan', async ({ app, account }) =
   await account.create();
   await app.signIn(account);
   await app.navigateTo('/study-plan');
-  await expect(app.getText('A plan that builds itself')).toBeVisible();
-  await app.checkScreen('study-plan-locked');
+  await checkState(app, 'study-plan-locked', 'A plan that builds itself');
 
   await account.setTier('premium');
   await app.syncNow();
-  await expect(app.getText('Nothing to plan yet')).toBeVisible();
-  await app.checkScreen('study-plan-empty');
+  await checkState(app, 'study-plan-empty', 'Nothing to plan yet');
+
+  await app.navigateTo('/focus');
+  await checkState(app, 'focus-empty', 'No timer running');
 });
 
 test('a busy day and the menu of a block', async ({ app, account }) => {
@@ -65,18 +67,15 @@ test('a busy day and the menu of a block', async ({ app, account }) => {
   await app.checkScreen('study-plan');
 
   await app.pressButton(/^Midterm 1 prep/);
-  await expect(app.getText('Focus on these')).toBeVisible();
-  await app.checkScreen('study-block-menu');
+  await checkState(app, 'study-block-menu', 'Focus on these');
 
   await app.pressButton('Move to another time');
   await app.pickDateOrTime(/^Starts/, '15:00');
-  await expect(app.getText('You have a class then.')).toBeVisible();
-  await app.checkScreen('study-block-move');
+  await checkState(app, 'study-block-move', 'You have a class then.');
 
   await app.pressButton('Close');
   await app.selectTab(/^Saturday, February 13/);
-  await expect(app.getText('Nothing planned')).toBeVisible();
-  await app.checkScreen('study-plan-free-day');
+  await checkState(app, 'study-plan-free-day', 'Nothing planned');
 });
 
 test('the focus timer', async ({ app, account }) => {
@@ -88,6 +87,5 @@ test('the focus timer', async ({ app, account }) => {
   await app.checkScreen('focus');
 
   await app.setTime('2027-02-09T18:00:00.000Z');
-  await expect(app.getText('Time’s up!')).toBeVisible();
-  await app.checkScreen('focus-ended');
+  await checkState(app, 'focus-ended', 'Time’s up!');
 });

@@ -1,3 +1,4 @@
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: a new free account is blocked at 2 classes', async ({ app, account }) => {
@@ -14,8 +15,7 @@ test('acceptance 1: a new free account is blocked at 2 classes', async ({ app, a
 
   await app.pressButton('Add class');
 
-  await expect(app.getText('Room for every class')).toBeVisible();
-  await app.checkScreen('upgrade');
+  await checkState(app, 'upgrade', 'Room for every class');
   await expect(app.getControl('textbox', 'Class name')).toBeHidden();
   await app.syncNow();
   expect(await account.listRecords('classes')).toHaveLength(2);
@@ -30,8 +30,7 @@ test('a purchase unlocks a third class', async ({ app, account }) => {
   await app.getControl('radio', /^Monthly/).click();
   await app.pressButton('Get Premium');
 
-  await expect(app.getText('Welcome to Premium')).toBeVisible();
-  await app.checkScreen('upgrade-purchased');
+  await checkState(app, 'upgrade-purchased', 'Welcome to Premium');
   expect(await account.sendRequest('GET', '/me')).toMatchObject({
     tier: 'premium',
     tierExpiresAt: expect.stringMatching(/^2027-03-11/),

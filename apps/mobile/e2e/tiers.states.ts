@@ -1,3 +1,4 @@
+import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
 async function openUpgradeSheet(app, account, billingState = {}) {
@@ -10,8 +11,7 @@ async function openUpgradeSheet(app, account, billingState = {}) {
 test('the answers of the store', async ({ app, account }) => {
   await openUpgradeSheet(app, account);
   await app.pressButton('Restore purchase');
-  await expect(app.getText('Nothing to restore')).toBeVisible();
-  await app.checkScreen('upgrade-nothing-to-restore');
+  await checkState(app, 'upgrade-nothing-to-restore', 'Nothing to restore');
 
   for (const [outcome, title] of [
     ['refused', 'The store declined that'],
@@ -20,15 +20,13 @@ test('the answers of the store', async ({ app, account }) => {
   ]) {
     await app.updateFakeState('billing', { outcome });
     await app.pressButton('Get Premium');
-    await expect(app.getText(title)).toBeVisible();
-    await app.checkScreen(`upgrade-${outcome.replace('_', '-')}`);
+    await checkState(app, `upgrade-${outcome.replace('_', '-')}`, title);
   }
 });
 
 test('no store', async ({ app, account }) => {
   await openUpgradeSheet(app, account, { outcome: 'unavailable' });
-  await expect(app.getText('Not available yet')).toBeVisible();
-  await app.checkScreen('upgrade-unavailable');
+  await checkState(app, 'upgrade-unavailable', 'Not available yet');
 });
 
 test('a connection that drops before and during a purchase', async ({ app, account }) => {
@@ -40,8 +38,7 @@ test('a connection that drops before and during a purchase', async ({ app, accou
   await app.setOnline(true);
   await app.pressButton('Get Premium');
   await app.setOnline(false);
-  await expect(app.getText('Your purchase is safe')).toBeVisible();
-  await app.checkScreen('upgrade-unsent');
+  await checkState(app, 'upgrade-unsent', 'Your purchase is safe');
 
   await app.setOnline(true);
   await expect(app.getText('Welcome to Premium')).toBeVisible();
@@ -53,8 +50,7 @@ test('premium at its class limit, and a lapse while offline', async ({ app, acco
   await app.signIn(account);
   await app.selectTab('Classes');
   await app.pressButton('Add class');
-  await expect(app.getText('That’s a full load')).toBeVisible();
-  await app.checkScreen('upgrade-class-limit');
+  await checkState(app, 'upgrade-class-limit', 'That’s a full load');
 
   await app.pressButton('Choose active classes');
   await expect(app.getControl('checkbox', /^Cell Biology/)).toBeChecked();
@@ -62,8 +58,7 @@ test('premium at its class limit, and a lapse while offline', async ({ app, acco
 
   await app.setOnline(false);
   await app.setTime('2027-02-10T15:00:00.000Z');
-  await expect(app.getText('Pick 2 active classes')).toBeVisible();
-  await app.checkScreen('lapse-prompt-offline');
+  await checkState(app, 'lapse-prompt-offline', 'Pick 2 active classes');
   await app.pressButton('Not now');
   await expect(app.getText('Pick 2 active classes')).toBeHidden();
 });

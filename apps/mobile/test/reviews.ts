@@ -3,7 +3,7 @@ import { buildItem, buildSemester, TEST_TIME_ZONE } from './records';
 import { applyReview, listItemsOfClasses } from '../src/features/review/applyReview';
 import { buildReviewRows } from '../src/features/review/review.rules';
 
-const semester = buildSemester();
+export const semester = buildSemester();
 export const classId = semester.classes[0].id;
 export const context = { ...semester, timeZone: TEST_TIME_ZONE };
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Typography } from '../../components/Typography';
-import { getTimeAtMinute } from '../../lib/time';
+import { getTimeAtMinute, WEEK_DAYS } from '../../lib/time';
 import { useClock } from '../../store/ClockContext';
 import { createThemedStyles } from '../../theme/theme';
-import { SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { SPACING, TEXT_STYLES, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { listDates } from './calendar.rules';
 import { formatHourLabel } from './dayLabels';
 import type { CalendarGridProps } from './useCalendarSelection';
@@ -13,6 +13,8 @@ import { POINTS_PER_MINUTE, WeekDayColumn } from './WeekDayColumn';
 import { getGridRange, listGridLineMinutes } from './weekLayout.rules';
 
 const HOUR_LABEL_WIDTH = 36;
+/** The width at which each column is as wide as a touch target, with the card's padding and borders. */
+const MIN_CARD_WIDTH = HOUR_LABEL_WIDTH + WEEK_DAYS * TOUCH_TARGET_SIZE + SPACING.xs + 2;
 
 export function WeekGrid({
   range,
@@ -25,8 +27,12 @@ export function WeekGrid({
   const gridRange = getGridRange([...entriesByDate.values()].flat());
   const gridHeight = (gridRange.endMinute - gridRange.startMinute) * POINTS_PER_MINUTE;
 
+  // On a narrow phone, the card extends into the screen's padding.
+  const screenMargin = Math.max(SPACING.xs, (useWindowDimensions().width - MIN_CARD_WIDTH) / 2);
+  const marginHorizontal = Math.min(0, screenMargin - SPACING.screen);
+
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { marginHorizontal }]}>
       <View aria-hidden style={[styles.hours, { height: gridHeight }]}>
         {listGridLineMinutes(gridRange).map((minute) => (
           <View key={minute} style={styles.hour}>

@@ -37,8 +37,10 @@ export function ClassDetailScreen(): ReactNode {
 
   const tabName = TAB_NAMES.find((name) => name === tab) ?? 'items';
   const Tab = TAB_COMPONENTS[tabName];
+  // The card would push every study set off a small screen.
+  const hasClassCard = tabName !== 'study';
   const header = (
-    <ScreenHeader>
+    <ScreenHeader title={hasClassCard ? undefined : summary.name}>
       <IconButton
         icon={Search}
         label={t('classes.search')}
@@ -57,10 +59,12 @@ export function ClassDetailScreen(): ReactNode {
   );
   const listHeader = (
     <View style={styles.listHeader}>
-      <ClassCard
-        summary={summary}
-        overline={joinDetails(summary.code, describeMeetings(summary.meetings, formatTime))}
-      />
+      {hasClassCard && (
+        <ClassCard
+          summary={summary}
+          overline={joinDetails(summary.code, describeMeetings(summary.meetings, formatTime))}
+        />
+      )}
       {!summary.isActive && <ReadOnlyBanner />}
       <SegmentedControl
         options={TAB_NAMES}

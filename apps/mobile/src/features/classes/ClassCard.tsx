@@ -1,13 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ColorCard } from '../../components/ColorCard';
 import { layout } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
 import { useColors } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
 import type { ClassSummary } from './classes.endpoints';
+import { describeOpenItems } from './classes.rules';
 
 interface ClassCardProps {
   summary: ClassSummary;
@@ -18,7 +20,7 @@ interface ClassCardProps {
 export function ClassCard({ summary, overline, icon: Icon }: ClassCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { name, color, itemCount, doneCount, upcomingCount } = summary;
+  const { name, color, itemCount, doneCount } = summary;
   const doneShare = itemCount === 0 ? 0 : doneCount / itemCount;
   const progressText =
     itemCount === 0
@@ -40,16 +42,25 @@ export function ClassCard({ summary, overline, icon: Icon }: ClassCardProps): Re
         </View>
       </View>
       {itemCount > 0 && <ProgressBar label={progressText} value={doneShare} tone="onColor" />}
-      <View style={layout.rowBetween}>
+      <View style={styles.counts}>
         <Typography variant="caption" color="onPrimary" style={layout.shrink}>
           {progressText}
         </Typography>
         {itemCount > 0 && (
           <Typography variant="caption" color="onPrimary">
-            {t('classes.upcoming', { upcomingCount })}
+            {describeOpenItems(summary)}
           </Typography>
         )}
       </View>
     </ColorCard>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

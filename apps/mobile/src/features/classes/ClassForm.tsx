@@ -9,6 +9,7 @@ import { FormInputField } from '../../components/InputField';
 import { ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useShowToast } from '../../components/ToastProvider';
 import { Typography } from '../../components/Typography';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import type { ClassRecord } from '../../db/records';
@@ -43,6 +44,7 @@ export function ClassForm({
   onSaved,
 }: ClassFormProps): ReactNode {
   const { t } = useTranslation();
+  const showToast = useShowToast();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(classFormSchema),
     defaultValues: {
@@ -56,12 +58,18 @@ export function ClassForm({
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const { errors } = formState;
 
-  const submitForm = handleSubmit(async ({ name, code, color, meetingGroups: groups }) => {
-    if (!(await onSave({ name, code: code || null, color, meetings: expandMeetingGroups(groups) })))
-      return;
-    allowLeaving();
-    onSaved();
-  });
+  const submitForm = handleSubmit(
+    async ({ name, code, color, meetingGroups: groups }) => {
+      const meetings = expandMeetingGroups(groups);
+      if (!(await onSave({ name, code: code || null, color, meetings }))) return;
+      allowLeaving();
+      onSaved();
+    },
+    (formErrors) => {
+      // An invalid text field takes the focus and scrolls into view. A meeting time cannot.
+      if (formErrors.meetingGroups) showToast({ message: t('classes.form.checkMeetings') });
+    },
+  );
 
   const header = (
     <ScreenHeader title={title}>

@@ -23,6 +23,7 @@ import { useListTermsQuery } from '../terms/terms.endpoints';
 import { ClassLimitBanner } from '../upgrade/ClassLimitBanner';
 import { ClassCard } from './ClassCard';
 import { useListClassSummariesQuery, type ClassSummary } from './classes.endpoints';
+import { describeOpenItems } from './classes.rules';
 import { NoClassesState } from './NoClassesState';
 import { useAddClass } from './useAddClass';
 
@@ -40,11 +41,11 @@ export function ClassesScreen(): ReactNode {
   }
 
   function renderActiveClass(summary: ClassSummary): ReactNode {
-    const { id, name, upcomingCount } = summary;
+    const { id, name } = summary;
     return (
       <Tappable
         key={id}
-        label={joinDetails(name, describeClass(summary), t('classes.upcoming', { upcomingCount }))}
+        label={joinDetails(name, describeClass(summary), describeOpenItems(summary))}
         onPress={() => router.navigate(`/class/${id}`)}
       >
         <ClassCard summary={summary} overline={describeClass(summary)} icon={ChevronRight} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { DateTimeField } from '../../components/DateTimeField';
 import { Field } from '../../components/Field';
+import { FieldRow } from '../../components/FieldRow';
 import { layout } from '../../components/layout';
 import { Tappable } from '../../components/Tappable';
 import { TextButton } from '../../components/TextButton';
@@ -62,25 +63,21 @@ export function MeetingGroupCard({
           })}
         </View>
       </Field>
-      <View style={styles.times}>
-        <View style={layout.fill}>
-          <DateTimeField
-            mode="time"
-            label={t('classes.form.start')}
-            value={group.start}
-            onChange={(start) => onChange(moveMeetingStart(group, start))}
-          />
-        </View>
-        <View style={layout.fill}>
-          <DateTimeField
-            mode="time"
-            label={t('classes.form.end')}
-            value={group.end}
-            error={errors?.end?.message}
-            onChange={(end) => onChange({ ...group, end })}
-          />
-        </View>
-      </View>
+      <FieldRow>
+        <DateTimeField
+          mode="time"
+          label={t('classes.form.start')}
+          value={group.start}
+          onChange={(start) => onChange(moveMeetingStart(group, start))}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('classes.form.end')}
+          value={group.end}
+          error={errors?.end?.message}
+          onChange={(end) => onChange({ ...group, end })}
+        />
+      </FieldRow>
       <TextButton label={t('classes.form.removeMeeting')} color="dangerText" onPress={onRemove} />
     </Card>
   );
@@ -96,5 +93,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   selectedWeekday: { backgroundColor: colors.primary },
-  times: { flexDirection: 'row', gap: SPACING.sm },
 }));

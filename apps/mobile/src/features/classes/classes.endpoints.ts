@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { ClassRecord } from '../../db/records';
@@ -8,6 +8,7 @@ export interface ClassSummary extends ClassRecord {
   itemCount: number;
   doneCount: number;
   upcomingCount: number;
+  overdueCount: number;
 }
 
 const BY_NAME = sql`${classes.name} collate nocase`;
@@ -40,6 +41,7 @@ function listClassSummaries(executor: QueryExecutor, now: string): Promise<Class
       itemCount: count(items.id),
       doneCount: countItems(eq(items.status, 'done')),
       upcomingCount: countItems(and(ne(items.status, 'done'), gte(items.dueAt, now))),
+      overdueCount: countItems(and(ne(items.status, 'done'), lt(items.dueAt, now))),
     })
     .from(classes)
     .leftJoin(items, eq(items.classId, classes.id))

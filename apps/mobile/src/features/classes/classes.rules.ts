@@ -1,6 +1,8 @@
 import type { Meeting } from '../../api/generatedApi';
 import type { ClassRecord } from '../../db/records';
 import { formatWeekday } from '../../i18n/dateFormat';
+import { i18n } from '../../i18n/i18n';
+import { joinDetails } from '../../i18n/joinDetails';
 import { groupBy } from '../../lib/collections';
 import { DAY_MINUTES, getMinuteOfDay, getTimeAtMinute } from '../../lib/time';
 import { CLASS_COLORS } from '../../theme/tokens';
@@ -60,4 +62,15 @@ export function describeMeetings(
         `${weekdays.map((weekday) => formatWeekday(weekday)).join(' ')} ${formatTime(start)}`,
     )
     .join(', ');
+}
+
+/** "2 overdue · 3 upcoming", or "3 upcoming". */
+export function describeOpenItems({
+  overdueCount,
+  upcomingCount,
+}: Record<'overdueCount' | 'upcomingCount', number>): string {
+  return joinDetails(
+    overdueCount > 0 && i18n.t('classes.overdue', { overdueCount }),
+    i18n.t('classes.upcoming', { upcomingCount }),
+  );
 }

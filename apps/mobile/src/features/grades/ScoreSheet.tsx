@@ -2,9 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { useWriteRecords } from '../../components/useWriteRecords';
 import type { Item } from '../../db/records';
@@ -34,9 +32,7 @@ function ScoreForm({ item, onSaved }: { item: Item; onSaved: () => void }): Reac
   return (
     <>
       <ScoreFields form={form} />
-      <View style={layout.columns}>
-        <NumberField control={form.control} name="weightPct" label={t('items.fields.weight')} />
-      </View>
+      <NumberField control={form.control} name="weightPct" label={t('items.fields.weight')} />
       <Button
         label={t('common.save')}
         isLoading={form.formState.isSubmitting}

@@ -157,3 +157,13 @@ test('tapping a reminder opens its item', async () => {
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Essay');
 });
+
+test('Undo removes an item that was just added', async () => {
+  const { server } = await renderApp('/item/new');
+  await fillField('Title', 'Essay');
+  await pressButtons('Add item');
+
+  await pressButtons('Undo');
+
+  expect(server.listRecords('items')).toEqual([]);
+});

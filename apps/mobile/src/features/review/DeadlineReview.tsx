@@ -21,7 +21,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useClock } from '../../store/ClockContext';
 import type { RecordWriter } from '../../sync/recordWriter';
 import { ReadOnlyBanner } from '../classes/ReadOnlyBanner';
-import { applyReview } from './applyReview';
+import { applyReview, revertReview } from './applyReview';
 import type { Deadline } from './deadline';
 import { ExtendTermBanner } from './ExtendTermBanner';
 import { useGetReviewRecordsQuery, type ReviewRecords } from './review.endpoints';
@@ -94,7 +94,13 @@ function ReviewForm({
     allowLeaving();
     if (checkedRows.length === 0) return goBack();
     playHaptic('success');
-    showToast({ message: t('review.confirmed') });
+    showToast({
+      message: t('review.confirmed'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => writeRecords((writer) => revertReview(writer, rows)),
+      },
+    });
     showRowsInCalendar(checkedRows, today);
   }
 

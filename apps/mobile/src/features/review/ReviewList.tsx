@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import { ListGroupCell } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { ScrollFrame } from '../../components/ScrollFrame';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Toggle } from '../../components/Toggle';
 import { useServices } from '../../services/ServicesContext';
@@ -123,28 +124,33 @@ export function ReviewList({
     );
   }
 
+  const addButton = onlyClass && (
+    <Button
+      variant="secondary"
+      icon={Plus}
+      label={t('review.addRow')}
+      onPress={() => setEditedRow(createBlankRow(createId(), onlyClass.id))}
+      style={styles.addButton}
+    />
+  );
+
   return (
     <>
-      <FlashList
-        data={buildReviewEntries(rows, initialRows, context, areReadingsShown)}
-        renderItem={({ item }) => renderEntry(item)}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.type}
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        contentContainerStyle={layout.listContent}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          onlyClass && (
-            <Button
-              variant="secondary"
-              icon={Plus}
-              label={t('review.addRow')}
-              onPress={() => setEditedRow(createBlankRow(createId(), onlyClass.id))}
-              style={styles.addButton}
-            />
-          )
-        }
-      />
+      <ScrollFrame>
+        {(scrollProps) => (
+          <FlashList
+            {...scrollProps}
+            data={buildReviewEntries(rows, initialRows, context, areReadingsShown)}
+            renderItem={({ item }) => renderEntry(item)}
+            keyExtractor={(entry) => entry.key}
+            getItemType={(entry) => entry.type}
+            maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+            contentContainerStyle={layout.listContent}
+            ListHeaderComponent={header}
+            ListFooterComponent={addButton}
+          />
+        )}
+      </ScrollFrame>
       <RowEditorSheet
         row={editedRow}
         context={context}

@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/DateTimeField';
+import { FieldRow } from '../../components/FieldRow';
 import { FormInputField } from '../../components/InputField';
-import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { itemTitleSchema, itemWeightSchema } from '../items/itemFieldSchemas';
 import { ItemTypeField } from '../items/ItemTypeField';
@@ -83,24 +82,20 @@ export function RowEditorSheet({ row, context, onSave, onClose }: RowEditorSheet
       <SourceLine text={row?.sourceLine ?? null} />
       <FormInputField control={control} name="title" label={t('items.fields.title')} />
       <ItemTypeField value={type.value} onChange={type.onChange} />
-      <View style={layout.columns}>
-        <View style={layout.fill}>
-          <DateTimeField
-            mode="date"
-            label={t('items.fields.dueDate')}
-            value={dueDate.value}
-            onChange={dueDate.onChange}
-          />
-        </View>
-        <View style={layout.fill}>
-          <DateTimeField
-            mode="time"
-            label={t('items.fields.dueTime')}
-            value={shownTime}
-            onChange={dueTime.onChange}
-          />
-        </View>
-      </View>
+      <FieldRow>
+        <DateTimeField
+          mode="date"
+          label={t('items.fields.dueDate')}
+          value={dueDate.value}
+          onChange={dueDate.onChange}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('items.fields.dueTime')}
+          value={shownTime}
+          onChange={dueTime.onChange}
+        />
+      </FieldRow>
       <FormInputField
         control={control}
         name="weightPct"

@@ -91,3 +91,17 @@ export async function applyReview(
   }
   await addNewItems(writer, review, context);
 }
+
+/** Undoes what `applyReview` did to the items of `rows`. */
+export async function revertReview(writer: RecordWriter, rows: ReviewRow[]): Promise<void> {
+  const checkedRows = rows.filter((row) => row.isChecked);
+  const addedIds = checkedRows.filter((row) => row.change === 'new').map((row) => row.id);
+  await writer.deleteRecords('items', addedIds);
+
+  for (const { change, existingItem } of checkedRows) {
+    if (!existingItem) continue;
+    const { id, title, type, weightPct, dueAt } = existingItem;
+    if (change === 'removed') await writer.saveRecords('items', [existingItem]);
+    else await writer.updateRecord('items', id, { title, type, weightPct, dueAt });
+  }
+}

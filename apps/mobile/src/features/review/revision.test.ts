@@ -1,3 +1,4 @@
+import { startDevice } from '../../../test/device';
 import { buildItem } from '../../../test/records';
 import {
   buildDeadline,
@@ -7,7 +8,9 @@ import {
   classId,
   confirmRows,
   context,
+  semester,
 } from '../../../test/reviews';
+import { applyReview, listItemsOfClasses, revertReview } from './applyReview';
 import { getDueAt } from './review.rules';
 
 test('finds no change in the same syllabus after rows were renamed and dated', async () => {
@@ -130,4 +133,23 @@ test('follows a calendar event whose title and date both changed', () => {
   );
 
   expect(rows).toMatchObject([{ change: 'changed' }]);
+});
+
+test('reverting a review restores moved and removed items, and deletes added ones', async () => {
+  const items = [
+    buildSyllabusItem(),
+    buildSyllabusItem({ title: 'Poster', dueAt: '2027-03-06T04:59:00.000Z' }),
+  ];
+  const deadlines = [buildDeadline({ dueDate: '2027-02-19' }), buildDeadline({ title: 'Survey' })];
+  const rows = buildRows(deadlines, items).map((row) => ({ ...row, isChecked: true }));
+  const { session } = await startDevice({ records: { ...semester, items } });
+  await session.writeRecords((writer) =>
+    applyReview(writer, { rows, source: 'syllabus', doneRows: [] }, context),
+  );
+
+  await session.writeRecords((writer) => revertReview(writer, rows));
+
+  expect(
+    await session.database.read((executor) => listItemsOfClasses(executor, [classId])),
+  ).toMatchObject(items.map(({ id, dueAt }) => ({ id, dueAt })));
 });

@@ -2,9 +2,8 @@ import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
+import { ButtonPair } from '../../components/ButtonPair';
 import { Sheet } from '../../components/Sheet';
 import { BlockMenu, type BlockAction } from './BlockMenu';
 import { useFocusTimer } from './focus/useFocusTimer';
@@ -42,21 +41,17 @@ export function BlockSheet({ block, onClose }: BlockSheetProps): ReactNode {
         />
       );
     return (
-      <View style={layout.columns}>
-        <Button
-          variant="secondary"
-
-          label={t('studyPlan.block.markDone')}
-          onPress={() => selectAction(completeBlock)}
-          style={layout.fill}
-        />
-        <Button
-          icon={Play}
-          label={t('studyPlan.start')}
-          onPress={() => selectAction(startTimer)}
-          style={layout.fill}
-        />
-      </View>
+      <ButtonPair
+        secondary={{
+          label: t('studyPlan.block.markDone'),
+          onPress: () => selectAction(completeBlock),
+        }}
+        primary={{
+          label: t('studyPlan.start'),
+          icon: Play,
+          onPress: () => selectAction(startTimer),
+        }}
+      />
     );
   }
   return (

@@ -42,6 +42,7 @@ function TimeZoneSearch({ value, onSelect, onClose }: TimeZoneSheetProps): React
             subtitle={
               timeZone === deviceTimeZone ? t('terms.timeZone.device') : timeZone.split('/')[0]
             }
+            isSingleChoice
             isChecked={timeZone === value}
             onPress={() => {
               onClose();

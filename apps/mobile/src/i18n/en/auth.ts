@@ -10,7 +10,7 @@ export const auth = {
   signIn: 'Sign in',
   code: {
     title: 'Check your email',
-    message: 'We sent an 8-digit code to {{email}}. It works for 15 minutes.',
+    message: 'We sent an 8-digit code to {{email}}.\nIt works for 15 minutes.',
     label: 'Code',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',

@@ -23,7 +23,7 @@ export const items = {
   groups: { overdue: 'Overdue', upcoming: 'Upcoming', undated: 'No date', done: 'Done' },
   fields: {
     title: 'Title',
-    titlePlaceholder: 'Problem Set 1',
+    titlePlaceholder: 'e.g. Problem Set 1',
     titleRequired: 'Give it a title.',
     type: 'Type',
     class: 'Class',

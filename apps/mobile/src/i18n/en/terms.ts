@@ -24,7 +24,7 @@ export const terms = {
   timeZone: {
     label: 'Time zone',
     search: 'Search for a city',
-    searchPlaceholder: 'Chicago',
+    searchPlaceholder: 'e.g. Chicago',
     device: 'This phone’s time zone',
     noResults: 'No match. Try the nearest large city.',
   },

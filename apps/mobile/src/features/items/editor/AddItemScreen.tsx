@@ -42,10 +42,16 @@ export function AddItemScreen(): ReactNode {
     const newItems = listNewItemFields(values, meetings, timeZone).map((fields) =>
       createItem({ ...fields, id: createId() }),
     );
-    const isSaved = await writeRecords((writer) => writer.saveRecords('items', newItems));
-    if (isSaved)
-      showToast({ message: t('items.added', { count: newItems.length, title: values.title }) });
-    return isSaved;
+    if (!(await writeRecords((writer) => writer.saveRecords('items', newItems)))) return false;
+    const itemIds = newItems.map(({ id }) => id);
+    showToast({
+      message: t('items.added', { count: newItems.length, title: values.title }),
+      action: {
+        label: t('common.undo'),
+        onPress: () => writeRecords((writer) => writer.deleteRecords('items', itemIds)),
+      },
+    });
+    return true;
   }
 
   return (

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Meeting } from '../../../api/generatedApi';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { SPACING } from '../../../theme/tokens';
 import { getDefaultDueTime } from '../itemDefaults';
 import type { ItemFormMethods } from './itemForm.rules';
+
+/** The date field also holds its clear button. */
+const MIN_DATE_WIDTH = 190;
+const MIN_TIME_WIDTH = 130;
 
 interface DueFieldsProps {
   form: ItemFormMethods;
@@ -15,6 +19,7 @@ interface DueFieldsProps {
 
 export function DueFields({ form, meetings }: DueFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { control, setValue } = form;
   const type = useWatch({ control, name: 'type' });
   const { field: dueDate } = useController({ control, name: 'dueDate' });
@@ -27,7 +32,7 @@ export function DueFields({ form, meetings }: DueFieldsProps): ReactNode {
 
   return (
     <View style={styles.fields}>
-      <View style={styles.date}>
+      <View style={[styles.field, { flexBasis: MIN_DATE_WIDTH * fontScale }]}>
         <DateTimeField
           mode="date"
           label={t('items.fields.dueDate')}
@@ -37,7 +42,7 @@ export function DueFields({ form, meetings }: DueFieldsProps): ReactNode {
         />
       </View>
       {dueDate.value !== null && (
-        <View style={styles.time}>
+        <View style={[styles.field, { flexBasis: MIN_TIME_WIDTH * fontScale }]}>
           <DateTimeField
             mode="time"
             label={t('items.fields.dueTime')}
@@ -52,6 +57,5 @@ export function DueFields({ form, meetings }: DueFieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  date: { flexGrow: 1, flexBasis: 190 },
-  time: { flexGrow: 1, flexBasis: 130 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,12 +3,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ItemType, Meeting } from '../../../api/generatedApi';
 import { Button } from '../../../components/Button';
+import { FieldRow } from '../../../components/FieldRow';
 import { IconButton } from '../../../components/IconButton';
 import { FormInputField } from '../../../components/InputField';
-import { layout } from '../../../components/layout';
 import { ScrollScreen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useShowToast } from '../../../components/ToastProvider';
@@ -114,7 +113,7 @@ export function ItemForm({
       <DueFields form={form} meetings={meetings} />
       {isNew && <RepeatField form={form} />}
       <StatusFields form={form} />
-      <View style={layout.columns}>
+      <FieldRow>
         <NumberField control={control} name="weightPct" label={t('items.fields.weight')} />
         <NumberField
           control={control}
@@ -122,7 +121,7 @@ export function ItemForm({
           label={t('items.fields.estHours')}
           placeholder={String(DEFAULT_EST_HOURS[type])}
         />
-      </View>
+      </FieldRow>
       {preferences && (
         <Controller
           control={control}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldRow } from '../../../components/FieldRow';
 import { layout } from '../../../components/layout';
 import { Typography } from '../../../components/Typography';
 import { SPACING } from '../../../theme/tokens';
@@ -19,7 +20,7 @@ export function ScoreFields({ form: { control } }: { form: ItemFormMethods }): R
 
   return (
     <View style={layout.tightStack}>
-      <View style={layout.columns}>
+      <FieldRow>
         <NumberField
           control={control}
           name="scoreEarned"
@@ -31,7 +32,7 @@ export function ScoreFields({ form: { control } }: { form: ItemFormMethods }): R
           name="scorePossible"
           label={t('items.fields.scorePossible')}
         />
-      </View>
+      </FieldRow>
 
       <Typography variant="caption" color="textSecondary">
         {t('items.fields.scoreHint')}

@@ -9,7 +9,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
+import { ButtonPair } from '../../../components/ButtonPair';
 import { useAskConfirmation } from '../../../components/ConfirmProvider';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -94,21 +94,14 @@ function ActiveTimer({ timer }: { timer: FocusTimer }): ReactNode {
     </ScreenHeader>
   );
   const footer = (
-    <View style={layout.columns}>
-      <Button
-        variant="secondary"
-        icon={action.icon}
-        label={t(`studyPlan.focus.${action.name}`, { minutes: EXTENSION_MINUTES })}
-        onPress={() => updateTimer(action.change)}
-        style={layout.fill}
-      />
-      <Button
-        icon={Check}
-        label={t('studyPlan.focus.finish')}
-        onPress={logMinutes}
-        style={layout.fill}
-      />
-    </View>
+    <ButtonPair
+      secondary={{
+        label: t(`studyPlan.focus.${action.name}`, { minutes: EXTENSION_MINUTES }),
+        icon: action.icon,
+        onPress: () => updateTimer(action.change),
+      }}
+      primary={{ label: t('studyPlan.focus.finish'), icon: Check, onPress: logMinutes }}
+    />
   );
   return (
     <ScrollScreen header={header} footer={footer}>
