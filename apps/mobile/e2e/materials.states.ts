@@ -131,7 +131,7 @@ test('reader', async ({ app, account }) => {
   await app.pressButton('Retry');
   await checkState(app, 'reader', 'Passive transport');
   await app.pressButton('More');
-  await checkState(app, 'reader-study-sheet', 'More ways to study this');
+  await checkState(app, 'reader-study-sheet', 'More ways to study');
   await app.setOnline(false);
   await checkState(app, 'reader-study-sheet-offline', 'Generating needs a connection.');
   await app.pressButton('Close');

@@ -1,7 +1,7 @@
 import type { AppDriver } from './AppDriver';
 import type { ServerAccount } from './ServerAccount';
 
-const CELL_NOTES = `# Cells and energy
+export const CELL_NOTES = `# Cells and energy
 
 ## Membrane transport
 

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollFrame } from './ScrollFrame';
 
 /** Keeps a few lines of context above the anchor. */
 const ANCHOR_TOP_MARGIN = 90;
@@ -56,13 +57,22 @@ function PagedList<Row>({
 
   const prependPage = (): void => setStartIndex(Math.max(0, startIndex - PAGE_ROW_COUNT));
   return (
-    <FlashList
-      {...listProps}
-      ref={listRef}
-      data={listedRows}
-      onLoad={() => setIsLoaded(true)}
-      onStartReached={reachedAnchor === anchor ? prependPage : undefined}
-    />
+    <ScrollFrame>
+      {(scrollProps) => (
+        <FlashList
+          {...scrollProps}
+          {...listProps}
+          ref={listRef}
+          data={listedRows}
+          onScroll={(event) => {
+            scrollProps.onScroll?.(event);
+            listProps.onScroll?.(event);
+          }}
+          onLoad={() => setIsLoaded(true)}
+          onStartReached={reachedAnchor === anchor ? prependPage : undefined}
+        />
+      )}
+    </ScrollFrame>
   );
 }
 

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { layout } from './layout';
 import { ListGroupCell } from './ListGroup';
+import { ScrollFrame } from './ScrollFrame';
 
 /** Fills the tallest sheet, which would otherwise grow after it has opened. */
 const INITIAL_ROW_COUNT = 16;
@@ -19,19 +21,24 @@ export function SheetList<Row extends { id: string }>({
   header,
 }: SheetListProps<Row>): ReactNode {
   return (
-    <FlatList
-      data={rows}
-      renderItem={({ item, index }) => (
-        <ListGroupCell isFirst={index === 0} isLast={index === rows.length - 1}>
-          {renderRow(item)}
-        </ListGroupCell>
+    <ScrollFrame style={layout.shrink}>
+      {(scrollProps) => (
+        <FlatList
+          {...scrollProps}
+          data={rows}
+          renderItem={({ item, index }) => (
+            <ListGroupCell isFirst={index === 0} isLast={index === rows.length - 1}>
+              {renderRow(item)}
+            </ListGroupCell>
+          )}
+          ListHeaderComponent={header}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          alwaysBounceVertical={false}
+          style={styles.list}
+          contentContainerStyle={styles.content}
+        />
       )}
-      ListHeaderComponent={header}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      alwaysBounceVertical={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    </ScrollFrame>
   );
 }
 

@@ -12,7 +12,7 @@ import { MaterialHeader } from './MaterialHeader';
 import type { MaterialEntry } from './materials.endpoints';
 import type { FailedStatus } from './materialStatus.rules';
 import { PlayerBar } from './reader/PlayerBar';
-import { usePlayback } from './reader/usePlayback';
+import { useRecordingPlayback } from './reader/useRecordingPlayback';
 import { useRetryMaterial } from './useRetryMaterial';
 
 interface MaterialFailureProps {
@@ -27,7 +27,7 @@ export function MaterialFailure({ entry, status }: MaterialFailureProps): ReactN
     { id: entry.id },
     { skip: entry.source === 'upload' },
   );
-  const playback = usePlayback(entry, content?.parts);
+  const playback = useRecordingPlayback(entry, content?.parts);
 
   function replaceMaterial(): void {
     router.replace(`/class/${entry.classId}/upload?kind=${entry.kind}&replacedId=${entry.id}`);

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollFrame } from '../../components/ScrollFrame';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SPACING } from '../../theme/tokens';
 import { QuestionCard } from './QuestionCard';
@@ -43,18 +44,22 @@ export function AnswerReview({ entries, onOverride, onClose }: AnswerReviewProps
           />
         </View>
       )}
-      <FlashList
-        key={filter}
-        data={entries.filter(({ question }) => filter === 'all' || missedIds.has(question.id))}
-        keyExtractor={({ question }) => question.id}
-        renderItem={({ item: entry }) => (
-          <QuestionCard
-            {...entry}
-            onOverride={canOverride(entry) ? () => onOverride(entry) : undefined}
+      <ScrollFrame key={filter}>
+        {(scrollProps) => (
+          <FlashList
+            {...scrollProps}
+            data={entries.filter(({ question }) => filter === 'all' || missedIds.has(question.id))}
+            keyExtractor={({ question }) => question.id}
+            renderItem={({ item: entry }) => (
+              <QuestionCard
+                {...entry}
+                onOverride={canOverride(entry) ? () => onOverride(entry) : undefined}
+              />
+            )}
+            contentContainerStyle={layout.screenPadding}
           />
         )}
-        contentContainerStyle={layout.screenPadding}
-      />
+      </ScrollFrame>
       <ScreenFooter>
         <Button label={t('quiz.results.back')} variant="secondary" onPress={onClose} />
       </ScreenFooter>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { layout } from '../../components/layout';
 import { Tappable } from '../../components/Tappable';
 import { Typography } from '../../components/Typography';
@@ -36,7 +36,7 @@ const APPEARANCES = {
 
 export type ChoiceState = keyof typeof APPEARANCES;
 
-interface ChoiceRowProps {
+interface ChoiceRowProps extends Pick<ViewProps, 'onLayout'> {
   index: number;
   text: string;
   state: ChoiceState;
@@ -52,6 +52,7 @@ export function ChoiceRow({
   isChosen,
   isDisabled,
   onPress,
+  onLayout,
 }: ChoiceRowProps): ReactNode {
   const colors = useColors();
   const { icon: Icon, ...appearance } = APPEARANCES[state];
@@ -63,6 +64,7 @@ export function ChoiceRow({
       aria-checked={isChosen}
       disabled={isDisabled}
       onPress={onPress}
+      onLayout={onLayout}
       style={[
         styles.row,
         state !== 'idle' && styles.emphasizedRow,

@@ -7,6 +7,7 @@ import { MascotBubble } from '../../components/MascotBubble';
 import { QueryFallback } from '../../components/QueryFallback';
 import { RowList } from '../../components/RowList';
 import { ScreenFooter } from '../../components/Screen';
+import { ScrollFrame } from '../../components/ScrollFrame';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
 import { formatDuration } from '../../i18n/dateFormat';
@@ -35,13 +36,18 @@ function QuestionList({ studySet }: StudySetViewProps): ReactNode {
   const query = useListQuestionsQuery({ studySetId: studySet.id });
   if (!query.data) return <QueryFallback query={query} />;
   return (
-    <FlashList
-      data={query.data}
-      renderItem={({ item }) => <QuestionCard question={item} />}
-      ListHeaderComponent={<QuestionSetCover studySet={studySet} />}
-      ListHeaderComponentStyle={styles.cover}
-      contentContainerStyle={layout.listContent}
-    />
+    <ScrollFrame>
+      {(scrollProps) => (
+        <FlashList
+          {...scrollProps}
+          data={query.data}
+          renderItem={({ item }) => <QuestionCard question={item} />}
+          ListHeaderComponent={<QuestionSetCover studySet={studySet} />}
+          ListHeaderComponentStyle={styles.cover}
+          contentContainerStyle={layout.listContent}
+        />
+      )}
+    </ScrollFrame>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Badge } from '../../components/Badge';
 import { InputField } from '../../components/InputField';
 import { layout } from '../../components/layout';
+import { ScrollFrame } from '../../components/ScrollFrame';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Question } from '../../db/records';
@@ -32,7 +33,17 @@ interface ResponseProps {
   onSubmitText: () => void;
 }
 
-function Choices({ question, response, isCorrect, onChoose }: ResponseProps): ReactNode {
+interface ChoicesProps extends ResponseProps {
+  onAnswerLayout: ViewProps['onLayout'];
+}
+
+function Choices({
+  question,
+  response,
+  isCorrect,
+  onChoose,
+  onAnswerLayout,
+}: ChoicesProps): ReactNode {
   const { t } = useTranslation();
   const isGraded = isCorrect !== undefined;
 
@@ -53,6 +64,7 @@ function Choices({ question, response, isCorrect, onChoose }: ResponseProps): Re
           isChosen={choice === response}
           isDisabled={isGraded}
           onPress={() => onChoose(choice)}
+          onLayout={choice === question.answer ? onAnswerLayout : undefined}
         />
       ))}
     </View>
@@ -90,30 +102,51 @@ export function QuestionView({
   const { question, isCorrect } = responseProps;
   const { instruction, clue } = splitPrompt(question.prompt);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const responseTop = useRef(0);
+  const answerOffset = useRef(0);
   const isMotionReduced = useReducedMotion();
   // A screen reader's focus stays on the button that showed this question.
   useAnnouncement(question.prompt);
 
-  /** The feedback panel shrinks this view, and would hide the marked choices. */
-  function revealGradedResponse(): void {
-    if (isCorrect !== undefined) scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  /** The feedback panel shrinks this view, and would hide the correct choice. */
+  function revealAnswer(): void {
+    if (isCorrect === undefined) return;
+    const y = responseTop.current + answerOffset.current - SPACING.sm;
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
   return (
-    <KeyboardAwareScrollView
-      ref={scrollViewRef}
-      bottomOffset={FOOTER_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      onLayout={revealGradedResponse}
-      contentContainerStyle={styles.content}
-    >
-      <Badge label={badgeLabel} tone="primary" style={styles.badge} />
-      <View style={styles.prompt}>
-        {instruction !== null && <Typography color="textSecondary">{instruction}</Typography>}
-        <PromptText text={clue} />
-      </View>
-      {question.choices ? <Choices {...responseProps} /> : <TypedResponse {...responseProps} />}
-    </KeyboardAwareScrollView>
+    <ScrollFrame>
+      {(scrollProps) => (
+        <KeyboardAwareScrollView
+          {...scrollProps}
+          ref={scrollViewRef}
+          bottomOffset={FOOTER_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          onLayout={(event) => {
+            scrollProps.onLayout?.(event);
+            revealAnswer();
+          }}
+          contentContainerStyle={styles.content}
+        >
+          <Badge label={badgeLabel} tone="primary" style={styles.badge} />
+          <View style={styles.prompt}>
+            {instruction !== null && <Typography color="textSecondary">{instruction}</Typography>}
+            <PromptText text={clue} />
+          </View>
+          <View onLayout={({ nativeEvent }) => (responseTop.current = nativeEvent.layout.y)}>
+            {question.choices ? (
+              <Choices
+                {...responseProps}
+                onAnswerLayout={({ nativeEvent }) => (answerOffset.current = nativeEvent.layout.y)}
+              />
+            ) : (
+              <TypedResponse {...responseProps} />
+            )}
+          </View>
+        </KeyboardAwareScrollView>
+      )}
+    </ScrollFrame>
   );
 }
 

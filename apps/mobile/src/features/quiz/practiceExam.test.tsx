@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButtons, pressControl } from '../../../test/interactions';
 import { buildSemester } from '../../../test/records';
 import { advanceTime, renderApp } from '../../../test/renderApp';
@@ -15,9 +15,10 @@ const records = {
   ],
 };
 
-/** Starts the 5-minute exam, and chooses the correct answer to its first question. */
+/** Starts the 5-minute exam offline, and chooses the correct answer to its first question. */
 async function startExam() {
   const device = await renderApp(`/study-set/${studySet.id}`, { records });
+  await act(async () => device.services.connectivity.state.update({ isOnline: false }));
   await pressButtons('Start exam');
   await pressControl('radio', 'B. Cytoplasm');
   return device;

@@ -39,6 +39,10 @@ function listQuestions(executor: QueryExecutor, scope: StudyScope): Promise<Quiz
     : selection.orderBy(questions.sortIndex);
 }
 
+export async function countQuestions(executor: QueryExecutor, scope: StudyScope): Promise<number> {
+  return executor.$count(questions, isInScope(questions, scope));
+}
+
 async function findStudySet(
   executor: QueryExecutor,
   studySetId: string,
@@ -93,6 +97,7 @@ async function listSetTopics(executor: QueryExecutor, studySetId: string): Promi
 }
 
 export const {
+  useCountQuestionsQuery,
   useListQuestionsQuery,
   useListSetTopicsQuery,
   useListSavedAnswersQuery,
@@ -100,6 +105,7 @@ export const {
   useLoadPracticeExamQuery,
 } = localApi.injectEndpoints({
   endpoints: (build) => ({
+    countQuestions: build.query(defineLocalQuery([questions], countQuestions)),
     listQuestions: build.query(defineLocalQuery([questions, topics], listQuestions)),
     listSetTopics: build.query(defineLocalQuery([questions, topics, attempts], listSetTopics)),
     listSavedAnswers: build.query(defineLocalQuery([deviceValues], listSavedAnswers)),

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButtons, pressControl } from '../../../test/interactions';
 import { buildSemester } from '../../../test/records';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 import { buildQuestion, buildStudySet, buildTopic } from '../../../test/studyRecords';
 
 const semester = buildSemester();
@@ -24,8 +24,10 @@ const records = {
   ],
 };
 
+/** Starts the quiz offline. */
 async function answerFirstQuestion(choice = /Cytoplasm/) {
   const device = await renderApp(`/study-set/${studySet.id}`, { records });
+  await act(async () => device.services.connectivity.state.update({ isOnline: false }));
   await pressButtons('Start quiz');
   await pressControl('radio', choice);
   return device;
@@ -96,10 +98,12 @@ describe('a quiz that was left halfway', () => {
     expect(screen.getByText('1 of 2 correct')).toBeVisible();
   });
 
-  test('records each answer once', async () => {
-    const { server } = await answerFirstQuestion();
-
+  test('syncs each answer once', async () => {
+    const { server, services } = await answerFirstQuestion();
     await pressButtons('Close', 'Resume', 'I don’t know', 'See results');
+
+    await act(async () => services.connectivity.state.update({ isOnline: true }));
+    await advanceTime();
 
     expect(server.listRecords('attempts')).toHaveLength(2);
   });

@@ -39,6 +39,7 @@ export function SearchScreen(): ReactNode {
           <SearchResults classRecord={classQuery.data} text={debouncedText} />
         ) : (
           <ScrollView
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout.listContent}
           >

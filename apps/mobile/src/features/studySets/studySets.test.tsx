@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/device';
 import { fillField, pressButtons, pressControl } from '../../../test/interactions';
 import { buildMaterial } from '../../../test/materials';
@@ -44,6 +44,19 @@ async function renderWithFailingServer(url: string) {
 describe('"Quiz me on this"', () => {
   test('starts the questions that have the same sources', async () => {
     await renderApp(`/study-set/${summarySet.id}`, { records });
+
+    await pressButtons('Quiz me on this');
+
+    expect(screen.getByText('1 / 1')).toBeVisible();
+  });
+
+  test("draws on another set's questions offline", async () => {
+    const examSet = buildStudySet(classId, { type: 'practice_exam' });
+    const questions = [buildQuestion(examSet, { citation: { materialId: material.id } })];
+    const { services } = await renderApp(`/study-set/${summarySet.id}`, {
+      records: { ...records, studySets: [summarySet, examSet], questions },
+    });
+    await act(async () => services.connectivity.state.update({ isOnline: false }));
 
     await pressButtons('Quiz me on this');
 

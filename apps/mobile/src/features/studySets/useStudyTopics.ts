@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { questions } from '../../db/schema/study';
 import { useSession } from '../../store/SessionContext';
 import { openFlashcards } from '../flashcards/flashcardRoutes';
 import { countCards } from '../flashcards/flashcards.endpoints';
 import { getQuizHref } from '../quiz/getQuizHref';
-import { isInScope } from './studyScope';
+import { countQuestions } from '../quiz/quiz.endpoints';
 import { MAX_TOPIC_COUNT } from './studySets.rules';
 import { useGenerateStudySet } from './useGenerateStudySet';
 
@@ -35,7 +34,7 @@ export function useStudyTopics(): TopicActions {
     const scope = topicIds.length > 0 ? { topicIds } : { classId, materialIds: sourceMaterialIds };
     const { cardCount, questionCount } = await database.read(async (executor) => ({
       cardCount: await countCards(executor, scope),
-      questionCount: await executor.$count(questions, isInScope(questions, scope)),
+      questionCount: await countQuestions(executor, scope),
     }));
     if (cardCount > 0) openFlashcards({ ...scope, isPractice: true });
     else if (questionCount > 0) router.navigate(getQuizHref(scope));

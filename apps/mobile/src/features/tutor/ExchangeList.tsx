@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { layout } from '../../components/layout';
+import { ScrollFrame } from '../../components/ScrollFrame';
 import type { Action } from '../../components/TextButton';
 import type { Flashcard } from '../../db/records';
 import { NewCardSheet } from '../flashcards/NewCardSheet';
@@ -69,22 +70,27 @@ export function ExchangeList({
   useEffect(() => void listRef.current?.scrollToEnd({ animated: true }), [exchanges.length]);
   return (
     <>
-      <FlashList
-        ref={listRef}
-        data={exchanges}
-        keyExtractor={(exchange) => exchange.id}
-        renderItem={({ item }) => (
-          <ExchangeRow
-            {...actions}
-            exchange={item}
-            onMakeCard={(draft) => setCardSheet({ ...draft, isVisible: true })}
+      <ScrollFrame>
+        {(scrollProps) => (
+          <FlashList
+            {...scrollProps}
+            ref={listRef}
+            data={exchanges}
+            keyExtractor={(exchange) => exchange.id}
+            renderItem={({ item }) => (
+              <ExchangeRow
+                {...actions}
+                exchange={item}
+                onMakeCard={(draft) => setCardSheet({ ...draft, isVisible: true })}
+              />
+            )}
+            maintainVisibleContentPosition={CHAT_SCROLLING}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={layout.screenPadding}
           />
         )}
-        maintainVisibleContentPosition={CHAT_SCROLLING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layout.screenPadding}
-      />
+      </ScrollFrame>
       {cardSheet && (
         <NewCardSheet
           {...cardSheet}

@@ -84,9 +84,9 @@ export const studySets = {
     makeFlashcards: 'Make flashcards',
     openFlashcards: 'Open flashcards',
     more: 'More',
-    moreTitle: 'More ways to study this',
+    moreTitle: 'More ways to study',
     open: 'Open',
-    offline: 'You’re offline. Making flashcards needs a connection.',
+    offline: 'Making flashcards needs a connection.',
   },
   reader: {
     sectionCount_one: '1 section',

@@ -22,7 +22,7 @@ import { buildReaderDocument, type TextRange } from './readerRows.rules';
 import { MatchNavigator, SearchHeader } from './SearchHeader';
 import { findCitedRange, type TextMark } from './textMarks.rules';
 import { useMaterialContent } from './useMaterialContent';
-import { usePlayback } from './usePlayback';
+import { useRecordingPlayback } from './useRecordingPlayback';
 import { useTextSearch } from './useTextSearch';
 
 interface MaterialReaderProps {
@@ -57,7 +57,7 @@ function LoadedReader({
   const [target, setTarget] = useState<TextRange | undefined>(citedRange);
   const [isContentsVisible, setIsContentsVisible] = useState(false);
   const search = useTextSearch(document.text);
-  const playback = usePlayback(entry, content.parts);
+  const playback = useRecordingPlayback(entry, content.parts);
 
   const isSearching = search.query !== null;
   const currentMatch = search.matches[search.matchIndex];

@@ -13,7 +13,7 @@ import { Typography } from '../../../components/Typography';
 import { useColors } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { formatTimestamp } from '../formatLocation';
-import type { RecordingPlayback } from './usePlayback';
+import type { RecordingPlayback } from './useRecordingPlayback';
 
 const SKIP_SEC = 15;
 

@@ -6,7 +6,7 @@ import { layout } from '../../../components/layout';
 import { findRowAtTime, type ReaderRow, type TextRange } from './readerRows.rules';
 import { ReaderRowView } from './ReaderRowView';
 import { findAnchor, hasOverlap, type TextMark } from './textMarks.rules';
-import type { RecordingPlayback } from './usePlayback';
+import type { RecordingPlayback } from './useRecordingPlayback';
 
 interface ReaderListProps {
   rows: ReaderRow[];

@@ -3,7 +3,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { ContentSection } from '../../../api/generatedApi';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -12,27 +12,35 @@ import { ListGroupCell } from '../../../components/ListGroup';
 import { Tappable } from '../../../components/Tappable';
 import { Typography } from '../../../components/Typography';
 import { useColors } from '../../../theme/theme';
-import { SPACING } from '../../../theme/tokens';
+import { SPACING, TEXT_STYLES } from '../../../theme/tokens';
 import { CitationChips } from '../../materials/CitationChips';
 import { openCitation } from '../../materials/openCitation';
-import type { ContentRow, KeyTerm } from './contentRows.rules';
+import { getLeadingTerm, type ContentRow, type KeyTerm } from './contentRows.rules';
 import { SelfCheckRow } from './SelfCheckRow';
 
 const MAX_SECTION_CITATIONS = 4;
 const SUBHEADING_ICONS = { keyTerms: KeyRound, selfChecks: CircleQuestionMark };
 
+function Point({ text }: { text: string }): ReactNode {
+  const term = getLeadingTerm(text);
+  return (
+    <View style={styles.point}>
+      <Typography aria-hidden color="primaryText">
+        •
+      </Typography>
+      <Typography selectable style={layout.fill}>
+        <Text style={styles.term}>{term}</Text>
+        {text.slice(term.length)}
+      </Typography>
+    </View>
+  );
+}
+
 function PointsCard({ points }: Pick<ContentSection, 'points'>): ReactNode {
   return (
     <Card style={styles.pointsCard}>
       {points.map(({ text }, index) => (
-        <View key={index} style={styles.point}>
-          <Typography aria-hidden color="primaryText">
-            •
-          </Typography>
-          <Typography selectable style={layout.fill}>
-            {text}
-          </Typography>
-        </View>
+        <Point key={index} text={text} />
       ))}
       <CitationChips
         citations={points.map(({ citation }) => citation)}
@@ -115,6 +123,7 @@ const styles = StyleSheet.create({
   number: { minWidth: 28, justifyContent: 'center', paddingHorizontal: 6 },
   pointsCard: { paddingBottom: SPACING.md },
   point: { flexDirection: 'row', gap: SPACING.sm },
+  term: { fontFamily: TEXT_STYLES.bodyStrong.fontFamily },
   subheading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingLeft: SPACING.xs },
   keyTerm: { gap: 2, paddingVertical: SPACING.md },
 });

@@ -6,11 +6,15 @@ import { Button } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useIsOnline } from '../../../store/SessionContext';
 import { getQuizHref } from '../../quiz/getQuizHref';
+import { useCountQuestionsQuery } from '../../quiz/quiz.endpoints';
 import { useListSetsWithSourcesQuery } from '../sources.endpoints';
 import type { StudySetViewProps } from '../StudySetCover';
 import { useGenerateStudySet } from '../useGenerateStudySet';
 
-/** Opens the question set that has the same sources, and generates it if there is none. */
+/**
+ * Starts the question set that has the same sources, and generates it if there is none. Offline,
+ * it draws on other sets' questions that cite those sources.
+ */
 export function QuizMeButton({
   studySet: { classId, sourceMaterialIds, title },
 }: StudySetViewProps): ReactNode {
@@ -19,11 +23,14 @@ export function QuizMeButton({
   const { data: existingSets } = useListSetsWithSourcesQuery({ classId, sourceMaterialIds });
   const { openOrGenerateSet, isPending } = useGenerateStudySet();
   const questionSet = existingSets?.find(({ type }) => type === 'questions');
-  const needsConnection = !isOnline && existingSets !== undefined && !questionSet;
+  const citingScope = { classId, materialIds: sourceMaterialIds };
+  const { data: citingCount } = useCountQuestionsQuery(citingScope);
+  const needsConnection = !isOnline && !questionSet && citingCount === 0;
 
   function openQuiz(): void {
     if (questionSet?.status === 'ready')
       router.navigate(getQuizHref({ studySetId: questionSet.id }));
+    else if (!isOnline && citingCount) router.navigate(getQuizHref(citingScope));
     else void openOrGenerateSet({ classId, sourceMaterialIds, title, type: 'questions' });
   }
 

@@ -1,4 +1,4 @@
-import { estimateReadingMinutes, listContentRows } from './contentRows.rules';
+import { estimateReadingMinutes, getLeadingTerm, listContentRows } from './contentRows.rules';
 
 function buildSection(fields) {
   return { heading: 'Transport', points: [], keyTerms: [], selfChecks: [], ...fields };
@@ -18,6 +18,13 @@ test('each key term is a row of one card', () => {
     { keyTerm: { term: 'Pump' }, isFirst: true, isLast: false },
     { keyTerm: { term: 'Pore' }, isFirst: false, isLast: true },
   ]);
+});
+
+test.each([
+  ['Pump: moves ions uphill.', 'Pump:'],
+  ['The ratio is 3:2.', ''],
+])('the leading term of "%s" is "%s"', (point, expected) => {
+  expect(getLeadingTerm(point)).toBe(expected);
 });
 
 test('rounds the reading time up', () => {

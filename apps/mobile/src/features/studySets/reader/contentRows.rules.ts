@@ -2,6 +2,7 @@ import type { ContentSection } from '../../../api/generatedApi';
 import { sumBy } from '../../../lib/collections';
 
 const WORDS_PER_MINUTE = 200;
+const LEADING_TERM = /^[^:.,]{1,40}:(?= )/;
 
 export type KeyTerm = ContentSection['keyTerms'][number];
 
@@ -35,6 +36,11 @@ function splitSection(section: ContentSection, sectionIndex: number): RowContent
 
 export function listContentRows(sections: ContentSection[]): ContentRow[] {
   return sections.flatMap(splitSection).map((row, index) => ({ ...row, id: String(index), index }));
+}
+
+/** Returns "Osmosis:" for "Osmosis: the diffusion of water", and "" for an ordinary sentence. */
+export function getLeadingTerm(point: string): string {
+  return LEADING_TERM.exec(point)?.[0] ?? '';
 }
 
 export function estimateReadingMinutes(sections: ContentSection[]): number {

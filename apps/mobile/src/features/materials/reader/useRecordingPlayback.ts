@@ -18,7 +18,7 @@ export interface RecordingPlayback extends PlaybackStatus {
 }
 
 /** Plays a recording's parts as one. Returns null for any other material. */
-export function usePlayback(
+export function useRecordingPlayback(
   { id, durationSec }: MaterialEntry,
   parts: MaterialPart[] = [],
 ): RecordingPlayback | null {
