@@ -42,7 +42,7 @@ export function useReconciler(
       subscribeToForeground(scheduleRun),
       subscribeToTables(session.database, tables, scheduleRun),
     ];
-    scheduleRun();
+    void runReconciler();
     return () => {
       clearTimeout(timer);
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -9,7 +9,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { countDaysBetween, getLocalDate } from '../../lib/time';
 import { useClock } from '../../store/ClockContext';
 import { SPACING } from '../../theme/tokens';
-import { formatInterval } from './scheduling.rules';
+import { formatInterval } from './formatInterval';
 
 interface CardRowProps {
   card: Flashcard;

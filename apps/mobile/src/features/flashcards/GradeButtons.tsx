@@ -7,8 +7,9 @@ import { Typography } from '../../components/Typography';
 import { i18n } from '../../i18n/i18n';
 import { useColors } from '../../theme/theme';
 import { SPACING, TONES, type Tone } from '../../theme/tokens';
+import { formatInterval } from './formatInterval';
 import type { Turn } from './round.rules';
-import { calculateGradeOutcomes, formatInterval } from './scheduling.rules';
+import { calculateGradeOutcomes } from './scheduling.rules';
 
 export const GRADE_BUTTON_HEIGHT = 68;
 const GRADES = ['again', 'hard', 'good', 'easy'] as const;

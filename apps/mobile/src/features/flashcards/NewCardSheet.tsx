@@ -1,16 +1,12 @@
-import { and, eq } from 'drizzle-orm';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../components/ToastProvider';
 import type { Flashcard } from '../../db/records';
-import { studySets } from '../../db/schema/study';
 import { useSession } from '../../store/SessionContext';
-import type { RecordWriter } from '../../sync/recordWriter';
-import { buildBlankSet } from '../studySets/buildBlankSet';
 import type { CardFormValues } from './cardForm';
 import { CardFormSheet } from './CardFormSheet';
-import { addCard } from './cardWrites';
+import { addCard, findOrCreateSet } from './cardWrites';
 
 interface NewCardSheetProps extends Pick<Flashcard, 'classId' | 'front' | 'back' | 'citation'> {
   isVisible: boolean;
@@ -31,30 +27,13 @@ export function NewCardSheet({
   const showToast = useShowToast();
   const title = t('flashcards.editor.tutorSetTitle');
 
-  async function findOrCreateSet(writer: RecordWriter): Promise<string> {
-    const [studySet] = await writer.executor
-      .select({ id: studySets.id })
-      .from(studySets)
-      .where(
-        and(
-          eq(studySets.classId, classId),
-          eq(studySets.type, 'flashcards'),
-          eq(studySets.title, title),
-        ),
-      );
-    if (studySet) return studySet.id;
-    const newSet = buildBlankSet(services, classId, title);
-    await writer.saveRecords('studySets', [newSet]);
-    return newSet.id;
-  }
-
   async function saveCard(values: CardFormValues): Promise<void> {
     const card = await writeRecords(async (writer) =>
       addCard(writer, services, {
         ...values,
         classId,
         citation,
-        studySetId: await findOrCreateSet(writer),
+        studySetId: await findOrCreateSet(writer, services, classId, title),
       }),
     );
     showToast({

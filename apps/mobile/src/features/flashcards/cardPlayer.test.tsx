@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { fillField, pressButtons } from '../../../test/interactions';
 import { buildSemester } from '../../../test/records';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 import { buildCard, buildStudySet } from '../../../test/studyRecords';
 
 const semester = buildSemester();
@@ -22,6 +22,18 @@ test('the next card starts with its answer hidden', async () => {
 
   expect(screen.getByText('Second front')).toBeVisible();
   expect(screen.queryByText(records.cards[1].back)).toBeNull();
+});
+
+test('a double press grades one card', async () => {
+  await renderApp('/flashcards', { records });
+  await pressButtons('Show answer');
+  const goodButton = screen.getByRole('button', { name: /^Good/ });
+
+  await fireEvent.press(goodButton);
+  await fireEvent.press(goodButton);
+  await advanceTime();
+
+  expect(screen.getByText('Second front')).toBeVisible();
 });
 
 test('Undo shows the graded card again', async () => {

@@ -1,9 +1,10 @@
-import { eq, max } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import type { Flashcard } from '../../db/records';
-import { cards } from '../../db/schema/study';
+import { cards, studySets } from '../../db/schema/study';
 import type { Services } from '../../services/services';
 import type { RecordWriter } from '../../sync/recordWriter';
 import { findOrCreateTopic } from '../mastery/findOrCreateTopic';
+import { buildBlankSet } from '../studySets/buildBlankSet';
 import type { CardFormValues } from './cardForm';
 import type { Review, StudyCard } from './round.rules';
 import { createInitialSchedule, isCorrectGrade, scheduleCard } from './scheduling.rules';
@@ -39,6 +40,30 @@ export async function deleteReview(
   if (mode !== 'scheduled') return;
   const { ease, intervalDays, dueAt, firstReviewedAt } = card;
   await writer.updateRecord('cards', card.id, { ease, intervalDays, dueAt, firstReviewedAt });
+}
+
+/** Returns the id of the class's flashcard set with `title`. */
+export async function findOrCreateSet(
+  writer: RecordWriter,
+  services: Services,
+  classId: string,
+  title: string,
+): Promise<string> {
+  const [storedSet] = await writer.executor
+    .select({ id: studySets.id })
+    .from(studySets)
+    .where(
+      and(
+        eq(studySets.classId, classId),
+        eq(studySets.type, 'flashcards'),
+        eq(studySets.title, title),
+      ),
+    );
+  if (storedSet) return storedSet.id;
+
+  const newSet = buildBlankSet(services, classId, title);
+  await writer.saveRecords('studySets', [newSet]);
+  return newSet.id;
 }
 
 /** Adds a new card at the end of its set. */

@@ -15,13 +15,13 @@ import { defineLocalQuery, localApi } from '../../db/localApi';
 import { classes } from '../../db/schema/planner';
 import { cards, topics } from '../../db/schema/study';
 import { addDays, getStartOfDay } from '../../lib/time';
+import { NO_LIMIT } from '../items/items.endpoints';
 import { isInScope, type StudyScope } from '../studySets/studyScope';
 import type { StudyCard } from './round.rules';
 
 const DAILY_NEW_CARD_LIMIT = 20;
 /** Bounds a round that draws on several sets. */
 const MAX_ROUND_SIZE = 200;
-const NO_LIMIT = -1;
 
 export interface LocalDay {
   today: string;
@@ -32,6 +32,7 @@ export interface LocalDay {
 export interface CardScope extends StudyScope {
   /** Makes the round hold every card in the scope, and change no schedule. */
   isPractice?: boolean;
+  /** Matches only the cards whose `dueAt` is later than this instant. */
   dueAfter?: string;
 }
 

@@ -126,14 +126,16 @@ describe('a review', () => {
     expect(await readRows(cards)).toMatchObject([initialSchedule]);
   });
 
-  test('leaves no attempt and no schedule change after Undo', async () => {
+  test.each([
+    ['attempt', attempts, []],
+    ['schedule change', cards, [initialSchedule]],
+  ])('leaves no %s after Undo', async (_name, table, expectedRows) => {
     const { session, writeReview, readRows } = await startWithCards([card]);
     await writeReview(review);
 
     await session.writeRecords((writer) => deleteReview(writer, review));
 
-    expect(await readRows(attempts)).toEqual([]);
-    expect(await readRows(cards)).toMatchObject([initialSchedule]);
+    expect(await readRows(table)).toMatchObject(expectedRows);
   });
 });
 

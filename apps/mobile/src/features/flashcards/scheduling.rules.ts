@@ -1,6 +1,5 @@
 import type { CardGrade } from '../../api/generatedApi';
 import type { Flashcard } from '../../db/records';
-import { i18n } from '../../i18n/i18n';
 import {
   addDays,
   addMinutes,
@@ -16,9 +15,6 @@ const HARD_FACTOR = 1.2;
 const EASY_FACTOR = 1.3;
 const MIN_INTERVAL_DAYS = 1;
 const MAX_INTERVAL_DAYS = 3650;
-const MAX_DISPLAYED_DAYS = 99;
-const MONTH_DAYS = 30;
-const YEAR_DAYS = 365;
 
 type Spacing = Pick<Flashcard, 'ease' | 'intervalDays'>;
 type Schedule = Spacing & Pick<Flashcard, 'dueAt' | 'firstReviewedAt'>;
@@ -72,12 +68,4 @@ export function scheduleCard(
 
 export function isCorrectGrade(grade: CardGrade): boolean {
   return grade !== 'again';
-}
-
-/** "5 days", "4 mo" or "1.5 yr". */
-export function formatInterval(days: number): string {
-  if (days <= MAX_DISPLAYED_DAYS) return i18n.t('flashcards.interval.days', { count: days });
-  return days < YEAR_DAYS
-    ? i18n.t('flashcards.interval.months', { count: Math.round(days / MONTH_DAYS) })
-    : i18n.t('flashcards.interval.years', { count: Number((days / YEAR_DAYS).toFixed(1)) });
 }

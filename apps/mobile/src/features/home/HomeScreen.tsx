@@ -4,6 +4,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollScreen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useSyncRefreshControl } from '../../components/useSyncRefreshControl';
+import { Deferred } from '../../lib/Deferred';
 import { useClock } from '../../store/ClockContext';
 import { CalendarChangesBanner } from '../courseCalendar/CalendarChangesBanner';
 import { usePausableValue } from '../items/usePausableValue';
@@ -17,11 +18,11 @@ import { useGetHomeSummaryQuery } from './home.endpoints';
 import { HomeHeader } from './HomeHeader';
 import { HomeSections } from './HomeSections';
 
-const HomeBanners = memo(function HomeBanners(): ReactNode {
+/** Each waits for a query or a permission, so none could show in the first frame. */
+const AsyncBanners = memo(function AsyncBanners(): ReactNode {
   return (
     <>
       <RecordingBanner />
-      <OfflineBanner />
       <FirstSyncBanner />
       <RejectedChangesBanner />
       <CalendarChangesBanner />
@@ -48,7 +49,10 @@ export function HomeScreen(): ReactNode {
       header={<HomeHeader canAddItem={Boolean(summary?.activeClasses.length)} />}
       refreshControl={refreshControl}
     >
-      <HomeBanners />
+      <OfflineBanner />
+      <Deferred fallback={null}>
+        <AsyncBanners />
+      </Deferred>
       {renderContent()}
     </ScrollScreen>
   );

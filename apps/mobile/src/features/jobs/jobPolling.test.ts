@@ -22,13 +22,18 @@ test('does not poll without a pending job', async () => {
   expect(await countPolls(60_000)).toBe(0);
 });
 
-test('polls quickly at first, and every 8 s for a long job', async () => {
+test('polls quickly after a job starts', async () => {
   const { countPolls } = await startPolling('processing');
 
-  const initialPollCount = await countPolls(1000);
-  await countPolls(60_000);
+  expect(await countPolls(1000)).toBe(3);
+});
 
-  expect([initialPollCount, await countPolls(80_000)]).toEqual([3, 10]);
+test('polls every 8 s for a long job', async () => {
+  const { countPolls } = await startPolling('processing');
+
+  await jest.advanceTimersByTimeAsync(61_000);
+
+  expect(await countPolls(80_000)).toBe(10);
 });
 
 test('stops polling when the job has finished', async () => {

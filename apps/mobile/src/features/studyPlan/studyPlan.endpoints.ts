@@ -1,10 +1,11 @@
-import { and, eq, getTableColumns, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineDeviceValue } from '../../db/deviceValue';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import { deviceValues } from '../../db/schema/deviceValues';
 import { classes, items, preferences, studyBlocks, terms } from '../../db/schema/planner';
 import { findClass } from '../classes/classes.endpoints';
+import { IS_OPEN } from '../items/items.endpoints';
 import { readPreferences } from '../settings/preferences';
 import type { FocusTimer } from './focus/focusTimer.rules';
 import type { VacatedDay } from './planner/plannerTypes';
@@ -42,8 +43,8 @@ async function readPlanSource(executor: QueryExecutor): Promise<PlanSource> {
       })
       .from(items)
       .innerJoin(classes, eq(classes.id, items.classId))
-      .where(and(isClassActive, ne(items.status, 'done'), isNotNull(items.dueAt)))
-      .orderBy(items.id),
+      .where(and(IS_OPEN, isNotNull(items.dueAt)))
+      .orderBy(items.dueAt, items.id),
     storedBlocks: await executor
       .select({ ...getTableColumns(studyBlocks), itemTitle: items.title, itemType: items.type })
       .from(studyBlocks)

@@ -17,6 +17,10 @@ function sumMinutes(blocks: DatedBlock[]): number {
   return sumBy(blocks, ({ minutes }) => minutes);
 }
 
+function canFitBlock(day: DaySchedule): boolean {
+  return day.maxBlockMinutes >= MIN_BLOCK_MINUTES;
+}
+
 function calculateNeed(item: PlannerItem, countedBlocks: DatedBlock[]): number {
   const minutes = Math.round(item.estHours * HOUR_MINUTES - sumMinutes(countedBlocks));
   return minutes > 0 ? Math.max(MIN_BLOCK_MINUTES, minutes) : 0;
@@ -87,9 +91,11 @@ export function allocateItem(
   const skippedBlocks = itemBlocks.filter(({ status }) => status === 'skipped');
   const avoidedDates = [...skippedBlocks, ...vacatedDays].map(({ date }) => date);
   const isCandidate = (day: DaySchedule): boolean =>
-    day.maxBlockMinutes >= MIN_BLOCK_MINUTES && !avoidedDates.includes(day.date);
+    canFitBlock(day) && !avoidedDates.includes(day.date);
   allocation.spreadOverDays(selectStudyDays(windowDays, needMinutes, storedDays, isCandidate));
-  if (allocation.remainingMinutes > 0)
-    for (const day of [...windowDays.filter(isCandidate), ...windowDays]) allocation.fillDay(day);
+  if (allocation.remainingMinutes <= 0) return allocation;
+
+  const freeDays = windowDays.filter(canFitBlock);
+  for (const day of [...freeDays.filter(isCandidate), ...freeDays]) allocation.fillDay(day);
   return allocation;
 }
