@@ -37,7 +37,7 @@ export function buildPhoto(
 /** A string becomes a page with a text layer, and a PNG a scanned page. */
 export async function buildPdf(
   pages: (string | Buffer)[],
-  { stamp = '', isEncrypted = false } = {},
+  { stamp = '', imageSize = 612, isEncrypted = false } = {},
 ) {
   const document = await PDFDocument.create();
   const images = new Map();
@@ -45,7 +45,7 @@ export async function buildPdf(
     const page = document.addPage([612, 792]);
     if (typeof content !== 'string') {
       if (!images.has(content)) images.set(content, await document.embedPng(content));
-      page.drawImage(images.get(content), { y: 90, width: 612, height: 612 });
+      page.drawImage(images.get(content), { y: 90, width: imageSize, height: imageSize });
     }
     const text = typeof content === 'string' ? content : stamp;
     page.drawText(text, { x: 72, y: 690, size: 11, lineHeight: 14, maxWidth: 468 });

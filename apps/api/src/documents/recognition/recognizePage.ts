@@ -3,6 +3,7 @@ import { countCharacters, type Block } from '../blocks';
 import type { FileFormat } from '../fileFormats';
 import { normalizeBlocks } from '../normalizeBlocks';
 import { layOutPages } from '../pdfLayout/extractTextLayer';
+import { isIllustration } from './figures';
 import { flattenLighting } from './flattenLighting';
 import { loadPhoto, renderPdfPage, type PageImage } from './pageImages';
 import { convertToPageContent } from './recognizedRuns';
@@ -56,7 +57,10 @@ export async function recognizePage(
   const source = await (format === 'pdf'
     ? renderPdfPage(filePath, pageNumber)
     : loadPhoto(filePath));
-  const image = straightenLines(await turnUpright(await flattenLighting(source)));
+  const flatImage = await flattenLighting(source);
+  if (format === 'pdf' && (await isIllustration(filePath, pageNumber, flatImage))) return [];
+
+  const image = straightenLines(await turnUpright(flatImage));
   const lines = await recognizeLines(image, 'AUTO');
   const blocks = convertToBlocks(lines, image, pageNumber);
   if (!isTablePage(blocks)) return blocks;

@@ -48,6 +48,13 @@ test.each([
   expect(response.body.error.code).toBe(code);
 });
 
+test('refuses an inactive class', async () => {
+  const account = await createAccount(server);
+  await account.request.put('/me/active-classes').send({ classIds: [] }).expect(204);
+
+  expect(await getCreationError(account)).toBe('class_read_only');
+});
+
 test('fails the material of a refused file', async () => {
   const account = await createAccount(server);
   const materialId = await createMaterial(account);

@@ -46,16 +46,21 @@ export class AccountWriter {
     return (await this.transaction.$count(table, eq(table.userId, this.user.id))) >= maxRowCount;
   }
 
-  async insertRows<Table extends SyncedPgTable>(
-    table: Table,
-    rows: NewRow<Table>[],
-  ): Promise<void> {
-    if (rows.length > 0 && (await this.isTableFull(table))) {
+  async assertTableNotFull(table: SyncedPgTable): Promise<void> {
+    if (await this.isTableFull(table)) {
       throw new ApiError(
         'storage_limit_reached',
         `The account's rows in ${getTableName(table)} reach ACCOUNT_RECORDS_PER_TABLE`,
       );
     }
+  }
+
+  async insertRows<Table extends SyncedPgTable>(
+    table: Table,
+    rows: NewRow<Table>[],
+  ): Promise<void> {
+    if (rows.length === 0) return;
+    await this.assertTableNotFull(table);
     await this.upsertRows(table, rows, []);
   }
 

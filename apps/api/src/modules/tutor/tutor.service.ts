@@ -1,3 +1,4 @@
+import { chatMessages } from '../../db/schema/tutor';
 import type { Dependencies } from '../../dependencies';
 import { askTutor } from '../../engines/askTutor';
 import type { TutorTurn } from '../../engines/studyEngine';
@@ -77,6 +78,7 @@ export function acceptMessage(
 
     const { transaction, limits } = writer;
     await assertClassWritable(transaction, userId, limits, message.classId);
+    await writer.assertTableNotFull(chatMessages);
     const { isFirstRequest } = await countMessage(writer, message.id);
     const history = await listRecentMessages(transaction, message.threadId, HISTORY_MESSAGE_COUNT);
     return (onDelta) =>
