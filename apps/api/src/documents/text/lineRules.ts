@@ -9,6 +9,7 @@ const FULL_LINE_RATIO = 0.8;
 
 const NUMBERED_ENTRY = /^\p{Lu}\p{L}+\.?(?: \p{L}+)? #?\d{1,2}\b/u;
 const LABELLED_ENTRY = /^[^\s:.,]+(?: [^\s:.,]+){0,3}(?::| [-–—=])(?: |$)/;
+const DEFINITION_ENTRY = /^(?:\p{L}{2,} ){1,4}(?:=|->|→) /u;
 const SECTION_LABEL = /^(?:chapter|unit|part|section|lecture|lesson|module) [\dIVX.]+:/i;
 const UNFINISHED_ENDING = /(?:,|\s(?:a|an|and|are|at|by|for|from|in|is|of|on|or|the|to|with))$/;
 const SENTENCE_ENDING = /[.!?:]["”)]?$/;
@@ -47,7 +48,7 @@ export function isTopicLabel(text: string): boolean {
 
 function startsEntry(line: string, previousLine: string): boolean {
   const dateIndex = line.search(DATE);
-  if (dateIndex === 0 || NUMBERED_ENTRY.test(line)) return true;
+  if (dateIndex === 0 || NUMBERED_ENTRY.test(line) || DEFINITION_ENTRY.test(line)) return true;
   if (/^\p{Ll}/u.test(line)) {
     return [LABELLED_ENTRY, DATE].some((entry) => entry.test(line) && entry.test(previousLine));
   }

@@ -65,6 +65,11 @@ test.each([
     'moraine - a ridge of rock that a glacier leaves',
     'esker - a ridge of sand from a meltwater stream.',
   ],
+  [
+    'definitions with an equals sign',
+    'The Little Ice Age of Europe - a cold period in which the glaciers grew',
+    'glacial till = unsorted rock that the ice leaves',
+  ],
   ['short notes', 'erosion is when water carries rock away', 'deposition is when it settles'],
 ])('keeps the lines of %s separate', (_name, ...lines) => {
   expect(parseLines(...lines).map(getBlockText)).toEqual(lines);

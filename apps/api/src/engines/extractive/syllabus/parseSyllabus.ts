@@ -8,6 +8,7 @@ import { findReadings } from './items/readings';
 import { expandSeries } from './items/series';
 import { findStandingRules, findUsualTime } from './items/standingRules';
 import { assignWeights } from './items/weights';
+import { findListedMentions } from './lists/deadlineLists';
 import { omitInterfaceText } from './lists/interfaceText';
 import { findMentions } from './mentions/findMentions';
 import { readLines } from './schedule/readLines';
@@ -21,7 +22,7 @@ export function parseSyllabus(request: SyllabusRequest): Promise<SyllabusItem[]>
   const cursor = new ScheduleCursor(term);
   const lines = omitInterfaceText(readLines(passages, cursor));
 
-  const mentions = findMentions(lines);
+  const mentions = findMentions(lines, findListedMentions(lines));
   const standingRules = findStandingRules(mentions);
   const gradeComponents = findGradeComponents(mentions);
 

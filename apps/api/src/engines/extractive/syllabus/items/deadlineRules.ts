@@ -23,6 +23,7 @@ import {
   DATE_PREPOSITIONS,
   DEADLINE_PREPOSITIONS,
   FUNCTION_WORDS,
+  HYPOTHESIS_WORDS,
   INDEFINITE_DETERMINERS,
   INSTRUCTION_WORDS,
   READING_WORDS,
@@ -126,7 +127,7 @@ function isGraded({ after, line: { label } }: Mention): boolean {
 /** True for "Requests to move the midterm are due Sep 15" and "If an essay is due Sep 15". */
 export function isAdministrative({ before, sentence }: Mention, dateToken: Token): boolean {
   const isConditional = sentence[0]?.lowerText === 'if' && !hasKind(sentence, 'due');
-  if (isConditional || before.at(-2)?.lowerText === 'if') return true;
+  if (isConditional || isOneOf(before.at(-2), HYPOTHESIS_WORDS)) return true;
   return isProse(sentence) && hasOneOf(getTokensBefore(sentence, dateToken), ADMINISTRATIVE_WORDS);
 }
 
@@ -173,6 +174,13 @@ export function isListedDeadline(mention: Mention): boolean {
   const { name, before, after } = mention;
   if (!name.headNoun || isTopic(mention) || isQuoted(mention)) return false;
   const wordsBefore = takeLastWhile(before, isWordOrNoun);
+  // After other words, "final" on its own is an adjective whose noun is on the next line.
+  if (
+    name.title === 'Final' &&
+    after.length === 0 &&
+    hasOneOf(wordsBefore.slice(-1), FUNCTION_WORDS)
+  )
+    return false;
   if (hasOneOf(wordsBefore.slice(-2), TITLE_PREPOSITIONS)) return false;
   if (
     mention.line.isPeriodInherited &&

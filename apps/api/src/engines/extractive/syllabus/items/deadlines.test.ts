@@ -11,6 +11,10 @@ test.each([
   ['Essay 1: Campus Map due', ['09-15 Essay 1: Campus Map']],
   ['Quiz: Chapter 2', ['09-15 Quiz: Chapter 2']],
   ['Quiz 2 - Enzyme Kinetics', ['09-15 Quiz 2']],
+  ['Exam - II', ['09-15 Exam II']],
+  ['Online drills 2.1, 2.2 (due 9/17)', ['09-17 Online drills 2.1, 2.2']],
+  ['Outline/Summary due', ['09-15 Outline/Summary']],
+  ['Essay 2 and Final Showcase due', ['09-15 Essay 2', '09-15 Final Showcase']],
   ['Tutorial #3 due', ['09-15 Tutorial 3']],
   ['Asst 2 due Sep, 17th', ['09-17 Assignment 2']],
   ['Submit field notes on Canvas', ['09-15 Field notes']],
@@ -32,6 +36,8 @@ test.each([
   'Lab 3',
   'Giving an oral presentation',
   'Project 2: work day',
+  'Test & repair of circuits',
+  'Course summary and final',
 ])('finds no deadline in the row "%s"', async (cell) => {
   expect(await listDeadlines([buildSchedule(`Sep 15 | ${cell}`)])).toEqual([]);
 });
@@ -46,6 +52,12 @@ test.each([
   ['Journal due Sep 4, Oct 2 and Nov 6', ['09-04 Journal 1', '10-02 Journal 2', '11-06 Journal 3']],
   ['A printed copy of the field report is due Oct 8.', ['10-08 Field report']],
   ['The memo must be submitted via the Assignments page by Oct 8.', ['10-08 Memo']],
+  ['Exam 1 and Exam 2 will be on Oct 1 and Nov 5.', ['10-01 Exam 1', '11-05 Exam 2']],
+  ['The exams are on Oct 1 (Exam 1) and Nov 5 (Exam 2).', ['10-01 Exam 1', '11-05 Exam 2']],
+  ['Exams: Exam 1, Oct 1; Exam 2, Nov 5', ['10-01 Exam 1', '11-05 Exam 2']],
+  ['The essay is due on the day of the final exam, Dec 10.', ['12-10 Essay']],
+  ['The essay is due at our final meeting, Dec 3.', ['12-03 Essay']],
+  ['The take-home exam goes out Oct 1 and must be returned by Oct 8.', ['10-08 Take-home exam']],
   ['HW 2 is due this Friday.', ['undated HW 2']],
   ['The tentative midterm date is Oct 8.', ['10-08 Midterm']],
   ['9/4 Quiz 1, 9/18 Quiz 2', ['09-04 Quiz 1', '09-18 Quiz 2']],
@@ -64,6 +76,8 @@ test.each([
   'If an essay is due Oct 8, expect comments a week later.',
   'Homework 1 will be posted on Sep 1.',
   'Final exams begin Dec 9.',
+  'Suppose an essay is due Oct 8.',
+  'Each exam covers 1/3rd of the course.',
   'If the Oct 8 class is closed, the topic moves to the final exam.',
 ])('finds no deadline in "%s"', async (text) => {
   expect(await listDeadlines([text])).toEqual([]);
@@ -84,6 +98,9 @@ test.each([
   ],
   ['a name that continues after its noun', ['Final Map | 9/15 | 5%'], '09-15 Final Map'],
   ['a session code before each date', ['L3 - 9/15 | Tides | Quiz 1'], '09-15 Quiz 1'],
+  ['a code under the name of an item', ['Date | Quiz', '9/15 | Q2'], '09-15 Quiz 2'],
+  ['a label in its first column', ['9/15 | Tides', 'Due | Sketch'], '09-15 Sketch'],
+  ['full-width rows', ['Week 4 | 9/15', 'Unit 2 Quiz |', 'Essay 1 due |'], '09-15 Essay 1'],
   ['a date below an item', ['9/8 | Tides | Essay 1, 5%\nSep 15'], '09-15 Essay 1'],
   ['a date in a description', ['Test 1 | 10% | Written in the gym on Sep 15'], '09-15 Test 1'],
   [
@@ -109,6 +126,22 @@ test('reads the dates on the line after "Test dates"', async () => {
   ]);
 });
 
+test.each([
+  [
+    ['Papers are due on these dates:', 'Sep 4', 'Oct 9'],
+    ['09-04 Paper', '10-09 Paper'],
+  ],
+  [['The midterm will be held on:', 'Oct 9 at noon. Exam rooms vary.'], ['10-09 Midterm']],
+])('reads the dates below their introduction in %j', async (content, expected) => {
+  expect(await listDeadlines(content)).toEqual(expected);
+});
+
+test("does not give a row's due date to the item of an earlier row", async () => {
+  const table = buildSchedule('9/8 | Tides | Exam 1', '9/15 | Waves | Read ch. 4 (due 9/17)');
+
+  expect(await listDeadlines([table])).not.toContain('09-17 Exam 1');
+});
+
 test('reads a table with one item a column', async () => {
   const table = buildSchedule('Exam 1 | Exam 2 | Final', '9/25 | 10/30 | 12/11');
 
@@ -121,6 +154,8 @@ test.each([
   [['Dec 3: Last lecture', 'Final exam: date to be announced']],
   [['Final exam 30%', 'Final exam: TBA']],
   [['Week of Dec 7: Final exam']],
+  [['There will be a final exam.']],
+  [['The final exam falls between Dec 7 and Dec 14.']],
 ])('gives one item that needs a date for %j', async (content) => {
   expect(await parseItems(content)).toMatchObject([
     { title: 'Final exam', dueDate: null, flags: ['needs_date'] },

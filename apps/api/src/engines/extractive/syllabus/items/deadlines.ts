@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, findWeekdayOnOrAfter, type ResolvedDate } from '../../../syllabusDates';
-import { createMemberName, isGenericAssignment } from '../mentions/itemName';
+import { createMemberName, isGenericAssignment, isRoutineWork } from '../mentions/itemName';
 import { isImplied, type Mention } from '../mentions/mention';
 import { isFinalExam } from '../mentions/nameMatching';
 import type { Period } from '../schedule/line';
@@ -12,25 +12,20 @@ import {
   hasKind,
   hasOneOf,
   hasWord,
-  isOneOf,
-  omitWords,
   type Token,
   type TokenOfKind,
 } from '../tokens/token';
 import { WEEK_START_LABEL } from '../vocabulary/phrases';
 import {
-  CONJUNCTIONS,
   DETAIL_WORDS,
-  DETERMINERS,
   ENUMERATION_WORDS,
   EXCEPTION_WORDS,
-  PAIRING_WORDS,
   RELEASE_WORDS,
-  ROUTINE_WORK_FAMILIES,
   SERIES_END_WORDS,
   SERIES_START_WORDS,
 } from '../vocabulary/words';
 import type { Candidate } from './candidate';
+import { distributeDetails } from './conjunctions';
 import {
   isAdministrative,
   isDatedBy,
@@ -59,29 +54,16 @@ interface ScheduleContext {
   meetingWeekdays: number[];
 }
 
-/** In "Essay 1 and Quiz 2 due Oct 5", the first name shares what follows the second. */
-function shareConjoinedDetails(mentions: Mention[]): Mention[] {
-  const sharedMentions: Mention[] = [];
-  for (const mention of mentions.toReversed()) {
-    const next = mention.isLastInSentence ? undefined : sharedMentions.at(-1);
-    const links = omitWords(mention.after, DETERMINERS);
-    const isConjoined =
-      links.every((token) => isOneOf(token, CONJUNCTIONS)) &&
-      links.some((token) => token.text !== ',') &&
-      mention.name.type !== 'exam' &&
-      !mention.name.isPlural;
-    sharedMentions.push(next && isConjoined ? { ...mention, after: next.after } : mention);
-  }
-  return sharedMentions.reverse();
-}
-
 function createCandidate(
   mention: Mention,
   date: ResolvedDate | null,
   isExplicit: boolean,
 ): Candidate {
   const { isPlural, number, type } = mention.name;
-  const isOneItem = isPlural && number === null && (type !== 'assignment' || isStatedDue(mention));
+  const isOneItem =
+    isPlural &&
+    number === null &&
+    (type !== 'assignment' || isStatedDue(mention) || isImplied(mention));
   const name = isOneItem ? createMemberName(mention.name, null) : mention.name;
   const subtitle = findSubtitle(mention);
   return { name, subtitle, date, dueTime: findStatedTime(mention), isExplicit, mention };
@@ -118,11 +100,9 @@ function selectDate(
 /** Returns the dates of "quizzes on Oct 5 and Oct 19", or of "the first on …, the second on …". */
 function listMemberDates({ name, after }: Mention): ResolvedDate[] {
   const dateCount = findToken(after, 'date')?.dates.length ?? 0;
-  const isRepeated =
-    name.number === null &&
-    name.type !== 'exam' &&
-    dateCount > (ROUTINE_WORK_FAMILIES.has(name.headNoun?.family ?? '') ? 1 : MAX_DATES_PER_ITEM) &&
-    !hasOneOf(after, PAIRING_WORDS);
+  const maxDateCount = isRoutineWork(name) ? 1 : MAX_DATES_PER_ITEM;
+  const isRepeated = name.number === null && name.type !== 'exam' && dateCount > maxDateCount;
+  if (isFinalExam(name)) return [];
   if (!name.isPlural && !isRepeated && !hasOneOf(after, ENUMERATION_WORDS)) return [];
   return filterTokens(after, 'date').flatMap((token) =>
     token.isRange ? token.dates.slice(-1) : token.dates,
@@ -143,7 +123,6 @@ function selectStatedDate(
     .map(({ text }) => text)
     .join(' ');
   if (WEEK_START_LABEL.test(label)) return selectDate(mention, createWeekPeriod(first), context);
-  if (hasOneOf(mention.after, PAIRING_WORDS)) return token.dates[mention.indexInSentence] ?? last;
   if (!token.isRange) return first;
 
   const isOpenForRange = hasKind(prefix, 'due') || hasOneOf(prefix, RELEASE_WORDS);
@@ -228,5 +207,5 @@ function findCandidates(mention: Mention, context: ScheduleContext): Candidate[]
 
 /** Decides which mentions are deadlines, and dates each from its sentence or its schedule entry. */
 export function findDeadlines(mentions: Mention[], context: ScheduleContext): Candidate[] {
-  return shareConjoinedDetails(mentions).flatMap((mention) => findCandidates(mention, context));
+  return distributeDetails(mentions).flatMap((mention) => findCandidates(mention, context));
 }

@@ -1,6 +1,7 @@
 import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
 import { isSpecificName, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
+import { isFinalExam } from '../mentions/nameMatching';
 import { parseNumber } from '../tokens/numbers';
 import { isProse } from '../tokens/sentences';
 import {
@@ -21,6 +22,7 @@ import {
   FUNCTION_WORDS,
   GENERIC_WORDS,
   MAJOR_WORK_FAMILIES,
+  NEGATIONS,
   PENALTY_WORDS,
   PER_ITEM_WORDS,
   SINGLE_ITEM_FAMILIES,
@@ -88,7 +90,18 @@ export function findGradeComponents(mentions: Mention[]): GradeComponent[] {
   return components;
 }
 
+/** True for "there is a cumulative final exam". */
+function announcesFinalExam({ name, before, sentence }: Mention): boolean {
+  return (
+    isFinalExam(name) &&
+    sentence[0]?.lowerText === 'there' &&
+    before.at(-1)?.lowerText === 'a' &&
+    !hasOneOf(sentence, NEGATIONS)
+  );
+}
+
 function isSingleGradedItem(mention: Mention): boolean {
+  if (announcesFinalExam(mention)) return true;
   const { name, before, after } = mention;
   const family = name.headNoun?.family ?? '';
   if (name.isPlural || !SINGLE_ITEM_FAMILIES.has(family)) return false;

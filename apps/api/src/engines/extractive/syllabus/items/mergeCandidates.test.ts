@@ -6,6 +6,7 @@ test.each([
   [['Oct 8: HW 2 due', 'Homework II is due Oct 8.']],
   [['Oct 8: Research paper due', 'A paper is due on Oct 8.']],
   [['Oct 8: Policy paper due', 'We expect that your research paper is due on Oct 8.']],
+  [['The final report is due Oct 8.', 'Oct 5: Tides', 'Final report due']],
   [['Oct 1: Essay 2', 'Oct 8: Essay 2 due']],
   [['Oct 6: Review: Midterm', 'Oct 8: Midterm']],
 ])('merges %j into one item', async (content) => {

@@ -8,6 +8,7 @@ import {
   isSameName,
 } from '../mentions/nameMatching';
 import { isProse } from '../tokens/sentences';
+import { hasKind } from '../tokens/token';
 import type { Candidate } from './candidate';
 import { isStatedDue, isWholePhrase } from './deadlineRules';
 
@@ -22,6 +23,7 @@ const RELIABILITY_CRITERIA: Criterion[] = [
   ({ date }) => date !== null,
   (candidate) => !isInferred(candidate),
   ({ isExplicit }) => isExplicit,
+  (candidate) => hasOwnDate(candidate),
   ({ mention }) => isWholePhrase(mention),
   ({ date }) => date?.day ?? 0,
 ];
@@ -41,6 +43,10 @@ function compareBy(criteria: Criterion[], first: Candidate, second: Candidate): 
 
 function isInferred({ date }: Candidate): boolean {
   return date?.flags.includes('inferred') ?? false;
+}
+
+function hasOwnDate({ mention }: Candidate): boolean {
+  return hasKind(mention.after, 'date');
 }
 
 /** A date years from the term is a citation's. So is one months from it, unless its item is evident. */
@@ -94,8 +100,13 @@ function isDuplicate(candidate: Candidate, kept: Candidate, term: Term): boolean
       ? !haveConflictingNumbers(name, kept.name)
       : canBeSameItem(name, kept.name) || isParaphrase(candidate, kept);
   }
+  if (!isSameName(name, kept.name)) return false;
+  if (candidate.isExplicit) {
+    // The date of a row may only be the start of the week in which the item is due.
+    const isLessPrecise = hasOwnDate(kept) && !hasOwnDate(candidate);
+    return isLessPrecise && isUniqueName(name) && dayDifference < DAYS_PER_WEEK;
+  }
   // The schedule also lists an item on the days when it is handed out or prepared for.
-  if (candidate.isExplicit || !isSameName(name, kept.name)) return false;
   const isSameExam = name.type === 'exam' && dayDifference < DAYS_PER_WEEK;
   return isUniqueName(name) || isSameExam || (isInferred(candidate) && !isInferred(kept));
 }

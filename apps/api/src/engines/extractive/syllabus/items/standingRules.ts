@@ -1,5 +1,5 @@
 import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
-import { isGenericAssignment, type ItemName } from '../mentions/itemName';
+import { isGenericAssignment, isRoutineWork, type ItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { canBeSameItem, isInstanceOf } from '../mentions/nameMatching';
 import {
@@ -12,12 +12,7 @@ import {
   takeWhile,
   type Token,
 } from '../tokens/token';
-import {
-  CONJUNCTIONS,
-  RECURRENCE_WORDS,
-  RELEASE_WORDS,
-  ROUTINE_WORK_FAMILIES,
-} from '../vocabulary/words';
+import { CONJUNCTIONS, RECURRENCE_WORDS, RELEASE_WORDS } from '../vocabulary/words';
 
 /** A statement about every item of a kind, such as "Homework is due on Fridays at 5 pm". */
 export interface StandingRule {
@@ -79,8 +74,6 @@ export function findStandingRules(mentions: Mention[]): StandingRule[] {
 
 /** True if `general` is a collective name for `name`: "assignments", or "homework" for problem sets. */
 export function isCollectiveName(general: ItemName, name: ItemName): boolean {
-  const isRoutineWork = ({ headNoun }: ItemName): boolean =>
-    ROUTINE_WORK_FAMILIES.has(headNoun?.family ?? '');
   if (isGenericAssignment(general)) return name.type !== 'exam' && name.headNoun?.role !== 'event';
   return (
     (isRoutineWork(general) && isRoutineWork(name)) ||

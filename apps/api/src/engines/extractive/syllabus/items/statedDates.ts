@@ -35,9 +35,17 @@ function getDatePrefix(tokens: Token[], date: Token): Token[] {
   return takeLastWhile(getTokensBefore(tokens, date), (token) => token.kind !== 'date');
 }
 
+/** True for the date in "Sep 12 (Quiz 2)", which ends `gap` with the opening bracket. */
+function isFollowedByName(date: Token, gap: Token[], sentence: Token[]): boolean {
+  if (gap.at(-2) !== date || gap.at(-1)?.text !== '(') return false;
+  const [, name, bracket] = getTokensAfter(sentence, date);
+  return name?.kind === 'noun' && bracket?.text === ')';
+}
+
 /** True for the second date in "9/5 Quiz 1, 9/12 Quiz 2". `gap` is between the two names. */
 function introducesNextName(date: Token, gap: Token[], sentence: Token[]): boolean {
   const previous = getTokensBefore(gap, date).at(-1);
+  if (isFollowedByName(date, gap, sentence)) return true;
   return (
     hasKind(getEntryPrefix(sentence), 'date') &&
     previous?.kind !== 'due' &&

@@ -1,18 +1,11 @@
-import {
-  capitalizeInitial,
-  createItemName,
-  isSpecificName,
-  LOWERCASE_INITIAL,
-  type ItemName,
-} from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
-import { canBeTitle, MAX_TITLE_WORD_COUNT, omitDestination } from '../mentions/nameSpans';
+import { canBeTitle, MAX_TITLE_WORD_COUNT } from '../mentions/nameSpans';
 import { findNounSpans } from '../mentions/nounSpans';
 import { findSentenceMentions } from '../mentions/sentenceMentions';
 import { isColumnLabel } from '../schedule/labels';
-import { MAX_LINE_SNIPPET_LENGTH, type Line } from '../schedule/line';
+import type { Line } from '../schedule/line';
 import { DIGIT } from '../tokens/numbers';
-import { hasKind, hasOneOf, isOneOf, type Token } from '../tokens/token';
+import { hasKind, hasOneOf, isOneOf } from '../tokens/token';
 import { NOTE_LABEL } from '../vocabulary/phrases';
 import {
   ADMINISTRATIVE_WORDS,
@@ -20,16 +13,11 @@ import {
   PREPARATION_VERBS,
   RELEASE_WORDS,
   SESSION_WORDS,
-  SUBTITLE_SEPARATORS,
 } from '../vocabulary/words';
-import {
-  hasDay,
-  isTitleLine,
-  isValueLine,
-  readInlineEntries,
-  readStackedEntries,
-  type ListEntry,
-} from './listEntries';
+import { createEntryMention, omitNote } from './entryMentions';
+import { readInlineEntries } from './inlineEntries';
+import { hasDay, isValueLine, type ListEntry } from './listEntry';
+import { isTitleLine, readStackedEntries } from './stackedEntries';
 
 const MIN_ITEM_COUNT = 2;
 
@@ -54,7 +42,8 @@ function findRuns(lines: Line[], predicate: (line: Line) => boolean): Line[][] {
 }
 
 function findLists(lines: Line[]): List[] {
-  const isRow = ({ kind, tokens }: Line): boolean => kind === 'cell' || hasDay(tokens);
+  const isRow = ({ kind, period, tokens }: Line): boolean =>
+    kind === 'cell' || period !== null || hasDay(tokens);
   const isField = (line: Line): boolean =>
     line.kind !== 'cell' && (isValueLine(line) || isTitleLine(line));
   return [
@@ -91,7 +80,7 @@ function countWordedLines(lines: Line[]): number {
 function isDeadlineList({ lines, entries }: List, documentLineCount: number): boolean {
   if (lines.length === documentLineCount && entries.every(hasItemCue)) return true;
   const evidentItems = entries
-    .filter((entry) => hasItemCue(entry) || hasKind(entry.title, 'noun'))
+    .filter((entry) => hasItemCue(entry) || hasKind(omitNote(entry.title), 'noun'))
     .filter(canBeItem);
   const entryCount = Math.max(entries.length, countWordedLines(lines));
   return evidentItems.length >= Math.max(MIN_ITEM_COUNT, entryCount / 2);
@@ -105,48 +94,6 @@ function omitReleases({ entries }: List): ListEntry[] {
   return entries.filter((entry) => isDue(entry) || !dueKeys.has(getKey(entry)));
 }
 
-/** Omits the note in "Essay (4 pages)" and "Essay - bring a copy". */
-function omitNote(title: Token[]): Token[] {
-  const noteIndex = title.findIndex(
-    (token, index) =>
-      token.text === '(' ||
-      (index > 0 && RELEASE_WORDS.has(token.text)) ||
-      (isOneOf(token, SUBTITLE_SEPARATORS) && LOWERCASE_INITIAL.test(title[index + 1]?.text ?? '')),
-  );
-  return noteIndex < 0 ? title : title.slice(0, noteIndex);
-}
-
-/** The name around the noun identifies the item, and the list's own words are its title. */
-function createEntryName({ title, line }: ListEntry): ItemName {
-  const [span] = findNounSpans(title);
-  const name = createItemName(title.slice(span?.start, span?.end));
-  const mainTokens = omitDestination(omitNote(title));
-  // The words after "Exam 1" say what it covers.
-  const isComplete = span?.start === 0 && name.type !== 'assignment' && isSpecificName(name);
-  if (isComplete || (span && span.end - span.start >= mainTokens.length)) return name;
-  const text = line.text.slice(title[0]?.start, mainTokens.at(-1)?.end);
-  return {
-    ...name,
-    title: capitalizeInitial(text.replace(' #', ' ')),
-    keywords: createItemName(mainTokens).keywords,
-  };
-}
-
-function createEntryMention(entry: ListEntry): Mention {
-  const { title, values, line } = entry;
-  const isAloneInLine = line.text.length <= MAX_LINE_SNIPPET_LENGTH;
-  const snippet = isAloneInLine ? line.text : line.text.slice(title[0]?.start, title.at(-1)?.end);
-  return {
-    name: createEntryName(entry),
-    before: [],
-    after: values,
-    indexInSentence: 0,
-    isLastInSentence: true,
-    sentence: [...title, ...values],
-    line: { snippet, ...line, label: 'Due' },
-  };
-}
-
 /**
  * In a list of titles and dates where most entries are evidently items, the others are items too,
  * whatever their words. Returns the mentions of each line of such a list.
@@ -155,10 +102,14 @@ export function findListedMentions(lines: Line[]): Map<Line, Mention[]> {
   const entries = findLists(lines)
     .filter((list) => isDeadlineList(list, lines.length))
     .flatMap(omitReleases)
-    .filter((entry) => canBeItem(entry) && findNounSpans(entry.title).length <= 1);
+    .filter(canBeItem);
+  // A title with several names is left to the rules for sentences, with the rest of its line.
+  const compoundLines = new Set(
+    entries.filter(({ title }) => findNounSpans(title).length > 1).map(({ line }) => line),
+  );
 
   const mentionsByLine = new Map<Line, Mention[]>();
-  for (const entry of entries) {
+  for (const entry of entries.filter(({ line }) => !compoundLines.has(line))) {
     const mentions = mentionsByLine.get(entry.line) ?? [];
     mentions.push(createEntryMention(entry));
     mentionsByLine.set(entry.line, mentions);

@@ -4,7 +4,7 @@ import { readSyllabusLines } from '../../../../../test/syllabi';
 import { findMentions } from './findMentions';
 
 function listNames(...content) {
-  return findMentions(readSyllabusLines(content)).map((mention) => mention.name);
+  return findMentions(readSyllabusLines(content), new Map()).map((mention) => mention.name);
 }
 
 test.each([

@@ -10,13 +10,19 @@ import {
   type Token,
 } from '../tokens/token';
 import type { ItemNoun } from '../vocabulary/itemNouns';
-import { FUNCTION_WORDS, MODIFIERS, PART_WORDS, TITLE_PREPOSITIONS } from '../vocabulary/words';
+import {
+  FUNCTION_WORDS,
+  MODIFIERS,
+  PART_WORDS,
+  ROUTINE_WORK_FAMILIES,
+  TITLE_PREPOSITIONS,
+} from '../vocabulary/words';
 
 /** Acronyms and Roman numerals, which keep their capitals. */
 const ACRONYM = /^(?:[^AEIOU]+|[IVX]+|PA)$/;
 const SHORTENED_ASSIGNMENT = /^as(?!signment)[sg](?!ess)/i;
 const WORD_IN_CAPITALS = /\d{0,2}\p{Lu}{2,}/gu;
-const PLURAL_ENDING = /s$/;
+const INFLECTED_ENDING = /(?:ies|s|y)$/;
 const LOWERCASE_LETTER = /\p{Ll}/u;
 export const LOWERCASE_INITIAL = /^\p{Ll}/u;
 
@@ -79,8 +85,8 @@ function findNumber(tokens: Token[]): string | null {
 }
 
 function splitIntoStems(word: Token): string[] {
-  const stem = word.lowerText.replace(PLURAL_ENDING, '');
-  return isOneOf(word, MODIFIERS) ? [stem] : stem.split('-');
+  if (isOneOf(word, MODIFIERS)) return [word.lowerText];
+  return word.lowerText.replace(INFLECTED_ENDING, '').split('-');
 }
 
 function getKeywords(tokens: Token[]): string[] {
@@ -140,4 +146,8 @@ export function isGenericAssignment({ keywords }: ItemName): boolean {
 /** False for a bare noun such as "Essay". */
 export function isSpecificName(name: ItemName): boolean {
   return name.number !== null || name.keywords.length > 1;
+}
+
+export function isRoutineWork({ headNoun }: ItemName): boolean {
+  return ROUTINE_WORK_FAMILIES.has(headNoun?.family ?? '');
 }

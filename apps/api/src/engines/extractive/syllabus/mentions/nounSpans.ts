@@ -9,13 +9,17 @@ import {
   type TokenOfKind,
 } from '../tokens/token';
 import {
+  DETAIL_WORDS,
   DETERMINERS,
   FUNCTION_WORDS,
+  GENERIC_WORDS,
   MODAL_VERBS,
   MODIFIERS,
   NEGATIONS,
   PART_WORDS,
+  READING_WORDS,
   REFERRING_PREFIXES,
+  REFERRING_SUFFIXES,
   RELEASE_WORDS,
   SECTION_WORDS,
   STAGE_WORDS,
@@ -26,6 +30,7 @@ const MAX_QUALIFIER_COUNT = 3;
 const STAGE_SEPARATORS = new Set([':', '-', '–', '—', '(']);
 /** "5-page", "ten-page" or "minute". */
 const LENGTH_WORD = /^\d|^minute|page$/;
+const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}{3,}$/u;
 
 type NounToken = TokenOfKind<'noun'>;
 
@@ -48,9 +53,13 @@ function isStage({ noun }: NounToken): boolean {
   return noun.role === 'stage' || noun.family === 'final';
 }
 
-/** True for "draft of the essay" and "Essay 1: first draft". */
+/** True for "draft of the essay", "outline/summary" and "Essay 1: first draft". */
 function areLinkedNouns(previous: NounToken, link: Token, next: NounToken): boolean {
   if (isOneOf(link, TITLE_PREPOSITIONS)) return previous.noun.role === 'stage';
+  if (link.text === '/')
+    return [previous, next].every(
+      ({ noun, number }) => noun.type === 'assignment' && number === null,
+    );
   const canHaveStage = previous.noun.role === 'work' && !previous.isPlural;
   return isOneOf(link, STAGE_SEPARATORS) && canHaveStage && isStage(next);
 }
@@ -92,8 +101,19 @@ function countQualifiers(precedingTokens: Token[], noun: NounToken): number {
   return modifierCount > 0 || noun.noun.role === 'event' ? modifierCount : MAX_QUALIFIER_COUNT;
 }
 
+/** True for the second word of "Final Showcase", and false for that of "Final Review". */
+function isTitleAfterFinal(word: Token | undefined): boolean {
+  return (
+    word?.kind === 'word' &&
+    CAPITALIZED_WORD.test(word.text) &&
+    isQualifier(word) &&
+    !isOneOf(word, MODIFIERS, REFERRING_SUFFIXES, GENERIC_WORDS, READING_WORDS, DETAIL_WORDS)
+  );
+}
+
 /** True for the words after the noun in "Project Phase 2" and "paper topic". */
 function isNameSuffix([word, number, otherToken]: Token[], { noun }: NounToken): boolean {
+  if (!number && noun.family === 'final') return isTitleAfterFinal(word);
   if (!number) return noun.type === 'assignment' && isOneOf(word, STAGE_WORDS);
   return !otherToken && isOneOf(word, PART_WORDS) && parseNumber(number.text) !== null;
 }

@@ -18,6 +18,7 @@ import {
   DETERMINERS,
   FUNCTION_WORDS,
   INDEFINITE_DETERMINERS,
+  MEETING_WORDS,
   NEGATIONS,
   PLACE_PREPOSITIONS,
   REFERRING_PREFIXES,
@@ -64,10 +65,15 @@ function hasSessionSubtitle({ name, after }: Mention): boolean {
   );
 }
 
-/** True for the second name in "the essay is submitted on the Assignments page". */
+/** True for the second name in "essay due on the Assignments page" or "on the day of the exam". */
 function isDestination({ before, indexInSentence }: Mention): boolean {
   const link = omitWords(before, DETERMINERS).at(-1);
-  return indexInSentence > 0 && hasKind(before, 'due') && isOneOf(link, PLACE_PREPOSITIONS);
+  const isOccasion = link?.lowerText === 'of' && !hasKind(before, 'date');
+  return (
+    indexInSentence > 0 &&
+    hasKind(before, 'due') &&
+    (isOccasion || isOneOf(link, PLACE_PREPOSITIONS))
+  );
 }
 
 /** True for "no quiz", "review for Exam 1" and "Exam 1 solutions". */
@@ -76,6 +82,7 @@ function isReference(mention: Mention): boolean {
   const prefix = getPrefix(mention);
   const hasSuffix = isOneOf(after[0], REFERRING_SUFFIXES) || hasSessionSubtitle(mention);
   if (hasOneOf(prefix, NEGATIONS) || isDestination(mention)) return true;
+  if (name.headNoun?.family === 'final' && isOneOf(after[0], MEETING_WORDS)) return true;
   if (hasKind(after, 'percent')) return false;
   if (hasSuffix && name.type !== 'assignment') return true;
   if (hasKind(after, 'due') && hasKind(after, 'date', 'weekday')) return false;

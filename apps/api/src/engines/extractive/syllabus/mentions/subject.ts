@@ -1,12 +1,13 @@
 import type { Line } from '../schedule/line';
 import { getEntryPrefix } from '../schedule/periods';
 import { parseNumber } from '../tokens/numbers';
-import { isProse } from '../tokens/sentences';
+import { isProse, splitSentences } from '../tokens/sentences';
 import {
   filterTokens,
   hasKind,
   hasOneOf,
   hasWord,
+  isNumeral,
   isOneOf,
   isWordOrNoun,
   omitWords,
@@ -17,17 +18,20 @@ import {
   ADMINISTRATIVE_WORDS,
   DEFINITE_DETERMINERS,
   FIELD_WORDS,
+  FORM_WORDS,
   FUNCTION_WORDS,
   GENERIC_FAMILIES,
   GENERIC_WORDS,
   MODIFIERS,
   PART_WORDS,
   SCHEDULING_WORDS,
+  STAGE_WORDS,
 } from '../vocabulary/words';
 import {
   createItemName,
   createMemberName,
   createStageName,
+  isGenericAssignment,
   isSpecificName,
   type ItemName,
 } from './itemName';
@@ -44,29 +48,33 @@ export interface Subject {
   line: Line;
   /** True once it has a date, so that a date on the next line starts a new schedule entry. */
   isDated: boolean;
+  /** True for "Quiz dates" and "the exam is on:", which have their dates below them. */
+  introducesDates: boolean;
 }
 
 function createSubject(name: ItemName, line: Line): Subject {
-  // "Quiz dates" introduces several quizzes.
-  const hasDates = !isSpecificName(name) && hasWord(line.tokens, 'dates');
+  const hasDates = name.headNoun !== null && !isSpecificName(name) && hasWord(line.tokens, 'dates');
+  const introducesDates = (hasDates && !isGenericAssignment(name)) || line.text.endsWith(' on:');
   return {
     name: { ...name, isPlural: name.isPlural || hasDates },
     line,
-    isDated: !hasDates && (line.period !== null || hasKind(line.tokens, 'date')),
+    isDated: !introducesDates && (line.period !== null || hasKind(line.tokens, 'date')),
+    introducesDates,
   };
 }
 
-/** In the section on Essay 1, "draft" is its draft, and "final due" is the essay itself. */
+/** In the section on Essay 1, "draft" is its draft, and "final version" is the essay itself. */
 function resolveStage({ name, after, line }: Mention, subject: Subject): ItemName | null {
   const isInSection =
     subject.name.headNoun?.role === 'work' && line.period === null && line.kind !== 'cell';
-  if (!isInSection || !name.headNoun) return null;
-  const { family, role } = name.headNoun;
-  const isBare = name.keywords.every(
-    (keyword) => keyword === family || keyword === 'final' || MODIFIERS.has(keyword),
+  const [keyword = '', ...otherKeywords] = name.keywords.filter(
+    (word) => word !== 'final' && !MODIFIERS.has(word) && !FORM_WORDS.has(word),
   );
-  if (role === 'stage' && isBare && !subject.isDated) return createStageName(name, subject.name);
-  return family === 'final' && hasKind(after, 'due') && !isSpecificName(name) ? subject.name : null;
+  if (!isInSection || otherKeywords.length > 0) return null;
+  const isStage = name.headNoun?.role === 'stage' || STAGE_WORDS.has(keyword);
+  if (isStage && !subject.isDated) return createStageName(name, subject.name);
+  const isFinalVersion = keyword === '' && name.keywords[0] === 'final' && hasKind(after, 'due');
+  return isFinalVersion ? subject.name : null;
 }
 
 /** True for "the essay" and "this assignment" in the section on Essay 1. */
@@ -91,8 +99,9 @@ export function resolveName(mention: Mention, subject: Subject | null): ItemName
 /** Returns the subject that `line` introduces as a heading or a label, or else `current`. */
 export function readSubject(line: Line, current: Subject | null): Subject | null {
   const { kind, tokens } = line;
+  const firstSentence = splitSentences(tokens).find((sentence) => !sentence.every(isNumeral)) ?? [];
   const title = takeWhile(
-    tokens.slice(0, getEntryPrefix(tokens).length + MAX_TITLE_TOKEN_COUNT),
+    firstSentence.slice(0, getEntryPrefix(tokens).length + MAX_TITLE_TOKEN_COUNT),
     (token) => token.text !== ':',
   );
   const [mention] = findSentenceMentions(title, line);
@@ -140,6 +149,13 @@ export function describesSubject(
 ): boolean {
   const introduction = takeWhile(sentence, (token) => token.kind !== 'date');
   const namesOtherItem = hasKind(hasKind(introduction, 'due') ? introduction : sentence, 'noun');
+  if (
+    line.kind === 'cell' &&
+    line.period &&
+    line !== subject.line &&
+    !hasOnlyFillerWords(introduction)
+  )
+    return false;
   if (namesOtherItem || hasOneOf(sentence, ADMINISTRATIVE_WORDS)) return false;
   if (hasKind(sentence, 'due'))
     return hasKind(sentence, 'date', 'weekday', 'time', 'undated', 'week');
@@ -153,6 +169,7 @@ export function describesSubject(
     return isLaterInLine || isOnNextLine;
   const canHaveDate =
     name.headNoun?.role === 'event' ||
+    subject.introducesDates ||
     (name.headNoun !== null && isSpecificName(name) && !name.isPlural);
   return (
     (isLaterInLine || (isOnNextLine && !subject.isDated)) &&

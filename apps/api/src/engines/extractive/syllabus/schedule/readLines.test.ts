@@ -14,6 +14,11 @@ function getQuizDays(content) {
 
 test.each([
   ['another cell', [buildSchedule('Sep 3 | Cells | Quiz 1')]],
+  ['a date that wraps in its cell', [buildSchedule('Aug 25 | Cells', 'Thu\nSep 3 | Quiz 1')]],
+  [
+    'a date above a deadline with a policy word',
+    ['Sep 3: Cells', 'Requirements memo due', 'Quiz 1'],
+  ],
   ['a merged cell above', [buildSchedule('Sep 3 | Cells', ' | Quiz 1')]],
   [
     'the previous page',
@@ -68,4 +73,12 @@ test('joins an item with the due date and weight in its row', () => {
   const line = findQuizLine([buildSchedule('Quiz | Due | Weight', '2 | Oct 5 | 10')]);
 
   expect(line.text).toBe('Quiz 2 due Oct 5, 10%');
+});
+
+test('flags a date that disagrees with the weekday column', () => {
+  const { first } = findQuizLine([
+    buildSchedule('Date | Day | Topic', 'Sep 5 | Fri | Quiz 1'),
+  ]).period;
+
+  expect([formatDay(first.day), first.flags]).toEqual(['2026-09-05', ['weekday_mismatch']]);
 });

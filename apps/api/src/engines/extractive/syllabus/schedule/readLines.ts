@@ -1,7 +1,8 @@
 import type { Block, HeadingBlock, TableBlock } from '../../../../documents/blocks';
 import type { Passage } from '../../../studyEngine';
 import { assertWithinSyllabusLimit } from '../../../validation/syllabusLimits';
-import { detectDateContext, type DateContext } from '../tokens/dates';
+import { detectDateContext } from '../tokens/dateOrder';
+import type { DateContext } from '../tokens/dates';
 import { DIGIT } from '../tokens/numbers';
 import { isProse } from '../tokens/sentences';
 import { hasKind, hasWord, omitWords, takeWhile, type Token } from '../tokens/token';
@@ -52,6 +53,7 @@ function isListLabel(text: string, tokens: Token[]): boolean {
 /** True for "Grading" as a heading, or as the label that starts a paragraph. */
 function startsPolicy(block: TextBlock, tokens: Token[]): boolean {
   const label = takeWhile(tokens, (token) => token.text !== ':');
+  if (label.at(-1)?.lowerText === 'due') return false;
   if (block.type !== 'heading' && label.length > MAX_POLICY_LABEL_TOKEN_COUNT) return false;
   return POLICY_HEADING.test(block.text.slice(0, label.at(-1)?.end));
 }
@@ -108,7 +110,6 @@ class LineReader {
     line: Pick<Line, 'kind' | 'text' | 'tokens'>,
     blockIndex: number,
   ): DatedEntry | null {
-    if (PRINT_HEADER.test(line.text)) return null;
     const period = this.cursor.readPeriod({
       ...line,
       label: '',
@@ -154,7 +155,9 @@ export function readLines(passages: Passage[], cursor: ScheduleCursor): Line[] {
   assertWithinSyllabusLimit('characterCount', fullText.length);
   const context = detectDateContext(fullText, cursor.term);
   const sources = passages.flatMap((passage) =>
-    passage.blocks.map((block) => ({ block, passage })),
+    passage.blocks
+      .filter((block) => block.type === 'table' || !PRINT_HEADER.test(block.text))
+      .map((block) => ({ block, passage })),
   );
   const blocks = sources.map(({ block }) => block);
   const reader = new LineReader(blocks, cursor, context);

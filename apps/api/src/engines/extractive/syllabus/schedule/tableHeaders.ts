@@ -7,6 +7,7 @@ import {
   DUE_LABEL,
   READING_LABEL,
   RECORD_LABEL,
+  ROW_LABEL,
   WEEK_LABEL,
   WEIGHT_LABEL,
 } from '../vocabulary/phrases';
@@ -33,6 +34,15 @@ export interface Column {
   itemNoun: string | null;
   /** True if the table gives due dates, in this column or in another. */
   hasDueDates: boolean;
+}
+
+export function createColumn(label: string): Column {
+  return { label, weekday: null, dueTime: null, itemNoun: null, hasDueDates: false };
+}
+
+/** Returns the first cell of "Due | Essay 1", a row that continues the dated row above it. */
+export function findRowLabel([firstCell = '', ...otherCells]: string[]): string | null {
+  return ROW_LABEL.test(firstCell) && otherCells.filter(Boolean).length === 1 ? firstCell : null;
 }
 
 function hasValue(tokens: Token[]): boolean {
@@ -73,6 +83,8 @@ export function applyHeader(text: string, { label, itemNoun, hasDueDates }: Colu
   if (WEIGHT_LABEL.test(label) && PLAIN_NUMBER.test(text)) return `${text}%`;
   if (itemNoun === null || READING_LABEL.test(label)) return text;
   if (hasDueDates && PROBLEM_LIST.test(text)) return itemNoun;
+  const isInitialAndNumber = text[0] === itemNoun[0] && LEADING_ITEM_NUMBER.test(text.slice(1));
+  if (isInitialAndNumber) return `${itemNoun} ${text.slice(1)}`;
   return LEADING_ITEM_NUMBER.test(text) ? `${itemNoun} ${text}` : text;
 }
 

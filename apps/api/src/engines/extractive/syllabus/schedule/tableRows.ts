@@ -7,7 +7,6 @@ import {
   findToken,
   hasKind,
   isNumeral,
-  isTitleWord,
   isWordOrNoun,
   omitWords,
   type Token,
@@ -17,72 +16,11 @@ import { DUE_LABEL, RELEASE_LABEL, TITLE_LABEL, TYPE_LABEL } from '../vocabulary
 import { FUNCTION_WORDS, GENERIC_WORDS, PER_ITEM_WORDS } from '../vocabulary/words';
 import { isAssignmentLabel } from './labels';
 import { getEntryPrefix, omitEntryPrefix } from './periods';
-import { applyHeader, type Column } from './tableHeaders';
+import { getCellTokens, isDueNote, parseCell, type Cell, type CellParagraph } from './tableCells';
+import { createColumn, type Column } from './tableHeaders';
 
-const UNLABELLED_COLUMN: Column = {
-  label: '',
-  weekday: null,
-  dueTime: null,
-  itemNoun: null,
-  hasDueDates: false,
-};
 const MAX_ATTRIBUTE_COUNT = 20;
 const MAX_ATTRIBUTES_LENGTH = 300;
-
-export interface CellParagraph {
-  /** As printed. */
-  source: string;
-  /** With the words that its header and the other cells of its row imply. */
-  text: string;
-  tokens: Token[];
-}
-
-export interface Cell extends Column {
-  paragraphs: CellParagraph[];
-}
-
-export function getCellTokens(cell: Cell): Token[] {
-  return cell.paragraphs.flatMap((paragraph) => paragraph.tokens);
-}
-
-/** True for "due" or "(due Oct 5)", which completes the paragraph above it. */
-function isDueNote(tokens: Token[]): boolean {
-  return (
-    hasKind(tokens, 'due') && !omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS).some(isWordOrNoun)
-  );
-}
-
-/** True for a due note, and for a date on its own below the first item of a cell. */
-function completesParagraph({ tokens }: CellParagraph, paragraphsAbove: CellParagraph[]): boolean {
-  const previousTokens = paragraphsAbove.at(-1)?.tokens ?? [];
-  if (isDueNote(tokens)) return !hasKind(previousTokens, 'due');
-  const isItem =
-    previousTokens.at(-1)?.kind === 'due' ||
-    (paragraphsAbove.length === 1 && hasKind(previousTokens, 'noun', 'percent'));
-  return (
-    isItem &&
-    !hasKind(previousTokens, 'date') &&
-    hasKind(tokens, 'date') &&
-    !tokens.some(isTitleWord)
-  );
-}
-
-function parseCell(cellText: string, column: Column, context: DateContext): Cell {
-  const parseParagraph = (source: string): CellParagraph => {
-    const text = applyHeader(source, column);
-    return { source, text, tokens: tokenize(text, context) };
-  };
-  const paragraphs: CellParagraph[] = [];
-  for (const paragraph of cellText.split('\n').filter(Boolean).map(parseParagraph)) {
-    const previous = paragraphs.at(-1);
-    if (previous && completesParagraph(paragraph, paragraphs)) {
-      paragraphs.splice(-1, 1, parseParagraph(`${previous.source} ${paragraph.source}`));
-    } else {
-      paragraphs.push(paragraph);
-    }
-  }
-  return { ...column, paragraphs };
-}
 
 /** True for "10%" and "3 x 10% each = 30%". */
 function isWeightOnly(tokens: Token[]): boolean {
@@ -143,7 +81,7 @@ function findItemCell(precedingCells: Cell[], isDue: boolean): Cell | undefined 
   if (numberedCell) return numberedCell;
   if (titleCell && hasNoun(titleCell)) return titleCell;
   return (
-    namedCells.find(({ label }) => isAssignmentLabel(label)) ??
+    namedCells.find(({ label, itemNoun }) => isAssignmentLabel(label) || label === itemNoun) ??
     (isDue ? (titleCell ?? namedCells.at(-1)) : (namedCells.findLast(hasNoun) ?? titleCell))
   );
 }
@@ -199,7 +137,7 @@ export function omitExcessCells(row: string[], context: DateContext): string[] {
 export function parseRow(row: string[], columns: Column[], context: DateContext): Cell[] {
   const cells: Cell[] = [];
   for (const [index, cellText] of mergeTypeCell(row, columns, context).entries()) {
-    const cell = parseCell(cellText, columns[index] ?? UNLABELLED_COLUMN, context);
+    const cell = parseCell(cellText, columns[index] ?? createColumn(''), context);
     const attributeTexts = getAttributeTexts(cell, cells);
     const isDue = attributeTexts.some((text) => DUE_LABEL.test(text));
     const itemCell = attributeTexts.length > 0 ? findItemCell(cells, isDue) : undefined;

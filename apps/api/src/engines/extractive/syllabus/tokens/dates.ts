@@ -1,6 +1,4 @@
 import {
-  getDistanceToTerm,
-  getYear,
   resolvePrintedDate,
   type PrintedDate,
   type ResolvedDate,
@@ -10,10 +8,7 @@ import {
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 /** Indexed by weekday. "R" is Thursday in class timetables. */
 const WEEKDAY_PREFIXES = [/^su/i, /^m/i, /^t(?!h)/i, /^w/i, /^(?:th|r)/i, /^f/i, /^sa/i];
-const CENTURY = 2000;
-const MIN_COUNTER_STEP_SHARE = 0.6;
-/** A larger number before a month is rarely the number of an item, as in "Quiz 2 Oct 14". */
-const MAX_USUAL_ITEM_NUMBER = 12;
+export const CENTURY = 2000;
 const NUMBERS = /\d+/g;
 const RANGE_DASH = /[-–]/;
 
@@ -24,7 +19,7 @@ export const WEEKDAY_NAME =
 /** These are weekdays only beside a date or on their own. */
 export const WEEKDAY_CODE = '(?:sun?|sat?|mo?|tu?|we?|th|r|fr?)';
 
-const WEEKDAY = `(?:${WEEKDAY_NAME}|${WEEKDAY_CODE})`;
+export const WEEKDAY = `(?:${WEEKDAY_NAME}|${WEEKDAY_CODE})`;
 const WEEKDAY_BEFORE = String.raw`(?:(?<weekday>${WEEKDAY})\b[.,]{0,2} ?(?:[-–] |the )?)`;
 const WEEKDAY_IN_PARENTHESES = String.raw` ?\((?<weekdayInParentheses>${WEEKDAY})\.?\)`;
 const NO_DATE_FOLLOWS = String.raw`(?![.,]{0,2} (?:${MONTH}|\d\d?/|\d\d? ${MONTH}))`;
@@ -41,7 +36,7 @@ const DAYS_BEFORE_MONTH = `(?<days>${DAY}(?:(?: ?[-–] ?|${LIST_SEPARATOR})${DA
 const YEAR = String.raw`(?:\.?,? ?(?<year>(?:19|20)\d\d)\b)?`;
 /** In "2 Oct 14", the first number is not part of the date. */
 const NO_DAY_FOLLOWS = String.raw`(?!\.? ?${DAY}${NOT_A_QUANTITY}(?! ?[-–] ?\d\d?(?::| ?[ap]m)))`;
-const NOT_A_FRACTION = String.raw`(?![\d/%"”]|\.\d| (?:of|pages?|hours?|inch|letter|credits?|points?)\b)`;
+const NOT_A_FRACTION = String.raw`(?![\d/%"”]|(?:rd|th)s? of\b|\.\d| (?:of|pages?|hours?|inch|letter|credits?|points?)\b)`;
 
 export const DAY_FIRST_DATE_END = `(?: of |[- ])?${MONTH}${NO_DAY_FOLLOWS}`;
 
@@ -65,11 +60,9 @@ export const DATE_FORMATS = [
 
 /** "14 Sep 26" or "14 Sep 3", where the last number may be a year or a week number. */
 export const MONTH_BETWEEN_NUMBERS = String.raw`${WEEKDAY_BEFORE}?(?<days>${DAY}) ?(?<month>${MONTH})\.? ?(?<lastNumber>\d\d?)\b${NOT_A_QUANTITY}`;
-const MONTH_BETWEEN_NUMBERS_PATTERN = new RegExp(String.raw`\b${MONTH_BETWEEN_NUMBERS}`, 'gi');
 
-const NUMERIC_DATE_PATTERNS = DATE_FORMATS.filter((format) => format.includes('<first>')).map(
-  (format) => new RegExp(String.raw`(?<![\w/.])${format}`, 'gi'),
-);
+/** "9.14" or "9-14" where an entry starts. In most documents these are sections and ranges. */
+export const SHORT_DATE = String.raw`(?<=^|\| |due:? )${WEEKDAY_BEFORE}?(?<first>\d\d?)[-.](?<second>\d\d?)\b(?![-.]\d)`;
 
 type DateGroups = Partial<Record<string, string>>;
 
@@ -79,6 +72,8 @@ export interface DateContext {
   isDayFirst: boolean;
   /** True if "4 Sep 26" is 4 September. */
   isDayBeforeMonthName: boolean;
+  /** True if "9.14" is a date. */
+  hasShortDates: boolean;
 }
 
 export function parseMonth(text: string): number {
@@ -118,46 +113,4 @@ export function parseDates(
 
 export function isDayRange({ days = '', nextDay = '' }: DateGroups): boolean {
   return RANGE_DASH.test(days + nextDay);
-}
-
-/** Chooses the order in which more numeric dates exist, match their weekday and are in the term. */
-function detectDayFirst(text: string, term: Term): boolean {
-  const matches = NUMERIC_DATE_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]);
-  const getScore = (isDayFirst: boolean): number => {
-    const dates = matches.flatMap((match) => parseDates(match.groups ?? {}, { term, isDayFirst }));
-    return (
-      dates.filter((date) => date.flags.length === 0).length +
-      dates.filter((date) => getDistanceToTerm(date.day, term) === 0).length
-    );
-  };
-  return getScore(true) > getScore(false);
-}
-
-/** True if `numbers` mostly repeat or count up by one, as years and week numbers do. */
-function isCounter(numbers: number[]): boolean {
-  const steps = numbers.slice(1).map((number, index) => number - (numbers[index] ?? 0));
-  const counterSteps = steps.filter((step) => step === 0 || step === 1);
-  return counterSteps.length > MIN_COUNTER_STEP_SHARE * numbers.length;
-}
-
-/** In "14 Sep 26", the first number is the day if the last is the year or a counter. */
-function detectDayBeforeMonthName(text: string, term: Term): boolean {
-  const matches = [...text.matchAll(MONTH_BETWEEN_NUMBERS_PATTERN)];
-  const firstNumbers = matches.map((match) => parseInt(match.groups?.days ?? '', 10));
-  const lastNumbers = matches.map((match) => Number(match.groups?.lastNumber));
-  const endsWithYear = lastNumbers.every((number) => CENTURY + number === getYear(term.firstDay));
-  const endsWithCounter = isCounter(lastNumbers) && !isCounter(firstNumbers);
-  return (
-    (endsWithYear || endsWithCounter) &&
-    firstNumbers.some((number) => number > MAX_USUAL_ITEM_NUMBER)
-  );
-}
-
-/** Settles the order of day and month once for the whole of `text`. */
-export function detectDateContext(text: string, term: Term): DateContext {
-  return {
-    term,
-    isDayFirst: detectDayFirst(text, term),
-    isDayBeforeMonthName: detectDayBeforeMonthName(text, term),
-  };
 }

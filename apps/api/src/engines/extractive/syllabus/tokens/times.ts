@@ -5,9 +5,10 @@ const END_OF_DAY = '23:59';
 
 const MERIDIEM = String.raw` ?(?:[ap]\.? ?m\b|noon|midnight)`;
 const CLOCK = String.raw`\d\d?(?:[:.h][0-5]\d)?`;
-const TIME = String.raw`(?:${CLOCK}${MERIDIEM}|\d\d?[:h][0-5]\d(?:[ap]\b)?(?!\d)|noon\b|midnight\b)`;
+const DOTTED_TIME = String.raw`(?<=\b(?:at|by) )[12]\d\.[0-5]\d\b(?! ?%)`;
+const TIME = String.raw`(?:${CLOCK}${MERIDIEM}|\d\d?[:h][0-5]\d(?:[ap]\b)?(?!\d)|${DOTTED_TIME}|noon\b|midnight\b)`;
 
-/** 5pm; 17:00; 17h00; noon; 7-9 p.m.; 9:00 am until noon */
+/** 5pm; 17:00; 17h00; at 17.00; noon; 7-9 p.m.; 9:00 am until noon */
 export const TIME_FORMAT = String.raw`(?:(?<start>${CLOCK}(?:${MERIDIEM})?|noon)\.? ?(?:[-–—]{1,2}|to|until) ?)?(?<end>${TIME})`;
 
 /** A deadline at 11:55 or 11:59 is at night. */

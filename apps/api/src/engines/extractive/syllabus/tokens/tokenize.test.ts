@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { FALL_TERM } from '../../../../../test/syllabi';
 import { formatDay, parseTerm } from '../../../syllabusDates';
-import { detectDateContext } from './dates';
+import { detectDateContext } from './dateOrder';
 import { splitSentences } from './sentences';
 import { filterTokens, findToken } from './token';
 import { tokenize } from './tokenize';
@@ -19,6 +19,7 @@ test.each([
   'Sep 14',
   'Sept. 14th, 2026',
   'Sep14',
+  'Sep, 14th',
   '14-Sep',
   '14\u2011Sep',
   '14-Sep-26',
@@ -109,4 +110,8 @@ test.each([
   ['Exam 1 (cells; genes)', 1],
 ])('splits "%s" into %i sentences', (text, expected) => {
   expect(splitSentences(tokenizeDocument(text))).toHaveLength(expected);
+});
+
+test('reads a time with a period after "at"', () => {
+  expect(findToken(tokenizeDocument('due at 23.59'), 'time').time).toBe('23:59');
 });

@@ -8,6 +8,7 @@ export const DUE_PHRASES = [
   '^deliverables?(?=:)',
   '^assignments? due(?=: \\p{L}{4})',
   'no later than',
+  '(?<=must be )(?:returned|received)',
   '(?:submitted|uploaded|(?:turned|handed) in)(?= (?:by|on|before|no later|online|electronically|via|through|in class))',
   // "Essay submission" and "submission by Friday", but not "submission guidelines".
   'submission(?! [a-z])',
@@ -34,7 +35,7 @@ export const DUE_LABEL =
   /\b(?:due|deadlines?|deliverables?|submit|submissions?|(?:turn|hand)[- ]in)\b/i;
 export const ASSIGNMENT_LABEL =
   /\b(?:assignments?|assessments?|homework|tasks?|milestones?|(?:important|key) dates)\b/i;
-export const RELEASE_LABEL = /\b(?:assigned|out|released?|posted|opens?|available|set)\b/i;
+export const RELEASE_LABEL = /\b(?:assign(?:ed)?|out|released?|posted|opens?|available|set)\b/i;
 export const READING_LABEL = /\b(?:read|readings?|chapters?|text(?:book)?s?|pages)\b/i;
 export const OPTIONAL_LABEL = /\b(?:optional|recommended|further|suggested|supplementa\w+)\b/i;
 export const DATE_LABEL = /\b(?:dates?|when|week of)\b/i;
@@ -43,6 +44,7 @@ export const WEEK_START_LABEL = /\b(?:week|wk) (?:of|beginning|commencing|starti
 export const WEIGHT_LABEL = /%|\b(?:weight\w*|percent\w*)\b/i;
 export const TOPIC_LABEL =
   /\b(?:topics?|day|class|lecture|session|activit\w+|component|events?|notes|details|item)\b/i;
+export const ROW_LABEL = /^(?:due|read(?:ings?)?|topics?|in[- ]class|assign(?:ed)?):?$/i;
 export const TITLE_LABEL = /^(?:title|name|what|item|task|assignment)$/i;
 export const NOTE_LABEL = /^(?:notes?|remarks?|comments?|location|room)$/i;
 export const TYPE_LABEL = /^(?:type|category)$/i;

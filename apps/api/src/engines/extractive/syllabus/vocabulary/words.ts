@@ -11,12 +11,12 @@ export const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x'.split(' ');
 /** Words that qualify an item's noun, as in "take-home exam". */
 export const MODIFIERS = createWordSet(
   ...ORDINALS,
-  `1st 2nd 3rd 4th 5th 6th 7th 8th 9th short long medium mini major brief term research group team
-  individual student class in-class take-home takehome online oral written writing reading
-  programming coding computer design capstone comprehensive cumulative unit chapter module weekly
-  hour hourly lecture laboratory middle mid-semester midsemester semester end-of-term annotated
-  rough revised full preliminary initial formal case policy position reaction map syllabus
-  required optional mandatory regular evening`,
+  `1st 2nd 3rd 4th 5th 6th 7th 8th 9th short long medium mini major brief term research group
+  team individual student class in-class take-home takehome online oral written writing reading
+  programming coding computer design capstone comprehensive cumulative unit chapter module
+  weekly hour hourly lecture laboratory middle mid-semester midsemester semester end-of-term
+  annotated rough revised full preliminary initial formal case policy position reaction map
+  syllabus required optional mandatory regular evening vocabulary grammar listening practical`,
 );
 
 export const DETERMINERS = createWordSet('the this your their a an each every all both any our my');
@@ -74,7 +74,7 @@ export const SESSION_WORDS = createWordSet(
 
 /** In a list of deadlines, an entry with one of these words is an event of the calendar. */
 export const MEETING_WORDS = createWordSet(
-  'class classes lecture day week hours event guest trip semester term',
+  'class classes lecture day week hours event guest trip semester term time meeting',
 );
 
 /** Before a noun: the line refers to the item, as in "review for Exam 1". */
@@ -139,6 +139,7 @@ export const FORM_WORDS = createWordSet('version copy copies pdf printout');
 /** With a number, these words qualify an item, as in "Unit 2 Exam". */
 export const SECTION_WORDS = createWordSet('chapter chapters ch chap unit module lesson block');
 
+export const HYPOTHESIS_WORDS = createWordSet('if suppose');
 export const SAME_DAY_WORDS = createWordSet('today tonight');
 
 export const COURSE_SITES = createWordSet(
@@ -193,13 +194,10 @@ export const READING_WORDS = createWordSet(
 );
 
 /** After "test" or "final": the phrase is a topic, as in "test of independence". */
-export const TOPIC_LINKS = createWordSet('of for and');
+export const TOPIC_LINKS = createWordSet('of for and &');
 
 /** After a singular name: several items are dated, as in "exam dates" or "and the second". */
 export const ENUMERATION_WORDS = createWordSet('dates second another other');
-
-/** After a list of dates: each date belongs to one name of the sentence. */
-export const PAIRING_WORDS = createWordSet('respectively');
 
 /** With a number, these words continue a name, as in "Project Phase 2". */
 export const PART_WORDS = createWordSet('part phase step stage entry');
