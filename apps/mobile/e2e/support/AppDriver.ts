@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { TEST_TIME } from '../../test/records';
+import { listAccessibilityViolations } from './accessibility';
 import { callApi, type ServerAccount } from './ServerAccount';
 
 const VIEWPORTS = [
@@ -8,12 +8,6 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 const LAYOUT_DELAY_MS = 400;
-const INAPPLICABLE_AXE_RULES = [
-  // Concerns scrolling with a desktop keyboard.
-  'scrollable-region-focusable',
-  // Requires a card's label to repeat all of its text. Here a label starts with the visible title.
-  'label-content-name-mismatch',
-];
 
 /** Operates the app in one browser context, which stands for one phone. */
 export class AppDriver {
@@ -161,14 +155,7 @@ export class AppDriver {
   }
 
   private async checkAccessibility(screenName: string) {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .disableRules(INAPPLICABLE_AXE_RULES)
-      .analyze();
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
-    expect.soft(seriousViolations, `Accessibility of ${screenName}`).toEqual([]);
+    const violations = await listAccessibilityViolations(this.page);
+    expect.soft(violations, `Accessibility of ${screenName}`).toEqual([]);
   }
 }

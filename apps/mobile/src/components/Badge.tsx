@@ -6,6 +6,9 @@ import { RADIUS, SPACING, TONES, type Tone } from '../theme/tokens';
 import { layout } from './layout';
 import { Typography } from './Typography';
 
+/** A badge has one line, so larger text would be cut off. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface BadgeProps {
   label: string;
   icon?: LucideIcon;
@@ -29,7 +32,13 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: color ?? colors[TONES[tone].fill] }, style]}>
       {Icon && <Icon size={14} color={colors[textColor]} style={styles.icon} />}
-      <Typography variant="captionStrong" color={textColor} numberOfLines={1} style={layout.shrink}>
+      <Typography
+        variant="captionStrong"
+        color={textColor}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={layout.shrink}
+      >
         {label}
       </Typography>
       {TrailingIcon && <TrailingIcon size={14} color={colors[textColor]} style={styles.icon} />}

@@ -46,7 +46,7 @@ export function Banner({
           )}
         </View>
         {action && (
-          <View style={styles.action}>
+          <View style={!isLargeText && styles.action}>
             <TextButton {...action} color={text} isUnderlined />
           </View>
         )}
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
   // The action wraps under the text if it would leave the text less than this basis.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
   fullWidthText: { flexBasis: '100%' },
+  // The touch target is taller than its text, and may overlap the padding.
   action: { marginVertical: -SPACING.sm },
 });

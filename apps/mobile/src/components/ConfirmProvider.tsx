@@ -39,7 +39,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
   }, []);
 
-  function answerRequest(isConfirmed: boolean): void {
+  function resolveRequest(isConfirmed: boolean): void {
     request?.resolve(isConfirmed);
     setRequest(null);
   }
@@ -49,12 +49,12 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
       <Button
         label={request.confirmLabel}
         variant={request.isDestructive ? 'danger' : 'primary'}
-        onPress={() => answerRequest(true)}
+        onPress={() => resolveRequest(true)}
       />
       <Button
         label={request.cancelLabel ?? t('common.cancel')}
         variant="secondary"
-        onPress={() => answerRequest(false)}
+        onPress={() => resolveRequest(false)}
       />
     </>
   );
@@ -64,7 +64,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
       <Sheet
         isVisible={request !== null}
         title={request?.title ?? ''}
-        onClose={() => answerRequest(false)}
+        onClose={() => resolveRequest(false)}
         footer={buttons}
       >
         <Typography color="textSecondary">{request?.message}</Typography>

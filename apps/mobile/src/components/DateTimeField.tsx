@@ -8,7 +8,7 @@ import { PickerField, type PickerFieldProps } from './PickerField';
 
 interface DateTimeFieldProps extends Pick<
   PickerFieldProps,
-  'label' | 'hint' | 'error' | 'onClear' | 'isDisabled'
+  'label' | 'hint' | 'error' | 'onClear'
 > {
   mode: 'date' | 'time';
   /** YYYY-MM-DD or HH:mm, by `mode`. */

@@ -50,5 +50,4 @@ export const useFieldStyles = createThemedStyles((colors) => ({
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
-  disabledBox: { backgroundColor: colors.surfaceMuted },
 }));

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { layout } from './layout';
@@ -62,6 +63,8 @@ export function GroupedList<Row extends { id: string }>({
 }: GroupedListProps<Row>): ReactNode {
   const refreshControl = useSyncRefreshControl();
   const cells = useMemo(() => sections.flatMap(listCells), [sections]);
+  const listRef = useRef<FlashListRef<Cell<Row>>>(null);
+  useScrollToTop(listRef);
 
   function renderCell({ item: cell }: { item: Cell<Row> }): ReactElement {
     if (cell.type === 'header') return <SectionHeader title={cell.title} action={cell.action} />;
@@ -79,6 +82,7 @@ export function GroupedList<Row extends { id: string }>({
       {(scrollProps) => (
         <FlashList
           {...scrollProps}
+          ref={listRef}
           {...listProps}
           data={cells}
           renderItem={renderCell}

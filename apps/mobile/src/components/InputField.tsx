@@ -38,7 +38,6 @@ export function InputField({
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,
           Boolean(error) && fieldStyles.invalidBox,
-          inputProps.readOnly && fieldStyles.disabledBox,
         ]}
       >
         {Icon && <Icon size={20} color={colors.textSecondary} />}

@@ -17,7 +17,6 @@ export interface PickerFieldProps extends FieldProps {
   onPress: () => void;
   /** Shows a button that removes the value. */
   onClear?: () => void;
-  isDisabled?: boolean;
 }
 
 /** A field whose value is chosen in a picker or a sheet. */
@@ -30,7 +29,6 @@ export function PickerField({
   placeholder,
   onPress,
   onClear,
-  isDisabled,
 }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
@@ -43,17 +41,10 @@ export function PickerField({
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <View
-        style={[
-          fieldStyles.box,
-          Boolean(error) && fieldStyles.invalidBox,
-          isDisabled && fieldStyles.disabledBox,
-        ]}
-      >
+      <View style={[fieldStyles.box, Boolean(error) && fieldStyles.invalidBox]}>
         <Tappable
           label={`${label}, ${valueText ?? placeholder}`}
           onPress={handlePress}
-          disabled={isDisabled}
           style={styles.target}
         >
           <Icon size={20} color={valueText ? colors.textSecondary : colors.primaryText} />
@@ -65,7 +56,7 @@ export function PickerField({
             {valueText ?? placeholder}
           </Typography>
         </Tappable>
-        {onClear && valueText !== null && !isDisabled && (
+        {onClear && valueText !== null && (
           <IconButton
             icon={X}
             variant="plain"

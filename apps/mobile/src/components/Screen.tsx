@@ -1,6 +1,11 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ScrollViewProps, type ViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
@@ -55,12 +60,15 @@ export function ScrollScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <Screen header={header}>
       <ScrollFrame>
         {(scrollProps) => (
           <KeyboardAwareScrollView
             {...scrollProps}
+            ref={scrollViewRef}
             bottomOffset={footerHeight + SPACING.xl}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withRepeat,
@@ -36,7 +37,8 @@ function SkeletonRow({ titleWidth }: { titleWidth: DimensionValue }): ReactNode 
 export function Skeleton({ heights }: { heights?: number[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(0);
+  // With reduced motion, the pulse leaves the initial value unchanged.
+  const opacity = useSharedValue(useReducedMotion() ? 1 : 0);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {

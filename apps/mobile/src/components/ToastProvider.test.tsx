@@ -8,7 +8,7 @@ test.each([
   { isScreenReaderEnabled: false, expectedCount: 0 },
   { isScreenReaderEnabled: true, expectedCount: 1 },
 ])(
-  'with isScreenReaderEnabled $isScreenReaderEnabled, $expectedCount Undo buttons remain after 10 seconds',
+  'shows $expectedCount Undo buttons after 10 seconds if isScreenReaderEnabled is $isScreenReaderEnabled',
   async ({ isScreenReaderEnabled, expectedCount }) => {
     const services = { isScreenReaderEnabled: async () => isScreenReaderEnabled };
     const { result } = await renderHook(useShowToast, {

@@ -28,7 +28,6 @@ interface ReminderOffsetsFieldProps {
   value: number[] | null;
   defaultOffsets: number[];
   onChange: (value: number[] | null) => void;
-  isDisabled?: boolean;
 }
 
 /** On a tier without custom reminders, it shows `defaultOffsets` and opens the upgrade sheet. */
@@ -37,7 +36,6 @@ export function ReminderOffsetsField({
   value,
   defaultOffsets,
   onChange,
-  isDisabled,
 }: ReminderOffsetsFieldProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = !useAccount().limits.hasCustomReminders;
@@ -58,8 +56,7 @@ export function ReminderOffsetsField({
         icon={isLocked ? Lock : Bell}
         valueText={formatOffsets(offsets)}
         placeholder={t('reminders.none')}
-        hint={isLocked && !isDisabled ? t('reminders.premiumHint') : undefined}
-        isDisabled={isDisabled}
+        hint={isLocked ? t('reminders.premiumHint') : undefined}
         onPress={() => (isLocked ? openUpgradeSheet('reminders') : setIsSheetVisible(true))}
       />
       <Sheet

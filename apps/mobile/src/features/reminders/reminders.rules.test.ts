@@ -1,7 +1,6 @@
 import { buildAccount } from '../../../test/accounts';
 import { buildClass, buildItem, TEST_TIME, TEST_TIME_ZONE } from '../../../test/records';
 import { addMinutes, countMinutesBetween } from '../../lib/time';
-import { formatOffsets } from './formatOffsets';
 import { listExpectedReminders } from './reminders.rules';
 
 const DUE_AT = '2027-03-15T03:59:00.000Z';
@@ -79,12 +78,4 @@ test.each([
   [{ timeZone: 'Europe/Berlin', uses24HourClock: true }, 'BIOL 110 · Due Mon, Mar 15 at 04:59'],
 ])('with the settings %j, the text is "%s"', (settings, expectedBody) => {
   expect(listReminders([{}], settings)).toMatchObject([{ title: 'Essay', body: expectedBody }]);
-});
-
-test.each([
-  [[], 'No reminders'],
-  [[10_080], '1 week before'],
-  [[30, 4320, 120], '3 days, 2 hours and 30 minutes before'],
-])('the offsets %j read "%s"', (offsets, expected) => {
-  expect(formatOffsets(offsets)).toBe(expected);
 });

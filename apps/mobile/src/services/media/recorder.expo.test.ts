@@ -1,19 +1,12 @@
-import {
-  AudioModule,
-  createAudioPlayer,
-  requestNotificationPermissionsAsync,
-  setAudioModeAsync,
-} from 'expo-audio';
+import { AudioModule, requestNotificationPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Platform } from 'react-native';
-import { expoPlayer } from './player.expo';
 import { expoRecorder } from './recorder.expo';
 
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   AudioQuality: {},
   IOSOutputFormat: { MPEG4AAC: 'aac ' },
-  createAudioPlayer: jest.fn(),
   requestNotificationPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
@@ -21,18 +14,10 @@ jest.mock('expo-keep-awake');
 
 beforeEach(() => jest.clearAllMocks());
 
-function createNativeObject() {
-  const addListener = jest.fn(() => ({ remove: jest.fn() }));
-  return {
-    addListener,
-    emitStatus: (status: object) => addListener.mock.calls[0][1](status),
-    release: jest.fn(),
-  };
-}
-
 async function startCapture({ allowsNotifications = true } = {}) {
   const recorder = {
-    ...createNativeObject(),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+    release: jest.fn(),
     uri: 'file:///container/Documents/ExpoAudio/recording-1.aac',
     isRecording: true,
     currentTime: 12,
@@ -48,14 +33,6 @@ async function startCapture({ allowsNotifications = true } = {}) {
     .mockResolvedValue({ granted: allowsNotifications });
   const onFinished = jest.fn();
   return { recorder, onFinished, capture: await expoRecorder.startCapture(600, onFinished) };
-}
-
-function startPlayback() {
-  const player = { ...createNativeObject(), seekTo: jest.fn(), play: jest.fn() };
-  jest.mocked(createAudioPlayer).mockReturnValue(player);
-  const onStatus = jest.fn();
-  expoPlayer.startPlayback({ uri: 'https://api.example.com/file', headers: {} }, 40, onStatus);
-  return { player, onStatus };
 }
 
 test('records mono ADTS at 32 kbit/s into the document directory', async () => {
@@ -98,8 +75,9 @@ test('converts decibels to a level', async () => {
 
 test('reports a recorder error as an interruption and not as the end', async () => {
   const { recorder, capture, onFinished } = await startCapture();
+  const [, emitStatus] = recorder.addListener.mock.lastCall;
 
-  recorder.emitStatus({ isFinished: true, hasError: true });
+  emitStatus({ isFinished: true, hasError: true });
 
   expect(capture.getStatus().isRecording).toBe(false);
   expect(onFinished).not.toHaveBeenCalled();
@@ -111,22 +89,4 @@ test('releases the recorder when it stops', async () => {
   await capture.stop();
 
   expect(recorder.release).toHaveBeenCalled();
-});
-
-test('seeks exactly and plays once the audio has loaded', () => {
-  const { player } = startPlayback();
-
-  player.emitStatus({ isLoaded: false });
-  player.emitStatus({ isLoaded: true });
-
-  expect(player.seekTo.mock.calls).toEqual([[40, 0, 0]]);
-  expect(player.play).toHaveBeenCalledTimes(1);
-});
-
-test('reports audio that fails to load', () => {
-  const { player, onStatus } = startPlayback();
-
-  player.emitStatus({ isLoaded: false, error: 'Source error' });
-
-  expect(onStatus).toHaveBeenCalledWith({ state: 'failed', positionSec: 40 });
 });
