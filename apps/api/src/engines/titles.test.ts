@@ -6,6 +6,8 @@ test.each([
   ['4.2 Plate Boundaries', 'Plate Boundaries'],
   ['GEO 101: Earth Science Lecture 3 - Glaciers', 'Glaciers'],
   ['Glaciers (cont.)', 'Glaciers'],
+  ['Glaciers [1/2]', 'Glaciers'],
+  ['continue…', null],
   ['Review: Glaciers', 'Glaciers'],
   ['THE AGE OF THE EARTH', 'The Age of the Earth'],
   ['DNA', 'DNA'],

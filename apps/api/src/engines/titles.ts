@@ -11,7 +11,7 @@ const UNIT_NUMBER =
   /^(?:[a-z]{2,4} ?\d{3,4}.{1,80}?\b)?(?:chapter|ch|lecture|lec|lesson|module|part|section|session|topic|unit|week|wk)\.? ?(?:\d+(?:\.\d+)*|[IVX]+\b)\W*/i;
 const SECTION_PREFIX = /^(?:\d+(?:\.\d+)+\.?|\d{1,2}[.:)]|[IVX]+\.|(?:Review|Revision|Recap):) /;
 export const CONTINUATION_SUFFIX =
-  /[ ,–-]*(?:\((?:\d+(?: ?(?:\/|of) ?\d)?|cont[^)]*|again)\)|\bcont(?:inued|['’]?d)?\.?)$/i;
+  /[ ,–-]*(?:[([](?:\d+(?: ?(?:\/|of) ?\d)?|cont[^)]*|again)[)\]]|\bcont(?:inued?|['’]?d)?[.…]*)$/i;
 /** Headings that could open a part of any material. */
 const GENERIC_HEADING =
   /^(?:(?:an? |the |some |more |key |quick )?(?:intro(?:duction)?|overview|background|summary|conclusions?|review|recap|notes?|examples?|general|basics|definitions?|terms|vocab(?:ulary)?|glossary|discussion|motivation|misc|why|takeaways|untitled)|(?:figure|table|slide|page) [\d ]+|learning objectives.*|agenda|outline|)$/;

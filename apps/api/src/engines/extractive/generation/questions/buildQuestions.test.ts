@@ -35,11 +35,32 @@ describe('a set', () => {
     expect(await generateQuestions(blocks)).toHaveLength(4);
   });
 
+  test('covers a glossary in another language', async () => {
+    const terms = ['Basalto', 'Granito', 'Mármol', 'Pizarra', 'Caliza', 'Arenisca'];
+    const origins = ['volcanes', 'plutones', 'canteras', 'montañas', 'mares', 'desiertos'];
+    const blocks = buildList(
+      ...terms.map((term, index) => `${term}: roca que se halla en los ${origins[index]}`),
+    );
+
+    expect(await generateQuestions(blocks)).toHaveLength(6);
+  });
+
   test('falls back to blanks in notes that define nothing', async () => {
     const question = await generateQuestion('Glaciers carve deep valleys into mountain ranges.');
 
     expect(question).toMatchObject({ kind: 'short', answer: 'Glaciers' });
   });
+});
+
+test('a lecture that defines nothing gets blanks for its recurring technical terms', async () => {
+  const talk = ['magma', 'caldera', 'fumarole'].flatMap((term) =>
+    Array(3).fill(`So let's look at the ${term}.`),
+  );
+  const statement = 'The magma contains dissolved sulfur, chlorine and carbon dioxide.';
+
+  const question = await generateQuestion([...talk, statement].join(' '));
+
+  expect(question).toMatchObject({ answer: 'Magma', choices: ['Magma', 'Caldera', 'Fumarole'] });
 });
 
 describe('wrong choices', () => {
@@ -97,6 +118,18 @@ describe('wrong choices', () => {
           (choices ?? [answer]).filter((choice) => /delta|fan/i.test(choice)).length,
       );
     expect(counts).toEqual([1, 1]);
+  });
+
+  test('include a term that differs only in its numeral', async () => {
+    const questions = await generateQuestions(
+      buildList(
+        'Type I kerogen: organic matter that comes from lake algae',
+        'Type II kerogen: organic matter that comes from marine plankton',
+        'Type III kerogen: organic matter that comes from land plants',
+      ),
+    );
+
+    expect(questions.map(({ choices }) => choices?.length)).toEqual([3, 3, 3]);
   });
 
   test('agree in number and capitals', async () => {
@@ -161,4 +194,10 @@ test('an explanation gives the term with its definition', async () => {
   const [{ explanation }] = await generateQuestions([GEOLOGY_NOTES[2]]);
 
   expect(explanation).toBe('Basalt: a dark rock that forms when lava cools quickly.');
+});
+
+test('an explanation adds the term that is easiest to confuse', async () => {
+  const [{ explanation, choices }] = await generateQuestions(GEOLOGY_NOTES);
+
+  expect(explanation).toContain(`Don’t confuse it with “${choices?.[1]}”: a `);
 });

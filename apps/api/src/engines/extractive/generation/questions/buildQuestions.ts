@@ -1,78 +1,98 @@
-import { setImmediate } from 'node:timers/promises';
 import { flatMapYielding, rankBy } from '../../../collections';
 import { findRequestedTopic, getMaxEntryCount, interleaveTopics } from '../../../selection';
 import type { GeneratedQuestion, StudySetRequest } from '../../../studyEngine';
 import type { MaterialAnalysis } from '../analysis/analyzeMaterial';
 import { citeFinding } from '../analysis/lines';
 import type { StudyItem } from '../studyItems';
-import { MIN_RATING, type QuestionDraft } from './draft';
+import { mentionsTerm } from '../text/words';
+import { MIN_FILLER_RATING, MIN_RATING, type QuestionDraft } from './draft';
 import { draftFactQuestions } from './factQuestions';
+import { findKeyTerms } from './keyTerms';
 import { rateConcepts, readCardTerms, type QuizTerm } from './quizTerms';
 import { draftTermQuestions } from './termQuestions';
 import { draftTrendQuestions } from './trendQuestions';
 
 /** Random variation of the rating, so that a second quiz on the same material differs. */
 const RATING_JITTER = 1.5;
-const MIN_FALLBACK_RATING = 1;
+/** Less sure questions fill a set up to this size, and no further. */
+const MIN_QUESTION_COUNT = 5;
 
-async function listDrafts(
+async function collect<Result>(
   analyses: MaterialAnalysis[],
-  items: StudyItem[],
-  { classCards = [] }: StudySetRequest,
-): Promise<QuestionDraft[]> {
-  const terms: QuizTerm[][] = [];
-  const trendDrafts: QuestionDraft[][] = [];
-  for (const analysis of analyses) {
-    const conceptLines = new Set(analysis.concepts.map(({ line }) => line));
-    terms.push(
-      await rateConcepts(
-        items.filter(({ line }) => conceptLines.has(line)),
-        analysis,
-      ),
-    );
-    for (const { name, lines } of analysis.topics)
-      trendDrafts.push(await flatMapYielding(lines, (line) => draftTrendQuestions(line, name)));
-  }
-  return [
-    ...draftTermQuestions(terms.flat(), await flatMapYielding(classCards, readCardTerms)),
-    ...draftFactQuestions(items.filter((item) => item.kind !== 'concept')),
-    ...trendDrafts.flat(),
-  ];
+  list: (analysis: MaterialAnalysis) => Promise<Result[]>,
+): Promise<Result[]> {
+  return (await Promise.all(analyses.map(list))).flat();
 }
 
-async function writeQuestions(
+function rateOwnConcepts(items: StudyItem[], analysis: MaterialAnalysis): Promise<QuizTerm[]> {
+  const conceptLines = new Set(analysis.concepts.map(({ line }) => line));
+  return rateConcepts(
+    items.filter(({ line }) => conceptLines.has(line)),
+    analysis,
+  );
+}
+
+function selectDrafts(drafts: QuestionDraft[], request: StudySetRequest): QuestionDraft[] {
+  return drafts.flatMap((draft) => {
+    const topicName = findRequestedTopic(draft.topicName, draft.line.passage.id, request);
+    return topicName && draft.rating >= MIN_FILLER_RATING ? { ...draft, topicName } : [];
+  });
+}
+
+/** Asks once about a sentence, since a second question would show the answer to the first. */
+function appendQuestions(
+  questions: GeneratedQuestion[],
   drafts: QuestionDraft[],
   maxCount: number,
-): Promise<GeneratedQuestion[]> {
-  const rankedDrafts = rankBy(drafts, ({ rating }) => rating + Math.random() * RATING_JITTER);
-  const questions: GeneratedQuestion[] = [];
-  for (const draft of interleaveTopics(rankedDrafts)) {
-    if (questions.length >= maxCount) break;
-    const { explanation, topicName } = draft;
+): void {
+  for (const draft of drafts) {
+    if (questions.length >= maxCount) return;
     const content = draft.writeContent(questions.length);
-    if (content)
-      questions.push({ ...content, explanation, topicName, citation: citeFinding(draft) });
-    await setImmediate();
+    const citation = citeFinding(draft);
+    const isRepeat = questions.some(
+      (question) =>
+        question.citation.snippet === citation.snippet &&
+        (draft.rating < MIN_RATING || mentionsTerm(question.prompt, content?.answer ?? '')),
+    );
+    if (content && !isRepeat) questions.push({ ...content, topicName: draft.topicName, citation });
   }
-  return questions;
 }
 
-/** A set is shorter than requested rather than filled with doubtful questions. */
 export async function buildQuestions(
   analyses: MaterialAnalysis[],
   items: StudyItem[],
   request: StudySetRequest,
 ): Promise<GeneratedQuestion[]> {
-  const drafts = (await listDrafts(analyses, items, request)).flatMap((draft) => {
-    const topicName = findRequestedTopic(draft.topicName, draft.line.passage.id, request);
-    return topicName ? { ...draft, topicName } : [];
-  });
-  for (let minRating = MIN_RATING; minRating >= MIN_FALLBACK_RATING; minRating -= 1) {
-    const questions = await writeQuestions(
-      drafts.filter(({ rating }) => rating >= minRating),
-      getMaxEntryCount(request),
-    );
-    if (questions.length > 0) return questions;
-  }
-  return [];
+  const terms = await collect(analyses, (analysis) => rateOwnConcepts(items, analysis));
+  const classTerms = await flatMapYielding(request.classCards ?? [], readCardTerms);
+  const maxCount = getMaxEntryCount(request);
+  const isSparse =
+    terms.filter(({ rating }) => rating >= MIN_RATING).length < 2 * MIN_QUESTION_COUNT;
+  const keyTerms =
+    isSparse || request.type === 'drill' ? await Promise.all(analyses.map(findKeyTerms)) : [];
+  const drafts = selectDrafts(
+    [
+      ...draftTermQuestions(
+        [...terms, ...keyTerms.flatMap(({ clozes }) => clozes)],
+        classTerms,
+        keyTerms.flatMap(({ choices }) => choices),
+      ),
+      ...draftFactQuestions(items.filter((item) => item.kind !== 'concept')),
+      ...(await collect(analyses, draftTrendQuestions)),
+    ],
+    request,
+  );
+
+  const questions: GeneratedQuestion[] = [];
+  const sureDrafts = rankBy(
+    drafts.filter(({ rating }) => rating >= MIN_RATING),
+    ({ rating }) => rating + Math.random() * RATING_JITTER,
+  );
+  appendQuestions(questions, interleaveTopics(sureDrafts), maxCount);
+  const fillers = rankBy(
+    drafts.filter(({ rating }) => rating < MIN_RATING),
+    ({ rating }) => rating,
+  );
+  appendQuestions(questions, fillers, Math.min(maxCount, MIN_QUESTION_COUNT));
+  return questions;
 }

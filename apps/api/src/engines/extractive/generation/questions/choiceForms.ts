@@ -1,6 +1,8 @@
 import { isEnglishWord, isUsuallyCapitalized } from '../../../retrieval/englishFrequency';
 import { capitalize } from '../../../titles';
 import { isProse } from '../analysis/lines';
+import { FUNCTION_WORDS } from '../text/vocabulary';
+import { isTechnicalTerm } from '../text/wordFrequency';
 import type { ChoiceTerm } from './quizTerms';
 
 const PLURAL = /(?<!s|u|i|ic|a|len|serie|specie|diabete)s$/;
@@ -24,19 +26,28 @@ export function formatChoice(choice: ChoiceTerm): string {
       .split(' ')
       .every((word) => isUsuallyCapitalized(word) || !isEnglishWord(word.toLowerCase()));
   return capitalize(
-    isName ? term : term.replace(/(?<=[ -])\p{Lu}\p{Ll}+\b/gu, (word) => word.toLowerCase()),
+    isName
+      ? term
+      : term.replace(/(?<=[ -])\p{Lu}\p{Ll}+\b/gu, (word) =>
+          isUsuallyCapitalized(word) && isTechnicalTerm(word) ? word : word.toLowerCase(),
+        ),
   );
 }
 
+/** Keeps a plural whose singular is no known word, or that is the object of a verb: "testing soils". */
 export function formatSingular(choice: ChoiceTerm): string {
   const text = formatChoice(choice);
-  if (!isCommonNoun(choice) || !PLURAL.test(text) || COMPLEMENT.test(text)) return text;
-  // "Calories" and "policies" end alike.
-  return text.replace(/(?<=ss|x|ch|sh)es$|s$/, '').replace(/\p{L}+ie$/u, (word) => {
-    const alternative = word.replace(/ie$/, 'y');
-    return isEnglishWord(alternative.toLowerCase()) || !isEnglishWord(word.toLowerCase())
-      ? alternative
-      : word;
+  if (!isCommonNoun(choice) || !PLURAL.test(text) || COMPLEMENT.test(text) || /^\w+ing /.test(text))
+    return text;
+  return text.replace(/\p{L}+$/u, (word) => {
+    const forms = [
+      word.replace(/ies$/, 'y'),
+      word.replace(/(?<=us|ss|x|[cs]h)es$/, ''),
+      word.slice(0, -1),
+    ];
+    const knownForm = forms.find((form) => form !== word && isEnglishWord(form.toLowerCase()));
+    const singular = knownForm ?? word.replace(/(?<=it|og)ies$/, 'y').replace(/(?<![ihsx]e)s$/, '');
+    return FUNCTION_WORDS.has(singular.toLowerCase()) ? word : singular;
   });
 }
 

@@ -3,21 +3,36 @@ import {
   getContentStems,
   getFirstWord,
   getHeadStem,
+  getStems,
   getTermKey,
   getWordOverlap,
   mentionsTerm,
   countWords,
 } from '../text/words';
+import { DISTRACTOR_COUNT, MIN_RATING } from './draft';
 import { listSharedRoots, revealsTerm } from './giveaways';
 import type { ChoiceTerm } from './quizTerms';
 
 const GENUS_WORD_COUNT = 7;
 /** Terms whose lines are this far apart get half the bonus for proximity. */
 const HALF_PROXIMITY_DISTANCE = 4;
+const VARIANT_PREFIX_LENGTH = 8;
+const LATIN_LETTER = /\p{Script=Latin}/u;
 const RENAMING = /\b(?:renamed|also (?:called|known)|some \w+ called|same as)\b/;
 
 function listNames({ term, alias }: ChoiceTerm): string[] {
   return alias ? [term, alias] : [term];
+}
+
+/** "Lateral glacial moraine" includes "lateral moraine", and "metamorphism" "metamorphic". */
+function includesName(name: string, other: string): boolean {
+  if (name.includes(' ')) {
+    // A letter or a numeral, as in "type I error", has no root but tells two terms apart.
+    const marks = getStems(other).filter((stem) => stem.length === 1);
+    return revealsTerm(name, other) && marks.every((mark) => getStems(name).includes(mark));
+  }
+  const prefix = getTermKey(other).slice(0, VARIANT_PREFIX_LENGTH);
+  return !other.includes(' ') && getTermKey(name).slice(0, VARIANT_PREFIX_LENGTH) === prefix;
 }
 
 /** True if `narrower` is listed under a bullet or a heading that is about `broader` alone. */
@@ -33,12 +48,7 @@ function isUnder(narrower: ChoiceTerm, broader: ChoiceTerm): boolean {
 /** True for a synonym, a broader or narrower term, or a term that either definition relies on. */
 function couldAlsoBeCorrect(answer: ChoiceTerm, candidate: ChoiceTerm): boolean {
   const namesOverlap = listNames(answer).some((name) =>
-    listNames(candidate).some(
-      (other) =>
-        mentionsTerm(name, other) ||
-        mentionsTerm(other, name) ||
-        (name.includes(' ') && revealsTerm(name, other) && revealsTerm(other, name)),
-    ),
+    listNames(candidate).some((other) => includesName(name, other) || includesName(other, name)),
   );
   const sharesDefinition =
     candidate.text.includes(answer.text) || answer.text.includes(candidate.text);
@@ -93,7 +103,7 @@ function getPlausibility(answer: ChoiceTerm, candidate: ChoiceTerm): number {
     2 / (1 + distance / HALF_PROXIMITY_DISTANCE) +
     4 * getWordOverlap(answer.text, candidate.text) +
     Math.min(listSharedRoots(`${answer.term} ${answer.text}`, candidate.term).length, 1) +
-    0.5 * candidate.termRating
+    0.3 * (candidate.termRating + Math.min(candidate.rating, MIN_RATING))
   );
 }
 
@@ -103,19 +113,35 @@ function areCompatible(answer: ChoiceTerm, candidate: ChoiceTerm): boolean {
     answer.termKind === 'idea' &&
     answer.clue?.wording === 'nounPhrase' &&
     candidate.termKind === 'noun';
-  return standsIn || candidate.termKind === answer.termKind;
+  const haveSameScript = LATIN_LETTER.test(answer.term) === LATIN_LETTER.test(candidate.term);
+  return haveSameScript && (standsIn || candidate.termKind === answer.termKind);
 }
 
-/** Returns the `candidates` that are of the answer's kind and surely wrong, most plausible first. */
-export function rankDistractors(answer: ChoiceTerm, candidates: ChoiceTerm[]): ChoiceTerm[] {
+/** A label with a poor definition and no other mark of a term is probably none. */
+function isCredible({ termRating, rating }: ChoiceTerm): boolean {
+  return termRating >= 1 || (termRating >= 0 && rating >= 1) || rating >= MIN_RATING;
+}
+
+function rankWrongTerms(answer: ChoiceTerm, candidates: ChoiceTerm[]): ChoiceTerm[] {
   const wrongTerms = candidates.filter(
     (candidate) =>
       areCompatible(answer, candidate) &&
-      candidate.termRating >= 0 &&
+      isCredible(candidate) &&
       !couldAlsoBeCorrect(answer, candidate),
   );
-  return removeDuplicates(
-    rankBy(wrongTerms, (candidate) => getPlausibility(answer, candidate)),
-    ({ term }) => getTermKey(term),
-  );
+  return rankBy(wrongTerms, (candidate) => getPlausibility(answer, candidate));
+}
+
+/**
+ * Returns the terms that are of the answer's kind and surely wrong, most plausible first.
+ * `classTerms` fill in if `sourceTerms` has too few.
+ */
+export function rankDistractors(
+  answer: ChoiceTerm,
+  sourceTerms: ChoiceTerm[],
+  classTerms: ChoiceTerm[],
+): ChoiceTerm[] {
+  const wrongTerms = rankWrongTerms(answer, sourceTerms);
+  if (wrongTerms.length < DISTRACTOR_COUNT) wrongTerms.push(...rankWrongTerms(answer, classTerms));
+  return removeDuplicates(wrongTerms, ({ term }) => getTermKey(term));
 }

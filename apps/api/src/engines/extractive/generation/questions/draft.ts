@@ -6,21 +6,22 @@ import { formatSentence } from '../text/sentences';
 import { countWords } from '../text/words';
 import { isGivenAway } from './giveaways';
 
-/** A draft with a lower rating is asked only if its material has nothing better. */
+/** A draft with a lower rating is asked only to fill a very short set. */
 export const MIN_RATING = 3;
+export const MIN_FILLER_RATING = 2;
 export const DISTRACTOR_COUNT = 3;
 const MIN_DISTRACTOR_COUNT = 2;
 
 export type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
+export type ExplainedContent = QuestionContent & Pick<GeneratedQuestion, 'explanation'>;
 
 /** Something that a question could be about. */
 export interface QuestionDraft extends Finding {
   topicName: string;
   /** How surely the question is fair and worth asking. */
   rating: number;
-  explanation: string;
   /** Returns null if no fair question is possible. `questionIndex` varies the format. */
-  writeContent: (questionIndex: number) => QuestionContent | null;
+  writeContent: (questionIndex: number) => ExplainedContent | null;
 }
 
 /** The app shows the first line of a prompt as an instruction. */

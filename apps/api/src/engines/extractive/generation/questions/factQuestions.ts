@@ -1,14 +1,16 @@
 import { groupBy, rankBy } from '../../../collections';
+import { capitalize } from '../../../titles';
 import { isNounTerm } from '../analysis/terms';
 import { formatStatement } from '../cards';
 import type { ConceptItem, StudyItem } from '../studyItems';
 import { BLANK } from '../text/blanks';
-import { isTechnicalTerm } from '../text/wordFrequency';
 import { countWords, getFirstWord } from '../text/words';
+import { rateCloze } from './clozeRating';
 import {
   buildMultipleChoice,
   buildShortAnswer,
   formatClozePrompt,
+  MIN_FILLER_RATING,
   MIN_RATING,
   type QuestionContent,
   type QuestionDraft,
@@ -23,6 +25,12 @@ const ORDERED_LIST = /\b(?:phases|stages|steps)\b/i;
 const MARKED_QUESTION = /^(?:q|question) ?\d*[:.)]/i;
 
 type FactItem = Exclude<StudyItem, ConceptItem>;
+
+/** "Gout: symptoms" gives "Symptoms of “Gout”". */
+function formatSubject({ kind, prompt }: FactItem): string {
+  if (kind !== 'list' && kind !== 'property') return prompt;
+  return capitalize(prompt.replace(/^(.+): (\p{Ll}+(?: \p{Ll}+)?)$/u, '$2 of “$1”'));
+}
 
 function askForNextStep(
   { prompt, answers }: FactItem,
@@ -50,9 +58,9 @@ function askToCompleteList(
   return buildShortAnswer(`Complete the list.\n${prompt}: ${items.join(', ')}`, answer);
 }
 
-/** Equal for "Asthma: symptoms" and "Gout: symptoms", and for two questions that start with "Who". */
+/** Equal for the symptoms of two diseases, and for two questions that start with "Who". */
 function getPeerKey({ kind, prompt }: FactItem): string {
-  return `${kind} ${kind === 'property' ? prompt.replace(/.*: /, '') : getFirstWord(prompt)}`;
+  return `${kind} ${getFirstWord(prompt)}`;
 }
 
 function formatAnswer({ answers }: FactItem): string {
@@ -98,21 +106,23 @@ function askAboutFact(
   }
 }
 
-/** A question that a slide raises is often rhetorical, and a blank for an everyday word has many answers. */
-function isReliable({ kind, answers, source }: FactItem): boolean {
-  if (kind === 'question') return MARKED_QUESTION.test(source);
-  return kind !== 'cloze' || answers.every(isTechnicalTerm);
+function rateFact({ kind, prompt, source }: FactItem): number {
+  if (kind === 'cloze') return rateCloze(prompt);
+  // A question that a slide raises is often rhetorical.
+  return kind === 'question' && !MARKED_QUESTION.test(source) ? MIN_FILLER_RATING : MIN_RATING;
 }
 
-export function draftFactQuestions(facts: FactItem[]): QuestionDraft[] {
+export function draftFactQuestions(items: FactItem[]): QuestionDraft[] {
+  const facts = items.map((item) => ({ ...item, prompt: formatSubject(item) }));
   const factsByPeerKey = groupBy(facts, getPeerKey);
   return facts.map((fact) => ({
     source: fact.source,
     line: fact.line,
     topicName: fact.topicName,
-    rating: isReliable(fact) ? MIN_RATING : MIN_RATING - 1,
-    explanation: formatStatement(fact),
-    writeContent: (questionIndex) =>
-      askAboutFact(fact, factsByPeerKey.get(getPeerKey(fact)) ?? [], questionIndex),
+    rating: rateFact(fact),
+    writeContent: (questionIndex) => {
+      const content = askAboutFact(fact, factsByPeerKey.get(getPeerKey(fact)) ?? [], questionIndex);
+      return content && { ...content, explanation: formatStatement(fact) };
+    },
   }));
 }

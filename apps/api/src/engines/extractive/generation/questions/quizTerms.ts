@@ -5,7 +5,8 @@ import { isListLabel } from '../analysis/labels';
 import { indexMentions } from '../analysis/mentions';
 import { parseLabel } from '../analysis/terms';
 import type { ConceptItem, StudyItem } from '../studyItems';
-import { countWords, getHeadStem, getTermKey, mentionsTerm } from '../text/words';
+import { isEverydayTerm } from '../text/wordFrequency';
+import { getHeadStem, getStems, getTermKey, mentionsTerm } from '../text/words';
 import { listCategories } from './categories';
 import { writeClue, type Clue } from './clues';
 import { MIN_RATING } from './draft';
@@ -13,6 +14,7 @@ import { rateQuestion, rateTerm } from './rating';
 import { classifyTerm, type TermKind } from './termKinds';
 
 const MAX_PAIR_WORDS = 3;
+const MIN_EVERYDAY_SHARE = 0.2;
 
 /** A term that can be a choice. One that is read from a stored card has no topic and no line. */
 export interface ChoiceTerm
@@ -57,6 +59,15 @@ function getContrastKey({ term, topicName, line }: ConceptItem): string {
     : `${getTermKey(term).slice(-5)} ${String(line.parent?.index)}`;
 }
 
+/** True for a translation, and for a definition in another language than English. */
+function isUnparsable(text: string): boolean {
+  const stems = getStems(text);
+  return (
+    stems.length <= MAX_PAIR_WORDS ||
+    stems.filter(isEverydayTerm).length < MIN_EVERYDAY_SHARE * stems.length
+  );
+}
+
 export async function rateConcepts(
   items: StudyItem[],
   { topics, style }: MaterialAnalysis,
@@ -69,7 +80,7 @@ export async function rateConcepts(
   const contrastCounts = countOccurrences(concepts.map(getContrastKey));
   const entries = concepts.filter(({ line }) => line.entry);
   const entryCounts = countOccurrences(entries.map(({ line }) => line.parent));
-  const pairCount = entries.filter(({ text }) => countWords(text) <= MAX_PAIR_WORDS).length;
+  const pairCount = entries.filter(({ text }) => isUnparsable(text)).length;
   const isVocabulary = style.isGlossary && pairCount > Math.max(2, concepts.length / 2);
   return flatMapYielding(concepts, (concept) => {
     const clue = writeClue(concept);

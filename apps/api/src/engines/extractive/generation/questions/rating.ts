@@ -1,4 +1,4 @@
-import type { Evidence } from '../analysis/definition';
+import { isWeakEvidence, type Evidence } from '../analysis/definition';
 import { countInformativeWords, isBareNaming } from '../analysis/informativeness';
 import { isProse, type Line } from '../analysis/lines';
 import type { MaterialStyle } from '../analysis/style';
@@ -19,7 +19,7 @@ export interface RatedConcept extends Omit<ConceptItem, 'kind'> {
   mentionLines: Line[];
   /** The number of entries in the same list that define a term. */
   entryCount: number;
-  /** True in a material of short pairs, such as words with their translations. */
+  /** True in a glossary of translations or in another language, where wording is no guide. */
   isVocabulary: boolean;
   /** True if a nearby term has the same main noun, as "fixed cost" has for "variable cost". */
   hasCounterpart: boolean;
@@ -49,7 +49,11 @@ const EVIDENCE_SCORES: Record<Evidence, number> = {
 };
 
 function isKeyTerm({ term, line }: RatedConcept): boolean {
-  return isProse(line) && line.boldTerms.some((boldTerm) => mentionsTerm(boldTerm, term));
+  return (
+    line.type === 'paragraph' &&
+    (isProse(line) || !line.entry) &&
+    line.boldTerms.some((boldTerm) => mentionsTerm(boldTerm, term))
+  );
 }
 
 /** True for a term that a long material uses once, outside any list of terms. */
@@ -113,7 +117,12 @@ const QUALIFIED_GENUS = compilePattern(
 /** "A ridge of sand that ..." or "the tendency of ...": a class, and enough to tell its members apart. */
 function isFormalDefinition(concept: RatedConcept): boolean {
   const { text, wording } = concept.clue;
-  if (wording === 'cloze' || countClueWords(concept) < 5) return false;
+  if (
+    wording === 'cloze' ||
+    wording === 'clause' ||
+    countClueWords(concept) < (isSpeech(concept) ? 5 : 4)
+  )
+    return false;
   const opensWithGenus = getContentStems(text)
     .slice(0, 2)
     .some((stem) => GENUS_NOUNS.has(stem));
@@ -125,7 +134,10 @@ function isFormalDefinition(concept: RatedConcept): boolean {
 
 const CLUE_ADJUSTMENTS: Adjustments = {
   formal: [1.5, isFormalDefinition],
-  vocabulary: [2, ({ isVocabulary, clue }) => isVocabulary && clue.wording === 'fragment'],
+  vocabulary: [
+    2,
+    ({ isVocabulary, clue }) => isVocabulary && ['fragment', 'clause'].includes(clue.wording),
+  ],
   statedClaim: [
     1,
     ({ termKind, clue }) => clue.wording === 'clause' && ['idea', 'year'].includes(termKind),
@@ -134,6 +146,12 @@ const CLUE_ADJUSTMENTS: Adjustments = {
   spelledOut: [
     -3,
     ({ termKind, clue }) => termKind === 'acronym' && /\p{Lu}\w+ \p{Lu}/u.test(clue.text),
+  ],
+  blankInList: [-3, matchesClue(/_, \w+,? and |\(\d\)/)],
+  secondYear: [-2, ({ termKind, clue }) => termKind === 'year' && /\d{4}/.test(clue.text)],
+  narrative: [
+    -1.5,
+    ({ termKind, evidence }) => ['name', 'person'].includes(termKind) && isWeakEvidence(evidence),
   ],
   missingNoun: [-1, matchesClue(/^one /i)],
   brief: [-1, (concept) => countClueWords(concept) < (concept.clue.wording === 'cloze' ? 5 : 3)],

@@ -1,7 +1,9 @@
+import { isUsuallyCapitalized } from '../../../retrieval/englishFrequency';
 import { createWordSet } from '../../../textMatching';
 import type { Concept } from '../analysis/concepts';
 import { isAdjective } from '../analysis/context';
 import { EVENT_NOUNS, THEORY_NOUNS } from '../text/vocabulary';
+import { isTechnicalTerm } from '../text/wordFrequency';
 import { getHeadStem } from '../text/words';
 
 const IDEA_NOUNS = createWordSet(
@@ -26,7 +28,11 @@ export function classifyTerm({
   const isTitleCase = /^\p{Lu}.* \p{Lu}/u.test(term);
   if (isTitleCase && EVENT_NOUNS.has(headStem)) return 'event';
   if (term.includes(' ') && IDEA_NOUNS.has(headStem)) return 'idea';
-  if ((isTitleCase || isProperName) && PERSON_DESCRIPTION.test(text)) return 'person';
-  if (isProperName) return 'name';
+  const mayBeName =
+    isTitleCase ||
+    isProperName ||
+    (/^\p{Lu}\p{Ll}+$/u.test(term) && isUsuallyCapitalized(term) && isTechnicalTerm(term));
+  if (mayBeName && PERSON_DESCRIPTION.test(text)) return 'person';
+  if (isProperName || (mayBeName && !isTitleCase)) return 'name';
   return isAdjective(term) ? 'adjective' : 'noun';
 }

@@ -1,9 +1,9 @@
 import { isWeakEvidence } from '../analysis/definition';
 import { countInformativeWords } from '../analysis/informativeness';
 import { spellsOutAcronym } from '../analysis/terms';
-import { formatStatement, formatTerm } from '../cards';
+import { formatTerm } from '../cards';
 import { formatSentence } from '../text/sentences';
-import { countWords } from '../text/words';
+import { countWords, getFirstWord } from '../text/words';
 import { formatChoice, formatPlural, formatSingular, isPlural } from './choiceForms';
 import type { Clue } from './clues';
 import { isConfusable, rankDistractors } from './distractors';
@@ -13,16 +13,18 @@ import {
   DISTRACTOR_COUNT,
   formatClozePrompt,
   MIN_RATING,
+  type ExplainedContent,
   type QuestionContent,
   type QuestionDraft,
 } from './draft';
+import { explainTerm } from './explanations';
+import { revealsTerm } from './giveaways';
 import type { ChoiceTerm, QuizTerm } from './quizTerms';
 
 /** Wrong choices come from this many terms on each side of the one that is asked. */
 const NEIGHBOR_DISTANCE = 25;
 /** Terms beyond this rank are too unlike the answer to be plausible. */
 const CANDIDATE_COUNT = 6;
-const MIN_TYPED_RATING = MIN_RATING + 1;
 const MAX_CHOICE_LENGTH = 130;
 const MAX_CHOICE_LENGTH_RATIO = 2;
 const MIN_TYPED_CLUE_WORDS = 4;
@@ -64,8 +66,10 @@ const askToTypeTerm: QuestionFormat = (answer, clue) => {
     !alias &&
     !context &&
     !isWeakEvidence(evidence) &&
-    rating >= (clue.wording === 'cloze' ? MIN_RATING : MIN_TYPED_RATING) &&
-    !['name', 'acronym'].includes(termKind) &&
+    rating >= MIN_RATING &&
+    !revealsTerm(clue.text, getFirstWord(term)) &&
+    termKind !== 'acronym' &&
+    (termKind !== 'name' || answer.line.boldTerms.includes(term)) &&
     !['fragment', 'clause'].includes(clue.wording) &&
     countWords(term) <= MAX_TYPED_WORDS &&
     countInformativeWords({ term, text: clue.text }) >= MIN_TYPED_CLUE_WORDS;
@@ -120,34 +124,37 @@ function askAboutTerm(
   return null;
 }
 
-function explainTerm(answer: QuizTerm): string {
-  return [formatStatement(answer), answer.elaboration]
-    .flatMap((text) => (text ? formatSentence(text, 1) : []))
-    .join(' ');
-}
-
-/** `classTerms` supply the wrong choices that `terms` lack. */
-export function draftTermQuestions(terms: QuizTerm[], classTerms: ChoiceTerm[]): QuestionDraft[] {
+/**
+ * `classTerms` supply the wrong choices that `terms` lack. `keyTerms` have no definition that shows
+ * them to be wrong, so they are the last resort.
+ */
+export function draftTermQuestions(
+  terms: QuizTerm[],
+  classTerms: ChoiceTerm[],
+  keyTerms: ChoiceTerm[],
+): QuestionDraft[] {
   return terms.map((answer, index) => {
-    const { term, text, source, line, topicName, rating } = answer;
-    const draft = { source, line, topicName, explanation: explainTerm(answer) };
-    // Among choices, the initials would give the answer away.
-    if (spellsOutAcronym(text, term)) {
-      const content = buildShortAnswer(`What does “${term}” stand for?`, text.replace(/\.$/, ''));
-      return { ...draft, rating: MIN_RATING, writeContent: () => content };
-    }
-    const writeContent = (questionIndex: number): QuestionContent | null => {
+    const { term, text, source, line, topicName } = answer;
+    const isSpelledOut = spellsOutAcronym(text, term);
+    const writeContent = (questionIndex: number): ExplainedContent | null => {
       const neighbors = terms.slice(
         Math.max(0, index - NEIGHBOR_DISTANCE),
         index + NEIGHBOR_DISTANCE,
       );
-      const distractors = rankDistractors(answer, neighbors);
-      const candidates =
-        distractors.length < DISTRACTOR_COUNT
-          ? rankDistractors(answer, [...distractors, ...classTerms])
-          : distractors;
-      return askAboutTerm(answer, candidates, questionIndex);
+      const distractors = rankDistractors(answer, neighbors, classTerms);
+      // Among choices, the initials would give the answer away.
+      const content = isSpelledOut
+        ? buildShortAnswer(`What does “${term}” stand for?`, text.replace(/\.$/, ''))
+        : (askAboutTerm(answer, distractors, questionIndex) ??
+          askAboutTerm(answer, rankDistractors(answer, distractors, keyTerms), questionIndex));
+      return content && { ...content, explanation: explainTerm(answer, distractors) };
     };
-    return { ...draft, rating, writeContent };
+    return {
+      source,
+      line,
+      topicName,
+      rating: isSpelledOut ? MIN_RATING : answer.rating,
+      writeContent,
+    };
   });
 }

@@ -1,10 +1,19 @@
+import { flatMapYielding } from '../../../collections';
+import type { MaterialAnalysis } from '../analysis/analyzeMaterial';
 import type { Line } from '../analysis/lines';
 import { BLANK } from '../text/blanks';
 import { isSelfContained } from '../text/filters';
 import { formatSentence } from '../text/sentences';
 import { countWords } from '../text/words';
-import { formatClozePrompt, MIN_RATING, type QuestionContent, type QuestionDraft } from './draft';
+import {
+  formatClozePrompt,
+  MIN_RATING,
+  type ExplainedContent,
+  type QuestionContent,
+  type QuestionDraft,
+} from './draft';
 
+const RATING = MIN_RATING + 1;
 const MIN_SENTENCE_WORDS = 7;
 const MAX_SENTENCE_WORDS = 28;
 /** Each verb with its opposite and with the absence of a change. */
@@ -41,22 +50,24 @@ function askForOutcome(text: string): QuestionContent | null {
   return { kind: 'mcq', prompt: formatClozePrompt(cause + BLANK + rest), choices, answer: outcome };
 }
 
-/** Asks in which direction one quantity changes with another. */
-export function draftTrendQuestions(line: Line, topicName: string): QuestionDraft[] {
+function draftFromLine(line: Line, topicName: string): QuestionDraft[] {
   if (line.type === 'heading') return [];
   return line.sentences.flatMap(({ text, source }) => {
     const wordCount = countWords(text);
     const content =
       wordCount >= MIN_SENTENCE_WORDS && wordCount <= MAX_SENTENCE_WORDS && askForOutcome(text);
     if (!content) return [];
-    const explanation = formatSentence(text);
-    return {
-      source,
-      line,
-      topicName,
-      rating: MIN_RATING + 0.5,
-      explanation,
-      writeContent: () => content,
-    };
+    const writeContent = (): ExplainedContent => ({
+      ...content,
+      explanation: formatSentence(text),
+    });
+    return { source, line, topicName, rating: RATING, writeContent };
   });
+}
+
+/** Asks in which direction one quantity changes with another. */
+export function draftTrendQuestions({ topics }: MaterialAnalysis): Promise<QuestionDraft[]> {
+  return flatMapYielding(topics, ({ name, lines }) =>
+    lines.flatMap((line) => draftFromLine(line, name)),
+  );
 }

@@ -34,7 +34,7 @@ function listSentences({ type, text, sentences }: Line): string[] {
   return type === 'heading' ? [text.toLowerCase()] : sentences.map((sentence) => sentence.text);
 }
 
-function listNounCompounds(text: string): string[] {
+export function listNounCompounds(text: string): string[] {
   return findMatches(tagText(text), NOUN_COMPOUND).flatMap(({ phrase }) => phrase ?? []);
 }
 

@@ -9,10 +9,11 @@ import { findTopicName } from './topicNames';
 
 /** Sizes count findings, and this much text counts as one more. */
 const CHARACTERS_PER_FINDING = 2000;
-const MIN_TOPIC_SIZE = { headed: 3, inferred: 5 };
+/** A few headings are the author's own topics, however small. Many are the titles of slides. */
+const MIN_TOPIC_SIZE = { fewHeadings: 2, manyHeadings: 3, inferred: 5 };
 /** A material may have this many topics, and a longer one more. */
 const BASE_TOPIC_COUNT = 6;
-const CHARACTERS_PER_EXTRA_TOPIC = { headed: 10_000, inferred: 100_000 };
+const CHARACTERS_PER_EXTRA_TOPIC = { fewHeadings: 10_000, manyHeadings: 10_000, inferred: 100_000 };
 /** The heading of a section of this length is a topic even if it is worded as a sentence. */
 const LONG_SECTION_LENGTH = 5000;
 /** Bounds the clustering, whose time is quadratic in the number of parts. */
@@ -57,14 +58,15 @@ async function findTopics(
     const findingCount = part.lines.flatMap((line) => findingsByLine.get(line) ?? []).length;
     return { ...part, size: findingCount + getTextLength(part.lines) / CHARACTERS_PER_FINDING };
   });
-  const outlineKind = sections.length > 1 ? 'headed' : 'inferred';
+  const headedKind = sections.length > BASE_TOPIC_COUNT ? 'manyHeadings' : 'fewHeadings';
+  const outlineKind = sections.length > 1 ? headedKind : 'inferred';
   const clusters = await clusterParts(parts, {
     minSize: MIN_TOPIC_SIZE[outlineKind],
     maxCount: BASE_TOPIC_COUNT + getTextLength(lines) / CHARACTERS_PER_EXTRA_TOPIC[outlineKind],
   });
   const titleSubject = readSubject(title);
   // The file name of a long text without headings often names only the course.
-  const isTitled = outlineKind === 'headed' || getTextLength(lines) < LONG_SECTION_LENGTH;
+  const isTitled = outlineKind !== 'inferred' || getTextLength(lines) < LONG_SECTION_LENGTH;
   if (clusters.length === 1 && isTitled && titleSubject) return [{ name: titleSubject, lines }];
 
   let keyPhrases: Promise<KeyPhrase[]> | undefined;

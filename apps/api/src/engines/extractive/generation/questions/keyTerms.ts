@@ -1,0 +1,112 @@
+import { flatMapYielding, rankBy, removeDuplicates } from '../../../collections';
+import type { MaterialAnalysis } from '../analysis/analyzeMaterial';
+import { isInExample, type Line } from '../analysis/lines';
+import { classifyWording } from '../analysis/wording';
+import { BLANK } from '../text/blanks';
+import { isSelfContained } from '../text/filters';
+import { isEverydayTerm, isTechnicalTerm } from '../text/wordFrequency';
+import { countWords, getTermKey, mentionsTerm } from '../text/words';
+import { findKeyPhrases, listNounCompounds, type KeyPhrase } from '../topics/keyPhrases';
+import { listCategories } from './categories';
+import { rateCloze } from './clozeRating';
+import { writeClue } from './clues';
+import type { ChoiceTerm, QuizTerm } from './quizTerms';
+import { classifyTerm } from './termKinds';
+
+const MAX_TERM_COUNT = 30;
+const MAX_CHOICE_COUNT = 12;
+const MAX_LINES_PER_TERM = 40;
+const SENTENCE_WORDS = { min: 7, max: 32 };
+
+/** These tie a sentence to the speaker, the moment or an example. */
+const SITUATED_WORDING =
+  /\b(?:I|me|my|us|we|our|he|she|his|her|this|these|those|here|now|going|gonna|things?|stuff|(?:sort|kind) of|okay|example|axis|(?:on|at) the (?:left|right|top|bottom)|(?:blue|green|pink|red) (?:curve|line)|(?:of|in|to|at|on|for|do|with) that)\b|['’](?:ll|ve|d)\b|[–—?\\|$=]| [-,]|->/i;
+
+interface KeyTerms {
+  /** The plainest statement that uses each term. */
+  clozes: QuizTerm[];
+  /** Wrong choices for a material that defines too few. */
+  choices: ChoiceTerm[];
+}
+
+function isSubjectTerm({ text }: KeyPhrase): boolean {
+  const isName = /(?:^| )\p{Lu}\p{Ll}+$/u.test(text);
+  return !isName && (isTechnicalTerm(text) || (text.includes(' ') && !isEverydayTerm(text)));
+}
+
+function isPlainStatement(text: string): boolean {
+  const wordCount = countWords(text);
+  return (
+    wordCount >= SENTENCE_WORDS.min &&
+    wordCount <= SENTENCE_WORDS.max &&
+    !SITUATED_WORDING.test(text) &&
+    isSelfContained(text) &&
+    classifyWording(text) === 'clause'
+  );
+}
+
+function listClozes(key: string, line: Line, topicName: string): QuizTerm[] {
+  if (line.type === 'heading' || isInExample(line)) return [];
+  return line.sentences.flatMap(({ text, source }): QuizTerm[] => {
+    if (!mentionsTerm(text, key) || !isPlainStatement(text)) return [];
+    const term = listNounCompounds(text).find((compound) => getTermKey(compound) === key);
+    if (!term) return [];
+    const concept = { term, text, form: 'statement', isProperName: false } as const;
+    const clue = writeClue(concept);
+    if (clue?.text.split(BLANK).length !== 2) return [];
+    return [
+      {
+        ...concept,
+        ...{
+          kind: 'concept',
+          evidence: 'mention',
+          isTestable: true,
+          importance: 0,
+          source,
+          line,
+          topicName,
+          clue,
+        },
+        termKind: classifyTerm(concept),
+        categories: listCategories(term, clue.text),
+        termRating: 0,
+        rating: rateCloze(clue.text),
+      },
+    ];
+  });
+}
+
+function convertToChoice({ text: term }: KeyPhrase): ChoiceTerm {
+  const choice = { term, text: term, isProperName: false, clue: null, termRating: 0, rating: 1 };
+  return { ...choice, termKind: classifyTerm(choice), categories: listCategories(term, '') };
+}
+
+/** Finds the material's most repeated technical terms. */
+export async function findKeyTerms({ topics, concepts }: MaterialAnalysis): Promise<KeyTerms> {
+  const topicNames = new Map(
+    topics.flatMap(({ name, lines }) => lines.map((line) => [line, name])),
+  );
+  const keyPhrases = await findKeyPhrases(
+    [...topicNames.keys()],
+    concepts.map(({ term }) => term),
+  );
+  const keyTerms = rankBy(
+    keyPhrases.filter(isSubjectTerm),
+    ({ weight, mentionLines }) => weight * mentionLines.length,
+  );
+  const clozes = await flatMapYielding(
+    keyTerms.slice(0, MAX_TERM_COUNT),
+    ({ text, mentionLines }) =>
+      [...new Set(mentionLines)]
+        .slice(0, MAX_LINES_PER_TERM)
+        .flatMap((line) => listClozes(getTermKey(text), line, topicNames.get(line) ?? '')),
+  );
+  const rankedClozes = removeDuplicates(
+    rankBy(clozes, ({ rating }) => rating),
+    ({ source }) => source,
+  );
+  return {
+    clozes: removeDuplicates(rankedClozes, ({ term }) => getTermKey(term)),
+    choices: keyTerms.slice(0, MAX_CHOICE_COUNT).map(convertToChoice),
+  };
+}
