@@ -21,7 +21,7 @@ const OPENING_PHRASE = `((ADP|ADV|GERUND|PAST|like|unlike) ${NON_VERB}{0,9} COMM
 export const CLAUSE_START = `(^ ${OPENING_PHRASE}? | ^ (SCONJ|PAST) ANY{3,25}? COMMA | COMMA (and|but) | (?<! ^) (while|whereas) | SEMICOLON | OPEN because
   | ^ ((?! example) ANY){1,4} COLON)`;
 export const CLAUSE_END = `(?= COLON? $ | SEMICOLON | COMMA (while|whereas|but|yet|so (?! that)|just as)
-  | COMMA and (although|so|then | (PRON|this|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST)) | (COMMA|and) (it|that) 's | and this (is|VERB))`;
+  | (?<! COMMA ANY{1,2}) COMMA and (although|so|then|every | (PRON|this|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST)) | (COMMA|and) (it|that|they) ('s|'re) | and this (is|VERB))`;
 export const PHRASE = `(?<phrase> ANY{2,70}?) ${CLAUSE_END}`;
 
 /** ", also called X," or "or X" or "(ABC)" */
@@ -34,7 +34,7 @@ export const SUBJECT = `${CLAUSE_START} (${ARTICLE}|his|her)? (term|word|(concep
 /** After "called", any last word is the name, even one that the tagger takes for a verb. */
 export const NAME = `(
   (${ARTICLE}|its|their|your)? ((?<= the) (POSSESSIVE | ADJ 's))?
-  (?<term> ${TERM} (PAST $ | and NOUN $)? | ADJ? (ADJ|VERB|PAST) (?= $|COMMA|OPEN)) ${ALIAS}?
+  (?<term> ${TERM} ((PAST|VERB|ADJ) $ | and NOUN $)? | ADJ? (ADJ|VERB|PAST) (?= $|COMMA|OPEN)) ${ALIAS}?
 )`;
 export const NAMING_SUBJECT = `^ ${OPENING_PHRASE}? (we|i|he|she|they|${NOUN_PHRASE}) (AUX|ADV){0,2}`;
 
@@ -50,7 +50,8 @@ export const APPOSITIVE = `(
 export const PREDICATE = `((COMMA|OPEN) (which (?! ${BE} (?! PAST)|PRON|DET|COMMA) | (?= GERUND)) (?<predicate> ANY{4,70}?) ${CLAUSE_END})`;
 /** "This tendency of a body to keep moving" is complete without the sentence that it refers to. */
 export const DESCRIBED_REFERENCE = `(?<phrase> this (?! type|kind) (?= ${MODIFIED_NOUN}) ${NON_COMMA}{6,20}?)`;
-export const THEORY = `((ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} (law|principle|theorem|rule|theory|hypothesis))`;
+export const THEORY_NOUN = '(law|principle|theorem|rule|theory|hypothesis)';
+export const THEORY = `((ADJ|POSSESSIVE|${HEAD_NOUN}){1,3} ${THEORY_NOUN})`;
 export const TOOL = '((?! ADJ) ANY (function|method|command|keyword|operator))';
 export const DESCRIBING_VERB = `(
   (occurs|occur|happens|happen|arises|arise|exists|exist|results|result) (when|if|where)
@@ -66,7 +67,7 @@ export const ASIDE_PHRASE = `(?<phrase> ((?! OPEN|CLOSE|DASH) ANY | ${PARENTHESI
 /** Verbs that tell of a term's history or standing, or that hedge. */
 const INCIDENTAL_VERB = `(
   also | may | might | could | would | should | will | must | do | does | did | cannot | ANY (not|n't|also)
-  | (has|have|had) (ADV|since)? (been|had|become|developed|received) | applies | remains | remain | seems | seem | continues | continue | varies | vary
+  | (has|have|had) (ADV|since)? (been|had|become|developed|received) | applies (?! when|if) | remains | remain | seems | seem | continues | continue | varies | vary
   | (${BE}|can be) ADV? (influenced|developed|proposed|observed|born|limited|compared|studied|shown|discussed|illustrated|seen|said)
   | ${BE} ADV{0,2} (ADJ than|GERUND)
 )`;
@@ -74,3 +75,12 @@ const INCIDENTAL_VERB = `(
 export const INFORMATIVE_VERB = `((?! ADV? ${INCIDENTAL_VERB}) ((?<= PROPN|BOLD|NUM|CLOSE) | (?! ADV? (was|were|PAST))) ADV? (${FINITE_VERB}|PAST))`;
 export const EXPLAINING_LINK =
   '(COMMA? ((in|by|during|through) which (?! case) | wherein | whereby))';
+/** "The period of a pendulum is the ..." defines the period. */
+export const POSSESSOR = `((?<= BOLD ${PARENTHESIS}?) of ${NON_VERB}{1,7} | of (a|an) ${NON_VERB}{1,7} (?= is the))`;
+const PLAIN_ADVERB = '((?! how|when|where) ADV)';
+const PASSIVE_OR_QUANTITY = `(PAST (?! COMMA (ADJ|PAST)* NOUN) | GERUND | much | NUM (?! in|that|who|where|whose))`;
+/** Consumes an adverb after "is", and requires a definition to follow. */
+export const DEFINING_COMPLEMENT = `${PLAIN_ADVERB}? (?! ${PLAIN_ADVERB}|${PASSIVE_OR_QUANTITY})
+  (?= one|what|how|when|where|those|${MODIFIED_NOUN}|${NOUN_PHRASE} (minus|plus|times))`;
+/** The start of a sentence up to a word before its main clause. */
+export const IN_OPENING_CLAUSE = `^ (SCONJ|ADP|GERUND|PAST|to|even) ${NON_COMMA}* (COMMA which ${NON_COMMA}*)?`;

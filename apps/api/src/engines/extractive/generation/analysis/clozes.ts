@@ -15,10 +15,12 @@ const MIN_CLUE_WORDS = 3;
 const MAX_SENTENCE_LENGTH = 140;
 /** Marks of a sentence that belongs to a story, an argument or an exercise. */
 const NARRATION =
-  /\b(?:we|you|your|our|us|he|she|him|his|her|also|had|may|might|must|could|would|said)\b|["“$;]|\d:\d/i;
+  /\b(?:we|you|your|our|us|he|she|they|him|his|her|also|had|may|might|must|could|would|said)\b|["“$;]|\d:\d/i;
+/** In the past tense, the subject is only an actor in a story. */
 const SUBJECT_TERM = compilePattern(
-  `^ (ADP ANY{1,4} COMMA)? (?! the (ADJ|GERUND)) ${ARTICLE}? (?! GERUND) (?<term> ${TERM}) ADV? (${FINITE_VERB}|PAST)`,
+  `^ (?! the (ADJ|GERUND)) ${ARTICLE}? (?! GERUND) (?<term> ${TERM}) ADV? (?! was|were|did) ${FINITE_VERB}`,
 );
+const YEAR = /(?<=\b[Ii]n )\d{4}(?=[ ,.]|$)/;
 
 function isPlainFact(text: string): boolean {
   return (
@@ -38,18 +40,23 @@ function isWorthRecalling(term: string, text: string): boolean {
   );
 }
 
+function findAnswer(text: string): string | undefined {
+  const term = findMatches(tagText(text), SUBJECT_TERM)[0]?.term;
+  return term && isWorthRecalling(term, text) ? term : YEAR.exec(text)?.[0];
+}
+
 function findLineClozes(line: Line): Fact[] {
   if (line.type === 'heading' || line.isSpeakerNote || isInExample(line)) return [];
   return line.sentences
     .filter(({ text }) => isPlainFact(text))
     .flatMap(({ text, source }): Fact[] => {
-      const term = findMatches(tagText(text), SUBJECT_TERM)[0]?.term;
-      if (!term || !isWorthRecalling(term, text)) return [];
+      const term = findAnswer(text);
+      if (!term) return [];
       return [{ kind: 'cloze', prompt: maskTerm(text, term), answers: [term], source, line }];
     });
 }
 
-/** Blanks the subject of the first plain statement about each subject that no finding covers. */
+/** Blanks the subject or the year of the plain statements that no finding covers, once for each answer. */
 export async function findClozes(lines: Line[], findings: Finding[]): Promise<Fact[]> {
   const clozes = await flatMapYielding(lines, findLineClozes);
   const usedSources = new Set(findings.map((finding) => finding.source));

@@ -3,23 +3,20 @@ import { countWords, getStems, getTermKey, getWordOverlap } from '../text/words'
 import { isAdjective } from './context';
 import { isWeakEvidence, type Definition } from './definition';
 import { findElaboration } from './elaborations';
-import { countInformativeWords, isInformative, isOpinion, isSideRemark } from './informativeness';
+import { isInformative, isOpinion } from './informativeness';
+import { definesKeyTerm } from './keyTerms';
 import type { Line } from './lines';
 import { rankDefinitions, scoreImportance } from './ranking';
 import { isProperName, measureSalience, type Salience } from './salience';
-import { isSalient } from './signals';
 import type { MaterialStyle } from './style';
 
 /** Bounds the work on a term that a whole book repeats. */
 const MAX_CANDIDATE_COUNT = 100;
-const MIN_CLUE_WORDS = 3;
 const MIN_DUPLICATE_OVERLAP = 0.4;
 
 /** A key term with its best definition. */
 export interface Concept extends Definition {
   isProperName: boolean;
-  /** False if the definition is too slight to identify the term in a question. */
-  isTestable: boolean;
   /** Decides which concepts a set of limited size keeps. */
   importance: number;
 }
@@ -45,7 +42,9 @@ function selectBestDefinitions(
   const informative = candidates.filter(
     (candidate) => isInformative(candidate, style) && (salience.isBold || !isOpinion(candidate)),
   );
-  const salient = informative.filter((candidate) => isSalient(candidate, salience, style));
+  const salient = informative.filter((candidate) =>
+    definesKeyTerm({ ...candidate, salience, style }),
+  );
   const getSense = ({ term, context }: Definition): string | undefined =>
     context && isAdjective(term) ? context : undefined;
   return [...groupBy(salient, getSense).values()]
@@ -55,8 +54,6 @@ function selectBestDefinitions(
       alias: best.alias ?? candidates.find(hasShortForm)?.alias,
       elaboration: findElaboration(best, style.isSpoken ? salient : informative, style.isSpoken),
       isProperName: isProperName(best, salience),
-      isTestable:
-        style.isGlossary || (countInformativeWords(best) >= MIN_CLUE_WORDS && !isSideRemark(best)),
       importance: scoreImportance(best, salience),
     }));
 }
@@ -70,8 +67,9 @@ function removeRedundantConcepts(sentenceConcepts: Concept[]): Concept[] {
   const aliasKeys = sentenceConcepts.flatMap(listAliasKeys);
   const concepts = sentenceConcepts.filter(({ term }) => !aliasKeys.includes(getTermKey(term)));
   return concepts.filter(
-    ({ evidence, text, importance }) =>
+    ({ term, evidence, text, importance, line }) =>
       !isWeakEvidence(evidence) ||
+      (evidence === 'subject' && line.boldTerms.includes(term)) ||
       !concepts.some((other) => other.text === text && other.importance > importance),
   );
 }

@@ -1,4 +1,5 @@
 import type { Finding } from './lines';
+import type { Wording } from './wording';
 
 /**
  * What marks a text as a definition, strongest first:
@@ -32,4 +33,6 @@ export interface Definition extends Finding {
   /** A further sentence about the term. */
   elaboration?: string;
   evidence: Evidence;
+  /** Set if the layout marks the definition, and not the wording of a sentence. */
+  wording?: Wording;
 }

@@ -1,4 +1,4 @@
-import { isSelfContained } from '../text/filters';
+import { isAssertion, isSelfContained } from '../text/filters';
 import { isEverydayTerm } from '../text/wordFrequency';
 import { getWordOverlap, mentionsTerm } from '../text/words';
 import { isWeakEvidence, type Definition } from './definition';
@@ -9,7 +9,6 @@ import { isBoldIntroduction } from './salience';
 /** How many lines away a candidate may be and still complete a definition. */
 const MAX_DISTANCES = { strongEvidence: 12, weakEvidence: 4 };
 const MIN_WORD_COUNT = 3;
-const MAX_ELABORATION_LENGTH = 240;
 const MAX_ELABORATED_LENGTH = 390;
 const MAX_WORD_OVERLAP = 0.35;
 /** A sentence is about a term that starts within this many characters. */
@@ -35,11 +34,12 @@ function canElaborate(best: Definition, candidate: Definition): boolean {
   );
 }
 
-/** Returns the next sentence if it restates the definition or names the term. */
-function readNextSentence({ term, source, line: { sentences } }: Definition): string {
+/** Returns the next sentence if it restates the definition, names the term, or follows a mere mention. */
+function readNextSentence({ term, source, evidence, line: { sentences } }: Definition): string {
   const index = sentences.findIndex((sentence) => sentence.source === source);
   const next = index < 0 ? undefined : sentences[index + 1];
   if (!next) return '';
+  if (evidence === 'mention' && isAssertion(next.text)) return next.text;
   const isRelated =
     RESTATEMENT.test(next.source) || (!isEverydayTerm(term) && mentionsTerm(next.text, term));
   return isRelated && isSelfContained(next.text) ? next.text : '';
@@ -64,7 +64,6 @@ export function findElaboration(
     (text) =>
       best.text.length + text.length <= MAX_ELABORATED_LENGTH &&
       countInformativeWords({ term: best.term, text }) >= MIN_WORD_COUNT &&
-      text.length <= MAX_ELABORATION_LENGTH &&
       !best.text.includes(text) &&
       getWordOverlap(text, best.text) <= MAX_WORD_OVERLAP,
   );

@@ -27,14 +27,55 @@ test('names the subject of a property', async () => {
   expect(facts).toMatchObject([{ prompt: 'Granite: uses', answers: ['paving'] }]);
 });
 
-test('blanks the subject of a plain fact in notes that define nothing', async () => {
+test.each([
+  ['Pumice floats on water for several months.', 'Pumice'],
+  ['Tambora darkened the sky over Asia in 1815.', '1815'],
+])('blanks part of "%s" in notes that define nothing', async (text, answer) => {
+  const { facts } = await analyzeBlocks(buildParagraph(text));
+
+  expect(facts).toMatchObject([{ prompt: text.replace(answer, '_____'), answers: [answer] }]);
+});
+
+test('does not blank an actor in a story', async () => {
+  const { facts } = await analyzeBlocks(buildParagraph('Pliny ordered the fleet across the bay.'));
+
+  expect(facts).toEqual([]);
+});
+
+test('does not take the first choice of a question for its answer', async () => {
+  const texts = ['Q1: Which rock floats on water?', 'A) Granite', 'B) Pumice'];
+
+  const { facts } = await analyzeBlocks(...texts.map((text) => buildParagraph(text)));
+
+  expect(facts).toEqual([]);
+});
+
+test('reads a label that recurs under several subjects as a property', async () => {
+  const blocks = ['Quartz', 'Pyrite', 'Talc'].flatMap((name) => [
+    buildHeading(name),
+    buildListItem('Streak: pale powder'),
+  ]);
+
+  const { facts } = await analyzeBlocks(...blocks);
+
+  expect(facts.map(({ prompt }) => prompt)).toEqual([
+    'Quartz: streak',
+    'Pyrite: streak',
+    'Talc: streak',
+  ]);
+});
+
+test.each([
+  ['Lava has two types:', ['Lava: two types']],
+  ['Lava has three types:', []],
+])('checks the count in "%s" against the bullets', async (label, expectedPrompts) => {
   const { facts } = await analyzeBlocks(
-    buildParagraph('Vesuvius buried the town of Pompeii in ash.'),
+    buildParagraph(label),
+    buildListItem('runny'),
+    buildListItem('sticky'),
   );
 
-  expect(facts).toMatchObject([
-    { prompt: '_____ buried the town of Pompeii in ash.', answers: ['Vesuvius'] },
-  ]);
+  expect(facts.map(({ prompt }) => prompt)).toEqual(expectedPrompts);
 });
 
 test('ignores a rhetorical question', async () => {

@@ -1,24 +1,19 @@
 import { NON_DEFINING_WORDS } from '../text/vocabulary';
 import { getContentStems, getHeadStem, getStems } from '../text/words';
 import { isWeakEvidence, type Definition } from './definition';
+import { isReadableSpeech } from './speech';
 import type { MaterialStyle } from './style';
 
 const MIN_WORD_COUNTS = { glossary: 1, phrase: 2, spoken: 3, statement: 4 };
 const OPENING_WORD_COUNT = 3;
+/** Beside a label, a longer text goes on to say something of substance. */
+const MAX_LABEL_OPINION_WORDS = 3;
 const LIMITING_OPENING = /^(?:one of the most|(?:the )?only) /i;
-const NOUN_MODIFIER = /(?: (?:of|in|for|that|with)|(?<=s) \w+ing) .*/;
+const NOUN_MODIFIER = /(?: (?:of|in|for|that|with|problem (?:where|in))|(?<=s) \w+ing) .*/;
 const COMPARISON = /^(?:an? )?(?:(?:more|less) \w+|\w+er) (?:\w+ )?than /;
-/** In speech these point at the board or at an example. */
-const SPOKEN_REFERENCE =
-  /\b(?:this|these|those|helps? us|(?<!^)there(?!['’]s| is| are))\b|\b(?:in|of|at|to|for|from|on|by) that\b/i;
-const MAX_SPOKEN_STATEMENT_LENGTH = 250;
-const ANECDOTE = /\b(?:we(?! call)|our|he|she|example|(?:was|were) called|one is called)\b/i;
-/** A restart after a dash, or the gap of a word that the transcript omits. */
-const BROKEN_SPEECH = /[—–]|--| - |(?:^| )[,.=]/;
 /** "The second kind of erosion" gives a position in a list, and no meaning. */
 const LIST_POSITION =
   /(?:^|^\w+\. )(?:the|an?) (?:\w+ and )?(?:first|second|third|fourth|final|last|next|other) (?:form|kind|one|sort|type)\b(?! .* (?:that|which|where|when) )/i;
-const NAMING_SENTENCE = /(?<=\. )[^.]*\b(?:call(?:ed)?|known as|refer(?:red)? to)\b[^.]*\.?$/;
 /** "..., a move that angered voters" is about a whole clause, not about its last noun. */
 const COMMENT_ON_CLAUSE =
   /^an? (?:\w+ )?(?:fact\b|(?:change|decision|measure|move|outcome|step|suspicion) (?!of|in))/;
@@ -55,37 +50,41 @@ export function isBareNaming(text: string): boolean {
 }
 
 /** "X is an important problem" */
-export function isOpinion({ term, text, form, evidence }: Definition): boolean {
+export function isOpinion(definition: Definition): boolean {
+  const { term, text, form, evidence } = definition;
   if (evidence === 'explicit') return false;
+  if (
+    evidence === 'label' &&
+    definition.line.entry &&
+    countInformativeWords(definition) > MAX_LABEL_OPINION_WORDS
+  )
+    return false;
   const afterTerm = text.slice(text.indexOf(term) + term.length);
   const complement = form === 'phrase' ? text : (/^ (?:is|are) (.*)/.exec(afterTerm)?.[1] ?? '');
   const openingPhrase = complement.replace(LIMITING_OPENING, '').replace(NOUN_MODIFIER, '');
   const openingStems = getStems(openingPhrase).slice(0, OPENING_WORD_COUNT);
   return (
     openingStems.some((stem) => NON_DEFINING_WORDS.has(stem)) ||
-    COMMENT_ON_CLAUSE.test(text) ||
+    (evidence === 'aside' && COMMENT_ON_CLAUSE.test(text)) ||
     COMPARISON.test(complement)
   );
-}
-
-function isFluentSpeech({ text, form }: Definition): boolean {
-  if (form === 'statement' && (text.length > MAX_SPOKEN_STATEMENT_LENGTH || ANECDOTE.test(text)))
-    return false;
-  return !SPOKEN_REFERENCE.test(text.replace(NAMING_SENTENCE, '')) && !BROKEN_SPEECH.test(text);
 }
 
 /** False for a remark about an example, and for a text with too little content. */
 export function isInformative(definition: Definition, style: MaterialStyle): boolean {
   const { term, text, form, evidence, elaboration, line } = definition;
   const isSpoken = style.isSpoken || line.isSpeakerNote;
-  if (LIST_POSITION.test(text) || (isSpoken && !isFluentSpeech(definition))) return false;
+  if (LIST_POSITION.test(text) || (isSpoken && !isReadableSpeech(definition))) return false;
   if (isWeakEvidence(evidence) && /\bFor (?:example|instance),/.test(text)) return false;
   if (evidence === 'topic' && INTRODUCTORY_REMARK.test(text)) return false;
   const wordCount = countInformativeWords(definition);
   if (evidence === 'explicit' && (style.isGlossary || line.children.length > 0))
     return wordCount >= MIN_WORD_COUNTS.glossary;
-  if (evidence === 'explicit') return wordCount >= MIN_WORD_COUNTS.phrase;
-  if (BARE_CLASSIFICATION.test(text) || text.startsWith(`a ${term} of `)) return false;
+  if (
+    (evidence !== 'explicit' && BARE_CLASSIFICATION.test(text)) ||
+    text.startsWith(`a ${term} of `)
+  )
+    return false;
   if (isSpoken && wordCount < MIN_WORD_COUNTS.spoken && !isNounPhrase(definition)) return false;
   // "Wind erosion is erosion by moving air" needs few new words.
   const repeatsHeadNoun = term.includes(' ') && getContentStems(text)[0] === getHeadStem(term);

@@ -14,13 +14,13 @@ const LIST_LABEL =
 export interface Entry {
   label: string;
   text: string;
-  hasArrow: boolean;
 }
 
-/** Splits "label: text" at its first colon, dash, equals sign or arrow. */
+/** Splits "label: text" at its first colon, dash, equals sign or arrow. "A → B → C" has no label. */
 export function splitLabel(line: string): Entry | null {
   const { label, text, arrow } = LABELLED_TEXT.exec(line)?.groups ?? {};
-  return label && text ? { label, text, hasArrow: arrow !== undefined } : null;
+  const isChain = arrow !== undefined && text?.includes(arrow);
+  return label && text && !isChain ? { label, text } : null;
 }
 
 /** True for "Three types of rock" and "Causes of the war:". */

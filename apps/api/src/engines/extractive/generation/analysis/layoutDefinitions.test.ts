@@ -34,6 +34,10 @@ test.each([': ', ' - ', '- ', ' – ', '—', ' = ', ' -> '])(
 test.each([
   ['a bold opening', [buildListItem(`Erosion ${MEANING}`, { boldTerms: ['Erosion'] })]],
   ['a nested bullet', [buildListItem('Erosion'), buildListItem(MEANING, { depth: 1 })]],
+  ['a gloss in parentheses', [buildListItem(`Erosion (${MEANING})`)]],
+  ['the next line', [buildParagraph('Erosion'), buildParagraph(MEANING)]],
+  ['a subtitle', [buildHeading('Rivers: Erosion'), buildListItem(MEANING)]],
+  ['a bullet with a pronoun', [buildHeading('Erosion'), buildListItem(`It refers to ${MEANING}`)]],
   ['a slide title', [buildHeading('What is Erosion?'), buildListItem(MEANING)]],
   ['a "Definition" label', [buildHeading('Erosion'), buildListItem(`Definition: ${MEANING}`)]],
   [
@@ -80,6 +84,30 @@ test.each([
   'Step 2: pour the water into the tray',
   'River Deltas: A Case Study',
   'depth = measure(river, 2)',
+  'Clays: such as kaolin from weathered granite',
+  'Produces heat - warms the rock around the vent',
+  'Sample 2: a core from the northern shore',
+  'Talus: a pile of broken rock below the',
+  'mudstone -> layered slate -> shiny schist',
 ])('finds nothing in "%s"', async (text) => {
   expect(await findDefinitions([buildListItem(text)])).toEqual([]);
+});
+
+test('splits a line at each bold label', async () => {
+  const text = 'Sill: a flat sheet of rock Dike: a steep sheet of rock';
+
+  const definitions = await findDefinitions([
+    buildParagraph(text, { boldTerms: ['Sill:', 'Dike:'] }),
+  ]);
+
+  expect(definitions).toMatchObject([
+    { term: 'Sill', text: 'a flat sheet of rock' },
+    { term: 'Dike' },
+  ]);
+});
+
+test('ignores the labels of a worked example', async () => {
+  const blocks = [buildHeading('Example'), buildListItem('North creek: a stream with a sandy bed')];
+
+  expect(await findDefinitions(blocks)).toEqual([]);
 });

@@ -30,7 +30,7 @@ const CRITERION_QUESTION = /^(?:is|are|can|does|do) (.*?) ?\?$/i;
 const NEXT_ENTRY = / \| [^|:()]{1,30}: .*/;
 /** A colon after a whole clause introduces the examples below it. */
 const COLON_AFTER_CLAUSE = /:$(?<=(?: \S+){10})/;
-const COMMAND = compilePattern('^ VERB ANY');
+const VERB_PHRASE = compilePattern('^ (VERB ANY | GERUND ANY ANY)');
 
 const NON_DEFINITION_PATTERNS = Object.values({
   /** "120 / 4 = 30 km/h" or "12%/4%" */
@@ -82,9 +82,18 @@ function isFormula(term: string, text: string, line: Line): boolean {
 }
 
 /** A short line among others like it: "el río - river". It may be in any language, or in symbols. */
-function isGlossaryEntry({ text, isJoined, line }: LabelledText, style: MaterialStyle): boolean {
-  const isTerse = countWords(text) <= MAX_TERSE_WORD_COUNT && !/[.?!]$/.test(text);
-  return style.isGlossary && isJoined && isTerse && !(line.entry?.hasArrow && /->|→|=>/.test(text));
+function isGlossaryEntry({ text, isJoined }: LabelledText, style: MaterialStyle): boolean {
+  const isTerse =
+    countWords(text) <= MAX_TERSE_WORD_COUNT &&
+    !/[?!]$/.test(text) &&
+    (!text.endsWith('.') || countWords(text) <= MIN_PLAIN_WORD_COUNT);
+  return style.isGlossary && isJoined && isTerse;
+}
+
+/** True for "Collect samples" and "Releases heat". Before a definition, "start codon" is a term. */
+function isAction(term: string, wording: Wording): boolean {
+  const mayBeNoun = isDefiningWording(wording) && !/^\w+s /.test(term);
+  return !mayBeNoun && matchesPattern(term.toLowerCase(), VERB_PHRASE);
 }
 
 function gradeEvidence(isJoined: boolean, wording: Wording): Evidence {
@@ -101,15 +110,12 @@ function findEvidence(
 ): Evidence | null {
   const { text, isJoined, line } = labelledText;
   // A sentence that names the term itself is left to the sentence rules.
-  if (
-    wording === 'remark' ||
-    (wording === 'clause' && (mentionsTerm(text, term) || !isSelfContained(text)))
-  )
-    return null;
-  if (!isDefiningWording(wording) && matchesPattern(term.toLowerCase(), COMMAND)) return null;
+  if (wording === 'remark' || (wording === 'clause' && mentionsTerm(text, term))) return null;
+  if (isAction(term, wording)) return null;
   if (isFormula(term, text, line) || spellsOutAcronym(text, term)) return 'explicit';
   if (isGlossaryEntry(labelledText, style))
     return style.isBrief ? 'explicit' : gradeEvidence(isJoined, wording);
+  if (wording === 'clause' && !isSelfContained(text)) return null;
   const isTerm =
     line.boldTerms.includes(term) ||
     isNounTerm(term) ||
@@ -139,6 +145,7 @@ export function findLayoutDefinition(labelLine: Line, style: MaterialStyle): Def
     form: 'phrase',
     elaboration: readDescription(detailLines),
     evidence,
+    wording,
     source: line.source,
     line,
   };

@@ -8,7 +8,7 @@ import { classifyWording, isDefiningWording } from './wording';
 
 const MIN_DESCRIPTION_WORDS = 3;
 const MAX_DESCRIPTION_LINE_COUNT = 3;
-const MAX_COLUMN_NAME_WORDS = 4;
+const MAX_LABEL_WORDS = 4;
 const MAX_COLUMN_COUNT = 3;
 
 /** The "slope = " of "m = slope = rise over run". */
@@ -29,6 +29,9 @@ const PRONOUN_SUBJECT = new RegExp(
 );
 /** "Measuring the flow" */
 const SUBTITLE = /^\w+ing(?: \S+){1,3}$/;
+const GLOSSED_TERM = /^(?<label>(?:\S+ ){0,2}\S+) \((?<text>\p{Ll}[^()]+)\)$/u;
+const DEFINITION_OPENING = /^(?:\p{Ll}|(?:An?|The|When)(?: \S+){5})/u;
+const OPEN_ENDING = / (?:are|by|for|in|includes?|is|of|to|with)$/;
 const USAGE_OPENING = /^use (?:these |this |it )?(?=when|for|if)/i;
 const WORD_OPENING = /^["“]?[\p{L}\p{N}]/u;
 
@@ -60,7 +63,7 @@ function isDescription(line: Line): boolean {
   return (
     line.type !== 'heading' &&
     !line.isSpeakerNote &&
-    !line.entry &&
+    !(line.entry && countWords(line.entry.label) <= MAX_LABEL_WORDS) &&
     countWords(text) >= MIN_DESCRIPTION_WORDS &&
     WORD_OPENING.test(text) &&
     !line.boldTerms.some((term) => text.startsWith(term) && parseLabel(term)) &&
@@ -69,13 +72,14 @@ function isDescription(line: Line): boolean {
   );
 }
 
-/** Joins those of the first `lines` that describe the line above them. */
+/** Returns the first of `lines` that describes the line above them, and is complete without its own bullets. */
 export function readDescription(lines: Line[]): string {
-  return lines
+  const description = lines
     .slice(0, MAX_DESCRIPTION_LINE_COUNT)
-    .filter((line) => line.type === 'listItem' && isDescription(line))
-    .map((line) => getOpeningText(line).replace(/\.$/, ''))
-    .join('; ');
+    .find(
+      (line) => line.type === 'listItem' && !OPEN_ENDING.test(line.text) && isDescription(line),
+    );
+  return description ? getOpeningText(description) : '';
 }
 
 /** The first cell is the term. Without a definition column, each other cell is named by its column. */
@@ -83,7 +87,7 @@ const readTableRow: LayoutRule = (line) => {
   if (!line.row || line.row.cells.includes('')) return null;
   const { cells, firstRowCells } = line.row;
   const hasHeader = firstRowCells.every(
-    (cell) => /^\p{Lu}\p{L}/u.test(cell) && countWords(cell) <= MAX_COLUMN_NAME_WORDS,
+    (cell) => /^\p{Lu}\p{L}/u.test(cell) && countWords(cell) <= MAX_LABEL_WORDS,
   );
   if (hasHeader && cells === firstRowCells) return null;
 
@@ -155,34 +159,49 @@ const readNestedLines: LayoutRule = (labelLine) => {
   const { children } = labelLine;
   if (children.length === 0) return null;
   const label = getOwnLabel(labelLine);
-  const term = parseLabel(label)?.term;
-  if (!term) return null;
   const [line, ...detailLines] = children.filter(
-    (child) => !child.row && getTermKey(child.text) !== getTermKey(term),
+    (child) => !child.row && !label.toLowerCase().endsWith(child.text.toLowerCase()),
   );
-  if (!line || !isDescription(line)) return null;
+  if (!line || !parseLabel(label)) return null;
   const description = getOpeningText(line);
   const isIntroduction =
     isProse(line) &&
     description === line.sentences[0]?.source &&
     classifyWording(description) !== 'predicate';
   const isSubtitle = labelLine.type === 'heading' && SUBTITLE.test(description);
-  if (isIntroduction || isSubtitle) return null;
+  if (isIntroduction || isSubtitle || !isDescription(line)) return null;
   return { label, text: description, isJoined: false, line, detailLines };
 };
 
-/** "Inertia:" or "**Inertia**" on a line of its own, with its definition on the next line. */
-const readNextLine: LayoutRule = ({ text: label, boldTerms, next: line }) => {
-  const isLabel = label.endsWith(':') || boldTerms.includes(label);
-  if (!isLabel || !line || !isDescription(line)) return null;
+/** "Inertia (resistance to a change in motion)" as a whole line. */
+const readGloss: LayoutRule = (line) => {
+  const { label, text } = GLOSSED_TERM.exec(line.text)?.groups ?? {};
+  if (!label || !text || classifyWording(text) !== 'nounPhrase') return null;
+  return { label, text, isJoined: false, line, detailLines: [] };
+};
+
+/** A term on a line of its own, with its definition on the next line. */
+const readNextLine: LayoutRule = ({ text: label, type, boldTerms, next: line }) => {
+  const isMarked = label.endsWith(':') || boldTerms.includes(label);
+  if (!line || (!isMarked && (type !== line.type || countWords(label) > MAX_LABEL_WORDS)))
+    return null;
   const text = getOpeningText(line);
-  return isDefiningWording(classifyWording(text))
+  // Without a colon or bold type, the two lines could be items of one list.
+  if (!isMarked && !(DEFINITION_OPENING.test(text) && /^\p{Lu}/u.test(label))) return null;
+  return isDescription(line) && isDefiningWording(classifyWording(text))
     ? { label, text, isJoined: false, line, detailLines: line.children }
     : null;
 };
 
 /** The first rule that matches a line applies. */
-const LAYOUT_RULES = [readTableRow, readEntry, readBoldOpening, readNestedLines, readNextLine];
+const LAYOUT_RULES = [
+  readTableRow,
+  readEntry,
+  readBoldOpening,
+  readNestedLines,
+  readGloss,
+  readNextLine,
+];
 
 export function findLabelledText(line: Line): LabelledText | null {
   for (const readLayout of LAYOUT_RULES) {

@@ -9,13 +9,13 @@ import { splitLabel, type Entry } from './labels';
 const OBJECTIVES_HEADING =
   /^(?:(?:learning|chapter|lesson|course) (?:objective|outcome|goal)|objectives$)/i;
 const NON_CONTENT_HEADING =
-  /^(?:agenda|outline|(?:table of )?contents|announcements?|logistics|administrivia|housekeeping|reminders|(?:acknowledge?ments|image credits)\b.*|references?|sources|readings?|icebreaker|bibliography|works cited|further reading|homework|exercises|next (?:time|week|class)|(?:any )?questions\?|thank you!?)$/i;
+  /^(?:agenda|outline|(?:table of )?contents|announcements?|logistics|administrivia|housekeeping|reminders|(?:acknowledge?ments|image credits)\b.*|references?|sources|readings?|icebreaker|bibliography|works cited|further reading|homework|assignments?|to[ -]?do|(?:final |term )?(?:paper|essay|project)(?: \d)?|exercises|next (?:time|week|class)|(?:any )?questions\?|thank you!?)$/i;
 const EXAMPLE_LABEL =
   /^(?:an? |worked |class )?(?:examples?|ex\b|exercise|activity|practice (?:problem|exercise)|proof:?$|solution:?$)/i;
 const CAPTION = /^(?:Figure|Fig\.|Table|Exhibit) \d+(?:\.\d+)?[.:]?(?: [\p{Lu}(“]|$)/u;
 const PAGE_FOOTER = /\t\d+$/;
 const ENUMERATOR =
-  /^(?:[-–•*>]|\d{1,2}[.)]|\(?[a-z]\)|[a-z]\.|\([ivx]+\)) |^\d{1,2}\.(?=\p{Lu}\p{Ll})/u;
+  /^(?:[-–•*▸\p{Extended_Pictographic}]\uFE0F?|\d{1,2}[.)]|\(?[a-z]\)|[a-z]\.|\([ivx]+\)) |^\d{1,2}\.(?=\p{Lu}\p{Ll})/u;
 const BOLD_TERM_FRAME = /^(?:called|[Tt]he) |(?:, or | \().*|[\s.,:;–—-]+$/g;
 /** Deeper than every heading level. */
 const PARAGRAPH_DEPTH = 10;
@@ -137,7 +137,7 @@ function isStudyContent(content: LineContent, heading: string): boolean {
 function readEntry({ row, text }: LineContent): Entry | null {
   if (!row) return splitLabel(text);
   const [label, value, ...otherCells] = row.cells.map(joinCellLines);
-  return label && value && otherCells.length === 0 ? { label, text: value, hasArrow: false } : null;
+  return label && value && otherCells.length === 0 ? { label, text: value } : null;
 }
 
 function createLine(content: LineContent, passage: Passage, previousLine: Line | undefined): Line {

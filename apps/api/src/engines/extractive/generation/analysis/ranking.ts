@@ -2,7 +2,6 @@ import { mentionsTerm } from '../text/words';
 import { isWeakEvidence, type Definition, type Evidence } from './definition';
 import { countInformativeWords, isOpinion, isSideRemark } from './informativeness';
 import { isBoldIntroduction, type Salience } from './salience';
-import { classifyWording } from './wording';
 
 /** The weight of each kind of evidence in a concept's importance. */
 const EVIDENCE_STRENGTHS: Record<Evidence, number> = {
@@ -19,13 +18,16 @@ const EVIDENCE_STRENGTHS: Record<Evidence, number> = {
 const COMPLETE_WORD_COUNT = 10;
 const MIN_SUBSTANTIAL_WORD_COUNT = 4;
 
+const DEMONSTRATIVE = /\b(?:this|these)\b/i;
+
 /** What makes one definition better than another. The first criterion that differs decides. */
 const CRITERIA: ((definition: Definition) => boolean | number)[] = [
   ({ evidence }) => !isWeakEvidence(evidence),
   (definition) => !isOpinion(definition) && !isSideRemark(definition),
   ({ line }) => !line.isSpeakerNote,
-  ({ form, text, term }) =>
-    form === 'phrase' && !mentionsTerm(text, term) && classifyWording(text) === 'nounPhrase',
+  ({ form, text }) => form === 'statement' || !DEMONSTRATIVE.test(text),
+  ({ form, text, term, wording = 'nounPhrase' }) =>
+    form === 'phrase' && wording === 'nounPhrase' && !mentionsTerm(text, term),
   (definition) => countInformativeWords(definition) >= MIN_SUBSTANTIAL_WORD_COUNT,
   ({ evidence }) => EVIDENCE_STRENGTHS[evidence],
   isBoldIntroduction,

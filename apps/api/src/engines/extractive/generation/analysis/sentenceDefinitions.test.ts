@@ -21,6 +21,7 @@ test.each([
   'By erosion, we mean the removal of soil by water.',
   'Erosion, the removal of soil by water, shapes valleys.',
   'Heavy rain causes erosion, the removal of soil by water.',
+  'Heavy rain causes erosion, which is the removal of soil by water.',
   'Heavy rain causes erosion (the removal of soil by water).',
   'Erosion is the removal of soil by water, while deposition builds land.',
   'So erosion is basically the removal of soil by water.',
@@ -71,8 +72,28 @@ test.each([
   'It is the removal of soil by water.',
   'The main reason is the removal of soil by water.',
   'After the flood, the mayor of the town ordered repairs.',
+  'High rainfall means faster loss of soil.',
+  'Hutton refers to erosion as decay because it wears down land.',
   'Is erosion the removal of soil by water?',
   'The midterm is a test of your knowledge.',
 ])('finds nothing in "%s"', async (text) => {
   expect(await findStrongDefinitions(text)).toEqual([]);
+});
+
+test('does not end a definition inside a list', async () => {
+  const text = 'the process by which wind, water, and ice remove soil';
+
+  expect(await findStrongDefinitions(`Erosion is ${text}.`)).toMatchObject([{ text }]);
+});
+
+test('reads a plural noun that the tagger takes for a verb', async () => {
+  const text = 'rewards given for finding new ore';
+
+  expect(await findStrongDefinitions(`Bounties are ${text}.`)).toMatchObject([{ text }]);
+});
+
+test('reads an aside in an opening phrase', async () => {
+  const text = 'a slow movement of soil';
+
+  expect(await findStrongDefinitions(`In creep, ${text}, fences tilt.`)).toMatchObject([{ text }]);
 });

@@ -1,18 +1,21 @@
 import { isAssertion, isSelfContained } from '../text/filters';
 import { findMatches, tagText } from '../text/tokenPattern';
 import { countWords } from '../text/words';
-import type { Definition } from './definition';
+import type { Definition, Evidence } from './definition';
 import { isBareNaming } from './informativeness';
 import { splitLabel } from './labels';
 import { readDescription } from './layoutRules';
 import type { Line } from './lines';
-import { SENTENCE_RULES, type SentenceRule } from './sentenceRules';
+import { selectRules, type SentenceRule } from './sentenceRules';
 import { isPlausibleTerm } from './terms';
+import { classifyWording } from './wording';
 
 const MAX_STATEMENT_LENGTH = 380;
 /** A longer main clause before "X, which ..." is about something else. */
 const MAX_LEAD_IN_LENGTH = 110;
 const MAX_LABEL_WORDS = 3;
+/** Weak evidence is not worth a long lead-in. */
+const MAX_SENTENCE_COUNTS: Partial<Record<Evidence, number>> = { subject: 1, mention: 2 };
 const NEIGHBOR_COUNT = 2;
 const MIN_CLAUSE_WORDS = 7;
 /** A sentence whose opening refers back to the one before it. */
@@ -67,7 +70,7 @@ function readStatement(
   const startIndex = openingTexts.findLastIndex(isSelfContained);
   const statementTexts = texts.slice(startIndex);
   if (startIndex < 0 || !statementTexts.every(isAssertion)) return null;
-  if (rule.evidence === 'subject' && statementTexts.length > 1) return null;
+  if (statementTexts.length > (MAX_SENTENCE_COUNTS[rule.evidence] ?? Infinity)) return null;
   const fullText = statementTexts.join(' ');
   const statement = [fullText, fullText.replace(/;[^;]*$/, '.')].find(
     ({ length }) => length <= MAX_STATEMENT_LENGTH,
@@ -120,7 +123,7 @@ function resolveDemonstrative(phrase: string, term: string, rule: SentenceRule):
 function selectOwnClause(statement: string, term: string): string {
   const { label = '', text = '' } = splitLabel(statement) ?? {};
   if (countWords(label) <= MAX_LABEL_WORDS && startsWithTerm(text, term)) return text;
-  const clauses = statement.split(/,? (?:while|whereas) (?!\w+ing )/);
+  const clauses = statement.split(/,? (?:while|whereas) (?!\w+ing )(?:in )?/);
   const ownClause = clauses.find((clause) => startsWithTerm(clause, term));
   const areIndependent = clauses.every(
     (clause) => countWords(clause) >= MIN_CLAUSE_WORDS && !clause.includes(':'),
@@ -135,6 +138,13 @@ function readMeaning(
 ): Meaning | null {
   if (rule.definedIn === 'nextSentence') return readNextSentence(context);
   if (context.text.endsWith('?')) return null;
+  // The phrase before "is called" must be that verb's subject, and no clause of its own.
+  const isLeadingClause =
+    phrase &&
+    rule.evidence !== 'naming' &&
+    context.text.startsWith(phrase) &&
+    classifyWording(phrase) === 'clause';
+  if (isLeadingClause) return null;
   if (phrase) return readPhrase(resolveDemonstrative(phrase, term, rule));
   const statement = readStatement(context, rule);
   const hasLongLeadIn =
@@ -175,15 +185,12 @@ function findDefinitionsInSentence(
 ): Definition[] {
   const taggedText = tagText(context.text, line.boldTerms);
   const definitions: Definition[] = [];
-  for (const rule of SENTENCE_RULES) {
+  for (const rule of selectRules(taggedText)) {
     for (const groups of findMatches(taggedText, rule.pattern)) {
       const term = groups.term?.replace(POSSESSOR_AFTER_TERM, '') ?? '';
       const meaning = isPlausibleTerm(term) && readMeaning(context, rule, { ...groups, term });
       if (!meaning) continue;
-      const { definedIn = 'continuation' } = rule;
-      const elaboration =
-        definedIn === 'continuation' ? findContinuation(term, context, line) : undefined;
-      if (rule.definedIn === 'continuation' && !elaboration) continue;
+      const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
       definitions.push({
         term,
         alias: groups.alias,

@@ -8,7 +8,7 @@ import {
   PARENTHESIS,
   TERM,
 } from '../text/phrases';
-import { compilePattern } from '../text/tokenPattern';
+import { compilePattern, hasMatch, type TaggedText } from '../text/tokenPattern';
 import {
   ALIAS,
   APPOSITIVE,
@@ -16,10 +16,13 @@ import {
   CALLED,
   CLAUSE_END,
   CLAUSE_START,
+  DEFINING_COMPLEMENT,
   DEMONSTRATIVE,
   DESCRIBED_REFERENCE,
   DESCRIBING_VERB,
   EXPLAINING_LINK,
+  IN_OPENING_CLAUSE,
+  INFORMATIVE_VERB,
   IS_CALLED,
   NAME,
   NAMED_TERM,
@@ -27,10 +30,11 @@ import {
   NON_COMMA,
   NON_VERB,
   PHRASE,
+  POSSESSOR,
   PREDICATE,
   SUBJECT,
-  INFORMATIVE_VERB,
   THEORY,
+  THEORY_NOUN,
   TOOL,
 } from './clausePatterns';
 import type { Evidence } from './definition';
@@ -43,7 +47,7 @@ export interface SentenceRule {
   pattern: RegExp;
   evidence: Evidence;
   /** Set if the sentence only gives the name, and its neighbor gives the meaning. */
-  definedIn?: 'previousSentence' | 'nextSentence' | 'continuation';
+  definedIn?: 'previousSentence' | 'nextSentence';
 }
 
 function defineRules(
@@ -58,7 +62,7 @@ const EXPLICIT_RULES = defineRules('explicit', [
   // Inertia is defined as resistance to a change in motion.
   `${SUBJECT} (${BE}|can be) ADV? (defined as | ${ARTICLE} ADJ? (term|name|word) (used|given)? (for|to describe|to)) ${PHRASE}`,
   // Inertia refers to resistance to a change in motion.
-  `${SUBJECT} ADV? (refers to | refer to (?! ANY{1,15} as) | denotes | stands for) ${PHRASE}`,
+  `${SUBJECT} ADV? (refers to (?! ANY{1,2} (?<! such) as) | refer to (?! ANY{1,15} as) | denotes | (?<= PROPN) stands for) ${PHRASE}`,
   // The word inert means unable to move.
   `^ the (term|word) (?<term> ADJ|${TERM}) ADV? means ${PHRASE}`,
   // The density of the sample is its mass divided by its volume.
@@ -100,7 +104,7 @@ const NAMING_RULES = [
       // What is inertia? It's the tendency of a body to keep moving.
       `what (ADV? ${BE} | do (i|we) mean by) ${NAME} ($|PUNCT|COMMA|SCONJ|ADV)`,
       // That gives us the first law. It says that bodies keep moving.
-      `(?<term> ${THEORY})`,
+      `(?<! a|an|any|ADV|ADJ|${HEAD_NOUN}) (?<term> ${THEORY})`,
     ],
     'nextSentence',
   ),
@@ -114,20 +118,16 @@ const NAMING_RULES = [
     `${NAMING_SUBJECT} call ${DESCRIBED_REFERENCE} (?<! ADP) (?= ${ARTICLE}) ${NAME} $`,
     // Bodies keep moving; this is called inertia.
     `^ (?<phrase> ANY{6,60}) (SEMICOLON|COMMA and|(?<= (if|when) ANY+) and) (this|that) ${IS_CALLED} ${NAME}`,
-    // When a body keeps moving, that's called inertia.
-    `^ (?<phrase> when ANY{5,40}?) COMMA? ((this|that) ${IS_CALLED} | we call (this|that|it)) ${NAME}`,
+    // When a body keeps moving, we call it inertia.
+    `^ (?<phrase> when ANY{4,40}?) COMMA? (we|NOUN) call (this|that|it) ${NAME} $`,
     // This is called an inert gas because it forms no compounds.
     `${DEMONSTRATIVE} ${IS_CALLED} ${NAME} because ${PHRASE}`,
     // The crash is a case of inelastic collision: when two bodies stick together.
     `(?<= of|in|using) (?= (ADJ|NOUN) NOUN COLON) (?<term> ${TERM}) COLON (?= when|${MODIFIED_NOUN}) ${PHRASE}`,
     // A body that keeps moving is said to have momentum.
     `(is|are) ADV? said to (be|have|support|exhibit) ${NAME} ($|with|if|when)`,
-    // Bodies that keep their shape are classified as solids.
-    `^ (?= ${MODIFIED_NOUN}) ANY{4,40} (is|are) (considered|classified as) (?! ADJ $) ${NAME} $`,
     // A collision is elastic if it conserves kinetic energy.
     `^ (a|an) ${NON_VERB}{1,6} is (called|said to be)? (?<term> ADJ) (if|iff)`,
-    // A body resists any change in its motion, which is its inertia.
-    `COMMA which ${BE} (?= its|their) ${NAME} $`,
     // We need the impulse, and that's the force multiplied by the time.
     `the (?<term> ${TERM}) COMMA? and that 's (?= how|${MODIFIED_NOUN}) ${PHRASE}`,
   ]),
@@ -135,29 +135,18 @@ const NAMING_RULES = [
 
 const DESCRIPTION_RULES = defineRules('description', [
   // Inertia is the tendency of a body to keep moving.
-  `${SUBJECT} ((?<= BOLD) of ${NON_VERB}{1,5})? ${BE} ((?! how|when|where) ADV)? (?! PAST (?! COMMA? (ADJ|PAST)* NOUN)|(?! how|when|where) ADV|GERUND|much|NUM (?! in|that|who|where|whose))
-    (?= one|what|how|when|where|those|${MODIFIED_NOUN}|${NOUN_PHRASE} (minus|plus|times)) ${PHRASE}`,
-  // The inertia, that's the tendency of a body to keep moving.
-  `^ ${ARTICLE}? ${NAMED_TERM} COMMA (it|that|this) ('s|is) (?= when|${MODIFIED_NOUN}) ${PHRASE}`,
+  `${SUBJECT} ${POSSESSOR}? ${BE} ${DEFINING_COMPLEMENT} ${PHRASE}`,
   // What inertia means is that a body keeps moving.
   `^ what ${ARTICLE}? ${NAMED_TERM} (is|means|says|does|do) COMMA? is (that|it|they)? ${PHRASE}`,
-  // The period of a pendulum is the time that one swing takes.
-  `^ the (?<term> ADJ? NOUN{1,2}) of (a|an) ${NON_VERB}{1,3} is (?= the) ${MODIFIED_NOUN}`,
-  // In an **elastic** collision, no kinetic energy is lost.
-  `^ in (a|an) (?<term> BOLD) NOUN (COMMA|OPEN)`,
-  // Equilibrium means that the forces on a body cancel.
-  `(?! having|being|GERUND ANY means) ${SUBJECT} (?<! ANY GERUND) ADV? means that? ${PHRASE}`,
+  // Equilibrium means that the forces on a body cancel. But "high speed means ..." gives an effect.
+  `(?! having|being|GERUND ANY means) ${SUBJECT} (?<! ANY GERUND | (high|low|large|small|equal|positive|negative) ANY{1,2}) ADV? means that? ${PHRASE}`,
   // The book is in equilibrium, which means that the forces on it cancel.
   `(?<= COLON | is|are|called|as) ${NAMED_TERM} COMMA (which means|meaning) that? ${PHRASE}`,
-  // Levers, which turn on a pivot
-  `^ ${NAMED_TERM} COMMA which ${BE}? (?<phrase> ${NON_COMMA}{3,25}) $`,
   // **Levers** and **pulleys** are machines that multiply a force.
   `^ (?= BOLD and BOLD are) (?<term> BOLD)`,
   `^ BOLD and (?<term> BOLD) are`,
   // Hooke stated his elastic law: extension is proportional to force.
   `(the|his|her|${CALLED}|^ (another|one) ANY{1,3} is) (?<term> ${THEORY} | (?<= as|called|is) ${TERM}) COLON ${PHRASE}`,
-  // The idea behind inertia is that bodies keep moving.
-  `the ADJ? (idea|concept|principle) (behind|of) ${NAME} (is that|COLON) ${PHRASE}`,
   // Use the sort function to order a list.
   `use the (?<term> ${TOOL}) (?= to VERB) ${PHRASE}`,
   // Resonance occurs when a force matches a natural frequency.
@@ -166,8 +155,6 @@ const DESCRIPTION_RULES = defineRules('description', [
   `(?<term> BOLD NOUN?) ${ALIAS}? ${EXPLAINING_LINK}`,
   // Cells have a **membrane** made up of lipids.
   `${ARTICLE} (ADJ COMMA?)? (?<term> BOLD) (?= that VERB | (made up|composed|consisting) of)`,
-  // Newton proposed the first law, which states that bodies keep moving.
-  `(?<term> ${TERM}) COMMA which ${DESCRIBING_VERB}`,
   // The tendency of a body to keep moving is its **inertia**.
   `^ (?= ${MODIFIED_NOUN}) (?<phrase> ANY{4,40}?) (is|are|was|were|COLON) (${ARTICLE}|its|their)? (?<term> BOLD) ${ALIAS}? ($|or)`,
   // Collisions can be **elastic**: no kinetic energy is lost.
@@ -178,8 +165,10 @@ const ASIDE_RULES = defineRules('aside', [
   // Inertia, the tendency of a body to keep moving, depends on mass.
   `${SUBJECT} (COMMA|DASH) ${APPOSITIVE} (COMMA|DASH|(?= is about)) ADV? (${FINITE_VERB}|PAST|NOUN (?! ANY* (${FINITE_VERB}|PAST|CCONJ)))`,
   // Mass determines inertia, the tendency of a body to keep moving.
-  `(?<= ${FINITE_VERB}|PAST) (?<! ^ (SCONJ|ADP|GERUND|PAST|to|even) ${NON_COMMA}*) ${NON_COMMA}{0,20}?
+  `(?<= ${FINITE_VERB}|PAST) (?<! ${IN_OPENING_CLAUSE}) ${NON_COMMA}{0,20}?
     (?<term> (?! NOUN of) ${TERM}) ${ALIAS}? (COMMA|DASH|COLON) ${APPOSITIVE} (${CLAUSE_END} | DASH | (?= COMMA (and (VERB|PAST)|ADP ANY{1,3} $)))`,
+  // In free fall, a motion driven by gravity alone, bodies feel no weight.
+  `^ (ADP|GERUND) ${NAMED_TERM} COMMA (?= a|an) ${APPOSITIVE} COMMA`,
   // Inertia (the tendency of a body to keep moving) depends on mass.
   `(?<term> ${TERM}) OPEN ${APPOSITIVE} CLOSE`,
   // Mass determines inertia, which is the tendency of a body to keep moving.
@@ -187,7 +176,7 @@ const ASIDE_RULES = defineRules('aside', [
     ${ASIDE_PHRASE}`,
   // Cranes use **pulleys**, or wheels that carry a rope.
   `(?<! ^) (?<term> BOLD) ${ALIAS}? (COMMA or | DASH (that is COMMA)? | (COMMA|COLON) (?= ${ARTICLE}|one of) | OPEN)
-    (?! ADV | PAST | ${NOUN_PHRASE} (ADP ${NOUN_PHRASE})* ${FINITE_VERB}) (?= ${MODIFIED_NOUN})
+    (?! ADV | PAST | (?<= ${IN_OPENING_CLAUSE} COMMA) ${NON_COMMA}* ${FINITE_VERB}) (?= ${MODIFIED_NOUN})
     ${ASIDE_PHRASE}`,
   // Bodies undergo free fall, in which only gravity acts on them.
   `(?<! (a|an|ADJ|${HEAD_NOUN})) ${NAMED_TERM} (?= COMMA) ${EXPLAINING_LINK}`,
@@ -204,24 +193,27 @@ const SUBJECT_RULES = defineRules('subject', [
   `${NAMED_TERM} (in PROPN? NUM)? (?= (COMMA|OPEN) (which (?! had)|stating)) ${PREDICATE}`,
 ]);
 
-const MENTION_RULES = defineRules('mention', [
-  // A body gains speed, or **accelerates**.
-  `(?<= (COMMA or|DASH|OPEN|${BE}|as|call|considered|named|renamed|titled|form|forms|producing|(example|examples) of|(correspond|corresponds) to)
-    ${ARTICLE}?) (?<term> BOLD) ${ALIAS}? ($|CLOSE|COMMA|DASH|because)`,
-  // Cranes use **pulleys** that redirect a rope.
-  `(?<term> BOLD) ${ALIAS}? ${PARENTHESIS}? NOUN? (that|who|DASH|COLON|COMMA (with|meaning|where|who|which (?! we)|because))`,
-  // His **pulley system**, built of oak, lifts a ton.
-  `((?<! (ADP|when) DET? ADJ*) | (?<= ^ DET? ANY (of|with) DET?)) (?<term> BOLD) ${ALIAS}? NOUN? (of ${NOUN_PHRASE})?
-    (such as ((?! ${FINITE_VERB}) ANY){1,9} | COMMA ((?! COMMA) ANY){1,9} COMMA)? ${INFORMATIVE_VERB}`,
-]);
+const MENTION_RULES = defineRules('mention', [`(?<term> BOLD) ${ALIAS}?`]);
 
-export const SENTENCE_RULES: SentenceRule[] = [
-  ...EXPLICIT_RULES,
-  ...NAMING_RULES,
-  ...DESCRIPTION_RULES,
-  ...ASIDE_RULES,
-  ...SUBJECT_RULES,
-  ...MENTION_RULES,
-  // Cranes lift loads with **pulleys**. These wheels carry a rope.
-  ...defineRules('mention', ['(?<term> BOLD) NOUN? $'], 'continuation'),
-];
+const NAMING_WORD = 'call|calls|called|known|referred|refer|termed|dubbed|said|define|mean';
+
+/** Each rule of a group needs one of the group's cues, which are much faster to look for. */
+const RULE_GROUPS = [
+  {
+    rules: EXPLICIT_RULES,
+    cue: `${NAMING_WORD}|defines|defined|defining|refers|denotes|stands|term|name|word|divided|ratio|product`,
+  },
+  {
+    rules: NAMING_RULES,
+    cue: `${NAMING_WORD}|${THEORY_NOUN}|talk|what|COLON|ADJ (if|iff)|that 's|(idea|concept|term|one|type|kind) is`,
+  },
+  { rules: DESCRIPTION_RULES, cue: 'ANY' },
+  { rules: ASIDE_RULES, cue: 'COMMA|DASH|COLON|OPEN|which' },
+  { rules: SUBJECT_RULES, cue: 'ANY' },
+  { rules: MENTION_RULES, cue: 'BOLD' },
+].map(({ rules, cue }) => ({ rules, cue: compilePattern(cue) }));
+
+/** Returns the rules that may match `sentence`, strongest evidence first. */
+export function selectRules(sentence: TaggedText): SentenceRule[] {
+  return RULE_GROUPS.flatMap(({ rules, cue }) => (hasMatch(sentence, cue) ? rules : []));
+}

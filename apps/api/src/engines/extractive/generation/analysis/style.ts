@@ -3,6 +3,7 @@ import { getTextLength, isProse, type Line } from './lines';
 
 const MIN_LABELLED_SHARE = 0.35;
 const MIN_CONVERSATIONAL_SHARE = 0.2;
+const MIN_PROSE_SHARE = 0.65;
 const MIN_BOLD_TERM_COUNT = 5;
 /** Denser bold type is for stress. */
 const MIN_CHARACTERS_PER_KEY_TERM = 250;
@@ -30,11 +31,14 @@ function getShare<Item>(items: Item[], isMatch: (item: Item) => boolean): number
   return items.filter(isMatch).length / (items.length || 1);
 }
 
-function hasBoldKeyTerms(proseLines: Line[]): boolean {
+function hasBoldKeyTerms(lines: Line[]): boolean {
+  const proseLines = lines.filter(isProse);
+  const proseLength = getTextLength(proseLines);
   const termCount = proseLines.flatMap((line) => line.boldTerms).length;
   return (
+    proseLength >= MIN_PROSE_SHARE * getTextLength(lines) &&
     termCount >= MIN_BOLD_TERM_COUNT &&
-    getTextLength(proseLines) / termCount >= MIN_CHARACTERS_PER_KEY_TERM
+    proseLength / termCount >= MIN_CHARACTERS_PER_KEY_TERM
   );
 }
 
@@ -57,7 +61,7 @@ export function detectStyle(lines: Line[]): MaterialStyle {
     isSpoken:
       getShare(sentences, ({ source }) => CONVERSATIONAL_SENTENCE.test(source)) >=
       MIN_CONVERSATIONAL_SHARE,
-    hasBoldKeyTerms: hasBoldKeyTerms(sample.filter(isProse)),
+    hasBoldKeyTerms: hasBoldKeyTerms(sample),
     repeatedLabels: findRepeatedLabels(lines),
   };
 }

@@ -34,12 +34,13 @@ const POSITION_PATTERNS = Object.values({
 /** "Key point" or "Why it matters": a label that announces a remark. */
 const REMARK_LABEL =
   /^(?:key|main|teaching|talking) (?:concept|insight|message|point|term)s?$|^why | when$|^real[ -]world |^(?:knowledge|concept|self)[ -]check$|rule of thumb$|^(?:e\.g|i\.e)\b|^bottom line$|^so far$|^(?:example|today)\b/i;
+const PARTITIVE = /\b(?:amount|form|kind|lack|number|part|rest|sort|source|type) of /i;
 const LABEL_WITH_NOTE = /^(?<name>.+?) \((?<note>[^()]+)\):?$/;
 const LABEL_DECORATION =
   /^(?:what(?: is| are|['’]s) |defining |definition of |introduction to )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?(?: definition| defined)?[:?]*$/gi;
 const CLAUSE = compilePattern(`
   (?! i|us) PRON | AUX | this | these | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | (ADP|DET|include|includes) $
-  | (VERB|PAST|GERUND|^ ADJ) DET | ^ (VERB|PAST) (ADP|to|when) | ^ (at|for|from|with|after|before|during|in (?! vitro|vivo|situ)) ANY
+  | (VERB|PAST|GERUND|^ ADJ) DET | ^ (VERB|PAST) (ADP|to|when) | ^ ADJ about | ^ (at|for|from|with|after|before|during|in (?! vitro|vivo|situ)) ANY
 `);
 const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|or|to) ${TERM})? | ANY) $`);
 
@@ -50,6 +51,7 @@ export function isVagueTerm(term: string): boolean {
   return (
     VAGUE_NOUNS.has(key) ||
     PROPERTY_LABELS.has(key) ||
+    PARTITIVE.test(term) ||
     ASPECT_NOUNS.has(getHeadStem(term)) ||
     (VAGUE_MODIFIERS.has(getFirstWord(term)) && !isName)
   );

@@ -34,7 +34,7 @@ const WORDING_PATTERNS = (
   [
     [
       'remark',
-      `^ (such as | for (example|instance) | as | so | but | and | or | now | also | then | because | due to | either
+      `^ (such as | for (example|instance) | as (for|in|with|DET|PRON) | so | but | and | or | now | also | then | because | due to | either
         | there | here | maybe | may be | sometimes | note | in particular | while | although | however | i | see)`,
     ],
     // A hedge or a denial is no more of a definition than a whole clause is.
@@ -43,7 +43,7 @@ const WORDING_PATTERNS = (
       'clause',
       `^ (if | (when|to) ANY+ COMMA (PRON|${NOUN_PHRASE}) ${PHRASE_WORD}{0,10} ${MAIN_VERB})`,
     ],
-    ['nounPhrase', '^ (when|where|how|whether|what|whoever)'],
+    ['nounPhrase', '^ (when|where|whereby|how|whether|what|whoever)'],
     [
       'predicate',
       '^ ADV? (AUX | PAST (ADP|ADV|to) | (?! many|most|several) ADJ (ADP|to) | to VERB)',

@@ -8,7 +8,7 @@ function createAlternation(phrases: string): string {
 
 export const ADMINISTRATIVE_PHRASES = createAlternation(`
   office h(?:ou)?rs?, homework, hw[0-9]*, problem sets?, midterm(?! election), final exam, syllabus,
-  extra credit, (?:the|your) textbook, (?:for|in) the course(?! of), due (?:on|by|date|next|[0-9]+), in class, your notes,
+  extra credit, ask (?:the )?(?:ta|prof(?:essor)?|teacher), notes from, (?:the|your) textbook, (?:for|in) the course(?! of), due (?:on|by|date|next|[0-9]+), in class, your notes,
   (?:next|last) (?:week|time|class|lecture), (?:on|for) the (?:test|exam|quiz|final)(?! [a-z]),
   (?:quiz|exam|test|due) (?:is )?(?:on )?(?:mon|tues|wednes|thurs|fri)day,
   (?:this|the next|the previous|the last|a later) (?:book|course|class|lecture|lesson|chapter|module|section|slide|video)
@@ -63,7 +63,7 @@ export const COMMA_CONNECTIVES = createAlternation(`
 
 /** Remarks that commas set off and that add nothing to the sentence. */
 export const INTERJECTIONS = createAlternation(`
-  you know, I mean, like, of course, by the way, you recall, however, therefore, in contrast,
+  you know, I mean, like, OK, okay, of course, by the way, you recall, however, therefore, in contrast,
   on the other hand, in turn, for instance(?=, (?:is|are) ), if you like, as (?:already )?mentioned, as described in the text
 `);
 

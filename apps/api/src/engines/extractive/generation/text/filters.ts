@@ -27,7 +27,7 @@ const NON_ASSERTION_PATTERNS = Object.values({
   firstPerson: /^i |\bI\b(?!\/)(?<!(?:\b(?:[A-Z]\w+|\w+(?:in|system|phase)|type|class) |[“"])I)/,
   bareDemonstrative: /\b(?:this|that)(?: one)?[.,]/,
   diagramLabel: /\b(?:area|point|labeled) [A-Z]\d?\b/,
-  sourceCode: /\w\$\w|[a-z]\[|[a-z]{4}\([^ s]|\(\)|##|[{}]|\\[a-z]{2}|=>|==|\);/,
+  sourceCode: /\w\$\w|[a-z]\[|[a-z]{4}\((?! |s|ren\)|es\))|\(\)|##|[{}]|\\[a-z]{2}|=>|==|\);/,
 });
 
 const ANAPHORA_PATTERNS = Object.values({

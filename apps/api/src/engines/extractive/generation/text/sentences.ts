@@ -34,6 +34,7 @@ const ASIDE = new RegExp(ASIDE_PATTERNS.join('|'), 'gu');
 /** "... through these vents called fumaroles" refers to nothing earlier. */
 const INDEFINITE_THESE = / these(?=(?: (?!are )\w+){1,2} called )/;
 const PARENTHESIZED_SENTENCE = /^\(([^()]+\.)\)$/;
+const OPERATOR = / [=+<>/] /;
 const TAG_QUESTION = /, (?:right|all right|ok|okay)\?$/i;
 const LEADING_CONNECTIVES = new RegExp(`^(?:${BARE_CONNECTIVES},? |${COMMA_CONNECTIVES}, )+`, 'i');
 /** "a lever, a lever is ..." */
@@ -61,9 +62,10 @@ function cleanSentence(source: string): string {
   return /^\p{Lu}/u.test(source) ? capitalize(text) : text;
 }
 
-/** Capitalizes `text`, and ends it with a period if it has at least `minWordCount` words. */
+/** Capitalizes `text`, and ends it with a period if it has at least `minWordCount` words and is no formula. */
 export function formatSentence(text: string, minWordCount = 4): string {
-  const needsPeriod = countWords(text) >= minWordCount && !/[.!?]["”)]?$/.test(text);
+  const needsPeriod =
+    countWords(text) >= minWordCount && !/[.!?]["”)]?$/.test(text) && !OPERATOR.test(text);
   return capitalize(text) + (needsPeriod ? '.' : '');
 }
 

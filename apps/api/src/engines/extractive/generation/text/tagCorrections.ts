@@ -6,7 +6,7 @@ interface TagCorrection {
   tag: string;
 }
 
-const PLURAL_OR_THIRD_PERSON = /[^csiu]s$/;
+const PLURAL_OR_THIRD_PERSON = /[^csiu]s$(?<!species|series|sales|rights|goods)/i;
 
 /** The tagger's frequent errors, in the order in which they are corrected. */
 export const TAG_CORRECTIONS: TagCorrection[] = [

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { singularize } from './words';
 
 // Only the package's CommonJS entry point loads in Node.
 const require = createRequire(import.meta.url);
@@ -18,7 +19,7 @@ const FAMILIAR_WORDS = new Set([...EVERYDAY_WORDS, ...listWords(20)]);
 
 function consistsOf(term: string, words: Set<string>): boolean {
   const termWords = term.toLowerCase().match(/\p{L}{2,}/gu);
-  return termWords?.every((word) => words.has(word)) ?? false;
+  return termWords?.every((word) => words.has(word) || words.has(singularize(word))) ?? false;
 }
 
 export function isEverydayTerm(term: string): boolean {

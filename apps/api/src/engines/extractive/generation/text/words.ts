@@ -1,7 +1,7 @@
 import { normalizeText } from '../../../textMatching';
 import { FUNCTION_WORDS } from './vocabulary';
 
-function singularize(word: string): string {
+export function singularize(word: string): string {
   if (word.length <= 3 || !word.endsWith('s') || /(?:ss|us|is)$/.test(word)) return word;
   if (word.endsWith('ies')) return `${word.slice(0, -3)}y`;
   return word.slice(0, /(?:ss|x|ch|sh)es$|^(?:gas|bias|virus)es$/.test(word) ? -2 : -1);
