@@ -83,6 +83,21 @@ test('a recording survives a kill, and its transcript plays from a line', async 
   await app.checkScreen('reader-transcript');
 });
 
+test('the transcript follows a seek', async ({ app, account }) => {
+  await account.create();
+  await app.signIn(account);
+  await app.pressButton('Record lecture');
+  await app.pressButton('Start recording');
+  await expect(app.getText('Recording · Cell Biology')).toBeVisible();
+  await app.setTime('2027-02-09T15:03:00.000Z');
+  await app.pressButton('Stop and save');
+  await app.pressButton(/^Lecture, Feb 9/);
+
+  for (let count = 0; count < 3; count += 1) await app.pressButton('Forward 15 seconds');
+
+  await expect(app.getControl('button', /^0:40, /)).toBeInViewport({ ratio: 1 });
+});
+
 test('a material that was opened once can be read and searched offline', async ({
   app,
   account,

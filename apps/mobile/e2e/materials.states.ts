@@ -45,7 +45,7 @@ test('upload screen', async ({ app, account }) => {
 
   const photo = { name: 'board.png', mimeType: 'image/png', buffer: await app.page.screenshot() };
   await pickFiles(app, 'Choose files', buildTextFile('Week 5 slides.txt', NOTES));
-  await pickFiles(app, 'Pick photos', photo, photo, photo);
+  await pickFiles(app, 'Photos', photo, photo, photo);
   await checkState(app, 'upload-drafts', '3 photos');
 
   await app.pressButton('Slides');

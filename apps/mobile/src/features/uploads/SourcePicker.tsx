@@ -30,34 +30,59 @@ interface SourcePickerProps {
   onSelect: (source: MaterialSource) => void;
 }
 
+const COMPACT_SOURCES = ['files', 'camera', 'library', 'note'] as const;
+
+function SourceTile({
+  source,
+  label,
+  onSelect,
+}: SourcePickerProps & { source: MaterialSource; label: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable label={label} onPress={() => onSelect(source)} style={styles.tile}>
+      <IconTile {...SOURCE_ICONS[source]} />
+      <Typography variant="label" isCentered numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Typography>
+    </Tappable>
+  );
+}
+
 function SourceRow({
   sources,
   onSelect,
 }: SourcePickerProps & { sources: MaterialSource[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const labelGroup = sources.length > 2 ? 'shortSources' : 'sources';
   return (
     <View style={styles.row}>
       {sources.map((source) => (
-        <Tappable
+        <SourceTile
           key={source}
+          source={source}
           label={t(`uploads.sources.${source}`)}
-          onPress={() => onSelect(source)}
-          style={styles.tile}
-        >
-          <IconTile {...SOURCE_ICONS[source]} />
-          <Typography variant="label" isCentered maxFontSizeMultiplier={1.3}>
-            {t(`uploads.${labelGroup}.${source}`)}
-          </Typography>
-        </Tappable>
+          onSelect={onSelect}
+        />
       ))}
     </View>
   );
 }
 
 export function CompactSourcePicker({ onSelect }: SourcePickerProps): ReactNode {
-  return <SourceRow sources={['files', 'camera', 'library', 'note']} onSelect={onSelect} />;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {COMPACT_SOURCES.map((source) => (
+        <SourceTile
+          key={source}
+          source={source}
+          label={t(`uploads.shortSources.${source}`)}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
 }
 
 export function SourcePicker({

@@ -8,7 +8,7 @@ const SEMESTER = buildSemester();
 const CLASS_PATH = `/class/${SEMESTER.classes[0].id}`;
 
 async function pasteNote(text: string) {
-  await pressButtons('Paste text');
+  await pressButtons(/^Paste/);
   await fillField('Text', text);
 }
 

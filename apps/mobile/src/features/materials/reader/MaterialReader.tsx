@@ -18,7 +18,7 @@ import { listContents } from './contents.rules';
 import { ContentsSheet } from './ContentsSheet';
 import { PlayerBar } from './PlayerBar';
 import { ReaderList } from './ReaderList';
-import { buildReaderDocument, type TextRange } from './readerRows.rules';
+import { buildReaderDocument, findRowAtTime, type TextRange } from './readerRows.rules';
 import { MatchNavigator, SearchHeader } from './SearchHeader';
 import { findCitedRange, type TextMark } from './textMarks.rules';
 import { useMaterialContent } from './useMaterialContent';
@@ -92,7 +92,12 @@ function LoadedReader({
       />
       <ScreenFooter>
         {Boolean(search.query) && <MatchNavigator search={search} />}
-        {!isSearching && playback && <PlayerBar playback={playback} />}
+        {!isSearching && playback && (
+          <PlayerBar
+            playback={playback}
+            onSeek={(positionSec) => setTarget(findRowAtTime(document.rows, positionSec))}
+          />
+        )}
         {!isSearching && !passageId && <NextStep entry={entry} />}
       </ScreenFooter>
       <ContentsSheet

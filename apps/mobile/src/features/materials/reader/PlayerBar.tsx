@@ -17,10 +17,21 @@ import type { RecordingPlayback } from './useRecordingPlayback';
 
 const SKIP_SEC = 15;
 
-export function PlayerBar({ playback }: { playback: RecordingPlayback }): ReactNode {
+interface PlayerBarProps {
+  playback: RecordingPlayback;
+  onSeek?: (positionSec: number) => void;
+}
+
+export function PlayerBar({ playback, onSeek }: PlayerBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { state, positionSec, durationSec, playFrom, pause } = playback;
+
+  function seekTo(targetSec: number): void {
+    playFrom(targetSec);
+    onSeek?.(targetSec);
+  }
+
   const mainButton =
     state === 'paused'
       ? { icon: Play, label: t('materials.player.play'), onPress: () => playFrom(positionSec) }
@@ -35,7 +46,7 @@ export function PlayerBar({ playback }: { playback: RecordingPlayback }): ReactN
         value={positionSec}
         maximumValue={durationSec}
         onSlidingStart={pause}
-        onSlidingComplete={playFrom}
+        onSlidingComplete={seekTo}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
@@ -49,14 +60,14 @@ export function PlayerBar({ playback }: { playback: RecordingPlayback }): ReactN
           icon={RotateCcw}
           variant="plain"
           label={t('materials.player.rewind', { seconds: SKIP_SEC })}
-          onPress={() => playFrom(Math.max(0, positionSec - SKIP_SEC))}
+          onPress={() => seekTo(Math.max(0, positionSec - SKIP_SEC))}
         />
         <IconButton variant="primary" {...mainButton} />
         <IconButton
           icon={RotateCw}
           variant="plain"
           label={t('materials.player.forward', { seconds: SKIP_SEC })}
-          onPress={() => playFrom(positionSec + SKIP_SEC)}
+          onPress={() => seekTo(positionSec + SKIP_SEC)}
         />
         <Typography variant="caption" color="textSecondary" style={styles.duration}>
           {formatTimestamp(durationSec)}

@@ -24,11 +24,16 @@ interface TableLineViewProps {
 export function TableLineView({ line, offset, marks }: TableLineViewProps): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const { cells, columns, isFirst, isLast, isHeader } = line;
+  const { cells, columns, hasHeader, lineIndex } = line;
   const getMinWidth = ({ wordLength }: TableColumn): number =>
     wordLength * CHARACTER_WIDTH * fontScale + EXTRA_CELL_WIDTH;
   const gapWidth = (columns.length - 1) * SPACING.sm;
   const isStacked = sumBy(columns, getMinWidth) + gapWidth > width - HORIZONTAL_PADDING;
+  const isHeader = hasHeader && lineIndex === 0;
+  // Each stacked line repeats the labels, so the header appears, by itself, only for a search match.
+  if (isStacked && isHeader && marks.length === 0) return null;
+  const isFirst = lineIndex <= (isStacked && hasHeader ? 1 : 0);
+  const isLast = line.isLast || (isStacked && isHeader);
 
   function renderCell({ index }: TableColumn, style?: TextStyle): ReactNode {
     return (
@@ -47,8 +52,7 @@ export function TableLineView({ line, offset, marks }: TableLineViewProps): Reac
     if (!isStacked)
       return renderCell(column, { width: getMinWidth(column), flexGrow: column.textLength });
     if (!cells[column.index]) return null;
-    // Each stacked line repeats the header's labels, so the header shows only a search match.
-    if (isHeader) return marks.length > 0 && renderCell(column);
+    if (isHeader) return renderCell(column);
     return (
       <View key={column.index} style={layout.columns}>
         {column.label !== null && (

@@ -23,8 +23,9 @@ export interface TableLine {
   cells: string[];
   /** The table's columns, without the empty ones. */
   columns: TableColumn[];
-  isHeader: boolean;
-  isFirst: boolean;
+  /** Whether the table's first line is a header. */
+  hasHeader: boolean;
+  lineIndex: number;
   isLast: boolean;
 }
 
@@ -81,8 +82,8 @@ function splitBlock(block: Block): ReaderRow['content'][] {
     location: block.location,
     cells,
     columns,
-    isHeader: hasHeader && index === 0,
-    isFirst: index === 0,
+    hasHeader,
+    lineIndex: index,
     isLast: index === block.rows.length - 1,
   }));
 }
