@@ -7,8 +7,8 @@ import type { Sqlite, SqliteValue } from '../services/services';
 import migrations from './migrations/migrations';
 
 const WRITTEN_TABLE = /^(?:insert into|replace into|update|delete from) "(\w+)"/;
-/** A write goes ahead of waiting reads, so that an edit is saved before screens refresh. */
-const WRITE_PRIORITY = 1;
+/** Reads have priority 0: an edit is saved before screens refresh, and they refresh before a pull continues. */
+const WRITE_PRIORITIES = { edit: 1, pull: -1 };
 
 export type QueryExecutor = Omit<SqliteRemoteDatabase, 'batch' | 'transaction'>;
 
@@ -16,7 +16,10 @@ export type QueryExecutor = Omit<SqliteRemoteDatabase, 'batch' | 'transaction'>;
 export interface LocalDatabase {
   read: <Result>(query: (executor: QueryExecutor) => PromiseLike<Result>) => Promise<Result>;
   /** Runs `mutate` in a transaction. Synced tables are written through a RecordWriter instead. */
-  write: <Result>(mutate: (executor: QueryExecutor) => PromiseLike<Result>) => Promise<Result>;
+  write: <Result>(
+    mutate: (executor: QueryExecutor) => PromiseLike<Result>,
+    source?: keyof typeof WRITE_PRIORITIES,
+  ) => Promise<Result>;
   /** Calls `listener` after each commit, with the names of the tables that were written. */
   subscribe: (listener: (tableNames: string[]) => void) => Unsubscribe;
   close: () => Promise<void>;
@@ -39,7 +42,7 @@ export async function openLocalDatabase(sqlite: Sqlite, name: string): Promise<L
 
   return {
     read: (query) => mutex.runExclusive(async () => query(database)),
-    write: (mutate) =>
+    write: (mutate, source = 'edit') =>
       mutex.runExclusive(
         async () => {
           writtenTableNames.clear();
@@ -47,7 +50,7 @@ export async function openLocalDatabase(sqlite: Sqlite, name: string): Promise<L
           if (writtenTableNames.size > 0) commits.emit([...writtenTableNames]);
           return result;
         },
-        { priority: WRITE_PRIORITY },
+        { priority: WRITE_PRIORITIES[source] },
       ),
     subscribe: commits.subscribe,
     close: () => mutex.runExclusive(connection.close),

@@ -101,7 +101,7 @@ export async function pullPages(
   async function applyBatches(batch: PageBatch): Promise<void> {
     const nextPageCount = Math.min(2 * batch.pages.length, MAX_BATCH_PAGE_COUNT);
     const [isApplied, nextBatch] = await Promise.all([
-      database.write((executor) => applyBatch(executor, batch)),
+      database.write((executor) => applyBatch(executor, batch), 'pull'),
       batch.hasMore && downloadBatch(batch.cursor, nextPageCount),
     ]);
     if (!isApplied) return pullPages(database, transport, getCurrentTime);
