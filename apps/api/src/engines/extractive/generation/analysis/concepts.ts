@@ -1,5 +1,5 @@
 import { flatMapYielding, groupBy } from '../../../collections';
-import { countWords, getStems, getTermKey, getWordOverlap } from '../text/words';
+import { countWords, getStems, getTermKey, getWordOverlap, mentionsTerm } from '../text/words';
 import { isAdjective } from './context';
 import { isWeakEvidence, type Definition } from './definition';
 import { findElaboration } from './elaborations';
@@ -62,16 +62,23 @@ function listAliasKeys({ term, alias }: Concept): string[] {
   return alias && getTermKey(alias) !== getTermKey(term) ? [getTermKey(alias)] : [];
 }
 
+function isCoveredBy({ term, evidence, text, importance, line }: Concept, other: Concept): boolean {
+  if (evidence === 'mention' && other.evidence === 'explicit')
+    return mentionsTerm(`${other.term} ${other.text}`, term);
+  const isBoldSubject = evidence === 'subject' && line.boldTerms.includes(term);
+  return (
+    isWeakEvidence(evidence) &&
+    !isBoldSubject &&
+    other.text === text &&
+    other.importance > importance
+  );
+}
+
 /** Keeps one card where a sentence gave two: for a term and its alias, or for two of its nouns. */
 function removeRedundantConcepts(sentenceConcepts: Concept[]): Concept[] {
   const aliasKeys = sentenceConcepts.flatMap(listAliasKeys);
   const concepts = sentenceConcepts.filter(({ term }) => !aliasKeys.includes(getTermKey(term)));
-  return concepts.filter(
-    ({ term, evidence, text, importance, line }) =>
-      !isWeakEvidence(evidence) ||
-      (evidence === 'subject' && line.boldTerms.includes(term)) ||
-      !concepts.some((other) => other.text === text && other.importance > importance),
-  );
+  return concepts.filter((concept) => !concepts.some((other) => isCoveredBy(concept, other)));
 }
 
 /** Drops "Shield" if "Shield volcano" has nearly the same definition. */

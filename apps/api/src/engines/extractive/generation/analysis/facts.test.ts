@@ -6,6 +6,7 @@ test.each([
   [['Q: which rock floats on water?', 'A: pumice']],
   [['Q1. Which rock floats on water? Answer: pumice']],
   [['which rock floats on water? pumice']],
+  [['Which rock floats on water?;;pumice']],
 ])('reads the question and answer in %j', async (texts) => {
   const { facts } = await analyzeBlocks(...texts.map((text) => buildParagraph(text)));
 

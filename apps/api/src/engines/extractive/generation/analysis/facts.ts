@@ -13,7 +13,7 @@ const QUESTION_MARKER = /^(?:q|question) ?\d*[:.)] ?/i;
 const ANSWER_MARKER = /(?:^| )(?:a|ans|answer) ?\d*[:)] ?/i;
 const SECOND_CHOICE = /(?:^|\s)\(?b\) |^b[.:] /i;
 const OPEN_QUESTION =
-  /^(?<question>(?:what|why|how|who|when|where|which) [^?.]{10,150}\?)[ –—>=-]*(?<answer>.*)$/i;
+  /^(?<question>(?:what|why|how|who|when|where|which) [^?.]{10,150}\?)[ –—>=;:-]*(?<answer>.*)$/i;
 /** Any number of several digits but a year. */
 const EXERCISE_VALUE = /\b\d{2,3}\b|\$\d/;
 const PERSONAL_WORD =

@@ -27,6 +27,15 @@ test("a textbook's bold term is explained by the sentence after it", async () =>
   expect(concepts).toContainEqual(expect.objectContaining({ term: 'karst', elaboration }));
 });
 
+test("a bold term inside another term's definition gets no card from it", async () => {
+  const text = 'The weight of suspended sediment that a river carries each day is called its load.';
+  const paragraph = buildParagraph(text, { boldTerms: ['suspended sediment', 'load'] });
+
+  const concepts = await findConcepts(...buildChapter(paragraph));
+
+  expect(concepts.filter(({ source }) => source === text)).toMatchObject([{ term: 'load' }]);
+});
+
 test("a textbook's plain name in passing is no key term", async () => {
   const text = 'Miners once used a tool called a mattock to open the first shafts.';
 

@@ -14,6 +14,7 @@ const REQUIREMENTS: Record<Evidence, Requirement> = {
     ['eventOrTheory'],
     ['plainWriting', 'compound'],
     ['plainWriting', 'technical', 'commonNoun'],
+    ['plainWriting', 'indefinite', 'frequent'],
     ['plainWriting', 'classifying', 'generic', 'commonNoun'],
     ['plainWriting', 'frequent', 'uncommon', 'generic', 'commonNoun'],
     ['spoken', 'frequent', 'specific', 'commonNoun'],
@@ -37,6 +38,7 @@ const REQUIREMENTS: Record<Evidence, Requirement> = {
     ['inHeading', 'specific'],
     ['eventOrTheory'],
     ['genus', 'specific', 'commonNoun'],
+    ['genus', 'relativeClause', 'frequent'],
     ['differentia', 'technical', 'commonNoun'],
     ['firstMention', 'frequent', 'specific', 'commonNoun'],
     ['plainWriting', 'prose', 'recurring', 'specific', 'commonNoun'],
@@ -55,7 +57,7 @@ const REQUIREMENTS: Record<Evidence, Requirement> = {
     ['predicate', 'hasContext', 'recurring'],
   ],
   subject: [
-    ['bold'],
+    ['bold', 'nominal'],
     ['boldModifier'],
     ['eventOrTheory', 'uncommon'],
     ['opensOwnSection', 'repeated', 'plainWriting'],
@@ -64,7 +66,7 @@ const REQUIREMENTS: Record<Evidence, Requirement> = {
     ['plainWriting', 'recurring', 'contrasted', 'generic', 'commonNoun'],
     ['plainWriting', 'relativeClause', 'firstMention', 'repeated', 'specific', 'commonNoun'],
     ['plainWriting', 'relativeClause', 'firstMention', 'technical', 'compound', 'commonNoun'],
-    ['glossary', 'brief', 'opensLine', 'firstMention', 'technical'],
+    ['glossary', 'brief', 'opensGeneralFact', 'firstMention', 'technical'],
   ],
   topic: [
     ['eventOrTheory'],

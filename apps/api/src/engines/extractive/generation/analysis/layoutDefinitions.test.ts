@@ -106,6 +106,12 @@ test('splits a line at each bold label', async () => {
   ]);
 });
 
+test('ignores a title that is a step to take', async () => {
+  const blocks = [buildHeading('Examine Samples'), buildListItem('A close look at each grain')];
+
+  expect(await findDefinitions(blocks)).toEqual([]);
+});
+
 test('ignores the labels of a worked example', async () => {
   const blocks = [buildHeading('Example'), buildListItem('North creek: a stream with a sandy bed')];
 

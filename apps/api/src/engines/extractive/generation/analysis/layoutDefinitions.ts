@@ -39,7 +39,8 @@ const NON_DEFINITION_PATTERNS = Object.values({
   surveyResult: /^\d+% \w+/,
   example: /^(?:examples?|ex|e\.?g|step \d|purpose)\b/i,
   unfinishedText: /(?:,| an?| the| and| or)$|…|\.\.\.|\t|\?\?/,
-  quotedTitle: /^[^:]{0,40}: ["“]\p{Lu}|^["“][^"”]{0,40}["”]\.?$/u,
+  quotedTitle: /^[^:]{0,40}: ["“]\p{Lu}|^["“]\p{Lu}[^"”]{0,40}["”]\.?$/u,
+  quotedSpeech: /^["“] ?(?:I|We) /,
 });
 
 function isImpersonalAssertion(text: string): boolean {
@@ -91,8 +92,8 @@ function isGlossaryEntry({ text, isJoined }: LabelledText, style: MaterialStyle)
 }
 
 /** True for "Collect samples" and "Releases heat". Before a definition, "start codon" is a term. */
-function isAction(term: string, wording: Wording): boolean {
-  const mayBeNoun = isDefiningWording(wording) && !/^\w+s /.test(term);
+function isAction(term: string, wording: Wording, isJoined: boolean): boolean {
+  const mayBeNoun = isJoined && isDefiningWording(wording) && !/^\w+s /.test(term);
   return !mayBeNoun && matchesPattern(term.toLowerCase(), VERB_PHRASE);
 }
 
@@ -111,7 +112,7 @@ function findEvidence(
   const { text, isJoined, line } = labelledText;
   // A sentence that names the term itself is left to the sentence rules.
   if (wording === 'remark' || (wording === 'clause' && mentionsTerm(text, term))) return null;
-  if (isAction(term, wording)) return null;
+  if (isAction(term, wording, isJoined)) return null;
   if (isFormula(term, text, line) || spellsOutAcronym(text, term)) return 'explicit';
   if (isGlossaryEntry(labelledText, style))
     return style.isBrief ? 'explicit' : gradeEvidence(isJoined, wording);

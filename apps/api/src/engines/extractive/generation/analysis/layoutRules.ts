@@ -187,7 +187,7 @@ const readNextLine: LayoutRule = ({ text: label, type, boldTerms, next: line }) 
     return null;
   const text = getOpeningText(line);
   // Without a colon or bold type, the two lines could be items of one list.
-  if (!isMarked && !(DEFINITION_OPENING.test(text) && /^\p{Lu}/u.test(label))) return null;
+  if (!isMarked && !(DEFINITION_OPENING.test(text) && /^\p{Lu}[^.]+$/u.test(label))) return null;
   return isDescription(line) && isDefiningWording(classifyWording(text))
     ? { label, text, isJoined: false, line, detailLines: line.children }
     : null;

@@ -1,4 +1,4 @@
-import { mentionsTerm } from '../text/words';
+import { getTermKey, mentionsTerm } from '../text/words';
 import { isWeakEvidence, type Definition, type Evidence } from './definition';
 import { countInformativeWords, isOpinion, isSideRemark } from './informativeness';
 import { isBoldIntroduction, type Salience } from './salience';
@@ -20,15 +20,23 @@ const MIN_SUBSTANTIAL_WORD_COUNT = 4;
 
 const DEMONSTRATIVE = /\b(?:this|these)\b/i;
 
+function isSubstantial(definition: Definition): boolean {
+  return countInformativeWords(definition) >= MIN_SUBSTANTIAL_WORD_COUNT;
+}
+
 /** What makes one definition better than another. The first criterion that differs decides. */
 const CRITERIA: ((definition: Definition) => boolean | number)[] = [
+  (definition) => !isOpinion(definition) || isSubstantial(definition),
   ({ evidence }) => !isWeakEvidence(evidence),
+  ({ term, evidence, line }) =>
+    !isWeakEvidence(evidence) ||
+    line.boldTerms.some((boldTerm) => getTermKey(boldTerm) === getTermKey(term)),
   (definition) => !isOpinion(definition) && !isSideRemark(definition),
   ({ line }) => !line.isSpeakerNote,
   ({ form, text }) => form === 'statement' || !DEMONSTRATIVE.test(text),
   ({ form, text, term, wording = 'nounPhrase' }) =>
     form === 'phrase' && wording === 'nounPhrase' && !mentionsTerm(text, term),
-  (definition) => countInformativeWords(definition) >= MIN_SUBSTANTIAL_WORD_COUNT,
+  isSubstantial,
   ({ evidence }) => EVIDENCE_STRENGTHS[evidence],
   isBoldIntroduction,
 ];

@@ -60,7 +60,7 @@ function defineRules(
 
 const EXPLICIT_RULES = defineRules('explicit', [
   // Inertia is defined as resistance to a change in motion.
-  `${SUBJECT} (${BE}|can be) ADV? (defined as | ${ARTICLE} ADJ? (term|name|word) (used|given)? (for|to describe|to)) ${PHRASE}`,
+  `${SUBJECT} (${BE}|can be) ADV? (defined as | ${ARTICLE} ADJ? (term|name|word) (used|given)? (for|to describe|to refer to|to)) ${PHRASE}`,
   // Inertia refers to resistance to a change in motion.
   `${SUBJECT} ADV? (refers to (?! ANY{1,2} (?<! such) as) | refer to (?! ANY{1,15} as) | denotes | (?<= PROPN) stands for) ${PHRASE}`,
   // The word inert means unable to move.
@@ -80,7 +80,7 @@ const EXPLICIT_RULES = defineRules('explicit', [
   // A collision that conserves kinetic energy is said to be elastic.
   `^ (?= ${MODIFIED_NOUN}) (?<phrase> ${NON_COMMA}{5,30}?) ${BE} ADV? said to be ${NAME} $`,
   // Physicists call a push that acts on a body a force.
-  `${NAMING_SUBJECT} (call|refer to) (?= ${ARTICLE}) (?= ${MODIFIED_NOUN}) (?<phrase> ANY{3,40}) (as|(?<! as) (?= ${ARTICLE})) ${NAME} $`,
+  `${NAMING_SUBJECT} (call|refer to) (?= ${ARTICLE}) (?= ${MODIFIED_NOUN}) (?<phrase> ANY{3,40}) (as|(?<! as|ADP) (?= ${ARTICLE})) ${NAME} $`,
 ]);
 
 const NAMING_RULES = [
@@ -176,7 +176,7 @@ const ASIDE_RULES = defineRules('aside', [
     ${ASIDE_PHRASE}`,
   // Cranes use **pulleys**, or wheels that carry a rope.
   `(?<! ^) (?<term> BOLD) ${ALIAS}? (COMMA or | DASH (that is COMMA)? | (COMMA|COLON) (?= ${ARTICLE}|one of) | OPEN)
-    (?! ADV | PAST | (?<= ${IN_OPENING_CLAUSE} COMMA) ${NON_COMMA}* ${FINITE_VERB}) (?= ${MODIFIED_NOUN})
+    (?! ADV | PAST | meaning | (?<= ${IN_OPENING_CLAUSE} COMMA | COLON | DASH) ((?! COMMA|that|which|who|to) ANY)* ${FINITE_VERB}) (?= ${MODIFIED_NOUN})
     ${ASIDE_PHRASE}`,
   // Bodies undergo free fall, in which only gravity acts on them.
   `(?<! (a|an|ADJ|${HEAD_NOUN})) ${NAMED_TERM} (?= COMMA) ${EXPLAINING_LINK}`,

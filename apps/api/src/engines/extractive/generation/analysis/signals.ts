@@ -13,6 +13,8 @@ const MIN_FREQUENT_MENTION_COUNT = 3;
 const MAX_CONTRAST_DISTANCE = 2;
 /** The genus is among this many opening words: "a natural tendency". */
 const GENUS_WORD_COUNT = 3;
+/** "the river's bed", "bed of the river" */
+const PARTICULAR_THING = /['’]s | of the \p{Ll}/u;
 const RESTRICTIVE_CLAUSE = /^(?!the )(?:[\w,-]+ ){1,5}(?:that|who|in which|where)\b/i;
 const DEFINING_CONDITION = / (?:(?:occurs?|happens?) when|(?:is|are) responsible for) /;
 
@@ -25,7 +27,7 @@ export const SIGNALS = {
 
   technical: ({ term }) => isTechnicalTerm(term.replace(/ of .*/, '')),
   uncommon: ({ term }) => !isEverydayTerm(term),
-  compound: ({ term }) => countWords(term) > 1 && !/ of the \p{Ll}/u.test(term),
+  compound: ({ term }) => countWords(term) > 1 && !PARTICULAR_THING.test(term),
   specific: (candidate): boolean => SIGNALS.compound(candidate) || SIGNALS.technical(candidate),
   vague: ({ term }) => isVagueTerm(term),
   eventOrTheory: ({ term }) => namesEventOrTheory(term),
@@ -75,6 +77,7 @@ export const SIGNALS = {
   generic: ({ term, source }) => !mentionsTerm(source, `the ${term}`),
   /** "Clay is a ..." names a class. "Clay is the cause of ..." makes a claim. */
   classifying: ({ text }) => !/^the /i.test(text),
+  indefinite: ({ term, source }) => /^An? /.test(source) && source.includes(` ${term} is `),
   /** "A solution is a ..." */
   dictionaryForm: ({ term, source }) => mentionsTerm(source, `a ${term} is a`),
   /** "... is the tendency to ...", "... is when ..." */
@@ -88,7 +91,10 @@ export const SIGNALS = {
   differentia: ({ text, form }) =>
     (form === 'phrase' ? RESTRICTIVE_CLAUSE : DEFINING_CONDITION).test(text),
   relativeClause: ({ term, alias = term, source }) => source.includes(`${alias}, which`),
-  opensLine: ({ term, line }) => line.text.startsWith(term),
+  /** "Geysers throw ...", unlike the news in "Iceland has ..." or "Iceland closed ..." */
+  opensGeneralFact: ({ term, line }) =>
+    line.text.startsWith(term) &&
+    !/^ (?:has|had|was|were|\w+ed) /.test(line.text.slice(term.length)),
   /** A name at the end of a sentence is its point. One in the middle is given in passing. */
   endsSentence: ({ term, alias = term, text }) => getTermKey(text).endsWith(getTermKey(alias)),
 

@@ -5,6 +5,7 @@ import { classifyWording } from './wording';
 
 const MAX_STATEMENT_LENGTH = 250;
 const OPENING_WORD_COUNT = 4;
+const RESTART = /[—–]|--| - /;
 const ANECDOTE = /\b(?:we(?! call)|our|he|she|example|(?:was|were) called|one is called)\b/i;
 /** "... That's called creep." refers to the rest of the same definition. */
 const NAMING_CLAUSE =
@@ -13,12 +14,11 @@ const NAMING_CLAUSE =
 const UNREADABLE_PATTERNS = Object.values({
   pointsAtBoard: /\b(?:this|these|those|(?<!^)there(?!['’]s| is| are))\b/i,
   pointsAtExample: /\b(?:in|of|at|to|for|from|on|by|whatever|\w+ing) that\b(?!['’]s)|helps? us/i,
-  placeholder: /^what (?:it|happens|we|\w+ do)\b|^the (?:only )?one /,
+  placeholder: /^what (?:it|happens|we|\w+ do)\b|^(?:the (?:only )?one|the thing|ones|when it) /,
   severalSentences: /\. \p{Lu}.*\. \p{Lu}/u,
-  restart: /[—–]|--| - /,
   omittedWord: /(?:^| )[,.=]/,
   filler:
-    /\b(?:stuff|(?:the|is|are) sort of|and so on|et cetera|a lot of different|different kinds)\b|^(?:basically|just|you know) /i,
+    /\b(?:stuff|(?:the|is|are) sort of|and so on|et cetera|a lot of different|different kinds|in a sense|we all)\b|^(?:basically|just|you know) /i,
 });
 
 /** A lecturer introduces guests and colleagues in the words of a definition. */
@@ -38,6 +38,7 @@ export function isReadableSpeech(definition: Definition): boolean {
   const { text, form } = definition;
   if (form === 'statement' && (text.length > MAX_STATEMENT_LENGTH || ANECDOTE.test(text)))
     return false;
+  if (RESTART.test(text)) return false;
   const meaning = text.replace(NAMING_CLAUSE, '');
   return (
     !UNREADABLE_PATTERNS.some((pattern) => pattern.test(meaning)) &&

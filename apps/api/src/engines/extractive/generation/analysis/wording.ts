@@ -21,7 +21,7 @@ export type Wording = 'remark' | 'nounPhrase' | 'predicate' | 'clause' | 'fragme
 /** The start of a subordinate clause, which may have no marker: "the path a river takes". */
 const SUBORDINATOR = `(${RELATIVE_WORD} | why | SCONJ | way (?! to|of) | (?<= ${HEAD_NOUN}) (DET|PRON))`;
 /** A word that is no finite verb and opens no clause. */
-const PHRASE_WORD = `(to (VERB|AUX) | ${PARENTHESIS} | (?! ${SUBORDINATOR}|${FINITE_VERB}|SEMICOLON|COLON|DASH|OPEN|SYM) ANY)`;
+const PHRASE_WORD = `(to (VERB|AUX)+ | ${PARENTHESIS} | (?! ${SUBORDINATOR}|${FINITE_VERB}|SEMICOLON|COLON|DASH|OPEN|SYM) ANY)`;
 const RELATIVE_CLAUSE = `(${RELATIVE_WORD} ${PHRASE_WORD}{0,6} ${FINITE_VERB}{1,2} ${PHRASE_WORD}{0,12} (?<= ${HEAD_NOUN}|VERB))`;
 /** Before a preposition, a past form is a participle: "rock formed by heat". */
 const MAIN_VERB = `(

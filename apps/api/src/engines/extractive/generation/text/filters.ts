@@ -21,7 +21,7 @@ const BOILERPLATE_PATTERNS = Object.values({
 
 const NON_ASSERTION_PATTERNS = Object.values({
   questionOrExclamation: /[?!]["”)]?$/,
-  unfinishedEnding: new RegExp(String.raw`(?:[:;,…—-]|\.\.\.| ${DANGLING_WORDS})$`),
+  unfinishedEnding: new RegExp(String.raw`(?:[:;,…—-]|\.\.\.|, (?:is|are)\.| ${DANGLING_WORDS})$`),
   situatedPhrase: new RegExp(String.raw`\b${SITUATED_PHRASES}\b`, 'i'),
   // The numeral in "World War I" and "type I" is no pronoun.
   firstPerson: /^i |\bI\b(?!\/)(?<!(?:\b(?:[A-Z]\w+|\w+(?:in|system|phase)|type|class) |[“"])I)/,

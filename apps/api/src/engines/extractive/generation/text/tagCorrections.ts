@@ -23,7 +23,7 @@ export const TAG_CORRECTIONS: TagCorrection[] = [
   // Young rivers cut valleys into ...
   {
     pattern:
-      '(?<= ^ ANY? (NOUN|PROPN|BOLD)) NOUN (?= NOUN|ADJ|from|when) (?! ANY{0,5} (?<! CCONJ|that|to) (AUX|VERB|PAST))',
+      '(?<= ^ ANY? (NOUN|PROPN|BOLD)) NOUN (?= NOUN|ADJ|from|when) (?! ANY{0,5} (?<! CCONJ|that|which|to) (AUX|VERB|PAST))',
     previousSpelling: PLURAL_OR_THIRD_PERSON,
     tag: 'VERB',
   },

@@ -26,7 +26,7 @@ const PUNCTUATION_TAGS = new Map(
 );
 const IGNORED_PUNCTUATION = new Set(`.!“”"‘’'`);
 const PAST_FORM =
-  /(?:[^e]ed|[^p]en|ught|own|made|held|found|built|sent|kept|lost|paid|sold|bound|sunk|gave|took|came|went|began|wrote|grew|^led|^won|^saw)$/;
+  /(?:[^e]ed|[^p]en|ught|own|made|held|found|built|sent|kept|lost|paid|sold|bound|sunk|gave|took|came|went|began|wrote|grew|^led|^won|^saw|^got|^done)$/;
 const WORD_JOINER = /[-/+'’]/;
 const WORD_OR_COMPOUND = /[\p{L}\p{N}]+(?:[-/][\p{L}\p{N}]+)*\+?(?:['’]s\b|(?<=s)['’](?= ))?/gu;
 const OPEN_CLASS_TAGS = new Set(['NOUN', 'VERB', 'ADJ', 'X', 'INTJ']);

@@ -11,7 +11,7 @@ export const FUNCTION_WORDS = createWordSet(`
 /** Labels, in the singular, that annotate the material and never name a concept. */
 export const ANNOTATION_LABELS = createWordSet(`
   adv advice aka aside author caution caveat code comment con conclusion corollary date demo
-  description detail disadv eg ex exception exercise explanation figure finding hint ie important
+  description detail disadv eg ex exception exercise explanation figure finding flashcard hint ie important
   moral name nb objective optional other overview pro ps q quote reality recap remark remember
   reminder review setup source suggested summary title todo topic trick update warning
 `);
