@@ -12,13 +12,15 @@ const MIN_CLAIM_WORDS = { written: 6, spoken: 9 };
 const MAX_DETAIL_COUNT = 2;
 
 const ILLUSTRATION =
-  /\b(?:i|you|your|we|our|this|these|for (?:example|instance)|suppose|imagine|also|another|important|interesting|then|to learn more)\b|^(?:whereas|one is)\b|\$\d|[“"].{40}|^\(| ,|[\\|]/i;
+  /\b(?:i|you|your|we|our|this|these|for (?:example|instance)|suppose|imagine|also|another|important|interesting|then|to learn more)\b|^(?:whereas|one is)\b|\$\d|[“"].{40}|^\(|[\\|]/i;
 /** "There are three kinds of rock." leaves its content to the sentences after it. */
 const ANNOUNCEMENT =
   /^There (?:is|are) [^:]*$|\b(?:several|various|a number of|many) (?:\w+ )?(?:factors|kinds|reasons|types|ways)\b[^:]*$/;
 /** In speech, a false start, a worked number or a pronoun ties a sentence to its moment. */
 const SPOKEN_DETAIL =
   /[–—\d]|['’]s\b|\b(?:those|there|it|they|them|he|she|me|us|now|will|would|going|something|things?|(?:sort|kind) of|(?:of|in|to|at|on|do) that)\b/i;
+/** A transcript or a converted file leaves a gap where a formula stood. */
+const MISSING_SYMBOL = / [.,](?!\d)|\b(?:[Tt]he|of|times) (?:is|and)\b/;
 const PAST_CLAUSE = compilePattern(
   '^ ((ADP|SCONJ) ANY{1,15} COMMA)? DET? ADJ? (NOUN|PROPN){1,3} ADV? PAST',
 );
@@ -27,7 +29,8 @@ export interface Claim extends Finding {
   text: string;
 }
 
-function isClause(text: string): boolean {
+export function isClause(text: string): boolean {
+  if (MISSING_SYMBOL.test(text)) return false;
   return classifyWording(text) === 'clause' || matchesPattern(text, PAST_CLAUSE);
 }
 

@@ -25,6 +25,12 @@ test.each([
   expect(await listPoints(buildParagraph(`${CLAIM} ${aside}`))).toEqual([CLAIM]);
 });
 
+test('drops a bullet whose formula is missing', async () => {
+  expect(
+    await listPoints(buildListItem('Rivers discharge water at a rate of , in spring')),
+  ).toEqual([]);
+});
+
 test('keeps the sentence that defines a term in running text', async () => {
   const definition = 'A levee is a ridge of sediment along the bank of a river.';
 

@@ -155,6 +155,10 @@ describe('a prompt', () => {
       'The porosity of a rock is the percentage of its volume that holds air or water.',
       'Fill in the blank.\nThe _____ of a rock is the percentage of its volume that holds air or water.',
     ],
+    [
+      'A tarn is a small lake in a mountain hollow. It fills with meltwater.',
+      'Which term matches this description?\nA small lake in a mountain hollow. It fills with meltwater.',
+    ],
     ['GPR: ground penetrating radar', 'What does “GPR” stand for?'],
     [
       'Stages of a river: youth, maturity, old age, rejuvenation',
@@ -197,7 +201,9 @@ test('an explanation gives the term with its definition', async () => {
 });
 
 test('an explanation adds the term that is easiest to confuse', async () => {
-  const [{ explanation, choices }] = await generateQuestions(GEOLOGY_NOTES);
+  const [{ explanation, choices }] = await generateQuestions(GEOLOGY_NOTES, {
+    topicNames: ['Rock Types'],
+  });
 
   expect(explanation).toContain(`Don’t confuse it with “${choices?.[1]}”: a `);
 });

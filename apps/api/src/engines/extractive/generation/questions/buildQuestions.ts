@@ -14,8 +14,15 @@ import { draftTrendQuestions } from './trendQuestions';
 
 /** Random variation of the rating, so that a second quiz on the same material differs. */
 const RATING_JITTER = 1.5;
-/** Less sure questions fill a set up to this size, and no further. */
-const MIN_QUESTION_COUNT = 5;
+/** The less sure a question is, the shorter a set must be for it to fill in. */
+const FILLER_TIERS = [
+  { minRating: MIN_FILLER_RATING, maxRating: MIN_RATING, setSize: 5 },
+  { minRating: 1.5, maxRating: MIN_FILLER_RATING, setSize: 2 },
+];
+/** With this many sure terms, a set needs no filler. */
+const SUFFICIENT_TERM_COUNT = 10;
+/** Bounds the work on a long glossary whose terms allow no fair question. */
+const MAX_DRAFTS_PER_QUESTION = 10;
 
 async function collect<Result>(
   analyses: MaterialAnalysis[],
@@ -35,7 +42,7 @@ function rateOwnConcepts(items: StudyItem[], analysis: MaterialAnalysis): Promis
 function selectDrafts(drafts: QuestionDraft[], request: StudySetRequest): QuestionDraft[] {
   return drafts.flatMap((draft) => {
     const topicName = findRequestedTopic(draft.topicName, draft.line.passage.id, request);
-    return topicName && draft.rating >= MIN_FILLER_RATING ? { ...draft, topicName } : [];
+    return topicName ? { ...draft, topicName } : [];
   });
 }
 
@@ -45,9 +52,11 @@ function appendQuestions(
   drafts: QuestionDraft[],
   maxCount: number,
 ): void {
-  for (const draft of drafts) {
+  for (const draft of drafts.slice(0, MAX_DRAFTS_PER_QUESTION * maxCount)) {
     if (questions.length >= maxCount) return;
-    const content = draft.writeContent(questions.length);
+    const cycleIndex =
+      questions.length - 1 - questions.findLastIndex(({ kind }) => kind === 'short');
+    const content = draft.writeContent(cycleIndex);
     const citation = citeFinding(draft);
     const isRepeat = questions.some(
       (question) =>
@@ -67,7 +76,7 @@ export async function buildQuestions(
   const classTerms = await flatMapYielding(request.classCards ?? [], readCardTerms);
   const maxCount = getMaxEntryCount(request);
   const isSparse =
-    terms.filter(({ rating }) => rating >= MIN_RATING).length < 2 * MIN_QUESTION_COUNT;
+    terms.filter(({ rating }) => rating >= MIN_RATING).length < SUFFICIENT_TERM_COUNT;
   const keyTerms =
     isSparse || request.type === 'drill' ? await Promise.all(analyses.map(findKeyTerms)) : [];
   const drafts = selectDrafts(
@@ -89,10 +98,13 @@ export async function buildQuestions(
     ({ rating }) => rating + Math.random() * RATING_JITTER,
   );
   appendQuestions(questions, interleaveTopics(sureDrafts), maxCount);
-  const fillers = rankBy(
-    drafts.filter(({ rating }) => rating < MIN_RATING),
-    ({ rating }) => rating,
-  );
-  appendQuestions(questions, fillers, Math.min(maxCount, MIN_QUESTION_COUNT));
+  for (const { minRating, maxRating, setSize } of FILLER_TIERS) {
+    const fillers = drafts.filter(({ rating }) => rating >= minRating && rating < maxRating);
+    appendQuestions(
+      questions,
+      rankBy(fillers, ({ rating }) => rating),
+      Math.min(maxCount, setSize),
+    );
+  }
   return questions;
 }

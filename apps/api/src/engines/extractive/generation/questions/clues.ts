@@ -2,11 +2,14 @@ import type { Definition } from '../analysis/definition';
 import type { Finding } from '../analysis/lines';
 import { classifyWording, type Wording } from '../analysis/wording';
 import { BLANK, maskTerm } from '../text/blanks';
+import { isAssertion } from '../text/filters';
 import { countWords } from '../text/words';
-import { revealsTerm } from './giveaways';
+import { listSharedRoots, revealsTerm } from './giveaways';
 
 /** A first part of this many words identifies its term without the parts after it. */
 const MIN_COMPLETE_WORDS = 7;
+const MAX_BRIEF_WORDS = 8;
+const SHORT_CONTINUATION = /^(?:It|They) (?!.*\b(?:also|you)\b|is \w+ (?:to|that) ).{1,130}$/;
 const PART_BOUNDARY = /(?:(?<=[\p{Ll})]{3})\.|;) (?=\p{Lu})/u;
 /** The note may abbreviate the answer. */
 const NOTE_AFTER_BLANK = new RegExp(String.raw`(?<=${BLANK}) \([^)]*\)`, 'g');
@@ -56,4 +59,21 @@ export function writeClue(definition: ClueSource): Clue | null {
   const text = maskNames(sentence ?? selectMainPart(definition.text), definition);
   if (revealsTerm(text, definition.term) || text.includes(BLANK) !== Boolean(sentence)) return null;
   return { text, wording: sentence ? 'cloze' : classifyWording(text) };
+}
+
+export function findNextSentence({ line, source }: Finding): string {
+  const index = line.sentences.findIndex((sentence) => sentence.source === source);
+  return index < 0 ? '' : (line.sentences[index + 1]?.text ?? '');
+}
+
+/** "A dark rock" fits many terms. "It forms at ridges", from the next sentence, narrows them down. */
+export function extendDescription(definition: Definition, text: string): string {
+  const nextSentence = findNextSentence(definition);
+  const canExtend =
+    definition.evidence === 'description' &&
+    countWords(text) <= MAX_BRIEF_WORDS &&
+    SHORT_CONTINUATION.test(nextSentence) &&
+    isAssertion(nextSentence) &&
+    listSharedRoots(nextSentence, definition.term).length === 0;
+  return canExtend ? `${text}. ${nextSentence}` : text;
 }

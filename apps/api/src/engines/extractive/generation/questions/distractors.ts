@@ -1,74 +1,19 @@
 import { rankBy, removeDuplicates } from '../../../collections';
 import {
+  countWords,
   getContentStems,
-  getFirstWord,
   getHeadStem,
-  getStems,
   getTermKey,
   getWordOverlap,
-  mentionsTerm,
-  countWords,
 } from '../text/words';
+import { couldAlsoBeCorrect } from './ambiguity';
 import { DISTRACTOR_COUNT, MIN_RATING } from './draft';
-import { listSharedRoots, revealsTerm } from './giveaways';
+import { listSharedRoots } from './giveaways';
 import type { ChoiceTerm } from './quizTerms';
 
-const GENUS_WORD_COUNT = 7;
 /** Terms whose lines are this far apart get half the bonus for proximity. */
 const HALF_PROXIMITY_DISTANCE = 4;
-const VARIANT_PREFIX_LENGTH = 8;
 const LATIN_LETTER = /\p{Script=Latin}/u;
-const RENAMING = /\b(?:renamed|also (?:called|known)|some \w+ called|same as)\b/;
-
-function listNames({ term, alias }: ChoiceTerm): string[] {
-  return alias ? [term, alias] : [term];
-}
-
-/** "Lateral glacial moraine" includes "lateral moraine", and "metamorphism" "metamorphic". */
-function includesName(name: string, other: string): boolean {
-  if (name.includes(' ')) {
-    // A letter or a numeral, as in "type I error", has no root but tells two terms apart.
-    const marks = getStems(other).filter((stem) => stem.length === 1);
-    return revealsTerm(name, other) && marks.every((mark) => getStems(name).includes(mark));
-  }
-  const prefix = getTermKey(other).slice(0, VARIANT_PREFIX_LENGTH);
-  return !other.includes(' ') && getTermKey(name).slice(0, VARIANT_PREFIX_LENGTH) === prefix;
-}
-
-/** True if `narrower` is listed under a bullet or a heading that is about `broader` alone. */
-function isUnder(narrower: ChoiceTerm, broader: ChoiceTerm): boolean {
-  const parent = narrower.line?.parent;
-  if (!parent || narrower.line?.type === 'paragraph') return false;
-  return (
-    parent === broader.line ||
-    (mentionsTerm(parent.text, broader.term) && !/ (?:and|vs\.?) /i.test(parent.text))
-  );
-}
-
-/** True for a synonym, a broader or narrower term, or a term that either definition relies on. */
-function couldAlsoBeCorrect(answer: ChoiceTerm, candidate: ChoiceTerm): boolean {
-  const namesOverlap = listNames(answer).some((name) =>
-    listNames(candidate).some((other) => includesName(name, other) || includesName(other, name)),
-  );
-  const sharesDefinition =
-    candidate.text.includes(answer.text) || answer.text.includes(candidate.text);
-  const isRenaming =
-    RENAMING.test(candidate.text) && mentionsTerm(candidate.text, getFirstWord(answer.term));
-  // "A type of <answer> that ..."
-  const isSubtype = mentionsTerm(
-    candidate.text.split(' ', GENUS_WORD_COUNT).join(' '),
-    answer.term,
-  );
-  return (
-    namesOverlap ||
-    sharesDefinition ||
-    isRenaming ||
-    isSubtype ||
-    isUnder(answer, candidate) ||
-    isUnder(candidate, answer) ||
-    mentionsTerm(`${answer.text} ${answer.context ?? ''}`, candidate.term)
-  );
-}
 
 /** Returns 1 for a shared category, 0 if one is unknown, and less for different ones. */
 function compareCategories({ categories }: ChoiceTerm, candidate: ChoiceTerm): number {

@@ -20,8 +20,11 @@ export interface QuestionDraft extends Finding {
   topicName: string;
   /** How surely the question is fair and worth asking. */
   rating: number;
-  /** Returns null if no fair question is possible. `questionIndex` varies the format. */
-  writeContent: (questionIndex: number) => ExplainedContent | null;
+  /**
+   * Returns null if no fair question is possible. `cycleIndex` counts the questions since the last
+   * short answer, and varies the format.
+   */
+  writeContent: (cycleIndex: number) => ExplainedContent | null;
 }
 
 /** The app shows the first line of a prompt as an instruction. */

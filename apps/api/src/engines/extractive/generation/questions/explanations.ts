@@ -1,24 +1,30 @@
 import { formatStatement } from '../cards';
 import { isAssertion } from '../text/filters';
 import { formatSentence } from '../text/sentences';
-import { isConfusable } from './distractors';
+import { getWordOverlap } from '../text/words';
+import { findNextSentence } from './clues';
 import { MIN_RATING } from './draft';
 import type { ChoiceTerm, QuizTerm } from './quizTerms';
 
 /** The app shows an explanation in a panel over the choices. */
 const MAX_LENGTH = 260;
+const MIN_CONTRAST_OVERLAP = 0.14;
 const EXAMPLE_OPENING = /^For (?:example|instance), /;
 const BACK_REFERENCE = /\b(?:former|latter|above)\b|^[“"]/;
 
-function findExample({ line, source }: QuizTerm): string | undefined {
-  const index = line.sentences.findIndex((sentence) => sentence.source === source);
-  const text = line.sentences[index + 1]?.text ?? '';
+function findExample(answer: QuizTerm): string | undefined {
+  const text = findNextSentence(answer);
   return EXAMPLE_OPENING.test(text) ? text : undefined;
+}
+
+function areCounterparts(answer: QuizTerm, distractor: ChoiceTerm): boolean {
+  const getWords = ({ term, text }: ChoiceTerm): string => `${term} ${text}`;
+  return getWordOverlap(getWords(answer), getWords(distractor)) >= MIN_CONTRAST_OVERLAP;
 }
 
 function writeContrast(answer: QuizTerm, distractor: ChoiceTerm | undefined): string | undefined {
   if (!distractor?.clue || distractor.clue.wording === 'cloze') return undefined;
-  if (distractor.rating < MIN_RATING || !isConfusable(answer, distractor)) return undefined;
+  if (distractor.rating < MIN_RATING || !areCounterparts(answer, distractor)) return undefined;
   return `Don’t confuse it with “${distractor.term}”: ${distractor.clue.text}`;
 }
 

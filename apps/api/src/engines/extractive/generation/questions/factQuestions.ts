@@ -32,11 +32,8 @@ function formatSubject({ kind, prompt }: FactItem): string {
   return capitalize(prompt.replace(/^(.+): (\p{Ll}+(?: \p{Ll}+)?)$/u, '$2 of “$1”'));
 }
 
-function askForNextStep(
-  { prompt, answers }: FactItem,
-  questionIndex: number,
-): QuestionContent | null {
-  const index = questionIndex % (answers.length - 1);
+function askForNextStep({ prompt, answers }: FactItem, cycleIndex: number): QuestionContent | null {
+  const index = cycleIndex % (answers.length - 1);
   const [step = '', nextStep = ''] = answers.slice(index);
   return buildMultipleChoice(
     `${prompt}\nWhat comes right after “${step}”?`,
@@ -47,13 +44,13 @@ function askForNextStep(
 
 function askToCompleteList(
   { prompt, answers }: FactItem,
-  questionIndex: number,
+  cycleIndex: number,
 ): QuestionContent | null {
   const areNames = answers.every(
     (item) => countWords(item) <= MAX_TYPED_ITEM_WORDS && isNounTerm(item),
   );
   if (!areNames || answers.length > MAX_TYPED_LIST_LENGTH) return null;
-  const answer = answers[questionIndex % answers.length] ?? '';
+  const answer = answers[cycleIndex % answers.length] ?? '';
   const items = answers.map((item) => (item === answer ? BLANK : item));
   return buildShortAnswer(`Complete the list.\n${prompt}: ${items.join(', ')}`, answer);
 }
@@ -91,12 +88,12 @@ function askToChooseAnswer(
 function askAboutFact(
   fact: FactItem,
   peers: FactItem[],
-  questionIndex: number,
+  cycleIndex: number,
 ): QuestionContent | null {
   const { kind, prompt } = fact;
   switch (kind) {
     case 'list':
-      return (ORDERED_LIST.test(prompt) ? askForNextStep : askToCompleteList)(fact, questionIndex);
+      return (ORDERED_LIST.test(prompt) ? askForNextStep : askToCompleteList)(fact, cycleIndex);
     case 'property':
       return askToChooseAnswer(`Choose the best match.\n${prompt}`, fact, peers);
     case 'cloze':
@@ -120,8 +117,8 @@ export function draftFactQuestions(items: FactItem[]): QuestionDraft[] {
     line: fact.line,
     topicName: fact.topicName,
     rating: rateFact(fact),
-    writeContent: (questionIndex) => {
-      const content = askAboutFact(fact, factsByPeerKey.get(getPeerKey(fact)) ?? [], questionIndex);
+    writeContent: (cycleIndex) => {
+      const content = askAboutFact(fact, factsByPeerKey.get(getPeerKey(fact)) ?? [], cycleIndex);
       return content && { ...content, explanation: formatStatement(fact) };
     },
   }));

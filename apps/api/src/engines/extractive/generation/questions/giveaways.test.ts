@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isGivenAway, revealsTerm } from './giveaways';
+import { isGivenAway, revealsTerm, showsInitials } from './giveaways';
 
 const CLUE = 'A dune with horns that point downwind';
 
@@ -13,4 +13,8 @@ test('a word of the clue that a wrong choice has too gives nothing away', () => 
 
 test('another form of its word reveals a term', () => {
   expect(revealsTerm('When one plate is subducted', 'Subduction')).toBe(true);
+});
+
+test('a clue that spells out an acronym shows its initials', () => {
+  expect(showsInitials('the last glacial maximum of the ice age', 'LGM')).toBe(true);
 });

@@ -24,3 +24,9 @@ export function isGivenAway(prompt: string, answer: string, distractors: string[
   const sharedCount = listSharedRoots(prompt, answer).length;
   return distractors.every((choice) => listSharedRoots(prompt, choice).length < sharedCount);
 }
+
+/** True if consecutive words of `text` start with the letters of `acronym`. */
+export function showsInitials(text: string, acronym: string): boolean {
+  const initials = getContentStems(text).map((stem) => stem.charAt(0));
+  return initials.join('').includes(acronym.replace(/s$/, '').toLowerCase());
+}

@@ -1,7 +1,7 @@
 import { flatMapYielding, rankBy, removeDuplicates } from '../../../collections';
 import type { MaterialAnalysis } from '../analysis/analyzeMaterial';
 import { isInExample, type Line } from '../analysis/lines';
-import { classifyWording } from '../analysis/wording';
+import { isClause } from '../content/claims';
 import { BLANK } from '../text/blanks';
 import { isSelfContained } from '../text/filters';
 import { isEverydayTerm, isTechnicalTerm } from '../text/wordFrequency';
@@ -18,9 +18,15 @@ const MAX_CHOICE_COUNT = 12;
 const MAX_LINES_PER_TERM = 40;
 const SENTENCE_WORDS = { min: 7, max: 32 };
 
-/** These tie a sentence to the speaker, the moment or an example. */
-const SITUATED_WORDING =
-  /\b(?:I|me|my|us|we|our|he|she|his|her|this|these|those|here|now|going|gonna|things?|stuff|(?:sort|kind) of|okay|example|axis|(?:on|at) the (?:left|right|top|bottom)|(?:blue|green|pink|red) (?:curve|line)|(?:of|in|to|at|on|for|do|with) that)\b|['’](?:ll|ve|d)\b|[–—?\\|$=]| [-,]|->/i;
+/** Each ties a sentence to the speaker, the moment or the board. */
+const SITUATED_PATTERNS = Object.values({
+  person: /\b(?:I|me|my|us|we|our|he|she|his|her)\b|['’](?:ll|ve|d)\b/i,
+  demonstrative: /\b(?:this|these|those|here|now|(?:of|in|to|at|on|for|do|with) that)\b/i,
+  filler: /\b(?:going|gonna|things?|stuff|(?:sort|kind) of|okay|example)\b/i,
+  chart:
+    /\b(?:axis|(?:on|at) the (?:left|right|top|bottom)|(?:blue|green|pink|red) (?:curve|line))\b/i,
+  shorthand: /[–—?\\|$=]| [-,]|->/,
+});
 
 interface KeyTerms {
   /** The plainest statement that uses each term. */
@@ -39,9 +45,9 @@ function isPlainStatement(text: string): boolean {
   return (
     wordCount >= SENTENCE_WORDS.min &&
     wordCount <= SENTENCE_WORDS.max &&
-    !SITUATED_WORDING.test(text) &&
+    !SITUATED_PATTERNS.some((pattern) => pattern.test(text)) &&
     isSelfContained(text) &&
-    classifyWording(text) === 'clause'
+    isClause(text)
   );
 }
 
@@ -57,16 +63,13 @@ function listClozes(key: string, line: Line, topicName: string): QuizTerm[] {
     return [
       {
         ...concept,
-        ...{
-          kind: 'concept',
-          evidence: 'mention',
-          isTestable: true,
-          importance: 0,
-          source,
-          line,
-          topicName,
-          clue,
-        },
+        kind: 'concept',
+        evidence: 'mention',
+        importance: 0,
+        source,
+        line,
+        topicName,
+        clue,
         termKind: classifyTerm(concept),
         categories: listCategories(term, clue.text),
         termRating: 0,

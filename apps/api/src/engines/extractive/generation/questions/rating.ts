@@ -11,6 +11,7 @@ import { GENUS_NOUNS } from '../text/vocabulary';
 import { isEverydayTerm, isTechnicalTerm } from '../text/wordFrequency';
 import { countWords, getContentStems, mentionsTerm } from '../text/words';
 import type { Clue } from './clues';
+import { showsInitials } from './giveaways';
 import type { TermKind } from './termKinds';
 
 export interface RatedConcept extends Omit<ConceptItem, 'kind'> {
@@ -132,23 +133,26 @@ function isFormalDefinition(concept: RatedConcept): boolean {
   );
 }
 
+/** A date is worth asking for one short event with its own subject. */
+function isSingleEvent({ text, wording }: Clue): boolean {
+  return wording !== 'predicate' && countWords(text) <= 10 && !/\d{4}|^\w+(?:ed|ing) /.test(text);
+}
+
 const CLUE_ADJUSTMENTS: Adjustments = {
   formal: [1.5, isFormalDefinition],
-  vocabulary: [
-    2,
-    ({ isVocabulary, clue }) => isVocabulary && ['fragment', 'clause'].includes(clue.wording),
-  ],
+  vocabulary: [2, ({ isVocabulary, clue }) => isVocabulary && clue.wording !== 'cloze'],
   statedClaim: [
     1,
-    ({ termKind, clue }) => clue.wording === 'clause' && ['idea', 'year'].includes(termKind),
+    ({ termKind, clue }) =>
+      clue.wording === 'clause' && ['event', 'idea', 'year'].includes(termKind),
   ],
   lateRemark: [-1, isLateRemark],
   spelledOut: [
     -3,
-    ({ termKind, clue }) => termKind === 'acronym' && /\p{Lu}\w+ \p{Lu}/u.test(clue.text),
+    ({ termKind, term, clue }) => termKind === 'acronym' && showsInitials(clue.text, term),
   ],
   blankInList: [-3, matchesClue(/_, \w+,? and |\(\d\)/)],
-  secondYear: [-2, ({ termKind, clue }) => termKind === 'year' && /\d{4}/.test(clue.text)],
+  unclearEvent: [-2, ({ termKind, clue }) => termKind === 'year' && !isSingleEvent(clue)],
   narrative: [
     -1.5,
     ({ termKind, evidence }) => ['name', 'person'].includes(termKind) && isWeakEvidence(evidence),
@@ -171,8 +175,8 @@ const CLUE_ADJUSTMENTS: Adjustments = {
     ),
   ],
   vagueness: [
-    -1,
-    matchesClue(/\b(?:extreme(?:ly)?|number one|stuff|successful|a lot|lots|etc|sounds like)\b/i),
+    -2,
+    matchesClue(/\b(?:extreme(?:ly| form)|number one|stuff|successful|a lot|lots|sounds like)\b/i),
   ],
   earlyPronoun: [-1.5, matchesClue(/^(?:\S+ ){0,4}(?:it|they|them|he|she)\b/i)],
   spokenCloze: [-0.5, (concept) => isSpeech(concept) && concept.clue.wording === 'cloze'],

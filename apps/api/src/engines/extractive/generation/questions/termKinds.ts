@@ -11,7 +11,7 @@ const IDEA_NOUNS = createWordSet(
   'approach bias effect heuristic model perspective rule view',
 );
 const PERSON_DESCRIPTION =
-  /\bwas born\b|^(?:\S+ ){0,4}(?:[^\ss]+ who|\w+ist|author|general|king|lawyer|leader|official|philosopher|president|queen|senator|writer)\b|^(?:argued|believed|coined|developed|discovered|founded|invented|led|proposed|studied|wrote) (?!by|in|to)/i;
+  /\bwas born\b|^(?:\S+ ){0,4}(?:[^\ss]+ who|\w{3,}(?<!ckl|ns|ss|rs)ist|author|general|king|lawyer|leader|official|philosopher|president|queen|senator|writer)\b|^(?:argued|believed|coined|developed|discovered|founded|invented|led|proposed|studied|wrote) (?!by|in|to)/i;
 
 /** Only terms of one kind are offered together. */
 export type TermKind =
@@ -32,7 +32,7 @@ export function classifyTerm({
     isTitleCase ||
     isProperName ||
     (/^\p{Lu}\p{Ll}+$/u.test(term) && isUsuallyCapitalized(term) && isTechnicalTerm(term));
-  if (mayBeName && PERSON_DESCRIPTION.test(text)) return 'person';
+  if (mayBeName && !term.includes(' of the ') && PERSON_DESCRIPTION.test(text)) return 'person';
   if (isProperName || (mayBeName && !isTitleCase)) return 'name';
   return isAdjective(term) ? 'adjective' : 'noun';
 }

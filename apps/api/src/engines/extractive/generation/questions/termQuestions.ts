@@ -5,7 +5,7 @@ import { formatTerm } from '../cards';
 import { formatSentence } from '../text/sentences';
 import { countWords, getFirstWord } from '../text/words';
 import { formatChoice, formatPlural, formatSingular, isPlural } from './choiceForms';
-import type { Clue } from './clues';
+import { extendDescription, type Clue } from './clues';
 import { isConfusable, rankDistractors } from './distractors';
 import {
   buildMultipleChoice,
@@ -29,6 +29,8 @@ const MAX_CHOICE_LENGTH = 130;
 const MAX_CHOICE_LENGTH_RATIO = 2;
 const MIN_TYPED_CLUE_WORDS = 4;
 const MAX_TYPED_WORDS = 3;
+/** "Testing soil samples" and "Site B" are labels that a student would word differently. */
+const FREELY_WORDED_TERM = /^\w+ing \w+ \w+s$|^(?!vitamin)\w+ [a-d]$/i;
 
 type QuestionFormat = (
   answer: QuizTerm,
@@ -36,7 +38,8 @@ type QuestionFormat = (
   distractors: ChoiceTerm[],
 ) => QuestionContent | null;
 
-function writeTermPrompt({ context, termKind }: QuizTerm, { text, wording }: Clue): string {
+function writeTermPrompt(answer: QuizTerm, { text, wording }: Clue): string {
+  const { context, termKind } = answer;
   if (wording === 'cloze') return formatClozePrompt(text);
   const instructions: Partial<Record<typeof termKind, string>> = {
     year: 'In which year did this happen?',
@@ -44,7 +47,7 @@ function writeTermPrompt({ context, termKind }: QuizTerm, { text, wording }: Clu
   };
   const subject = context ? `term from “${context}”` : 'term';
   const instruction = instructions[termKind] ?? `Which ${subject} matches this description?`;
-  return `${instruction}\n${formatSentence(text)}`;
+  return `${instruction}\n${formatSentence(extendDescription(answer, text))}`;
 }
 
 /** A choice that differs in number from the others, or from the sentence around a blank, stands out. */
@@ -72,6 +75,7 @@ const askToTypeTerm: QuestionFormat = (answer, clue) => {
     (termKind !== 'name' || answer.line.boldTerms.includes(term)) &&
     !['fragment', 'clause'].includes(clue.wording) &&
     countWords(term) <= MAX_TYPED_WORDS &&
+    !FREELY_WORDED_TERM.test(term) &&
     countInformativeWords({ term, text: clue.text }) >= MIN_TYPED_CLUE_WORDS;
   return hasOneAnswer
     ? buildShortAnswer(writeTermPrompt(answer, clue), formatChoice(answer))
@@ -108,14 +112,14 @@ const FORMAT_CYCLE = [askToChooseTerm, askToChooseDefinition, askToChooseTerm, a
 function askAboutTerm(
   answer: QuizTerm,
   distractors: ChoiceTerm[],
-  questionIndex: number,
+  cycleIndex: number,
 ): QuestionContent | null {
   if (!answer.clue) return null;
   const hasCloseChoice = distractors
     .slice(0, DISTRACTOR_COUNT)
     .some((distractor) => isConfusable(answer, distractor));
   const preferredFormat = hasCloseChoice
-    ? (FORMAT_CYCLE[questionIndex % FORMAT_CYCLE.length] ?? askToChooseTerm)
+    ? (FORMAT_CYCLE[cycleIndex] ?? askToTypeTerm)
     : askToTypeTerm;
   for (const askQuestion of new Set([preferredFormat, ...FORMAT_CYCLE])) {
     const content = askQuestion(answer, answer.clue, distractors);
@@ -136,7 +140,7 @@ export function draftTermQuestions(
   return terms.map((answer, index) => {
     const { term, text, source, line, topicName } = answer;
     const isSpelledOut = spellsOutAcronym(text, term);
-    const writeContent = (questionIndex: number): ExplainedContent | null => {
+    const writeContent = (cycleIndex: number): ExplainedContent | null => {
       const neighbors = terms.slice(
         Math.max(0, index - NEIGHBOR_DISTANCE),
         index + NEIGHBOR_DISTANCE,
@@ -145,8 +149,8 @@ export function draftTermQuestions(
       // Among choices, the initials would give the answer away.
       const content = isSpelledOut
         ? buildShortAnswer(`What does “${term}” stand for?`, text.replace(/\.$/, ''))
-        : (askAboutTerm(answer, distractors, questionIndex) ??
-          askAboutTerm(answer, rankDistractors(answer, distractors, keyTerms), questionIndex));
+        : (askAboutTerm(answer, distractors, cycleIndex) ??
+          askAboutTerm(answer, rankDistractors(answer, distractors, keyTerms), cycleIndex));
       return content && { ...content, explanation: explainTerm(answer, distractors) };
     };
     return {
