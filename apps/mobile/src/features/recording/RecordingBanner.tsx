@@ -19,15 +19,18 @@ export function RecordingBanner({ classId, style }: RecordingBannerProps): React
   const { data: recording } = useGetUnsavedRecordingQuery();
   const isCapturing = useIsCapturing();
   if (!recording || isCapturing || (classId && classId !== recording.classId)) return null;
+
+  // Until a killed app's capture is recovered, `durationSec` leaves it out.
+  const message = recording.capturePath
+    ? t('recording.unsaved.recovering')
+    : t('recording.unsaved.message', { duration: formatTimestamp(recording.durationSec ?? 0) });
   return (
     <View style={style}>
       <Banner
         tone="warning"
         icon={Mic}
         title={t('recording.unsaved.title')}
-        message={t('recording.unsaved.message', {
-          duration: formatTimestamp(recording.durationSec ?? 0),
-        })}
+        message={message}
         action={{
           label: t('recording.unsaved.action'),
           onPress: () => router.navigate(`/class/${recording.classId}/record`),

@@ -45,6 +45,7 @@ export const recording = {
   unsaved: {
     title: 'Unfinished recording',
     message: '{{duration}} is safe on this phone.',
+    recovering: 'Getting your audio back…',
     action: 'Finish',
   },
   discard: {
