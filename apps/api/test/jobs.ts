@@ -6,7 +6,7 @@ export async function expireHeartbeats(server: TestServer) {
   const { config, database } = server.dependencies;
   await database.execute(`
     update pgboss.job set heartbeat_on = now() - interval '1 hour' where state = 'active';
-    update pgboss.queue set monitor_on = null`);
+    update pgboss.queue set monitor_on = null, monitor_claim_on = null`);
   const boss = new PgBoss({
     connectionString: config.DATABASE_URL,
     schedule: false,

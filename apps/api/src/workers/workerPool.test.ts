@@ -9,7 +9,7 @@ function createPool(options = {}) {
     timeoutMs: 45_000,
     maxMemoryBytes: 400 * 1024 ** 2,
     priority: 0,
-    preloadedModules: [],
+    preloadedModules: ['pdfjs-dist/legacy/build/pdf.mjs'],
     ...options,
   });
   onTestFinished(() => pool.stop());
@@ -22,6 +22,15 @@ async function createTextFile(sizeBytes = 5) {
   await truncate(filePath, sizeBytes);
   return filePath;
 }
+
+test("throws a task's unexpected error with its stack", async () => {
+  const error = await createPool()
+    .runTask('inspectFile', createTemporaryPath())
+    .catch((error) => error);
+
+  expect(error).toBeInstanceOf(Error);
+  expect(error.stack).toContain('ENOENT');
+});
 
 test('fails a task that exceeds its timeout with too_complex', async () => {
   const task = createPool({ timeoutMs: 500 }).runTask('inspectFile', createEndlessFile());

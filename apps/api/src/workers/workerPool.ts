@@ -41,6 +41,11 @@ interface WorkerProcess {
   isOutOfMemory: boolean;
 }
 
+/** Tinypool sends a task's error as a plain object, which the log would not describe. */
+function restoreError(error: unknown): Error {
+  return error instanceof Error ? error : Object.assign(new Error('The task failed'), error);
+}
+
 /** Processes start on demand and stay warm. They inherit no environment variable. */
 export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
   const { processCount, timeoutMs, maxMemoryBytes, priority, preloadedModules } = options;
@@ -86,7 +91,7 @@ export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
       return response;
     } catch (error) {
       await stopWorker(worker);
-      if (!signal.aborted && !worker.isOutOfMemory) throw error;
+      if (!signal.aborted && !worker.isOutOfMemory) throw restoreError(error);
       const limit = signal.aborted ? `timeoutMs ${timeoutMs}` : `maxMemoryBytes ${maxMemoryBytes}`;
       throw new DocumentError('too_complex', `Task ${request.name} exceeded ${limit}`);
     }

@@ -23,8 +23,10 @@ async function measureGraphics(
     if (operator === OPS.restore) determinant = savedDeterminants.pop() ?? 1;
     if (operator === OPS.transform) {
       const [scaleX, skewY, skewX, scaleY] = operands[index] as [number, number, number, number];
-      determinant *= Math.abs(scaleX * scaleY - skewX * skewY);
-      if (determinant >= MIN_IMAGE_AREA) imageArea += determinant;
+      const areaFactor = Math.abs(scaleX * scaleY - skewX * skewY);
+      determinant *= areaFactor;
+      // A transform that keeps the area, such as a translation, belongs to the same image.
+      if (areaFactor !== 1 && determinant >= MIN_IMAGE_AREA) imageArea += determinant;
     }
   }
   const pathCount = operators.filter((operator) => operator === OPS.constructPath).length;

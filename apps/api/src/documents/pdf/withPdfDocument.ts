@@ -9,24 +9,21 @@ import { DocumentError } from '../documentError';
 
 const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
-function throwOpenError(error: unknown): never {
+export function throwOpenError(error: unknown): never {
   throw error instanceof Error && error.name === 'PasswordException'
     ? new DocumentError('file_encrypted', 'The PDF requires a password')
     : new DocumentError('file_corrupt', 'The PDF structure is invalid', { cause: error });
 }
 
-/** An image of more than `maxImagePixels` is skipped without being decoded. */
+/** Images are skipped without being decoded. */
 export async function withPdfDocument<Result>(
   bytes: Uint8Array,
   readDocument: (document: PDFDocumentProxy) => Promise<Result> | Result,
-  maxImagePixels = 0,
 ): Promise<Result> {
   const loadingTask = getDocument({
     // A copy, because pdf.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
-    maxImageSize: maxImagePixels,
-    // Includes each font's name, which tells whether it is bold.
-    fontExtraProperties: true,
+    maxImageSize: 0,
     verbosity: VerbosityLevel.ERRORS,
     cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
     iccUrl: `${PDFJS_DIRECTORY}/iccs/`,

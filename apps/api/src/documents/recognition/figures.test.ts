@@ -3,11 +3,11 @@ import { expect, test } from 'vitest';
 import { buildPdf, buildPhoto } from '../../../test/pageFiles';
 import { withTemporaryFile } from '../../storage/temporaryFile';
 import { isIllustration } from './figures';
-import { renderPdfPage } from './pageImages';
+import { renderPdfPage } from './renderPdfPage';
 
 const MAP_LABELS = ['Library\t\tGym'];
 const SCHEDULE = ['March 3\tRivers\tField report', 'March 10\tGlaciers\tProblem set'];
-const FIGURE_PAGE = { stamp: 'GEOL 101', imageSize: 300 };
+const FIGURE_PAGE = { stamp: 'GEOL 101', imageSize: 400 };
 
 async function checkPage(picture: Buffer, options: object) {
   const pdf = await buildPdf([picture], options);

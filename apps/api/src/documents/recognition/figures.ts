@@ -7,6 +7,7 @@ import { findTextSample } from './textSample';
 
 /** A wide table is sometimes pasted sideways, but never upside down. */
 const FIGURE_ROTATIONS_DEGREES = [0, 90, 270];
+/** Low, because reading a drawing only costs time, while skipping a schedule loses deadlines. */
 const MIN_SAMPLE_WORD_COUNT = 5;
 
 async function showsText(image: PageImage): Promise<boolean> {

@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { createCanvas } from '@napi-rs/canvas';
 import sharp, { type Region, type Sharp } from 'sharp';
 import { DocumentError } from '../documentError';
-import { assertWithinLimit, DOCUMENT_LIMITS } from '../limits';
-import { withPdfDocument } from '../pdf/withPdfDocument';
+import { assertWithinLimit } from '../limits';
 
 /** About 250 pixels an inch on a letter-size page. */
-const LONG_SIDE_PIXELS = 2750;
+export const LONG_SIDE_PIXELS = 2750;
 const MAX_ENLARGEMENT = 2;
 export const MAX_INK_LEVEL = 128;
 
@@ -62,22 +59,4 @@ export async function loadPhoto(filePath: string): Promise<PageImage> {
   // Some phones write JPEG files that decode in full, with a warning.
   const photo = sharp(filePath, { failOn: 'truncated' }).autoOrient();
   return convertToPageImage(photo.resize(longSide, longSide, { fit: 'inside' }));
-}
-
-export async function renderPdfPage(filePath: string, pageNumber: number): Promise<PageImage> {
-  return withPdfDocument(
-    await readFile(filePath),
-    async (document) => {
-      const page = await document.getPage(pageNumber);
-      const size = page.getViewport({ scale: 1 });
-      const viewport = page.getViewport({
-        scale: LONG_SIDE_PIXELS / Math.max(size.width, size.height),
-      });
-      const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
-      await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
-      const { width, height } = canvas;
-      return convertToPageImage(sharp(canvas.data(), { raw: { width, height, channels: 4 } }));
-    },
-    DOCUMENT_LIMITS.pixelCount.max,
-  );
 }

@@ -5,9 +5,10 @@ import { normalizeBlocks } from '../normalizeBlocks';
 import { layOutPages } from '../pdfLayout/extractTextLayer';
 import { isIllustration } from './figures';
 import { flattenLighting } from './flattenLighting';
-import { loadPhoto, renderPdfPage, type PageImage } from './pageImages';
+import { loadPhoto, type PageImage } from './pageImages';
 import { convertToPageContent } from './recognizedRuns';
 import { listConfidentWords, recognizeLines } from './recognizeLines';
+import { renderPdfPage } from './renderPdfPage';
 import { straightenLines } from './straightenPage';
 import { turnUpright } from './turnUpright';
 
