@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Tappable } from './Tappable';
 import { Typography } from './Typography';
 
@@ -29,7 +30,7 @@ export function SegmentedControl<Value extends string | number>({
   }));
   return (
     <View style={styles.track}>
-      <View role="tablist" style={styles.segments}>
+      <View {...TAB_LIST_PROPS} style={styles.segments}>
         {selectedIndex >= 0 && (
           <Animated.View style={[styles.thumb, { width: `${segmentWidthPct}%` }, thumbStyle]} />
         )}
