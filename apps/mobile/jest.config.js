@@ -17,7 +17,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
 ];
 
-function createProject(platform, testMatch) {
+function createProject(platform, options) {
   const babelOptions = {
     configFile: require.resolve('./test/babel.config.js'),
     // The engine selects the transforms of the phone's bundle, which are fewer than the default ones.
@@ -26,10 +26,10 @@ function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch,
     transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    ...options,
   };
 }
 
@@ -37,8 +37,12 @@ module.exports = {
   // With an empty cache, the first test of a screen also waits for Babel to transform it.
   testTimeout: 300_000,
   projects: [
-    createProject('ios', ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}']),
+    createProject('ios', {
+      testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
+      // An icon's SVG is slow to render and has no behavior. The Android routes render the real ones.
+      moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/EmptyIcon.ts' },
+    }),
     // Only the routes and the Expo adapters behave differently by platform.
-    createProject('android', ['<rootDir>/src/**/{routes,*.expo}.test.{ts,tsx}']),
+    createProject('android', { testMatch: ['<rootDir>/src/**/{routes,*.expo}.test.{ts,tsx}'] }),
   ],
 };

@@ -18,7 +18,11 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => true,
 }));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+// Otherwise every test of a screen would also render the four hidden tabs.
+jest.mock('../src/shell/useTabPreloading');
 
+// The preset's mock records each call, and React makes several for each component.
+performance.now = Date.now;
 // React records a stack for each element, which at Jest's limit of 100 frames dominates a render.
 Error.stackTraceLimit = 10;
 
