@@ -85,6 +85,7 @@ test.each([
 test.each([
   ['a remark label', 'Key point: rivers move most of their load during floods'],
   ['a worked calculation', 'Discharge: 12 * 3 = 36 cubic meters'],
+  ['a LaTeX formula', String.raw`Gradient: $\frac{rise}{run}$`],
   ['a version number', '2.1: the revised survey of the northern valley'],
   ['a bare classification', 'Creep is a form of erosion.'],
 ])('drops %s', async (_, text) => {

@@ -40,6 +40,8 @@ const NON_DEFINITION_PATTERNS = Object.values({
   example: /^(?:examples?|ex|e\.?g|step \d|purpose)\b/i,
   unfinishedText: /(?:,| an?| the| and| or)$|…|\.\.\.|\t|\?\?/,
   quotedTitle: /^[^:]{0,40}: ["“]\p{Lu}|^["“]\p{Lu}[^"”]{0,40}["”]\.?$/u,
+  /** A card shows plain text. */
+  latexCommand: /\\[a-z]{2}/,
   quotedSpeech: /^["“] ?(?:I|We) /,
 });
 

@@ -21,6 +21,7 @@ test.each([
 test.each([
   ['a restart', 'A levee is a ridge of — a bank of mud beside a river.'],
   ['a reference to the board', 'A levee is a ridge along this blue curve.'],
+  ['examples in place of a meaning', 'Evaporites are things like gypsum and rock salt.'],
   ['a guest', 'Okafor is a professor of hydrology at the state college.'],
   ['a position in a list', 'The second kind of weathering is called oxidation.'],
   ['an anecdote', 'On our trip we crossed a wide marsh called a bayou.'],

@@ -14,7 +14,8 @@ const NAMING_CLAUSE =
 const UNREADABLE_PATTERNS = Object.values({
   pointsAtBoard: /\b(?:this|these|those|(?<!^)there(?!['’]s| is| are))\b/i,
   pointsAtExample: /\b(?:in|of|at|to|for|from|on|by|whatever|\w+ing) that\b(?!['’]s)|helps? us/i,
-  placeholder: /^what (?:it|happens|we|\w+ do)\b|^(?:the (?:only )?one|the thing|ones|when it) /,
+  placeholder:
+    /^what (?:it|happens|we|\w+ do)\b|^(?:the (?:only )?one|the thing|things like|a (?:lot|bunch) of|ones|when it) /,
   severalSentences: /\. \p{Lu}.*\. \p{Lu}/u,
   omittedWord: /(?:^| )[,.=]/,
   filler:
