@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { Typography } from '../../components/Typography';
 import type { ClassRecord } from '../../db/records';
+import { joinDetails } from '../../i18n/joinDetails';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
@@ -83,7 +84,7 @@ export function CardFace({
       >
         <Pressable
           role="button"
-          aria-label={card[side]}
+          aria-label={joinDetails(card.front, side === 'back' && card.back)}
           accessibilityHint={t('flashcards.flipHint')}
           disabled={!isInteractive}
           onPress={onFlip}

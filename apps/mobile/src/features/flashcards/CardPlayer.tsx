@@ -100,7 +100,13 @@ export function CardPlayer({
         front={<CardFace {...faceProps} side="front" isInteractive={!isFlipped} />}
         back={
           <Deferred>
-            <CardFace {...faceProps} side="back" isInteractive={flippedTo !== 'front'} />
+            {/* A hidden view cannot be scrolled to its top, so each turn mounts a new one. */}
+            <CardFace
+              key={`${reviews.length}/${turn.card.id}`}
+              {...faceProps}
+              side="back"
+              isInteractive={flippedTo !== 'front'}
+            />
           </Deferred>
         }
       />
