@@ -53,6 +53,7 @@ describe('questions', () => {
     ['two choices', { choices: ['Meander', 'Delta'] }],
     ['a choice that depends on the order', { choices: ['Meander', 'Delta', 'All of the above'] }],
     ['the answer in its prompt', { prompt: 'Which of these is a meander?' }],
+    ['only punctuation as its short answer', { kind: 'short', answer: '"' }],
     ['no explanation', { explanation: '' }],
     ['a sentence as its short answer', { kind: 'short', answer: 'It is known as a meander' }],
   ])('drops a question with %s', (_description, fields) => {

@@ -59,7 +59,7 @@ function isValidQuestion(question: GeneratedQuestion): boolean {
   const isGradable =
     kind === 'mcq'
       ? hasOneCorrectChoice(choices ?? [], answer)
-      : answer.split(' ').length <= MAX_SHORT_ANSWER_WORDS;
+      : normalizeText(answer) !== '' && answer.split(' ').length <= MAX_SHORT_ANSWER_WORDS;
   return (
     isGradable &&
     isValidPair(prompt, answer) &&

@@ -29,7 +29,7 @@ type FactItem = Exclude<StudyItem, ConceptItem>;
 /** "Gout: symptoms" gives "Symptoms of “Gout”". */
 function formatSubject({ kind, prompt }: FactItem): string {
   if (kind !== 'list' && kind !== 'property') return prompt;
-  return capitalize(prompt.replace(/^(.+): (\p{Ll}+(?: \p{Ll}+)?)$/u, '$2 of “$1”'));
+  return capitalize(prompt.replace(/^(.+): (\p{Ll}+(?: \p{Ll}{4,})?)$/u, '$2 of “$1”'));
 }
 
 function askForNextStep({ prompt, answers }: FactItem, cycleIndex: number): QuestionContent | null {
