@@ -7,6 +7,7 @@ import {
   getWidth,
   type Box,
 } from './geometry';
+import { buildLines } from './lines';
 import { splitSequence } from './sequences';
 import type { Cell, Table } from './tableCells';
 import type { TextRun } from './textRuns';
@@ -71,6 +72,25 @@ function findCellIndex(
   return Math.max(0, index);
 }
 
+/** A row without vertical rules is one merged cell, unless its text keeps to the table's columns. */
+function splitUnruledRow(row: Cell[], columnLines: GridLine[]): Cell[] {
+  if (row.slice(1).some((cell) => cell.runs.length > 0)) return row;
+  const lines = buildLines(row[0]?.runs ?? []);
+  if (lines.every((line) => line.segments.length === 1)) return row;
+
+  const getColumnIndex = (x: number): number =>
+    Math.max(
+      0,
+      columnLines.slice(0, -1).findLastIndex((line) => line.position < x),
+    );
+  const runs = lines.flatMap((line) => line.runs);
+  if (runs.some((run) => getColumnIndex(run.left) !== getColumnIndex(run.right))) return row;
+  return row.map((cell, index) => ({
+    ...cell,
+    runs: runs.filter((run) => getColumnIndex(run.left) === index),
+  }));
+}
+
 function buildTable({ bounds, rules }: RuleGroup, runs: TextRun[]): Table {
   const verticalRules = rules.filter((rule) => getHeight(rule) > getWidth(rule));
   const horizontalRules = rules.filter((rule) => getHeight(rule) <= getWidth(rule));
@@ -88,7 +108,7 @@ function buildTable({ bounds, rules }: RuleGroup, runs: TextRun[]): Table {
     const columnIndex = findCellIndex(columnLines, x, (rule) => rule.top <= y && y <= rule.bottom);
     rows[rowIndex]?.[columnIndex]?.runs.push(run);
   }
-  return { ...bounds, rows };
+  return { ...bounds, rows: rows.map((row) => splitUnruledRow(row, columnLines)) };
 }
 
 function hasTabularContent({ rows }: Table): boolean {

@@ -34,6 +34,17 @@ test('puts the text of a vertically merged cell in its first row', async () => {
   expect(rows.map((row) => row[0])).toEqual(['Week 1', '']);
 });
 
+test('splits a row that has no vertical rules at the columns of its header', async () => {
+  const rows = await extractRows([
+    drawGrid(BORDER_XS, [200, 240]),
+    drawGrid([70, 450], [240, 280]),
+    drawRow(['Date', 'Topic', 'Due'], TEXT_XS, 215),
+    drawRow(['Sep 3', 'Enzymes', 'Quiz 1'], TEXT_XS, 255),
+  ]);
+
+  expect(rows[1]).toEqual(['Sep 3', 'Enzymes', 'Quiz 1']);
+});
+
 test('splits a ruled row that has a line for each date', async () => {
   const rows = await extractRows([
     drawGrid(BORDER_XS, [200, 240]),

@@ -30,7 +30,6 @@ import {
   RELEASE_WORDS,
   SAME_DAY_WORDS,
   SESSION_FAMILIES,
-  SESSION_WORDS,
   TITLE_PREPOSITIONS,
   TOPIC_LINKS,
 } from '../vocabulary/words';
@@ -92,11 +91,6 @@ export function isPolicy({ name, sentence, line }: Mention): boolean {
 export function isListLabel({ name, after }: Mention): boolean {
   const isBare = name.type === 'assignment' && name.headNoun !== null && !isSpecificName(name);
   return isBare && after.at(-1)?.text === ':' && !after.some(isWordOrNoun);
-}
-
-/** True for "Review, Exam 1". */
-export function isExamAfterReview({ name, before }: Mention): boolean {
-  return name.type === 'exam' && hasOneOf(before, SESSION_WORDS);
 }
 
 export function isWholePhrase({ before, after }: Mention): boolean {

@@ -29,7 +29,6 @@ import { distributeDetails } from './conjunctions';
 import {
   isAdministrative,
   isDatedBy,
-  isExamAfterReview,
   isListedDeadline,
   isListLabel,
   isPolicy,
@@ -38,13 +37,11 @@ import {
   isUnderDueLabel,
 } from './deadlineRules';
 import { findUsualWeekdays, isRecurring, type StandingRule } from './standingRules';
-import { findStatedDate, findStatedTime } from './statedDates';
+import { findStatedDate, findStatedTime, listOwnDates } from './statedDates';
 import { findSubtitle } from './subtitles';
 
 /** A longer range beside a final exam is the university's exam period. */
 const MAX_EXAM_WINDOW_DAYS = 4;
-/** A row for Monday and Wednesday, or for Tuesday and Thursday. */
-const TWO_MEETING_DAY_COUNT = 3;
 /** Two dates for one item are usually alternatives, or two parts of it. */
 const MAX_DATES_PER_ITEM = 2;
 
@@ -86,9 +83,6 @@ function selectDate(
   }
   if (weekdayBefore) return selectWeekday(period, weekdayBefore.weekday).first;
   if (countDays(period) === 1) return first;
-  if (countDays(period) === TWO_MEETING_DAY_COUNT && isExamAfterReview(mention)) {
-    return { day: period.last.day, flags: ['inferred'] };
-  }
 
   const [weekday, ...otherWeekdays] =
     findUsualWeekdays(mention.name, context.standingRules) ?? context.meetingWeekdays;
@@ -104,7 +98,7 @@ function listMemberDates({ name, after }: Mention): ResolvedDate[] {
   const isRepeated = name.number === null && name.type !== 'exam' && dateCount > maxDateCount;
   if (isFinalExam(name)) return [];
   if (!name.isPlural && !isRepeated && !hasOneOf(after, ENUMERATION_WORDS)) return [];
-  return filterTokens(after, 'date').flatMap((token) =>
+  return listOwnDates(after).flatMap((token) =>
     token.isRange ? token.dates.slice(-1) : token.dates,
   );
 }
@@ -144,9 +138,10 @@ function findByStatedDate(
   const memberDates = listMemberDates(mention);
   if (memberDates.length < 2)
     return candidate.date === null && mention.name.isPlural ? [] : [candidate];
+  const firstNumber = parseInt(mention.name.number ?? '1', 10);
   return memberDates.map((date, index) => ({
     ...candidate,
-    name: createMemberName(mention.name, index + 1),
+    name: createMemberName(mention.name, firstNumber + index),
     date,
   }));
 }

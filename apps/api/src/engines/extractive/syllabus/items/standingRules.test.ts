@@ -51,6 +51,7 @@ test.each([
     ['There is a quiz every Friday.', 'Final: Sep 10'],
     ['09-04 Quiz', '09-10 Final'],
   ],
+  [['Memos are due every other Friday (we need them in lab).'], ['09-04 Memo', '09-18 Memo']],
   [['There is a quiz on some Fridays.'], []],
 ])('limits the series in %j', async (content, expected) => {
   expect(await listDeadlines(content, SHORT_TERM)).toEqual(expected);

@@ -47,12 +47,12 @@ function findWeekdays(tokens: Token[]): number[] {
 }
 
 /** Returns the tokens that say when the item is due or takes place. */
-function getTimingTokens({ name, before, after, sentence }: Mention): Token[] {
+function getTimingTokens({ name, before, after, sentence, indexInSentence }: Mention): Token[] {
   const rest = after[0] ? sentence.slice(sentence.indexOf(after[0])) : [];
   const dueIndex = rest.findIndex((token) => token.kind === 'due');
   if (dueIndex >= 0) return rest.slice(dueIndex);
   const isEvent = name.headNoun?.role === 'event' && !hasOneOf(after, RELEASE_WORDS);
-  return isEvent || hasKind(before, 'due') ? [...after, ...before] : [];
+  return isEvent || (indexInSentence === 0 && hasKind(before, 'due')) ? [...after, ...before] : [];
 }
 
 function parseStandingRule(mention: Mention): StandingRule | null {

@@ -91,6 +91,14 @@ export function findStatedDate(mention: Mention): DateToken | undefined {
   return findDateAfter(mention) ?? findDateBefore(mention);
 }
 
+/** Returns the dates of `tokens`, without those on which the item is handed out or reviewed. */
+export function listOwnDates(tokens: Token[]): DateToken[] {
+  return filterTokens(tokens, 'date').filter((date) => {
+    const prefix = getDatePrefix(tokens, date);
+    return hasKind(prefix, 'due') || !labelsOtherEvent(prefix);
+  });
+}
+
 /** Prefers the time that follows `date`, since an earlier one may be when the item opens. */
 export function findStatedTime(
   { before, after, indexInSentence }: Mention,

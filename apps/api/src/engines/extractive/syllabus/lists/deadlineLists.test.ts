@@ -8,6 +8,15 @@ test.each([
   ['tabs', 'Quiz 1\tSep 14', 'Field notes\tSep 21', 'Lab 2\tOct 5'],
   ['a note on one row', 'Quiz 1, Sep 14', 'Field notes, Sep 21, handwritten', 'Lab 2, Oct 5'],
   ['one line, titles first', 'quiz 1 Sep 14; field notes Sep 21; lab 2 Oct 5'],
+  ['a last "and"', 'Quiz 1 Sep 14, field notes Sep 21 and Lab 2 Oct 5'],
+  ['remarks below it', '9/14 Quiz 1', '9/21 Field notes', '10/5 Lab 2', 'buy goggles', 'ask Sam'],
+  [
+    'timestamps and descriptions',
+    'Title,Date,Description',
+    'Quiz 1,2026-09-14T09:00:00,in the hall',
+    'Field notes,2026-09-21T17:00:00,typed',
+    'Lab 2,2026-10-05T17:00:00,with Sam',
+  ],
   ['one line, dates first', '9/14 quiz1, 9/21 field notes, 10/5 lab2'],
   ['a task list', '- [ ] **Quiz 1** — Sep 14', '- [x] Field notes — Sep 21', '- [ ] Lab 2 — Oct 5'],
   [
@@ -81,4 +90,11 @@ test.each([
   const items = await parseItems([`${entry}, Sep 14, 5%`, 'Quiz 1, Oct 5']);
 
   expect(items[0]).toMatchObject({ title });
+});
+
+test.each([
+  ['Term paper', ['Term paper 9/14, quiz 1 9/21, quiz 2 9/28']],
+  ['Egg Drop Design', ['Egg Drop Design', 'Due Sep 14', 'Bridge Design', 'Due Sep 21']],
+])('keeps "%s", although it has a word of the academic calendar', async (title, lines) => {
+  expect(await listDeadlines(lines)).toContain(`09-14 ${title}`);
 });

@@ -1,3 +1,4 @@
+import { createItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { canBeTitle, MAX_TITLE_WORD_COUNT } from '../mentions/nameSpans';
 import { findNounSpans } from '../mentions/nounSpans';
@@ -5,7 +6,7 @@ import { findSentenceMentions } from '../mentions/sentenceMentions';
 import { isColumnLabel } from '../schedule/labels';
 import type { Line } from '../schedule/line';
 import { DIGIT } from '../tokens/numbers';
-import { hasKind, hasOneOf, isOneOf } from '../tokens/token';
+import { hasKind, hasOneOf, isOneOf, type Token } from '../tokens/token';
 import { NOTE_LABEL } from '../vocabulary/phrases';
 import {
   ADMINISTRATIVE_WORDS,
@@ -46,44 +47,55 @@ function findLists(lines: Line[]): List[] {
     kind === 'cell' || period !== null || hasDay(tokens);
   const isField = (line: Line): boolean =>
     line.kind !== 'cell' && (isValueLine(line) || isTitleLine(line));
-  return [
-    ...findRuns(lines, isRow).map((run) => ({
-      lines: run,
-      entries: run.flatMap(readInlineEntries),
-    })),
-    ...findRuns(
-      lines.filter((line) => !isHeaderLine(line)),
-      isField,
-    ).map((run) => ({ lines: run, entries: readStackedEntries(run) })),
-  ];
+  const bodyLines = lines.filter((line) => !isHeaderLine(line));
+  const inlineLists = findRuns(lines, isRow).map((run) => ({
+    lines: run,
+    entries: run.flatMap(readInlineEntries),
+  }));
+  const stackedLists = findRuns(bodyLines, isField).map((run) => ({
+    lines: run,
+    entries: readStackedEntries(run),
+  }));
+  return [...inlineLists, ...stackedLists];
 }
 
 function hasItemCue({ values }: ListEntry): boolean {
   return hasKind(values, 'due', 'percent', 'points');
 }
 
+function isConventionalName(title: Token[]): boolean {
+  return title.at(-1)?.kind === 'noun' && createItemName(title).isConventional;
+}
+
 /** False for "Fall break", "HW 3 out" and "Review for Exam 1". */
-function canBeItem(entry: ListEntry): boolean {
-  const { title, line } = entry;
+function canBeItem({ title, values, line, valueLines }: ListEntry): boolean {
+  const hasDueLine = valueLines.some(({ tokens }) => hasKind(tokens, 'due'));
+  if (hasDueLine || hasKind(values, 'percent', 'points')) return true;
   if (hasOneOf(title, ADMINISTRATIVE_WORDS) || isOneOf(title[0], PREPARATION_VERBS)) return false;
-  if (hasItemCue(entry)) return true;
-  if (hasOneOf(title, RELEASE_WORDS, MEETING_WORDS, SESSION_WORDS)) return false;
+  if (hasKind(values, 'due') || isConventionalName(title)) return true;
+  if (hasOneOf(title, RELEASE_WORDS, MEETING_WORDS) || isOneOf(title[0], SESSION_WORDS))
+    return false;
   return hasKind(title, 'noun')
     ? title.length <= MAX_TITLE_WORD_COUNT && findSentenceMentions(title, line).length > 0
     : canBeTitle(title);
 }
 
-function countWordedLines(lines: Line[]): number {
-  return lines.filter((line) => !isValueLine(line) && !NOTE_LABEL.test(line.label)).length;
+/** Counts the lines that could be a topic. A remark below the last date is not one. */
+function countTitleLines(lines: Line[]): number {
+  const lastIndex = lines.findLastIndex(({ kind, tokens }) => kind === 'cell' || hasDay(tokens));
+  return lines
+    .slice(0, lastIndex + 1)
+    .filter((line) => !isValueLine(line) && !NOTE_LABEL.test(line.label)).length;
 }
 
 function isDeadlineList({ lines, entries }: List, documentLineCount: number): boolean {
-  if (lines.length === documentLineCount && entries.every(hasItemCue)) return true;
+  const isWholeDocument = lines.length === documentLineCount;
+  if (entries.length < MIN_ITEM_COUNT) return isWholeDocument && entries.every(hasItemCue);
   const evidentItems = entries
     .filter((entry) => hasItemCue(entry) || hasKind(omitNote(entry.title), 'noun'))
     .filter(canBeItem);
-  const entryCount = Math.max(entries.length, countWordedLines(lines));
-  return evidentItems.length >= Math.max(MIN_ITEM_COUNT, entryCount / 2);
+  const entryCount = Math.max(entries.length, countTitleLines(lines));
+  return evidentItems.length >= Math.max(isWholeDocument ? 1 : MIN_ITEM_COUNT, entryCount / 2);
 }
 
 /** Of "Oct 1: Essay 2" and "Oct 8: Essay 2 due", the first is the day when it is handed out. */

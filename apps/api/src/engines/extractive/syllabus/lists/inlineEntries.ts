@@ -6,8 +6,11 @@ import {
   hasKind,
   hasOneOf,
   isOneOf,
+  isTitleWord,
+  omitWords,
   type Token,
 } from '../tokens/token';
+import { FUNCTION_WORDS } from '../vocabulary/words';
 import { findTitles, hasDay, isValue, MAX_TITLE_TOKEN_COUNT, type ListEntry } from './listEntry';
 
 const FIELD_SEPARATORS = new Set([',', ';', '|', '\t']);
@@ -26,6 +29,7 @@ export function readInlineEntries(line: Line): ListEntry[] {
   const titles = omitTrailingNote(findTitles(tokens), tokens);
   const isOneTitle = (title: Token[]): boolean =>
     title.length <= MAX_TITLE_TOKEN_COUNT &&
+    omitWords(title, FUNCTION_WORDS).some(isTitleWord) &&
     !isProse(title) &&
     (kind === 'cell' || !hasOneOf(title, FIELD_SEPARATORS));
   if (line.sharesRow || !titles.every(isOneTitle)) return [];

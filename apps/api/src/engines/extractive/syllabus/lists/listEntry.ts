@@ -1,6 +1,6 @@
 import type { Line } from '../schedule/line';
 import { hasKind, isOneOf, isTitleWord, type Token } from '../tokens/token';
-import { VALUE_WORDS } from '../vocabulary/words';
+import { CONJUNCTIONS, VALUE_WORDS } from '../vocabulary/words';
 
 /** A title with the date, time and weight that a list gives it. */
 export interface ListEntry {
@@ -35,7 +35,7 @@ export function findTitles(tokens: Token[]): Token[][] {
     else runs.at(-1)?.push(token);
   }
   const isEdge = (token: Token): boolean =>
-    token.kind !== 'punctuation' && !isOneOf(token, VALUE_WORDS);
+    token.kind !== 'punctuation' && !isOneOf(token, VALUE_WORDS, CONJUNCTIONS);
   return runs
     .filter((run) => run.some(isTitleWord))
     .map((run) => run.slice(run.findIndex(isEdge), run.findLastIndex(isEdge) + 1));

@@ -12,6 +12,7 @@ import {
 import type { ItemNoun } from '../vocabulary/itemNouns';
 import {
   FUNCTION_WORDS,
+  GENERIC_WORK_FAMILIES,
   MODIFIERS,
   PART_WORDS,
   ROUTINE_WORK_FAMILIES,
@@ -138,9 +139,9 @@ export function createStageName(stage: ItemName, work: ItemName): ItemName {
   };
 }
 
-/** True if the only word of `name` is "assignment", which can stand for any work. */
+/** True if the only word of `name` is "assignment" or "assessment", which can stand for any work. */
 export function isGenericAssignment({ keywords }: ItemName): boolean {
-  return keywords.length === 1 && ['assignment', 'assessment'].includes(keywords[0] ?? '');
+  return keywords.length === 1 && GENERIC_WORK_FAMILIES.has(keywords[0] ?? '');
 }
 
 /** False for a bare noun such as "Essay". */

@@ -60,7 +60,7 @@ export function omitDestination(words: Token[]): Token[] {
 function createPhraseSpan(tokens: Token[], words: Token[]): Span | null {
   const phrase = omitDestination(words);
   const first = phrase.find(isContentWord);
-  const last = omitWords(phrase, FUNCTION_WORDS).at(-1);
+  const last = omitWords(phrase, FUNCTION_WORDS).findLast(({ text }) => !RELEASE_WORDS.has(text));
   if (!first || !last || !canBeTitle(phrase)) return null;
   return { start: tokens.indexOf(first), end: tokens.indexOf(last) + 1 };
 }
@@ -70,7 +70,12 @@ export function findPhraseAfter(tokens: Token[], startIndex: number): Span | nul
   const index = tokens.findIndex(
     (token, tokenIndex) => tokenIndex >= startIndex && isWordOrNoun(token) && !isNumeral(token),
   );
-  return index < 0 ? null : createPhraseSpan(tokens, takeWhile(tokens.slice(index), isWordOrNoun));
+  return index < 0
+    ? null
+    : createPhraseSpan(
+        tokens,
+        takeWhile(tokens.slice(index), (token) => isWordOrNoun(token) || token.text === '#'),
+      );
 }
 
 /** Returns the span of the words before a cue, as in "Field notes (2 pages) are due". */

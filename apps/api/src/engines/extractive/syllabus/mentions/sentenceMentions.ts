@@ -23,6 +23,7 @@ import {
   PLACE_PREPOSITIONS,
   REFERRING_PREFIXES,
   REFERRING_SUFFIXES,
+  RELEASE_WORDS,
   SESSION_WORDS,
   SUBTITLE_SEPARATORS,
   TITLE_PREPOSITIONS,
@@ -117,10 +118,25 @@ function findLabelledSpans(sentence: Token[], { label, text }: Line): Span[] {
   return span ? [span] : [];
 }
 
+/** Under "Due", the whole of "Outline of the field study" is a better name than its bare noun. */
+function findSpans(sentence: Token[], line: Line): Span[] {
+  const nameSpans = findNameSpans(sentence);
+  const labelledSpans = findLabelledSpans(sentence, line);
+  const isBareNounInEntry = ({ start, end }: Span): boolean => {
+    const name = createItemName(sentence.slice(start, end));
+    const isInEntry = labelledSpans.some((entry) => entry.start <= start && end <= entry.end);
+    return isInEntry && name.type === 'assignment' && !isSpecificName(name);
+  };
+  const isInstruction = hasOneOf(sentence, REFERRING_PREFIXES, RELEASE_WORDS);
+  const prefersEntry = labelledSpans.length > 0 && nameSpans.length === 1 && !isInstruction;
+  return nameSpans.length === 0 || (prefersEntry && nameSpans.every(isBareNounInEntry))
+    ? labelledSpans
+    : nameSpans;
+}
+
 /** Returns the items that a sentence is about, without those that it only refers to. */
 export function findSentenceMentions(sentence: Token[], line: Line): Mention[] {
-  const nameSpans = findNameSpans(sentence);
-  const spans = nameSpans.length > 0 ? nameSpans : findLabelledSpans(sentence, line);
+  const spans = findSpans(sentence, line);
   const isIndependent: boolean[] = [];
   let previous: Mention | undefined;
   for (const mention of createMentions(spans, sentence, line)) {

@@ -58,7 +58,7 @@ function createSubject(name: ItemName, line: Line): Subject {
   return {
     name: { ...name, isPlural: name.isPlural || hasDates },
     line,
-    isDated: !introducesDates && (line.period !== null || hasKind(line.tokens, 'date')),
+    isDated: !introducesDates && (line.period !== null || hasKind(line.tokens, 'date', 'undated')),
     introducesDates,
   };
 }

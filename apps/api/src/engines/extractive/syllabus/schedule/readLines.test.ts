@@ -82,3 +82,13 @@ test('flags a date that disagrees with the weekday column', () => {
 
   expect([formatDay(first.day), first.flags]).toEqual(['2026-09-05', ['weekday_mismatch']]);
 });
+
+test('keeps the header of a schedule that another table interrupts', () => {
+  const line = findQuizLine([
+    buildSchedule('Date | Topic | Due', 'Sep 1 | Cells |'),
+    buildSchedule('Lab room | B12'),
+    buildSchedule('Sep 3 | Enzymes | Quiz 1'),
+  ]);
+
+  expect(line.label).toBe('Due');
+});

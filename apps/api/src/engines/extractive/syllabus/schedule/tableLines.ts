@@ -2,6 +2,7 @@ import { getRowText, type TableBlock } from '../../../../documents/blocks';
 import type { Passage } from '../../../studyEngine';
 import type { DateContext } from '../tokens/dates';
 import { hasKind } from '../tokens/token';
+import { tokenize } from '../tokens/tokenize';
 import { DATE_LABEL, DUE_LABEL, NOTE_LABEL } from '../vocabulary/phrases';
 import { MAX_LINE_SNIPPET_LENGTH, type Line, type Period } from './line';
 import { selectWeekday } from './periods';
@@ -26,6 +27,7 @@ const MAX_HEADER_ROW_INDEX = 2;
 /** Converts tables to lines. It keeps the header and the dates of a table that spans pages. */
 export class TableReader {
   private columns: Column[] = [];
+  private latestHeader: Column[] = [];
   private rowPeriod: Period | null = null;
   private dateColumnIndex = -1;
   /** In a calendar grid, the date that each column last showed. */
@@ -41,7 +43,7 @@ export class TableReader {
     const rows = table.rows.map((row) => omitExcessCells(row, this.context));
     if (isTransposed(rows, this.context)) return this.readColumns(rows, passage);
     const isContinuation = rows[0]?.length === this.columns.length;
-    if (!isContinuation) this.startTable([]);
+    if (!isContinuation) this.startTable(this.resumesSchedule(rows) ? this.latestHeader : []);
     this.rowPeriod = headingPeriod ?? this.rowPeriod;
 
     return rows.flatMap((row, rowIndex) => {
@@ -50,6 +52,7 @@ export class TableReader {
       const header = canBeHeader ? parseHeader(row, this.context) : null;
       if (!header) return this.readRow(row, passage, getRowText(row));
       this.startTable(header);
+      this.latestHeader = header;
       this.rowPeriod = headingPeriod;
       return [];
     });
@@ -60,6 +63,15 @@ export class TableReader {
     this.rowPeriod = null;
     this.dateColumnIndex = -1;
     this.gridPeriods = [];
+  }
+
+  /** True if `rows` fit the latest header, although other content has interrupted its table. */
+  private resumesSchedule(rows: string[][]): boolean {
+    const dateIndex = this.latestHeader.findIndex(({ label }) => DATE_LABEL.test(label));
+    return (
+      rows[0]?.length === this.latestHeader.length &&
+      rows.some((row) => hasKind(tokenize(row[dateIndex] ?? '', this.context), 'date'))
+    );
   }
 
   private readColumns(rows: string[][], passage: Passage): Line[] {
@@ -152,7 +164,7 @@ export class TableReader {
           text,
           tokens,
           label: cell.label + dueLabel,
-          sharesRow: titleCount > 1 || NOTE_LABEL.test(cell.label),
+          sharesRow: titleCount > (NOTE_LABEL.test(cell.label) ? 0 : 1),
           period: period && { ...period, time: cell.dueTime ?? period.time },
           snippet,
         };

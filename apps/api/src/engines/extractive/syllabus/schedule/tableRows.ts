@@ -7,13 +7,14 @@ import {
   findToken,
   hasKind,
   isNumeral,
+  isOneOf,
   isWordOrNoun,
   omitWords,
   type Token,
 } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { DUE_LABEL, RELEASE_LABEL, TITLE_LABEL, TYPE_LABEL } from '../vocabulary/phrases';
-import { FUNCTION_WORDS, GENERIC_WORDS, PER_ITEM_WORDS } from '../vocabulary/words';
+import { FUNCTION_WORDS, GENERIC_WORDS, NEGATIONS, PER_ITEM_WORDS } from '../vocabulary/words';
 import { isAssignmentLabel } from './labels';
 import { getEntryPrefix, omitEntryPrefix } from './periods';
 import { getCellTokens, isDueNote, parseCell, type Cell, type CellParagraph } from './tableCells';
@@ -45,7 +46,7 @@ function getAttributeTexts(cell: Cell, precedingCells: Cell[]): string[] {
   if (isWeightOnly(tokens)) return texts;
   const hasDay = hasKind(tokens, 'date', 'weekday', 'week', 'undated');
   const [firstToken] = omitWords(tokens, FUNCTION_WORDS, GENERIC_WORDS);
-  if (!firstToken) return [];
+  if (!firstToken || isOneOf(tokens[0], NEGATIONS)) return [];
   if (isWordOrNoun(firstToken) || hasKind(tokens, 'noun'))
     return getDescribedDate(cell, precedingCells);
   if (firstToken.kind === 'due') return hasDay || isDueNote(tokens) ? texts : [];

@@ -48,8 +48,8 @@ export const DATE_FORMATS = [
   String.raw`${WEEKDAY_BEFORE}?(?<days>\d\d?)-(?<month>${MONTH})-(?<year>(?:20)?\d\d)\b(?!-)`,
   // 14 Sep; 14th of September; 14-16 September 2026
   `${WEEKDAY_BEFORE}?${DAYS_BEFORE_MONTH}(?: of |[- ])?(?<month>${MONTH})${NO_DAY_FOLLOWS}${YEAR}`,
-  // 2026-09-14
-  String.raw`${WEEKDAY_BEFORE}?(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<days>\d\d?)\b`,
+  // 2026-09-14; 2026-09-14T09:00
+  String.raw`${WEEKDAY_BEFORE}?(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<days>\d\d?)(?:\b|T(?=\d))`,
   // 9/14; 9/14/26; 9/14-16
   String.raw`${WEEKDAY_BEFORE}?(?<first>\d\d?)/(?<second>\d\d?)(?:/(?<year>(?:20)?\d\d))?${NOT_A_FRACTION}(?<nextDay>(?:[-–]|, ?| ?& ?)${DAY}${NOT_A_QUANTITY}(?![/-]))?`,
   // 14.9.2026; 9-14-26

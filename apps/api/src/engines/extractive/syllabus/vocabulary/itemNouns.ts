@@ -67,12 +67,13 @@ export const ITEM_NOUNS: ItemNoun[] = [
     type: 'assignment',
     role: 'work',
   },
+  { family: 'paper', spellings: 'review paper(?! ?#?\\d)|paper', type: 'assignment', role: 'work' },
   { family: 'brief', spellings: '(?:case|policy) brief', type: 'assignment', role: 'work' },
   { family: 'peer review', spellings: 'peer review', type: 'assignment', role: 'activity' },
   { family: 'case study', spellings: 'case study', type: 'assignment', role: 'activity' },
   ...defineAssignments(
     'work',
-    'paper essay report portfolio reflection response memo critique worksheet coursework',
+    'essay report portfolio reflection response memo critique worksheet coursework',
   ),
   ...defineAssignments(
     'stage',

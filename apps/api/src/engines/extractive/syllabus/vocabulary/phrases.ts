@@ -46,10 +46,10 @@ export const TOPIC_LABEL =
   /\b(?:topics?|day|class|lecture|session|activit\w+|component|events?|notes|details|item)\b/i;
 export const ROW_LABEL = /^(?:due|read(?:ings?)?|topics?|in[- ]class|assign(?:ed)?):?$/i;
 export const TITLE_LABEL = /^(?:title|name|what|item|task|assignment)$/i;
-export const NOTE_LABEL = /^(?:notes?|remarks?|comments?|location|room)$/i;
+export const NOTE_LABEL = /^(?:notes?|remarks?|comments?|description|location|room)$/i;
 export const TYPE_LABEL = /^(?:type|category)$/i;
 /** The columns of a student's own tracker that say nothing about the item's name or date. */
-export const RECORD_LABEL = /^(?:course|status|priority|done|completed)$/i;
+export const RECORD_LABEL = /^(?:course|status|priority|done|completed|all day event)\??$/i;
 
 /** Headings of the sections that follow a schedule. */
 export const POLICY_HEADING =

@@ -41,6 +41,7 @@ export const PROSE_WORDS = createWordSet(
   how why you'll we'll you’ll we’ll please`,
 );
 
+/** Words that only accompany a date, a time or a weight. */
 export const VALUE_WORDS = createWordSet('on at by before date time weight worth');
 export const TIME_ZONES = createWordSet(
   'et est edt ct cst cdt mst mdt pt pst pdt gmt utc bst cet cest aest aedt ist',
@@ -100,7 +101,7 @@ export const REFERRING_SUFFIXES = createWordSet(
   `session sessions week weeks break recess grade grades score scores results policy policies
   instructions guidelines prompt rubric study questions tips skills strategies conferences
   conference practice make-up makeup retake material materials format accommodations workday
-  info information writing ideas`,
+  info information writing ideas guidance guide manual`,
 );
 
 /** Dated lines with these words concern enrollment or the calendar, not course work. */
@@ -142,7 +143,7 @@ export const SECTION_WORDS = createWordSet('chapter chapters ch chap unit module
 export const HYPOTHESIS_WORDS = createWordSet('if suppose');
 export const SAME_DAY_WORDS = createWordSet('today tonight');
 
-export const COURSE_SITES = createWordSet(
+const COURSE_SITES = createWordSet(
   'canvas blackboard moodle gradescope brightspace d2l sakai turnitin dropbox github lms email',
 );
 
@@ -209,7 +210,8 @@ export const SCHEDULING_WORDS = createWordSet('held given scheduled place tentat
 export const BREAK_WORDS = createWordSet('break holiday recess vacation thanksgiving');
 
 /** Families whose noun can stand for any item of its type, as in "this assignment". */
-export const GENERIC_FAMILIES = createWordSet('assignment assessment exam');
+export const GENERIC_WORK_FAMILIES = createWordSet('assignment assessment');
+export const GENERIC_FAMILIES = createWordSet(GENERIC_WORK_FAMILIES, 'exam');
 
 /** Families that a syllabus uses interchangeably. */
 export const ROUTINE_WORK_FAMILIES = new Set(['homework', 'assignment', 'problem set']);
