@@ -30,7 +30,8 @@ export const ALIAS = `(
   ${ARTICLE}? (?<alias> ${TERM}) (?! PAST ADP) (CLOSE|COMMA)?
 )`;
 export const NAMED_TERM = `(?<term> ${TERM}) ${ALIAS}? ${PARENTHESIS}?`;
-export const SUBJECT = `${CLAUSE_START} (${ARTICLE}|his|her)? (term|word|(concept|process) of)? ${NAMED_TERM}`;
+const CONTRAST = '(COMMA ((in|by) contrast | however | on the other hand | in turn) COMMA)';
+export const SUBJECT = `${CLAUSE_START} (${ARTICLE}|his|her)? (term|word|(concept|process) of)? ${NAMED_TERM} ${CONTRAST}?`;
 /** After "called", any last word is the name, even one that the tagger takes for a verb. */
 export const NAME = `(
   (${ARTICLE}|its|their|your)? ((?<= the) (POSSESSIVE | ADJ 's))?
@@ -56,7 +57,7 @@ export const TOOL = '((?! ADJ) ANY (function|method|command|keyword|operator))';
 export const DESCRIBING_VERB = `(
   (occurs|occur|happens|happen|arises|arise|exists|exist|results|result) (when|if|where)
   | (?<= BOLD | which | (ADJ|POSSESSIVE|ADP|${HEAD_NOUN}) ${HEAD_NOUN}) that? (states|says|holds|posits|asserts|proposes|predicts) that
-  | describes|describe|represents|involves|involve|measures|indicate|expresses|comprises|encompasses|(consists|consist) of|(rests|relies) on|focuses on
+  | describes|describe|represents|involves|involve|measures|indicate|expresses|comprises|encompasses|(consists|consist) of|(rests|relies) on|focuses on|(seeks|aims) to
   | (${BE}|can be) (described|characterized|thought of) as
   | ${BE} (used (for|to) | (made up|composed) of | responsible for|caused by|concerned with|focused on|characterized by|equal to|given by)
 )`;

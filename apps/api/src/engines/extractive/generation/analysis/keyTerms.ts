@@ -87,6 +87,7 @@ const VAGUE_TERM_REQUIREMENT: Requirement = [
   ['inSentence', 'bold'],
   ['inSentence', 'inHeading'],
   ['dictionaryForm'],
+  ['genus', 'generic', 'frequent', 'opensGeneralFact'],
   ['nounPhrase', 'frequent', 'differentia'],
 ];
 const EVALUATION_POINT_REQUIREMENT: Requirement = [['frequent'], ['technical']];

@@ -24,6 +24,7 @@ test.each([
   'Heavy rain causes erosion, which is the removal of soil by water.',
   'Heavy rain causes erosion (the removal of soil by water).',
   'Erosion is the removal of soil by water, while deposition builds land.',
+  'Erosion, in contrast, is the removal of soil by water.',
   'So erosion is basically the removal of soil by water.',
   "What is erosion? It's the removal of soil by water.",
   "Now let's talk about erosion. That's the removal of soil by water.",
@@ -39,6 +40,9 @@ test.each([
 test.each([
   ['erosion', 'Rain removes soil from slopes. This process is called erosion.'],
   ['meanders', 'Slow rivers form wide bends called meanders.'],
+  ['meanders', 'Slow rivers form wide bends that we call meanders.'],
+  ['discharge', 'A river carries a certain volume of water each second, which is its discharge.'],
+  ['Hydrology', 'Hydrology seeks to explain how water moves over land.'],
   ['Flooding', 'Flooding occurs when a river overtops its banks.'],
   ["Darcy's law", "Darcy's law states that flow grows with pressure."],
 ])('defines %s by a whole statement', async (term, text) => {

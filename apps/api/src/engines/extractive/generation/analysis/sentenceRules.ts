@@ -111,7 +111,9 @@ const NAMING_RULES = [
   ...defineRules('naming', [
     // Bodies keep moving because of a property called inertia.
     `((NOUN|BOLD|CLOSE|(?<! BOLD) COMMA|DASH) (?! also) ADV? ${CALLED}
-      | (?<! (^|SCONJ|COMMA and) the? ${HEAD_NOUN} ${PARENTHESIS}?) (?! ${BE} also) ${IS_CALLED} | what (we|NOUN) call) ${NAME} ${PREDICATE}?`,
+      | (?<! (^|SCONJ|COMMA and) the? ${HEAD_NOUN} ${PARENTHESIS}?) (?! ${BE} also) ${IS_CALLED} | (what|that|which) (we|NOUN) call) ${NAME} ${PREDICATE}?`,
+    // A body resists a change in motion, which is its inertia.
+    `(?<= ANY{8}) COMMA which is its (?<term> ${TERM}) $`,
     // This tendency of a body to keep moving is called inertia.
     `^ ${DESCRIBED_REFERENCE} ${IS_CALLED} ${NAME}`,
     // Physicists call this tendency of a body to keep moving the inertia.
@@ -205,7 +207,7 @@ const RULE_GROUPS = [
   },
   {
     rules: NAMING_RULES,
-    cue: `${NAMING_WORD}|${THEORY_NOUN}|talk|what|COLON|ADJ (if|iff)|that 's|(idea|concept|term|one|type|kind) is`,
+    cue: `${NAMING_WORD}|${THEORY_NOUN}|talk|what|which is its|COLON|ADJ (if|iff)|that 's|(idea|concept|term|one|type|kind) is`,
   },
   { rules: DESCRIPTION_RULES, cue: 'ANY' },
   { rules: ASIDE_RULES, cue: 'COMMA|DASH|COLON|OPEN|which' },
