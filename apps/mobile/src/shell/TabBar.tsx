@@ -7,6 +7,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TAB_LIST_PROPS } from '../components/tabListProps';
 import { Tappable } from '../components/Tappable';
 import { Typography } from '../components/Typography';
 import { createThemedStyles, useColors } from '../theme/theme';
@@ -69,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
       {TABS.map((tab) => (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ProgressRing } from '../../components/ProgressRing';
+import { TAB_LIST_PROPS } from '../../components/tabListProps';
 import { Tappable } from '../../components/Tappable';
 import { Typography } from '../../components/Typography';
 import { formatPercentage } from '../../i18n/formatPercentage';
@@ -54,7 +55,7 @@ export function ClassMasteryTabs({
   return (
     <ScrollView
       horizontal
-      role="tablist"
+      {...TAB_LIST_PROPS}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollArea}
       contentContainerStyle={styles.tabs}
