@@ -23,7 +23,7 @@ test('a changed date in a course calendar moves the item, its reminders and its 
   await app.fillField('Calendar link', `webcal://${FEED_ADDRESS}`);
   await app.checkScreen('course-calendar-link');
   await app.pressButton('Import from link');
-  await expect(app.getControl('button', '2027SP-BIOL-110, BIOL 110')).toBeVisible();
+  await expect(app.getControl('button', '2027SP-BIOL-110, 1 event, BIOL 110')).toBeVisible();
   await app.checkScreen('course-calendar-matching');
   await app.pressButton('Continue');
   await app.pressButton('Add 1 to calendar');

@@ -1,3 +1,4 @@
+import { buildClass } from '../test/records';
 import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
@@ -69,4 +70,31 @@ test('acceptance 10: lapsed premium keeps 2 classes until it is renewed', async 
 
   await expect(app.getText('5 of 7 classes')).toBeVisible();
   expect(await listActiveNames()).toHaveLength(5);
+});
+
+test('a class that was rejected at the limit syncs once another is made read-only', async ({
+  app,
+  account,
+}) => {
+  await account.create();
+  await app.signIn(account);
+  await app.setOnline(false);
+  await account.pushChanges({
+    classes: [buildClass({ termId: account.semester.terms[0].id, name: 'Statistics' })],
+  });
+  await app.navigateTo('/class/new');
+  await app.fillField('Class name', 'Drawing');
+  await app.pressButton('Add class');
+  await expect(app.getControl('tab', 'Items')).toBeVisible();
+  await app.pressButton('Back');
+  await app.setOnline(true);
+
+  await app.pressButton('See why');
+  await app.pressButton('Choose active classes');
+  await app.getControl('checkbox', /^Statistics/).click();
+  await app.pressButton('Save');
+
+  await expect
+    .poll(() => account.listRecords('classes'))
+    .toContainEqual(expect.objectContaining({ name: 'Drawing', isActive: true }));
 });

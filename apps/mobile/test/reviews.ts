@@ -1,7 +1,7 @@
-import { startDevice } from './device';
-import { buildItem, buildSemester, TEST_TIME_ZONE } from './records';
 import { applyReview, listItemsOfClasses } from '../src/features/review/applyReview';
 import { buildReviewRows } from '../src/features/review/review.rules';
+import { startDevice } from './device';
+import { buildItem, buildSemester, TEST_TIME_ZONE } from './records';
 
 export const semester = buildSemester();
 export const classId = semester.classes[0].id;

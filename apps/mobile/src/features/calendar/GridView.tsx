@@ -47,8 +47,8 @@ export function GridView({ selection, onSelect }: CalendarViewProps): ReactNode 
   const range = view === 'week' ? getWeekRange(date, clock.firstWeekday) : getMonthRange(date);
   const { entriesByDate, isLoading, query } = useCalendarEntries({ ...range, classId });
   if (query.error) return <QueryFallback query={query} />;
-  const title = formatDayHeading(date, clock);
 
+  const title = formatDayHeading(date, clock);
   const dayEntries = entriesByDate.get(date) ?? [];
   const laterDeadlines = [...entriesByDate.values()]
     .flat()

@@ -41,11 +41,12 @@ export function ClassesScreen(): ReactNode {
   }
 
   function renderActiveClass(summary: ClassSummary): ReactNode {
-    const { id, name } = summary;
+    const { id, name, itemCount } = summary;
+    const counts = itemCount === 0 ? t('classes.noItems') : describeOpenItems(summary);
     return (
       <Tappable
         key={id}
-        label={joinDetails(name, describeClass(summary), describeOpenItems(summary))}
+        label={joinDetails(name, describeClass(summary), counts)}
         onPress={() => router.navigate(`/class/${id}`)}
       >
         <ClassCard summary={summary} overline={describeClass(summary)} icon={ChevronRight} />

@@ -97,7 +97,6 @@ export function CourseCalendarsScreen(): ReactNode {
       />
       <TextButton label={t('courseCalendar.importFile')} onPress={importFile} />
       {fileError !== undefined && <Banner tone="danger" icon={CircleAlert} message={fileError} />}
-
       <View>
         <SectionHeader title={t('courseCalendar.help.title')} />
         <ListGroup>

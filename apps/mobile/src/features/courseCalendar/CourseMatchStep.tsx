@@ -68,14 +68,15 @@ export function CourseMatchStep({
           const choiceLabel = classRecord
             ? getClassLabel(classRecord)
             : t('courseCalendar.match.skip');
+          const subtitle = t('courseCalendar.match.eventCount', {
+            count: calendar.events.filter((event) => event.courseName === courseName).length,
+          });
           return (
             <ListRow
               key={courseName}
               title={title}
-              label={`${title}, ${choiceLabel}`}
-              subtitle={t('courseCalendar.match.eventCount', {
-                count: calendar.events.filter((event) => event.courseName === courseName).length,
-              })}
+              label={`${title}, ${subtitle}, ${choiceLabel}`}
+              subtitle={subtitle}
               trailing={
                 <Badge
                   label={choiceLabel}

@@ -119,6 +119,18 @@ test('records that a saved link stopped working', async () => {
   ]);
 });
 
+test('replaces a link that stopped working with a new one to the same site', async () => {
+  const { session, services, serveFeed } = await startDeviceWithFeed();
+  await importCalendarLink(session, LINK);
+  serveFeed.mockReturnValueOnce(new Response('', { status: 410 }));
+  advanceOneDay(services);
+  await checkCalendarLinksDaily(session);
+
+  const id = await importCalendarLink(session, `${LINK}2`);
+
+  expect(await session.database.read(listCalendarLinks)).toMatchObject([{ id }]);
+});
+
 test('removes the link from the secure store on sign-out', async () => {
   const { session, sessionManager } = await startDeviceWithFeed();
   const calendarId = await importCalendarLink(session, LINK);

@@ -5,7 +5,7 @@ import type { PickedFile } from '../../services/media/pickers';
 import { getAccount } from '../../store/account';
 import type { Session } from '../../store/session';
 import { CalendarError, isLastingFailure } from './calendarError';
-import { readCalendarUrl, saveCalendarUrl } from './calendarLinks';
+import { readCalendarUrl, removeCalendarLink, saveCalendarUrl } from './calendarLinks';
 import {
   FILE_CALENDAR_ID,
   findCourseCalendar,
@@ -67,6 +67,11 @@ export async function importCalendarLink(session: Session, linkText: string): Pr
   );
   const calendarId = await saveCalendarUrl(session, href);
   await storeEvents(session, calendarId, events, hostname);
+
+  // A new link to a site replaces the one that stopped working.
+  for (const { id, name, errorCode } of await session.database.read(listCalendarLinks)) {
+    if (name === hostname && errorCode === 'dead_link') await removeCalendarLink(session, id);
+  }
   return calendarId;
 }
 

@@ -32,7 +32,7 @@ export function GradedItemRow({ item, classRecord, onPress }: GradedItemRowProps
     <ListRow
       title={item.title}
       subtitle={subtitle}
-      label={joinDetails(item.title, subtitle, scoreText)}
+      label={joinDetails(item.title, subtitle, scoreText, canAddScore && t('grades.addScore'))}
       leading={<IconTile icon={ITEM_TYPE_ICONS[item.type]} color={classRecord.color} />}
       trailing={
         scoreText ? (

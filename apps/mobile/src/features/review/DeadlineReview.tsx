@@ -77,7 +77,6 @@ function ReviewForm({
   const allowLeaving = useDiscardGuard(rows !== initialRows);
 
   const checkedRows = rows.filter((row) => row.isChecked);
-
   const pastRows = listPastRows(rows, context, now);
   const isReadOnly = records.classes.some(({ isActive }) => !isActive);
 

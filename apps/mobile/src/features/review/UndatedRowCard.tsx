@@ -55,7 +55,6 @@ const useStyles = createThemedStyles((colors) => ({
   blockingCard: { borderColor: colors.warning },
   dateButton: {
     minHeight: TOUCH_TARGET_SIZE,
-
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.md,
     borderWidth: 1,

@@ -35,7 +35,6 @@ export function TermSettings(): ReactNode {
         hasChevron
         onPress={() => router.navigate('/settings/active-classes')}
       />
-
       <ListRow
         title={t('terms.startNew')}
         leading={<IconTile icon={CalendarPlus} />}

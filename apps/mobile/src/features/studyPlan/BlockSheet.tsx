@@ -54,6 +54,7 @@ export function BlockSheet({ block, onClose }: BlockSheetProps): ReactNode {
       />
     );
   }
+
   return (
     <>
       <Sheet

@@ -23,16 +23,21 @@ export function OverloadList(): ReactNode {
     <View>
       <SectionHeader title={t('studyPlan.overload.listTitle')} />
       <ListGroup>
-        {overloads.slice(0, MAX_ROW_COUNT).map(({ item, minutes }) => (
-          <ListRow
-            key={item.id}
-            title={item.title}
-            subtitle={t('studyPlan.due', { time: formatInstant(item.dueAt) })}
-            trailing={<Badge tone="warning" label={formatShortDuration(minutes)} />}
-            hasChevron
-            onPress={() => router.navigate(`/item/${item.id}`)}
-          />
-        ))}
+        {overloads.slice(0, MAX_ROW_COUNT).map(({ item, minutes }) => {
+          const subtitle = t('studyPlan.due', { time: formatInstant(item.dueAt) });
+          const duration = formatShortDuration(minutes);
+          return (
+            <ListRow
+              key={item.id}
+              title={item.title}
+              subtitle={subtitle}
+              label={`${item.title}, ${subtitle}, ${duration}`}
+              trailing={<Badge tone="warning" label={duration} />}
+              hasChevron
+              onPress={() => router.navigate(`/item/${item.id}`)}
+            />
+          );
+        })}
         {otherCount > 0 && (
           <ListRow
             title={t('studyPlan.overload.more', { otherCount })}

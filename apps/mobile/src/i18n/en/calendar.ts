@@ -7,7 +7,6 @@ export const calendar = {
   dueLater: 'Due later this week',
   dueCount: '{{itemCount}} due',
   selected: 'Selected',
-
   emptyDay: { title: 'Nothing on this day', message: 'Tap + to add a deadline.' },
   emptyAgenda: {
     title: 'Nothing ahead',

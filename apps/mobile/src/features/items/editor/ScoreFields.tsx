@@ -33,7 +33,6 @@ export function ScoreFields({ form: { control } }: { form: ItemFormMethods }): R
           label={t('items.fields.scorePossible')}
         />
       </FieldRow>
-
       <Typography variant="caption" color="textSecondary">
         {t('items.fields.scoreHint')}
       </Typography>
