@@ -39,6 +39,15 @@ export function ClassDetailScreen(): ReactNode {
   const Tab = TAB_COMPONENTS[tabName];
   // The card would push every study set off a small screen.
   const hasClassCard = tabName !== 'study';
+  const classButton = summary.isActive ? (
+    <IconButton
+      icon={Pencil}
+      label={t('classes.edit')}
+      onPress={() => router.navigate(`/class/${classId}/edit`)}
+    />
+  ) : (
+    <DeleteClassButton classRecord={summary} />
+  );
   const header = (
     <ScreenHeader title={hasClassCard ? undefined : summary.name}>
       <IconButton
@@ -46,15 +55,7 @@ export function ClassDetailScreen(): ReactNode {
         label={t('classes.search')}
         onPress={() => router.navigate(`/class/${classId}/search`)}
       />
-      {summary.isActive ? (
-        <IconButton
-          icon={Pencil}
-          label={t('classes.edit')}
-          onPress={() => router.navigate(`/class/${classId}/edit`)}
-        />
-      ) : (
-        <DeleteClassButton classRecord={summary} />
-      )}
+      {hasClassCard && classButton}
     </ScreenHeader>
   );
   const listHeader = (
