@@ -1,4 +1,3 @@
-import { createItemName } from '../mentions/itemName';
 import type { Mention } from '../mentions/mention';
 import { canBeTitle, MAX_TITLE_WORD_COUNT } from '../mentions/nameSpans';
 import { findNounSpans } from '../mentions/nounSpans';
@@ -6,7 +5,7 @@ import { findSentenceMentions } from '../mentions/sentenceMentions';
 import { isColumnLabel } from '../schedule/labels';
 import type { Line } from '../schedule/line';
 import { DIGIT } from '../tokens/numbers';
-import { hasKind, hasOneOf, isOneOf, type Token } from '../tokens/token';
+import { hasKind, hasOneOf, isOneOf } from '../tokens/token';
 import { NOTE_LABEL } from '../vocabulary/phrases';
 import {
   ADMINISTRATIVE_WORDS,
@@ -17,7 +16,8 @@ import {
 } from '../vocabulary/words';
 import { createEntryMention, omitNote } from './entryMentions';
 import { readInlineEntries } from './inlineEntries';
-import { hasDay, isValueLine, type ListEntry } from './listEntry';
+import { hasDay, hasItemCue, isConventionalName, isValueLine, type ListEntry } from './listEntry';
+import { readRowEntries } from './rowEntries';
 import { isTitleLine, readStackedEntries } from './stackedEntries';
 
 const MIN_ITEM_COUNT = 2;
@@ -59,14 +59,6 @@ function findLists(lines: Line[]): List[] {
   return [...inlineLists, ...stackedLists];
 }
 
-function hasItemCue({ values }: ListEntry): boolean {
-  return hasKind(values, 'due', 'percent', 'points');
-}
-
-function isConventionalName(title: Token[]): boolean {
-  return title.at(-1)?.kind === 'noun' && createItemName(title).isConventional;
-}
-
 /** False for "Fall break", "HW 3 out" and "Review for Exam 1". */
 function canBeItem({ title, values, line, valueLines }: ListEntry): boolean {
   const hasDueLine = valueLines.some(({ tokens }) => hasKind(tokens, 'due'));
@@ -98,6 +90,12 @@ function isDeadlineList({ lines, entries }: List, documentLineCount: number): bo
   return evidentItems.length >= Math.max(isWholeDocument ? 1 : MIN_ITEM_COUNT, entryCount / 2);
 }
 
+function findDeadlineLists(lines: Line[]): List[] {
+  const entries = readRowEntries(lines);
+  if (entries.length > 0) return [{ lines, entries }];
+  return findLists(lines).filter((list) => isDeadlineList(list, lines.length));
+}
+
 /** Of "Oct 1: Essay 2" and "Oct 8: Essay 2 due", the first is the day when it is handed out. */
 function omitReleases({ entries }: List): ListEntry[] {
   const getKey = ({ title }: ListEntry): string => title.map((token) => token.lowerText).join();
@@ -111,10 +109,7 @@ function omitReleases({ entries }: List): ListEntry[] {
  * whatever their words. Returns the mentions of each line of such a list.
  */
 export function findListedMentions(lines: Line[]): Map<Line, Mention[]> {
-  const entries = findLists(lines)
-    .filter((list) => isDeadlineList(list, lines.length))
-    .flatMap(omitReleases)
-    .filter(canBeItem);
+  const entries = findDeadlineLists(lines).flatMap(omitReleases).filter(canBeItem);
   // A title with several names is left to the rules for sentences, with the rest of its line.
   const compoundLines = new Set(
     entries.filter(({ title }) => findNounSpans(title).length > 1).map(({ line }) => line),

@@ -11,9 +11,14 @@ import {
   type Token,
 } from '../tokens/token';
 import { FUNCTION_WORDS } from '../vocabulary/words';
-import { findTitles, hasDay, isValue, MAX_TITLE_TOKEN_COUNT, type ListEntry } from './listEntry';
-
-const FIELD_SEPARATORS = new Set([',', ';', '|', '\t']);
+import {
+  FIELD_SEPARATORS,
+  findTitles,
+  hasDay,
+  isValue,
+  MAX_TITLE_TOKEN_COUNT,
+  type ListEntry,
+} from './listEntry';
 
 /** In "Essay, Sep 14, bring a copy", the last words are not a second title. */
 function omitTrailingNote(titles: Token[][], tokens: Token[]): Token[][] {

@@ -1,3 +1,4 @@
+import { createItemName } from '../mentions/itemName';
 import type { Line } from '../schedule/line';
 import { hasKind, isOneOf, isTitleWord, type Token } from '../tokens/token';
 import { CONJUNCTIONS, VALUE_WORDS } from '../vocabulary/words';
@@ -13,6 +14,15 @@ export interface ListEntry {
 }
 
 export const MAX_TITLE_TOKEN_COUNT = 14;
+export const FIELD_SEPARATORS = new Set([',', ';', '|', '\t']);
+
+export function hasItemCue({ values }: ListEntry): boolean {
+  return hasKind(values, 'due', 'percent', 'points');
+}
+
+export function isConventionalName(title: Token[]): boolean {
+  return title.at(-1)?.kind === 'noun' && createItemName(title).isConventional;
+}
 
 export function isValue(token: Token): boolean {
   return hasKind([token], 'date', 'undated', 'time', 'weekday', 'percent', 'points', 'due');
