@@ -25,7 +25,7 @@ import { applyReview, revertReview } from './applyReview';
 import type { Deadline } from './deadline';
 import { ExtendTermBanner } from './ExtendTermBanner';
 import { useGetReviewRecordsQuery, type ReviewRecords } from './review.endpoints';
-import { buildReviewRows, listBlockingRows, listPastRows, type ReviewRow } from './review.rules';
+import { buildReviewRows, listBlockingRows, listPastRows, uncheckChanges, type ReviewRow } from './review.rules';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewList } from './ReviewList';
 import { ReviewSummary } from './ReviewSummary';
@@ -35,6 +35,7 @@ interface DeadlineReviewProps {
   sourceName: string;
   classIds: string[];
   deadlines: Deadline[];
+  wasReviewed?: boolean;
   /** Whether a row is shown. Every deadline still takes part in the matching. */
   isOffered?: (row: ReviewRow) => boolean;
   /** Whether an item that matches no deadline is offered for removal. */
@@ -56,6 +57,7 @@ function ReviewForm({
   source,
   sourceName,
   deadlines,
+  wasReviewed = false,
   isOffered = () => true,
   isRemovable,
   markReviewed,
@@ -67,11 +69,11 @@ function ReviewForm({
   const writeRecords = useWriteRecords();
   const showToast = useShowToast();
   const context = { ...records, timeZone };
-  const [initialRows] = useState(() =>
-    buildReviewRows({ deadlines, items: records.items, isRemovable, createId }, context).filter(
-      isOffered,
-    ),
-  );
+  const [initialRows] = useState(() => {
+    const input = { deadlines, items: records.items, isRemovable, createId };
+    const offeredRows = buildReviewRows(input, context).filter(isOffered);
+    return wasReviewed ? uncheckChanges(offeredRows) : offeredRows;
+  });
   const [rows, setRows] = useState(initialRows);
   const [shouldMarkPastDone, setShouldMarkPastDone] = useState(false);
   const allowLeaving = useDiscardGuard(rows !== initialRows);

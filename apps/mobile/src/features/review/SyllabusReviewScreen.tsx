@@ -23,7 +23,7 @@ export function SyllabusReviewScreen(): ReactNode {
   if (syllabusQuery.data.items.length === 0)
     return <NoDeadlinesScreen material={materialQuery.data} />;
 
-  const { classId, fileName } = materialQuery.data;
+  const { classId, fileName, reviewedAt } = materialQuery.data;
   const deadlines = syllabusQuery.data.items.map(
     ({ citation: { snippet, location }, ...item }) => ({
       ...item,
@@ -41,6 +41,7 @@ export function SyllabusReviewScreen(): ReactNode {
       sourceName={fileName}
       classIds={[classId]}
       deadlines={deadlines}
+      wasReviewed={reviewedAt !== null}
       isRemovable={(item) => item.source === 'syllabus'}
       markReviewed={(writer) => writer.updateRecord('materials', materialId, { reviewedAt: now })}
     />

@@ -171,6 +171,11 @@ export function buildReviewRows(
   return [...numberSeries(deadlineRows), ...removedRows];
 }
 
+/** In a source that was reviewed before, a difference from an item is the student's own correction. */
+export function uncheckChanges(rows: ReviewRow[]): ReviewRow[] {
+  return rows.map((row) => (row.change === 'changed' ? { ...row, isChecked: false } : row));
+}
+
 export function createBlankRow(id: string, classId: string): ReviewRow {
   return {
     id,

@@ -11,7 +11,7 @@ import {
   semester,
 } from '../../../test/reviews';
 import { applyReview, listItemsOfClasses, revertReview } from './applyReview';
-import { getDueAt } from './review.rules';
+import { getDueAt, uncheckChanges } from './review.rules';
 
 test('finds no change in the same syllabus after rows were renamed and dated', async () => {
   const deadlines = [buildDeadline(), buildDeadline({ title: 'Final', dueDate: null })];
@@ -22,6 +22,15 @@ test('finds no change in the same syllabus after rows were renamed and dated', a
   ]);
 
   expect(buildRows(deadlines, items).map((row) => row.change)).toEqual(['unchanged', 'unchanged']);
+});
+
+test('keeps a corrected date when the same syllabus is confirmed again', async () => {
+  const [row] = buildRows([buildDeadline()]);
+  const items = await confirmRows([{ ...row, dueDate: '2027-02-19' }]);
+
+  const rows = uncheckChanges(buildRows([buildDeadline()], items));
+
+  expect(await confirmRows(rows, items)).toMatchObject([{ dueAt: '2027-02-20T04:59:00.000Z' }]);
 });
 
 test('moves an item in place, keeping its status, estimate and reminders', async () => {
