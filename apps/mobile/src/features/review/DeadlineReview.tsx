@@ -25,7 +25,13 @@ import { applyReview, revertReview } from './applyReview';
 import type { Deadline } from './deadline';
 import { ExtendTermBanner } from './ExtendTermBanner';
 import { useGetReviewRecordsQuery, type ReviewRecords } from './review.endpoints';
-import { buildReviewRows, listBlockingRows, listPastRows, uncheckChanges, type ReviewRow } from './review.rules';
+import {
+  buildReviewRows,
+  listBlockingRows,
+  listPastRows,
+  uncheckChanges,
+  type ReviewRow,
+} from './review.rules';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewList } from './ReviewList';
 import { ReviewSummary } from './ReviewSummary';
