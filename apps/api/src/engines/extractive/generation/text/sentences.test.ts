@@ -22,6 +22,7 @@ test('splits captions without punctuation where a new thought starts', () => {
 test.each([
   ['a figure reference', 'Rivers sort sand (see Figure 2.1).'],
   ['a citation', 'Rivers sort sand (Lee & Park, 2009).'],
+  ['a spelled word', 'Rivers sort sand, s-a-n-d.'],
   ['a connective', 'However, rivers sort sand.'],
   ['fillers', 'So, um, rivers, you know, sort sand.'],
 ])('removes %s from the text and keeps it in the source', (_description, source) => {

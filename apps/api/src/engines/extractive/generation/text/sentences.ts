@@ -24,6 +24,8 @@ const ASIDE_PATTERNS = [
   String.raw`(?:, (?:as|like|such as|\w+ed|shown)|^(?:As|In|From))\b[^,]{0,30}${FIGURE}[^,]{0,15},`,
   // "... as shown in Figure 2."
   String.raw`,? (?:like|(?:as )?(?:shown|seen|illustrated) in|as in) ${FIGURE}(?=[,.])`,
+  // A speaker spells a word: "loess, l-o-e-s-s,"
+  String.raw`, \p{L}(?:-\p{L}){3,}\b`,
   // After a number, "um" is a unit.
   String.raw`(?<!\d),? (?:um+|uh+)\b,?`,
   String.raw`, ${INTERJECTIONS}(?:,|(?=\.))`,
