@@ -19,6 +19,8 @@ import { listSharedRoots, revealsTerm } from './giveaways';
 
 const MAX_CHOICE_LENGTH = 130;
 const MAX_PEER_COUNT = 12;
+/** One remaining item is too little to suggest the missing one. */
+const MIN_TYPED_LIST_LENGTH = 3;
 const MAX_TYPED_LIST_LENGTH = 6;
 const MAX_TYPED_ITEM_WORDS = 2;
 const ORDERED_LIST = /\b(?:phases|stages|steps)\b/i;
@@ -49,7 +51,8 @@ function askToCompleteList(
   const areNames = answers.every(
     (item) => countWords(item) <= MAX_TYPED_ITEM_WORDS && isNounTerm(item),
   );
-  if (!areNames || answers.length > MAX_TYPED_LIST_LENGTH) return null;
+  if (!areNames || answers.length < MIN_TYPED_LIST_LENGTH || answers.length > MAX_TYPED_LIST_LENGTH)
+    return null;
   const answer = answers[cycleIndex % answers.length] ?? '';
   const items = answers.map((item) => (item === answer ? BLANK : item));
   return buildShortAnswer(`Complete the list.\n${prompt}: ${items.join(', ')}`, answer);

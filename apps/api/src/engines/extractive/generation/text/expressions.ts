@@ -22,7 +22,7 @@ export const ADMINISTRATIVE_LABELS = createAlternation(`
 /** Openings whose meaning depends on an earlier sentence. */
 export const ANAPHORS = createAlternation(`
   it, its, they, their, he, his, she, her, that, there(?! (?:is|are|was|were|would) ), here, such,
-  both, each (?:of|is|has|one), another, others?, some of, one of, or, since, because, which,
+  both, each (?:of|is|has|one), another, others?, some (?:of|are|were|have), one of, or, since, because, which,
   for example, for instance, e[.]g, if (?:so|not), in others,
   the (?:other|former|latter|same|rest|two|three|first|second|third|next|last|result|answer)(?! law)
 `);

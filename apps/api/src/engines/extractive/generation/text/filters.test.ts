@@ -13,6 +13,7 @@ test.each([
 test.each([
   'It is a kind of rock.',
   'All of these rocks are dark.',
+  'Some are called dikes.',
   'Office hours are on Tuesday.',
   'Figure 3 shows a delta.',
   '© 2026 Hill Press',
