@@ -33,7 +33,7 @@ function SkeletonRow({ titleWidth }: { titleWidth: DimensionValue }): ReactNode 
   );
 }
 
-/** Stands in for a list while it loads, or for cards of the given `heights`. */
+/** The loading placeholder of a list, or of cards of the given `heights`. */
 export function Skeleton({ heights }: { heights?: number[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

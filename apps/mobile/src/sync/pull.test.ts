@@ -18,7 +18,7 @@ async function createServer() {
 }
 
 /**
- * Syncs a new device that adds an item during the pull, and stops it for good at the pull's SQL
+ * Syncs a new device that adds an item during the pull, and suspends it permanently at the pull's SQL
  * statement `killIndex`. Returns the device's storage, or null if the pull ends first.
  */
 async function killDuringPull(server, killIndex: number) {

@@ -1,5 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useIsFocused } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +14,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { joinDetails } from '../../i18n/joinDetails';
 import { describeStudySet } from '../studySets/describeStudySet';
 import { StudySetCover, type StudySetViewProps } from '../studySets/StudySetCover';
+import { useFocusedQueryOptions } from '../studySets/useFocusedQueryOptions';
 import { CardEditor, type CardEditorTarget } from './CardEditor';
 import { CardRow } from './CardRow';
 import { openFlashcards } from './flashcardRoutes';
@@ -26,8 +25,7 @@ export function FlashcardSetView({ studySet }: StudySetViewProps): ReactNode {
   const { id: studySetId, classId, title, cardCount, dueCount, newCount } = studySet;
   const { isActive } = studySet.classRecord;
   const [editorTarget, setEditorTarget] = useState<CardEditorTarget | null>(null);
-  // Behind the player, every grade would load all of the cards again.
-  const query = useListSetCardsQuery(useIsFocused() ? studySetId : skipToken);
+  const query = useListSetCardsQuery(studySetId, useFocusedQueryOptions());
   if (!query.data) return <QueryFallback query={query} />;
 
   const topicName = query.data.at(-1)?.topicName ?? title;

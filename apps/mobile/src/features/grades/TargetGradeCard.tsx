@@ -35,10 +35,11 @@ export function TargetGradeCard({
   const { t } = useTranslation();
   const writeRecords = useWriteRecords();
   const { id, isActive } = classRecord;
-  // The stored value lags behind quick presses, which would then be lost.
-  const [targetGrade, setTargetGrade] = useState(
-    classRecord.targetGradePct ?? DEFAULT_TARGET_GRADE,
-  );
+  const storedGrade = classRecord.targetGradePct ?? DEFAULT_TARGET_GRADE;
+  // `storedGrade` lags behind quick presses, which would then be lost.
+  const [pendingGrade, setPendingGrade] = useState<number | null>(null);
+  if (pendingGrade === storedGrade) setPendingGrade(null);
+  const targetGrade = pendingGrade ?? storedGrade;
   const { status, neededAverage, remainingWeight, worstGrade, bestGrade } = calculateOutlook(
     grade,
     targetGrade,
@@ -62,9 +63,12 @@ export function TargetGradeCard({
       />
     );
 
-  function saveTargetGrade(targetGradePct: number): void {
-    setTargetGrade(targetGradePct);
-    void writeRecords((writer) => writer.updateRecord('classes', id, { targetGradePct }));
+  async function saveTargetGrade(targetGradePct: number): Promise<void> {
+    setPendingGrade(targetGradePct);
+    const isSaved = await writeRecords((writer) =>
+      writer.updateRecord('classes', id, { targetGradePct }),
+    );
+    if (!isSaved) setPendingGrade(null);
   }
 
   return (

@@ -31,12 +31,11 @@ function findMatchKind(deadline: MatchKey, item: MatchKey): (typeof MATCH_KINDS)
   const isSameDate = deadline.date === item.date;
   if (item.titles.includes(title)) return isSameDate ? 'sameTitleAndDate' : 'sameTitle';
 
-  if (
-    isSameDate &&
-    deadline.numberedLabel !== null &&
-    deadline.numberedLabel === item.numberedLabel
-  )
-    return 'similarTitleSameDate';
+  // One title must be the label alone: "Week 3: Quiz" and "Week 3: Essay" are different items.
+  const hasLabelAsTitle =
+    item.numberedLabel === title ||
+    item.titles.some((itemTitle) => itemTitle === deadline.numberedLabel);
+  if (isSameDate && hasLabelAsTitle) return 'similarTitleSameDate';
 
   const similarTitle = item.titles.find((itemTitle) => areTitlesSimilar(title, itemTitle));
   if (similarTitle === undefined) return null;

@@ -109,6 +109,8 @@ test.each([
   ['Quiz 1', 'Quiz 1: Cell structure', 'unchanged'],
   ['Midterm', 'Midterm Exam', 'unchanged'],
   ['Lab 3: Paper circuits', 'Lab 3', 'unchanged'],
+  ['Lab 3', 'Lab 3: Paper circuits', 'unchanged'],
+  ['Week 3: Discussion', 'Week 3: Quiz', 'new'],
   ['Quiz 1', 'Quiz 10', 'new'],
   ['Essay 1', 'Essay 1 draft', 'new'],
   ['Final', 'Final project', 'new'],

@@ -1,11 +1,11 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { desc, eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { Item, Material, StudySet } from '../../db/records';
 import { materials } from '../../db/schema/materials';
 import { items } from '../../db/schema/planner';
 import { studySets } from '../../db/schema/study';
+import { normalizeText } from '../../lib/normalizeText';
 
 const MAX_MATCHES_PER_TABLE = 4;
 
@@ -20,27 +20,36 @@ async function searchTitles(
   executor: QueryExecutor,
   { classId, text }: { classId: string; text: string },
 ): Promise<TitleMatches> {
-  const containsWords = (column: SQLiteColumn): SQL | undefined =>
-    and(...text.split(/\s+/).map((word) => sql`instr(lower(${column}), lower(${word})) > 0`));
+  const words = normalizeText(text).split(' ');
+
+  // SQLite's lower() and LIKE ignore case only for ASCII letters.
+  function selectMatches<Row>(rows: Row[], getTitle: (row: Row) => string): Row[] {
+    const matches = rows.filter((row) => {
+      const title = normalizeText(getTitle(row));
+      return words.every((word) => title.includes(word));
+    });
+    return matches.slice(0, MAX_MATCHES_PER_TABLE);
+  }
+
+  const classItems = await executor
+    .select()
+    .from(items)
+    .where(eq(items.classId, classId))
+    .orderBy(eq(items.status, 'done'), items.dueAt);
+  const classMaterials = await executor
+    .select()
+    .from(materials)
+    .where(eq(materials.classId, classId))
+    .orderBy(desc(materials.createdAt));
+  const classSets = await executor
+    .select({ id: studySets.id, type: studySets.type, title: studySets.title })
+    .from(studySets)
+    .where(eq(studySets.classId, classId))
+    .orderBy(desc(studySets.createdAt));
   return {
-    items: await executor
-      .select()
-      .from(items)
-      .where(and(eq(items.classId, classId), containsWords(items.title)))
-      .orderBy(eq(items.status, 'done'), items.dueAt)
-      .limit(MAX_MATCHES_PER_TABLE),
-    materials: await executor
-      .select()
-      .from(materials)
-      .where(and(eq(materials.classId, classId), containsWords(materials.fileName)))
-      .orderBy(desc(materials.createdAt))
-      .limit(MAX_MATCHES_PER_TABLE),
-    studySets: await executor
-      .select({ id: studySets.id, type: studySets.type, title: studySets.title })
-      .from(studySets)
-      .where(and(eq(studySets.classId, classId), containsWords(studySets.title)))
-      .orderBy(desc(studySets.createdAt))
-      .limit(MAX_MATCHES_PER_TABLE),
+    items: selectMatches(classItems, (item) => item.title),
+    materials: selectMatches(classMaterials, (material) => material.fileName),
+    studySets: selectMatches(classSets, (studySet) => studySet.title),
   };
 }
 

@@ -12,6 +12,7 @@ const records = {
   ...semester,
   items: [
     buildItem({ classId, title: 'Midterm 1' }),
+    buildItem({ classId, title: "Émile's poster" }),
     buildItem({ classId: otherClassId, title: 'Midterm essay' }),
   ],
   materials: [buildMaterial({ classId, fileName: 'midterm-review.pdf' })],
@@ -40,6 +41,12 @@ test.each(['Midterm 1', 'midterm-review.pdf', 'Before the midterm'])(
     expect(screen.getByText(title)).toBeOnTheScreen();
   },
 );
+
+test('ignores the case of an accented letter, and the style of an apostrophe', async () => {
+  await searchClass('émile’s');
+
+  expect(screen.getByText("Émile's poster")).toBeOnTheScreen();
+});
 
 test.each([
   ["another class's item", 'essay'],

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { TAB_LIST_PROPS } from '../../components/tabListProps';
 import { Tappable } from '../../components/Tappable';
 import { Typography } from '../../components/Typography';
 import { formatDate } from '../../i18n/dateFormat';
@@ -77,7 +78,7 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
 
   return (
     <FlatList
-      role="tablist"
+      {...TAB_LIST_PROPS}
       horizontal
       showsHorizontalScrollIndicator={false}
       data={dates}

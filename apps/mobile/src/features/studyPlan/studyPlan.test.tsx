@@ -120,3 +120,11 @@ test('a block whose timer is running cannot also be marked done', async () => {
   expect(screen.getByRole('button', { name: 'Open timer' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Mark done' })).toBeNull();
 });
+
+test('VoiceOver treats the day strip as a tab bar', async () => {
+  await renderPlan();
+
+  const [dayStrip] = screen.container.queryAll(({ props }) => props.horizontal);
+
+  expect(dayStrip).toHaveProp('accessibilityRole', 'tabbar');
+});

@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { isInList } from '../../db/bulk';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { ChatMessage, ChatThread } from '../../db/records';
@@ -48,13 +49,14 @@ async function summarizeMaterials(
     .where(classId ? eq(classes.id, classId) : eq(classes.isActive, true));
   const countWithStatus = (
     table: typeof materials | typeof uploads,
-    status: string,
+    statuses: string[],
   ): Promise<number> =>
-    executor.$count(table, and(inArray(table.classId, classIds), sql`${table.status} = ${status}`));
-  const readyCount = await countWithStatus(materials, 'ready');
+    executor.$count(table, and(inArray(table.classId, classIds), isInList(table.status, statuses)));
+  const readyCount = await countWithStatus(materials, ['ready']);
   if (readyCount > 0) return { availability: 'ready', readyCount };
   const pendingCount =
-    (await countWithStatus(uploads, 'queued')) + (await countWithStatus(materials, 'processing'));
+    (await countWithStatus(uploads, ['queued'])) +
+    (await countWithStatus(materials, ['queued', 'uploading', 'processing']));
   return { availability: pendingCount > 0 ? 'processing' : 'missing', readyCount };
 }
 

@@ -31,6 +31,7 @@ async function sendQuestion(createResponse) {
 
 test.each([
   ['ready', 'What are we learning?'],
+  ['uploading', 'Still reading'],
   ['processing', 'Still reading'],
   ['failed', 'Give me something to read'],
 ])('with one %s material, an empty chat says "%s"', async (materialStatus, expectedTitle) => {

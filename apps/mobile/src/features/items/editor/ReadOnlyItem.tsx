@@ -15,7 +15,7 @@ import { getClassLabel } from '../../classes/classes.rules';
 import { ReadOnlyBanner } from '../../classes/ReadOnlyBanner';
 import { formatGrade, getScorePct } from '../../grades/grades.rules';
 
-/** Stands in for the editor of an inactive class's item. */
+/** Replaces the editor for an inactive class's item. */
 export function ReadOnlyItem({
   item,
   classRecord,

@@ -31,8 +31,8 @@ export function TimelineTile({
   const { fontScale } = useWindowDimensions();
   const detailHeight = height / fontScale - TEXT_STYLES.bodyStrong.lineHeight;
   const detailCount = Math.max(0, Math.floor(detailHeight / TEXT_STYLES.caption.lineHeight));
-  const spareHeight = detailHeight - details.length * TEXT_STYLES.caption.lineHeight;
-  const titleLineCount = spareHeight >= TEXT_STYLES.bodyStrong.lineHeight + SPACING.sm ? 2 : 1;
+  const remainingHeight = detailHeight - details.length * TEXT_STYLES.caption.lineHeight;
+  const titleLineCount = remainingHeight >= TEXT_STYLES.bodyStrong.lineHeight + SPACING.sm ? 2 : 1;
   return (
     <View style={[layout.row, styles.tile, { height, backgroundColor: fillColor }]}>
       <View style={layout.fill}>
