@@ -2,7 +2,7 @@ import { stopOnSignal } from '../src/server';
 import { DEV_DATABASE_URL, prepareDatabase } from './databases';
 import { readDevConfig } from './devConfig';
 import { startDevServer } from './devServer';
-import { seedAccounts } from './seed/seedAccounts';
+import { createTestAccounts } from './seed/createTestAccounts';
 
 const config = readDevConfig({ ...process.env, DATABASE_URL: DEV_DATABASE_URL });
 try {
@@ -14,5 +14,5 @@ try {
 
 const server = await startDevServer(config);
 stopOnSignal(server);
-await seedAccounts(server);
+await createTestAccounts(server);
 console.log(`Dev API listening on http://localhost:${server.port}`);

@@ -70,7 +70,7 @@ export interface GeneratedCard {
   citation: Citation;
 }
 
-export interface GeneratedQuestion {
+export interface StudySetQuestion {
   kind: 'mcq' | 'short';
   prompt: string;
   choices: string[] | null;
@@ -91,7 +91,7 @@ export interface ContentSection {
 
 export interface GeneratedStudySet {
   cards: GeneratedCard[];
-  questions: GeneratedQuestion[];
+  questions: StudySetQuestion[];
   content: ContentSection[] | null;
 }
 

@@ -13,7 +13,8 @@ export function parseFixedWidthSchedule(lines: string[]): Block[] | null {
     (offset) =>
       offset > header.search(/\S/) && body.every((line) => (line[offset - 1] ?? ' ') === ' '),
   );
-  if (offsets.length === 0) return null;
+  // Prose can have two spaces after a period, so a gap in the header alone is no column.
+  if (offsets.length === 0 || !body.some((line) => line.trim().includes('  '))) return null;
   const rows = lines.map((line) =>
     [0, ...offsets].map((offset, index) => line.slice(offset, offsets[index])),
   );

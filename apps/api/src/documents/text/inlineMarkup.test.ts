@@ -8,6 +8,9 @@ test.each([
   ['wiki links', '[[Lava]] leaves the [[Volcanic vents|vent]]', 'Lava leaves the vent'],
   ['code spans', 'Call `sort` first', 'Call sort first'],
   ['a superscript', '10<sup>3</sup> m', '10^3 m'],
+  ['an exponent of two terms', '2<sup>n+1</sup>', '2^(n+1)'],
+  ['an ordinal suffix', 'Due 3<sup>rd</sup> May', 'Due 3rd May'],
+  ['a code span around HTML', 'Use `<img src="map.png">` here', 'Use <img src="map.png"> here'],
   ['reference marks', 'Dunes move[^1]. ^4fe21a', 'Dunes move.'],
   ['struck-through text', 'Quiz: ~~Oct 5~~ Oct 12', 'Quiz: Oct 12'],
 ])('removes the syntax of %s', (_description, source, expectedText) => {

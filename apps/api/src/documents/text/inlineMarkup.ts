@@ -8,6 +8,7 @@ const WIKI_LINK = /(?<!\w)\[\[(?:[^[\]]{0,200}[|#])?(\p{L}[^[\]|]{0,200})\]\]/gu
 const LINK = /\[((?:\\.|[^[\]\\]){0,300})\]\((?=[^\s)]{0,500}[./#:])[^\s)]{1,500}\)/g;
 const HTML_COMMENT = /<!--.{0,500}?-->/g;
 const INLINE_ELEMENT = /<(em|i|small|span|sub|u)(?: [^<>]{0,200})?>(.{0,500}?)<\/\1>/g;
+const ORDINAL_SUFFIX = /(?<=\d)<sup>(st|nd|rd|th)<\/sup>/g;
 const SUPERSCRIPT = /<sup>([^<>]{1,50})<\/sup>/g;
 const BOLD_ELEMENT = /<(b|mark|strong)(?: [^<>]{0,200})?>([^<>*]{1,300})<\/\1>/g;
 const HIGHLIGHT = /(?<![\w=*])(==|\*{3})(?=\p{L})([^=*]{1,300})(?<=\S)\1/gu;
@@ -20,22 +21,36 @@ const LINE_BREAK_TAG = /<br ?\/?>/gi;
 const ATTRIBUTE_LIST = /\{[#.][a-z][^{}]{0,200}\}/g;
 const ESCAPED_PUNCTUATION = /\\([*_[\]|#$<>])/g;
 
-/** Removes Markdown's inline syntax. Asterisks and underscores in formulas and names stay. */
-export function parseInlineMarkup(source: string): { text: string; boldTerms: string[] } {
-  const markedText = decodeHTMLStrict(source)
+/** Parenthesizes an exponent of several terms, since "2^n+1" differs from "2^(n+1)". */
+function formatExponent(_element: string, exponent: string): string {
+  return /\w\W+\w/.test(exponent) ? `^(${exponent})` : `^${exponent}`;
+}
+
+/** Reduces HTML and the extensions of note apps to plain text and `**bold**`. */
+function simplifyMarkup(text: string): string {
+  return text
     .replace(HTML_COMMENT, '')
     .replace(STRIKETHROUGH, '')
     .replace(IMAGE, '')
     .replace(WIKI_LINK, '$1')
-    .replace(LINK, '$1')
     .replace(INLINE_ELEMENT, '$2')
-    .replace(SUPERSCRIPT, '^$1')
+    .replace(ORDINAL_SUFFIX, '$1')
+    .replace(SUPERSCRIPT, formatExponent)
     .replace(BOLD_ELEMENT, '**$2**')
     .replace(HIGHLIGHT, '**$2**')
-    .replace(CODE_SPAN, '$1')
     .replace(REFERENCE_MARK, '')
     .replace(ATTRIBUTE_LIST, '')
     .replace(LINE_BREAK_TAG, '\n');
+}
+
+/** Removes Markdown's inline syntax. Asterisks and underscores in formulas and names stay. */
+export function parseInlineMarkup(source: string): { text: string; boldTerms: string[] } {
+  // `split` puts the content of each code span at an odd index.
+  const markedText = decodeHTMLStrict(source)
+    .split(CODE_SPAN)
+    .map((part, index) => (index % 2 === 1 ? part : simplifyMarkup(part)))
+    .join('')
+    .replace(LINK, '$1');
   return {
     text: markedText.replace(BOLD, '$1').replace(ITALIC, '$2').replace(ESCAPED_PUNCTUATION, '$1'),
     boldTerms: Array.from(markedText.matchAll(BOLD), ([, term = '']) => term),

@@ -39,6 +39,16 @@ test.each([
   expect(parseLines(...lines)).toEqual([buildParagraph('Tides turn twice a day.')]);
 });
 
+test('keeps the sign of a comparison that starts a line', () => {
+  const lines = ['> 2 mm: gravel', '> 0.06 mm: sand'];
+
+  expect(parseLines(...lines).map(getBlockText)).toEqual(lines);
+});
+
+test('omits the quote prefix of a number inside a quotation', () => {
+  expect(parseLines('> Bring:', '> 2 pencils').map(getBlockText)).toEqual(['Bring:', '2 pencils']);
+});
+
 test('joins hard-wrapped lines', () => {
   const lines = [
     'A glacier forms where more snow falls in winter than melts during the',

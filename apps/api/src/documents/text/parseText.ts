@@ -1,5 +1,6 @@
 import type { Block } from '../blocks';
 import { assertWithinLimit } from '../limits';
+import { hasDate } from './datePatterns';
 import { parseDelimitedSchedule } from './delimitedTables';
 import { parseFixedWidthSchedule } from './fixedWidthTables';
 import { parseInlineMarkup } from './inlineMarkup';
@@ -13,8 +14,10 @@ import {
 import { convertTabbedParagraphs } from './tabbedTables';
 
 const LINE_BREAK = /\r\n|[\n\r\f\v\u2028\u2029]/;
-/** The prefix of a quoted e-mail or a Markdown block quote. "> 5" is a comparison. */
+/** The prefix of a quoted e-mail or a Markdown block quote, but never that of "> 5%". */
 const QUOTE_PREFIX = /^(?:> ?){0,9}>(?: \[!\w+\]| (?![\d.]+ ?(?:%|$))|$)/;
+/** "> 140 mmHg is high", but not the quoted list item "> 1. Essay". */
+const COMPARISON = /^> ?\$?\d+(?!\d|[.)] )/;
 /** The YAML properties above a Markdown note. */
 const FRONT_MATTER = /^---\r?\n[a-z_-]+:.{0,1000}?\n---(?=\r?\n)/s;
 const MARKDOWN_HEADING = /^(#(?= +\S)|#{2,6}(?= *[^#\s]))/;
@@ -24,11 +27,19 @@ const CELL_SEPARATOR = /(?<!\\)\|/;
 const LOWER_CASE_WORD = /(?:^| )(?!with|from|into|between|versus|through)\p{Ll}{4,}/u;
 const MIN_BODY_LENGTH = 80;
 
+/** A comparison cannot start a quotation, so it keeps its ">". */
+function removeQuotePrefixes(lines: string[]): string[] {
+  let isQuoted = false;
+  return lines.map((line) => {
+    isQuoted = line.startsWith('>') && (isQuoted || !COMPARISON.test(line) || hasDate(line));
+    return isQuoted ? line.replace(QUOTE_PREFIX, '') : line;
+  });
+}
+
 /** Splits `text` at its blank lines. */
 function splitIntoLineGroups(text: string): string[][] {
   const groups: string[][] = [[]];
-  for (const quotedLine of text.replace(FRONT_MATTER, '').split(LINE_BREAK)) {
-    const line = quotedLine.replace(QUOTE_PREFIX, '');
+  for (const line of removeQuotePrefixes(text.replace(FRONT_MATTER, '').split(LINE_BREAK))) {
     if (line.trim() !== '') groups.at(-1)?.push(line.replace(/[^\S\t]/g, ' '));
     else if (groups.at(-1)?.length) groups.push([]);
   }

@@ -36,6 +36,7 @@ test.each([
     'Wednesday, Feb 3, in class',
     'Thanks',
   ],
+  ['Reports are typed.  The first one is due on', 'February 3.'],
   ['Feb 3, "Tides and', 'Feb 10, Waves'],
 ])('does not read %j as a table', (...lines) => {
   expect(parseLines(...lines).map((block) => block.type)).not.toContain('table');

@@ -102,8 +102,8 @@ const COURSE_POLICIES: Record<string, CoursePolicy> = {
   },
   gradeScale: {
     questions: createPatterns(
-      '(i need|percent|percentage|score|grade|cutoff) .*an? [abc]$',
-      'grad(e|ing) (scale|cutoffs?)',
+      '(i need|percent|percentage|score|grade|cutoff) (.* )?an? [abc]$',
+      '(^|(the|this|our|is|whats|class|course|letter) )grad(e|ing) (scale|cutoffs?)',
     ),
     searchWords: ['grade', 'scale', 'letter', 'b', 'c', 'f'],
     statements: [/(^|[\s(])A\+?(\W{1,5}| is )\d\d/m, /\d\d[%+]?\W{1,5}A\+?(?=$|[,;)]| [^a-z])/m],

@@ -5,8 +5,8 @@ import type {
   Citation,
   ContentSection,
   GeneratedCard,
-  GeneratedQuestion,
   GeneratedStudySet,
+  StudySetQuestion,
   StudySetRequest,
 } from '../studyEngine';
 import { containsPhrase, normalizeText } from '../textMatching';
@@ -54,7 +54,7 @@ function hasOneCorrectChoice(choices: string[], answer: string): boolean {
   );
 }
 
-function isValidQuestion(question: GeneratedQuestion): boolean {
+function isValidQuestion(question: StudySetQuestion): boolean {
   const { kind, prompt, choices, answer, explanation, topicName } = question;
   const isGradable =
     kind === 'mcq'
@@ -69,7 +69,7 @@ function isValidQuestion(question: GeneratedQuestion): boolean {
 }
 
 /** Inserts each choice at a uniformly random index, which makes all orders equally likely. */
-function shuffleChoices(question: GeneratedQuestion): GeneratedQuestion {
+function shuffleChoices(question: StudySetQuestion): StudySetQuestion {
   if (question.kind === 'short') return { ...question, choices: null };
   const choices: string[] = [];
   for (const choice of question.choices ?? []) {

@@ -48,6 +48,15 @@ test.each(POLICIES)('declines "%s" if lines only share its words', async (questi
   expect(await askSyllabus(UNRELATED_LINES, question)).toEqual(NOT_COVERED_ANSWER);
 });
 
+test.each([
+  ['what percentage of patients have hemophilia A', 'About 80% of patients have hemophilia A.'],
+  ['what is the Gleason grading scale', 'The Gleason grading scale is a rating of tumors.'],
+])('does not take "%s" for a question about a policy', async (question, statement) => {
+  const answer = await askSyllabus([...UNRELATED_LINES, statement], question);
+
+  expect(answer.citations.map(({ snippet }) => snippet)).toContain(statement);
+});
+
 test('quotes the start of the section whose heading names the policy', async () => {
   const blocks = [
     buildHeading('4. Required Texts'),

@@ -1,6 +1,6 @@
 import { flatMapYielding, rankBy } from '../../../collections';
 import { findRequestedTopic, getMaxEntryCount, interleaveTopics } from '../../../selection';
-import type { GeneratedQuestion, StudySetRequest } from '../../../studyEngine';
+import type { StudySetQuestion, StudySetRequest } from '../../../studyEngine';
 import type { MaterialAnalysis } from '../analysis/analyzeMaterial';
 import { citeFinding } from '../analysis/lines';
 import type { StudyItem } from '../studyItems';
@@ -24,11 +24,11 @@ const SUFFICIENT_TERM_COUNT = 10;
 /** Bounds the work on a long glossary whose terms allow no fair question. */
 const MAX_DRAFTS_PER_QUESTION = 10;
 
-async function collect<Result>(
+async function flatMapAnalyses<Result>(
   analyses: MaterialAnalysis[],
-  list: (analysis: MaterialAnalysis) => Promise<Result[]>,
+  listResults: (analysis: MaterialAnalysis) => Promise<Result[]>,
 ): Promise<Result[]> {
-  return (await Promise.all(analyses.map(list))).flat();
+  return (await Promise.all(analyses.map(listResults))).flat();
 }
 
 function rateOwnConcepts(items: StudyItem[], analysis: MaterialAnalysis): Promise<QuizTerm[]> {
@@ -48,7 +48,7 @@ function selectDrafts(drafts: QuestionDraft[], request: StudySetRequest): Questi
 
 /** Asks once about a sentence, since a second question would show the answer to the first. */
 function appendQuestions(
-  questions: GeneratedQuestion[],
+  questions: StudySetQuestion[],
   drafts: QuestionDraft[],
   maxCount: number,
 ): void {
@@ -71,8 +71,8 @@ export async function buildQuestions(
   analyses: MaterialAnalysis[],
   items: StudyItem[],
   request: StudySetRequest,
-): Promise<GeneratedQuestion[]> {
-  const terms = await collect(analyses, (analysis) => rateOwnConcepts(items, analysis));
+): Promise<StudySetQuestion[]> {
+  const terms = await flatMapAnalyses(analyses, (analysis) => rateOwnConcepts(items, analysis));
   const classTerms = await flatMapYielding(request.classCards ?? [], readCardTerms);
   const maxCount = getMaxEntryCount(request);
   const isSparse =
@@ -87,12 +87,12 @@ export async function buildQuestions(
         keyTerms.flatMap(({ choices }) => choices),
       ),
       ...draftFactQuestions(items.filter((item) => item.kind !== 'concept')),
-      ...(await collect(analyses, draftTrendQuestions)),
+      ...(await flatMapAnalyses(analyses, draftTrendQuestions)),
     ],
     request,
   );
 
-  const questions: GeneratedQuestion[] = [];
+  const questions: StudySetQuestion[] = [];
   const sureDrafts = rankBy(
     drafts.filter(({ rating }) => rating >= MIN_RATING),
     ({ rating }) => rating + Math.random() * RATING_JITTER,

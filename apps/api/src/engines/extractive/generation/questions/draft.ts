@@ -1,4 +1,4 @@
-import type { GeneratedQuestion } from '../../../studyEngine';
+import type { StudySetQuestion } from '../../../studyEngine';
 import { capitalize } from '../../../titles';
 import { MAX_SHORT_ANSWER_WORDS } from '../../../validation/validateStudySet';
 import type { Finding } from '../analysis/lines';
@@ -12,8 +12,8 @@ export const MIN_FILLER_RATING = 2;
 export const DISTRACTOR_COUNT = 3;
 const MIN_DISTRACTOR_COUNT = 2;
 
-export type QuestionContent = Pick<GeneratedQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
-export type ExplainedContent = QuestionContent & Pick<GeneratedQuestion, 'explanation'>;
+export type QuestionContent = Pick<StudySetQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
+export type ExplainedContent = QuestionContent & Pick<StudySetQuestion, 'explanation'>;
 
 /** Something that a question could be about. */
 export interface QuestionDraft extends Finding {

@@ -63,7 +63,7 @@ async function seedClass(client: HttpClient, termId: string, sample: SampleClass
 }
 
 /** Creates each missing test account through the API, with a semester that is dated relative to today. */
-export async function seedAccounts({ dependencies, port }: RunningServer): Promise<void> {
+export async function createTestAccounts({ dependencies, port }: RunningServer): Promise<void> {
   for (const { email, tier, classCount } of TEST_ACCOUNTS) {
     console.log(`Test account: ${email}, password ${TEST_PASSWORD}`);
     if ((await dependencies.database.$count(users, eq(users.email, email))) > 0) continue;
