@@ -168,6 +168,10 @@ describe('a prompt', () => {
       'Types of lava: basaltic, andesitic, rhyolitic',
       'Complete the list.\nTypes of lava: _____, andesitic, rhyolitic',
     ],
+    [
+      'Phases of matter: solid, gas, liquid, plasma',
+      'Complete the list.\nPhases of matter: _____, gas, liquid, plasma',
+    ],
   ])('is written for %j', async (text, expectedPrompt) => {
     expect((await generateQuestion(text)).prompt).toBe(expectedPrompt);
   });

@@ -23,7 +23,7 @@ const MAX_PEER_COUNT = 12;
 const MIN_TYPED_LIST_LENGTH = 3;
 const MAX_TYPED_LIST_LENGTH = 6;
 const MAX_TYPED_ITEM_WORDS = 2;
-const ORDERED_LIST = /\b(?:phases|stages|steps)\b/i;
+const ORDERED_LIST = /\b(?:phases(?! of matter)|stages|steps)\b/i;
 const MARKED_QUESTION = /^(?:q|question) ?\d*[:.)]/i;
 
 type FactItem = Exclude<StudyItem, ConceptItem>;
