@@ -3,7 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { getColumn } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { prepareQuery } from '../../db/prepareQuery';
-import type { User } from '../../db/schema/accounts';
+import { users, type User } from '../../db/schema/accounts';
 import type { PullPage } from './sync.schemas';
 import { TABLE_NAMES, type TableName } from './syncedTable';
 import { SYNCED_TABLES } from './syncedTables';
@@ -74,9 +74,23 @@ function listRecords(
   ).execute(range);
 }
 
+async function hasVersionAbove(
+  database: Database,
+  userId: string,
+  cursor: number,
+): Promise<boolean> {
+  const [account] = await prepareQuery(database, 'read sync version', () =>
+    database
+      .select({ syncVersion: users.syncVersion })
+      .from(users)
+      .where(eq(users.id, sql.placeholder('userId'))),
+  ).execute({ userId });
+  return account !== undefined && account.syncVersion > cursor;
+}
+
 /**
- * Needs no snapshot: every version up to `user.syncVersion` is committed, and a row that changes
- * during the pull moves above the returned cursor.
+ * Needs no snapshot: every version up to `user.syncVersion` is committed. A row that changes during
+ * the pull moves above the returned cursor, so `hasMore` is read last.
  */
 export async function pullChanges(
   database: Database,
@@ -97,5 +111,5 @@ export async function pullChanges(
   for (const { tableName } of pageTables) {
     changes[tableName] = await listRecords(database, tableName, { ...range, until: cursor });
   }
-  return { changes, cursor, hasMore: cursor < user.syncVersion };
+  return { changes, cursor, hasMore: await hasVersionAbove(database, user.id, cursor) };
 }
