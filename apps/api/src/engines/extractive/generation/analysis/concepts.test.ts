@@ -150,3 +150,13 @@ test('reads an acronym that a slide title spells out', async () => {
 
   expect(concepts).toMatchObject([{ term: 'GPR', text: 'Ground Penetrating Radar' }]);
 });
+
+test('does not define a heading by the definition of another term', async () => {
+  const concepts = await findConcepts(
+    buildHeading('Sediment transport'),
+    buildParagraph('Saltation is the bouncing of sand grains along the bed of a river.'),
+    buildParagraph('Glacial transport is the movement of rubble inside flowing ice.'),
+  );
+
+  expect(concepts.map(({ term }) => term)).toEqual(['Saltation', 'Glacial transport']);
+});

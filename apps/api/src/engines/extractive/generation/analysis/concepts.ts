@@ -63,6 +63,8 @@ function listAliasKeys({ term, alias }: Concept): string[] {
 }
 
 function isCoveredBy({ term, evidence, text, importance, line }: Concept, other: Concept): boolean {
+  // A sentence that defines a term of its own does not also define the heading above it.
+  if (evidence === 'topic' && !isWeakEvidence(other.evidence)) return true;
   if (evidence === 'mention' && other.evidence === 'explicit')
     return mentionsTerm(`${other.term} ${other.text}`, term);
   const isBoldSubject = evidence === 'subject' && line.boldTerms.includes(term);
