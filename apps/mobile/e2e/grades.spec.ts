@@ -38,3 +38,18 @@ test('a score changes the weighted grade and what the target needs', async ({ ap
   await expect(app.getText('88%')).toBeVisible();
   await checkState(app, 'grades', 'You need 92%');
 });
+
+test('a typed score stays when the student keeps editing', async ({ app, account }) => {
+  await account.create();
+  const { classId } = account;
+  await account.pushChanges({ items: [buildItem({ classId, title: 'Essay', weightPct: 20 })] });
+  await app.signIn(account);
+  await app.navigateTo(`/class/${classId}/grades`);
+  await app.pressButton(/^Essay/);
+  await app.fillField('Your score', '47');
+
+  await app.pressButton('Close');
+  await app.pressButton('Keep editing');
+
+  await expect(app.getControl('textbox', 'Your score')).toHaveValue('47');
+});

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { FormInputField } from '../../components/InputField';
 import { layout } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
-import { useConfirmDiscard } from '../../components/useConfirmDiscard';
+import { useSheetDiscardGuard } from '../../components/useSheetDiscardGuard';
 import { cardFormSchema, type CardFormValues } from './cardForm';
 
 interface CardFormSheetProps {
@@ -31,13 +31,12 @@ export function CardFormSheet({
   onClose,
 }: CardFormSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit, reset, setError, setFocus, formState } = useForm({
     resolver: zodResolver(cardFormSchema),
     defaultValues: initialValues,
   });
   const { isDirty, isSubmitting, errors } = formState;
+  const sheetProps = useSheetDiscardGuard(isDirty, { isVisible, onClose });
   const isBlankCard = initialValues.front === '';
 
   const resetForm = useEffectEvent(() => reset(initialValues));
@@ -59,13 +58,6 @@ export function CardFormSheet({
   function startNextCard({ topicName }: CardFormValues): void {
     reset({ front: '', back: '', topicName }, { keepFieldsRef: true });
     setFocus('front');
-  }
-
-  /** The sheet hides while it asks, because only one can be open. The form keeps its values. */
-  async function confirmClose(): Promise<void> {
-    setIsConfirming(true);
-    if (await confirmDiscard()) onClose();
-    setIsConfirming(false);
   }
 
   const footer = (
@@ -99,9 +91,8 @@ export function CardFormSheet({
   );
   return (
     <Sheet
-      isVisible={isVisible && !isConfirming}
+      {...sheetProps}
       title={t(onDelete ? 'flashcards.editor.edit' : 'flashcards.editor.add')}
-      onClose={isDirty ? confirmClose : onClose}
       footer={footer}
     >
       <FormInputField

@@ -7,8 +7,7 @@ export const calendarSync = {
   linkLabel: 'Open in Syllacat:',
   denied: {
     title: 'No calendar access',
-    message:
-      'Syllacat needs full access to add its own calendar. It never changes your other ones.',
+    message: 'Syllacat needs full access to add its own calendar.',
   },
   failed: 'Your phone’s calendar didn’t accept the latest changes.',
 };
