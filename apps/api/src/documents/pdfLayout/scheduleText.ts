@@ -1,6 +1,7 @@
+import { MONTH } from '../text/datePatterns';
+
 const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}|m|tu?|w|th|r|f)\b[.,]{0,2}`;
-const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?`;
-const DATE = String.raw`(?:${WEEKDAY} ?)?(?:${MONTH} ?\d\d?|\d\d?[ -]${MONTH}|\d\d?/\d\d?(?:/\d{2,4})?)`;
+const DATE = String.raw`(?:${WEEKDAY} ?)?(?:${MONTH}\.? ?\d\d?|\d\d?[ -]${MONTH}\.?|\d\d?/\d\d?(?:/\d{2,4})?)`;
 
 const ROW_KEY = new RegExp(
   String.raw`^(?:${DATE}(?: \(?${WEEKDAY}\)?)?|${WEEKDAY}|[\d.]{1,5} ?%)$`,

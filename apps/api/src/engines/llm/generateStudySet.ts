@@ -1,5 +1,6 @@
 import { groupBy, restoreOrder } from '../collections';
 import { analyzeMaterial } from '../extractive/generation/analysis/analyzeMaterial';
+import { getTextLength } from '../extractive/generation/analysis/lines';
 import type { Section } from '../extractive/generation/analysis/outline';
 import { findRequestedTopic, getMaxEntryCount, interleaveTopics } from '../selection';
 import type { ContentSection, GeneratedStudySet, Passage, StudySetRequest } from '../studyEngine';
@@ -11,10 +12,6 @@ import { STUDY_SET_TASKS, type PromptSection, type StudySetTask } from './studyS
 const MIN_ENTRY_COUNT = 3;
 /** More entries are requested than are needed, because validation drops some. */
 const SURPLUS_FACTOR = 1.5;
-
-function getTextLength(passages: Passage[]): number {
-  return passages.reduce((length, passage) => length + passage.text.length, 0);
-}
 
 /** Returns the passages that `request` covers, by topic name. */
 function groupPassages(topics: Section[], request: StudySetRequest): Map<string, Passage[]> {

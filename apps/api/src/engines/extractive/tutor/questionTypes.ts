@@ -1,7 +1,7 @@
+import { MONTH } from '../../../documents/text/datePatterns';
 import { normalizeQuestion } from '../../retrieval/questionWords';
 import { EMAIL_ADDRESS, GRADE_SHARE } from '../../retrieval/syllabusPatterns';
 
-const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 export const CALENDAR_DATE = new RegExp(
   [
     String.raw`\d/\d|\d[.-]\d\d?[.-]\d`,

@@ -69,8 +69,8 @@ export function joinCellLines(cell: string): string {
   return cell.replace(/\.?\n(?=\p{Lu})/gu, '; ').replaceAll('\n', ' ');
 }
 
-export function getTextLength(lines: Line[]): number {
-  return lines.reduce((length, line) => length + line.text.length, 0);
+export function getTextLength(parts: { text: string }[]): number {
+  return parts.reduce((length, { text }) => length + text.length, 0);
 }
 
 /** True in a worked example or an exercise, whose labels name its data and not concepts. */

@@ -1,3 +1,4 @@
+import { MONTH } from '../../../../documents/text/datePatterns';
 import { COURSE_CODE } from '../../../titles';
 import { isBoilerplate } from '../text/filters';
 import { TERM } from '../text/phrases';
@@ -28,7 +29,7 @@ const POSITION_PATTERNS = Object.values({
   ordinalPart: /^(?:\d(?:st|nd|rd|th)|first|second|third)(?: (?:group|half|part|stage|type))?$/i,
   numberedName:
     /^(?!type|phase|stage|class|level|layer)\p{L}+ \d$|^\d(?:st|nd|rd|th) (?!amendment|law|degree|order)/iu,
-  date: /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d+$/i,
+  date: new RegExp(String.raw`^${MONTH} \d+$`, 'i'),
   number: /^(?:[a-z]|lo)?\d{1,2}$|^\d+[/.]\d+$|^\d+\. /i,
 });
 /** "Key point" or "Why it matters": a label that announces a remark. */

@@ -1,3 +1,4 @@
+import { MONTH } from '../../../../documents/text/datePatterns';
 import { createWordSet } from '../../../textMatching';
 import { capitalize, COURSE_CODE } from '../../../titles';
 import { compilePattern, matchesPattern } from '../text/tokenPattern';
@@ -33,7 +34,7 @@ const FRAMES = Object.values({
 });
 const NON_SUBJECT_PATTERNS = Object.values({
   formula: /[=|…]|--|^\P{L}|^.{0,2}$/u,
-  date: /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d{1,2}(?!\d)|\d[/-]\d\d?\b|\d{5}/i,
+  date: new RegExp(String.raw`\b${MONTH}\.? \d{1,2}(?!\d)|\d[/-]\d\d?\b|\d{5}`, 'i'),
   supplement: /\b(?:agenda|appendi\w+|examples?|exercises|goals|slides)$/i,
   courseCode: COURSE_CODE,
 });
