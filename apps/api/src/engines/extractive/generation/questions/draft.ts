@@ -6,6 +6,8 @@ import { formatSentence } from '../text/sentences';
 import { countWords } from '../text/words';
 import { isGivenAway } from './giveaways';
 
+export const MAX_CHOICE_LENGTH = 130;
+
 /** A draft with a lower rating is asked only to fill a very short set. */
 export const MIN_RATING = 3;
 export const MIN_FILLER_RATING = 2;

@@ -12,12 +12,12 @@ import {
   formatClozePrompt,
   MIN_FILLER_RATING,
   MIN_RATING,
+  MAX_CHOICE_LENGTH,
   type QuestionContent,
   type QuestionDraft,
 } from './draft';
 import { listSharedRoots, revealsTerm } from './giveaways';
 
-const MAX_CHOICE_LENGTH = 130;
 const MAX_PEER_COUNT = 12;
 /** One remaining item is too little to suggest the missing one. */
 const MIN_TYPED_LIST_LENGTH = 3;

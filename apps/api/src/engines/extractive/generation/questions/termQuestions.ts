@@ -14,6 +14,7 @@ import {
   formatClozePrompt,
   MIN_RATING,
   type ExplainedContent,
+  MAX_CHOICE_LENGTH,
   type QuestionContent,
   type QuestionDraft,
 } from './draft';
@@ -25,7 +26,6 @@ import type { ChoiceTerm, QuizTerm } from './quizTerms';
 const NEIGHBOR_DISTANCE = 25;
 /** Terms beyond this rank are too unlike the answer to be plausible. */
 const CANDIDATE_COUNT = 6;
-const MAX_CHOICE_LENGTH = 130;
 const MAX_CHOICE_LENGTH_RATIO = 2;
 const MIN_TYPED_CLUE_WORDS = 4;
 const MAX_TYPED_WORDS = 3;
