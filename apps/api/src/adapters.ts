@@ -9,12 +9,16 @@ import { createWorkerPools, type WorkerPools } from './workers/workerPools';
 
 const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
 
-/** Extractive generation is CPU-bound, so it runs in a worker process, where it delays no request. */
-function createPooledStudyEngine(config: Config, { generation }: WorkerPools): StudyEngine {
+/** Extractive parsing and generation are CPU-bound, so they run in worker processes, where they delay no request. */
+function createPooledStudyEngine(
+  config: Config,
+  { extraction, generation }: WorkerPools,
+): StudyEngine {
   const engine = createStudyEngine(config);
   if (config.LLM_BASE_URL) return engine;
   return {
     ...engine,
+    parseSyllabus: (request) => extraction.runTask('parseSyllabus', request),
     generateStudySet: (request) => generation.runTask('generateStudySet', request),
   };
 }

@@ -7,6 +7,7 @@ export const TASK_LOADERS = {
   recognizePage: async () => (await import('../documents/recognition/recognizePage')).recognizePage,
   cutAudioClip: async () => (await import('../documents/audio/splitAudio')).cutAudioClip,
   convertAacToM4a: async () => (await import('../documents/audio/splitAudio')).convertAacToM4a,
+  parseSyllabus: async () => (await import('./syllabusTask')).parseValidSyllabus,
   generateStudySet: async () => (await import('./generationTask')).generateValidStudySet,
 };
 

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 import { DocumentError } from '../documents/documentError';
+import { createNodeArguments } from '../nodeArguments';
 import {
   MEMORY_LIMIT_SIGNAL,
   type Task,
@@ -20,7 +21,7 @@ interface WorkerPoolOptions {
   maxMemoryBytes: number;
   /** The processes' scheduling priority, one of `os.constants.priority`. */
   priority: number;
-  /** Imported before tsx, which would spend over a second and 300 MB on transforming pdf.js. */
+  /** See `createNodeArguments`. */
   preloadedModules: string[];
 }
 
@@ -30,8 +31,8 @@ export interface WorkerPool {
     name: Name,
     ...parameters: Parameters<Task<Name>>
   ) => Promise<Awaited<ReturnType<Task<Name>>>>;
-  /** Loads a task's libraries in one process, so that its first run does not wait for them. */
-  loadTask: (name: TaskName) => Promise<void>;
+  /** Loads the tasks' libraries in one process, so that their first runs do not wait for them. */
+  loadTasks: (...names: TaskName[]) => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -67,7 +68,7 @@ export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
       serialization: 'advanced',
       minThreads: 1,
       maxThreads: 1,
-      execArgv: [...preloadedModules, 'tsx'].map((name) => `--import=${import.meta.resolve(name)}`),
+      execArgv: createNodeArguments(preloadedModules),
       argv: [maxMemoryBytes, priority].map(String),
     });
     const worker = { tinypool, isOutOfMemory: false };
@@ -106,8 +107,8 @@ export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
       if (error) throw new DocumentError(error.code, error.message);
       return result as Awaited<ReturnType<Task<Name>>>;
     },
-    async loadTask(name) {
-      await limitConcurrency(sendRequest, { name, parameters: null });
+    async loadTasks(...names) {
+      for (const name of names) await limitConcurrency(sendRequest, { name, parameters: null });
     },
     async stop() {
       isStopped = true;

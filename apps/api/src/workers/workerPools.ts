@@ -1,10 +1,10 @@
 import { constants } from 'node:os';
 import type { Config } from '../config';
+import { PDFJS_MODULES } from '../nodeArguments';
 import { createWorkerPool, type WorkerPool } from './workerPool';
 
 const INSPECTION_PROCESS_COUNT = 2;
 const INSPECTION_TIMEOUT_MS = 30_000;
-const PDFJS_MODULES = ['pdfjs-dist/legacy/build/pdf.mjs', 'pdfjs-dist/legacy/build/pdf.worker.mjs'];
 
 /** Separate pools, so that a scan delays no syllabus, and neither delays an upload's response. */
 export type WorkerPools = Record<
@@ -45,11 +45,14 @@ export async function warmUpWorkerPools(
   pools: WorkerPools,
   role: Config['PROCESS_ROLE'],
 ): Promise<void> {
-  const httpTasks = role === 'jobs' ? [] : [pools.inspection.loadTask('inspectFile')];
+  const httpTasks = role === 'jobs' ? [] : [pools.inspection.loadTasks('inspectFile')];
   const jobTasks =
     role === 'http'
       ? []
-      : [pools.extraction.loadTask('planSegments'), pools.generation.loadTask('generateStudySet')];
+      : [
+          pools.extraction.loadTasks('planSegments', 'parseSyllabus'),
+          pools.generation.loadTasks('generateStudySet'),
+        ];
   await Promise.all([...httpTasks, ...jobTasks]);
 }
 

@@ -6,7 +6,8 @@ import { getBounds } from './geometry';
 import { splitHandoutPages } from './handouts';
 import { buildLines, type Line } from './lines';
 import { joinColumns } from './pageBreaks';
-import { readPages, type PageContent } from './readPages';
+import { readAllPages } from './readAllPages';
+import type { PageContent } from './readPages';
 import { extractRuledTables } from './ruledTables';
 import { findRunningText } from './runningText';
 import { splitSequence } from './sequences';
@@ -108,5 +109,5 @@ export function layOutPages(pageContents: PageContent[]): Block[] {
  * Open `document` with `maxImageSize: 0`, or reading its ruling lines also decodes its images.
  */
 export async function extractTextLayer(document: PDFDocumentProxy): Promise<Block[]> {
-  return layOutPages(splitHandoutPages(await readPages(document)));
+  return layOutPages(splitHandoutPages(await readAllPages(document)));
 }

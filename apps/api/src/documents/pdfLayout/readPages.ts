@@ -54,10 +54,13 @@ async function readPage(page: PDFPageProxy, fontNames: Map<string, string>): Pro
   return { pageNumber: page.pageNumber, width, height, runs, rules };
 }
 
-export async function readPages(document: PDFDocumentProxy): Promise<PageContent[]> {
+export async function readPages(
+  document: PDFDocumentProxy,
+  pageNumbers: number[],
+): Promise<PageContent[]> {
   const fontNames = new Map<string, string>();
   const pages: PageContent[] = [];
-  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
+  for (const pageNumber of pageNumbers) {
     const page = await document.getPage(pageNumber);
     pages.push(await readPage(page, fontNames));
     page.cleanup();

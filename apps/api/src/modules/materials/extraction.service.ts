@@ -9,11 +9,11 @@ import {
 import type { Dependencies } from '../../dependencies';
 import type { Block } from '../../documents/blocks';
 import type { SegmentPlan } from '../../documents/segments';
-import { findSyllabusItems, storeSyllabusItems } from '../syllabus/syllabus.service';
+import { processSyllabus } from '../syllabus/syllabus.service';
 import type { AccountWriter } from '../sync/accountWriter';
 import { listParts, updateMaterial } from './materials.service';
 import { convertAacPart } from './partFiles.service';
-import { createPassages, replacePassages } from './passages.service';
+import { createPassages } from './passages.service';
 import {
   advanceMaterial,
   completeMaterial,
@@ -79,15 +79,11 @@ async function storeText(
 ): Promise<void> {
   const passages = await createPassages(job.materialId, blocks);
   const canParseNow = passages.length > 0 && !dependencies.config.LLM_BASE_URL;
-  const syllabusItems = canParseNow
-    ? await findSyllabusItems(dependencies, job.materialId, passages)
-    : null;
-
-  await writeJobResult(dependencies, job, async (writer, material) => {
-    if (!syllabusItems) return completeMaterial(writer, material, passages);
-    await replacePassages(writer.transaction, material, passages);
-    await storeSyllabusItems(writer, material, syllabusItems);
-  });
+  const isParsed = canParseNow && (await processSyllabus(dependencies, job, passages));
+  if (isParsed) return;
+  await writeJobResult(dependencies, job, (writer, material) =>
+    completeMaterial(writer, material, passages),
+  );
 }
 
 /** Reads what each part holds as text, and plans the recognition or transcription of the rest. */

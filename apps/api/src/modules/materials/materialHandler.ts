@@ -8,7 +8,7 @@ import { failMaterial, writeJobResult, type MaterialJob } from './processing.ser
 export function createMaterialHandler(
   dependencies: Dependencies,
   concurrency: number,
-  processMaterial: (dependencies: Dependencies, job: MaterialJob) => Promise<void>,
+  processMaterial: (dependencies: Dependencies, job: MaterialJob) => Promise<unknown>,
 ): JobHandler<MaterialJob> {
   const { logger, retryDelaysMs } = dependencies;
   const recordError = (job: MaterialJob, error: MaterialRow['error']): Promise<void> =>

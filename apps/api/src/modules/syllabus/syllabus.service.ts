@@ -6,10 +6,10 @@ import { materials, type MaterialRow } from '../../db/schema/materials';
 import { classes, terms } from '../../db/schema/planner';
 import { syllabusItems } from '../../db/schema/syllabus';
 import type { Dependencies } from '../../dependencies';
-import type { Passage, SyllabusItem, SyllabusRequest } from '../../engines/studyEngine';
+import type { SyllabusItem, SyllabusRequest } from '../../engines/studyEngine';
 import { ApiError } from '../../http/errors';
 import { getMaterial, updateMaterial } from '../materials/materials.service';
-import { listPassages } from '../materials/passages.service';
+import { listPassages, replacePassages, type IndexedPassage } from '../materials/passages.service';
 import { writeJobResult, type MaterialJob } from '../materials/processing.service';
 import type { AccountWriter } from '../sync/accountWriter';
 import type { Syllabus } from './syllabus.schemas';
@@ -41,18 +41,8 @@ async function findCourse(
   return { term: course.term, meetingWeekdays };
 }
 
-/** Returns null unless the material is a syllabus that is still processing. */
-export async function findSyllabusItems(
-  { database, studyEngine }: Dependencies,
-  materialId: string,
-  passages: Passage[],
-): Promise<SyllabusItem[] | null> {
-  const course = await findCourse(database, materialId);
-  return course && studyEngine.parseSyllabus({ ...course, passages });
-}
-
 /** Also makes the material ready. */
-export async function storeSyllabusItems(
+async function storeSyllabusItems(
   writer: AccountWriter,
   material: MaterialRow,
   items: SyllabusItem[],
@@ -71,14 +61,30 @@ export async function storeSyllabusItems(
   });
 }
 
-/** Parses a syllabus's stored passages, and stores its items. */
-export async function processSyllabus(dependencies: Dependencies, job: MaterialJob): Promise<void> {
-  const passages = await listPassages(dependencies.database, job.materialId);
-  const items = await findSyllabusItems(dependencies, job.materialId, passages);
-  if (!items) return;
+/**
+ * Parses a syllabus and stores its items. `newPassages`, if given, are stored during the parsing.
+ * Returns false, and does nothing, unless the material is a syllabus that is still processing.
+ */
+export async function processSyllabus(
+  dependencies: Dependencies,
+  job: MaterialJob,
+  newPassages?: IndexedPassage[],
+): Promise<boolean> {
+  const { database, studyEngine } = dependencies;
+  const course = await findCourse(database, job.materialId);
+  if (!course) return false;
+  const passages = newPassages ?? (await listPassages(database, job.materialId));
+  const [items] = await Promise.all([
+    studyEngine.parseSyllabus({ ...course, passages }),
+    newPassages &&
+      writeJobResult(dependencies, job, ({ transaction }, material) =>
+        replacePassages(transaction, material, newPassages),
+      ),
+  ]);
   await writeJobResult(dependencies, job, (writer, material) =>
     storeSyllabusItems(writer, material, items),
   );
+  return true;
 }
 
 export async function getSyllabus(

@@ -31,13 +31,14 @@ function omitTrailingNote(titles: Token[][], tokens: Token[]): Token[][] {
 /** Reads "Quiz 1, Sep 14, 5%", "Sep 14, Quiz 1, 5%", or several such entries on one line. */
 export function readInlineEntries(line: Line): ListEntry[] {
   const { tokens, kind, period, isPeriodInherited } = line;
+  if (line.sharesRow) return [];
   const titles = omitTrailingNote(findTitles(tokens), tokens);
   const isOneTitle = (title: Token[]): boolean =>
     title.length <= MAX_TITLE_TOKEN_COUNT &&
     omitWords(title, FUNCTION_WORDS).some(isTitleWord) &&
     !isProse(title) &&
     (kind === 'cell' || !hasOneOf(title, FIELD_SEPARATORS));
-  if (line.sharesRow || !titles.every(isOneTitle)) return [];
+  if (!titles.every(isOneTitle)) return [];
 
   const entries = titles.map((title): ListEntry => ({ title, values: [], line, valueLines: [] }));
   let [titleCount, dayCount] = [0, 0];

@@ -122,13 +122,14 @@ function findLabelledSpans(sentence: Token[], { label, text }: Line): Span[] {
 function findSpans(sentence: Token[], line: Line): Span[] {
   const nameSpans = findNameSpans(sentence);
   const labelledSpans = findLabelledSpans(sentence, line);
+  if (labelledSpans.length === 0) return nameSpans;
   const isBareNounInEntry = ({ start, end }: Span): boolean => {
     const name = createItemName(sentence.slice(start, end));
     const isInEntry = labelledSpans.some((entry) => entry.start <= start && end <= entry.end);
     return isInEntry && name.type === 'assignment' && !isSpecificName(name);
   };
   const isInstruction = hasOneOf(sentence, REFERRING_PREFIXES, RELEASE_WORDS);
-  const prefersEntry = labelledSpans.length > 0 && nameSpans.length === 1 && !isInstruction;
+  const prefersEntry = nameSpans.length === 1 && !isInstruction;
   return nameSpans.length === 0 || (prefersEntry && nameSpans.every(isBareNounInEntry))
     ? labelledSpans
     : nameSpans;
@@ -137,9 +138,10 @@ function findSpans(sentence: Token[], line: Line): Span[] {
 /** Returns the items that a sentence is about, without those that it only refers to. */
 export function findSentenceMentions(sentence: Token[], line: Line): Mention[] {
   const spans = findSpans(sentence, line);
+  const mentions = createMentions(spans, sentence, line);
   const isIndependent: boolean[] = [];
   let previous: Mention | undefined;
-  for (const mention of createMentions(spans, sentence, line)) {
+  for (const mention of mentions) {
     const isDependent =
       isReference(mention) ||
       (previous !== undefined && isDescription(mention, previous)) ||
@@ -147,6 +149,7 @@ export function findSentenceMentions(sentence: Token[], line: Line): Mention[] {
     isIndependent.push(!isDependent);
     previous = mention;
   }
+  if (!isIndependent.includes(false)) return mentions;
   return createMentions(
     spans.filter((_, index) => isIndependent[index]),
     sentence,

@@ -46,7 +46,8 @@ function isSessionTitle({ kind, tokens }: Entry, prefix: Token[]): boolean {
 
 function getPeriodTokens(entry: Entry): Token[] {
   const prefix = getEntryPrefix(entry.tokens);
-  if (hasKind(prefix, 'date') || !isSessionTitle(entry, prefix)) return prefix;
+  const hasDateAfterPrefix = !hasKind(prefix, 'date') && hasKind(entry.tokens, 'date');
+  if (!hasDateAfterPrefix || !isSessionTitle(entry, prefix)) return prefix;
   const topic = takeWhile(entry.tokens, (token) =>
     token.kind === 'noun' ? token.noun.role === 'activity' : token.kind !== 'due',
   );

@@ -26,8 +26,9 @@ export function splitSentences(tokens: Token[]): Token[][] {
     if (token.text === '(') isInParentheses = true;
     if (token.text === ')') isInParentheses = false;
     const isBoundary =
-      (isOneOf(token, SEPARATORS) && !isInParentheses) ||
-      endsSentence(tokens[index - 1], token, tokens[index + 1]);
+      token.kind === 'punctuation' &&
+      ((isOneOf(token, SEPARATORS) && !isInParentheses) ||
+        endsSentence(tokens[index - 1], token, tokens[index + 1]));
     if (!isBoundary) sentence.push(token);
     if (isBoundary || sentence.length === MAX_SENTENCE_TOKEN_COUNT) {
       sentence = [];

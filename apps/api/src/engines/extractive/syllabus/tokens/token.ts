@@ -48,7 +48,9 @@ export function hasKind(tokens: Token[], ...kinds: Token['kind'][]): boolean {
 }
 
 export function isOneOf(token: Token | undefined, ...wordSets: Set<string>[]): boolean {
-  return token !== undefined && wordSets.some((words) => words.has(token.lowerText));
+  if (!token) return false;
+  for (const words of wordSets) if (words.has(token.lowerText)) return true;
+  return false;
 }
 
 export function hasOneOf(tokens: Token[], ...wordSets: Set<string>[]): boolean {
