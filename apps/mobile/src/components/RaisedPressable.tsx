@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { RADIUS } from '../theme/tokens';
+import { useTabIndex } from './Inert';
 import type { TappableProps } from './Tappable';
 
 const EDGE_HEIGHT = 4;
@@ -22,12 +23,14 @@ export function RaisedPressable({
   children,
   ...pressableProps
 }: RaisedPressableProps): ReactNode {
+  const tabIndex = useTabIndex();
   const offset = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return (
     <Pressable
       role="button"
       aria-label={label}
+      tabIndex={tabIndex}
       {...pressableProps}
       onPressIn={() => offset.set(withTiming(EDGE_HEIGHT, PRESS_TIMING))}
       onPressOut={() => offset.set(withTiming(0, PRESS_TIMING))}

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTabIndex } from './Inert';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** What a screen reader announces. */
@@ -15,10 +16,12 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'aria-labe
 
 /** A pressable with a role, a label and pressed feedback. */
 export function Tappable({ label, style, ...pressableProps }: TappableProps): ReactNode {
+  const tabIndex = useTabIndex();
   return (
     <Pressable
       role="button"
       aria-label={label}
+      tabIndex={tabIndex}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

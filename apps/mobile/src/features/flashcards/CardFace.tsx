@@ -1,16 +1,17 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
+import { useTabIndex } from '../../components/Inert';
 import { layout } from '../../components/layout';
 import { Typography } from '../../components/Typography';
-import type { ClassRecord } from '../../db/records';
 import { joinDetails } from '../../i18n/joinDetails';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useListClassesQuery } from '../classes/classes.endpoints';
 import { getClassLabel } from '../classes/classes.rules';
 import { CitationChip } from '../materials/CitationChip';
 import { PromptText } from '../studySets/PromptText';
@@ -19,65 +20,51 @@ import type { StudyCard } from './round.rules';
 
 export type EditorMode = 'add' | 'edit';
 
-interface CardFaceProps {
-  side: 'front' | 'back';
-  card: StudyCard;
-  classRecord: ClassRecord | undefined;
-  /** False while the face is turned away, which removes its controls from the focus order. */
-  isInteractive: boolean;
+export interface CardActions {
   onFlip: () => void;
   onOpenEditor: (mode: EditorMode) => void;
 }
 
-const EditorButtons = memo(function EditorButtons({
-  onOpenEditor,
-}: Pick<CardFaceProps, 'onOpenEditor'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <IconButton
-        icon={Plus}
-        variant="plain"
-        label={t('flashcards.editor.add')}
-        onPress={() => onOpenEditor('add')}
-      />
-      <IconButton
-        icon={Pencil}
-        variant="plain"
-        label={t('flashcards.editor.edit')}
-        onPress={() => onOpenEditor('edit')}
-      />
-    </>
-  );
-});
+interface CardFaceProps extends CardActions {
+  side: 'front' | 'back';
+  card: StudyCard;
+}
 
-export function CardFace({
+function ClassBadge({ classId }: { classId: string }): ReactNode {
+  const classRecord = useListClassesQuery().data?.find(({ id }) => id === classId);
+  return classRecord && <Badge label={getClassLabel(classRecord)} color={classRecord.color} />;
+}
+
+export const CardFace = memo(function CardFace({
   side,
   card,
-  classRecord,
-  isInteractive,
   onFlip,
   onOpenEditor,
 }: CardFaceProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const tabIndex = useTabIndex();
   const topicName = side === 'front' ? getTopicHint(card.topicName, card.back) : card.topicName;
-  const scrollView = useRef<ScrollView>(null);
-
-  useEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [card.id]);
-
   return (
     <>
       <View style={styles.header}>
         <View style={styles.topic}>
           {topicName ? <Badge label={topicName} tone="primary" /> : null}
         </View>
-        <View style={[styles.buttons, !isInteractive && styles.hidden]}>
-          <EditorButtons onOpenEditor={onOpenEditor} />
-        </View>
+        <IconButton
+          icon={Plus}
+          variant="plain"
+          label={t('flashcards.editor.add')}
+          onPress={() => onOpenEditor('add')}
+        />
+        <IconButton
+          icon={Pencil}
+          variant="plain"
+          label={t('flashcards.editor.edit')}
+          onPress={() => onOpenEditor('edit')}
+        />
       </View>
       <ScrollView
-        ref={scrollView}
         alwaysBounceVertical={false}
         persistentScrollbar
         contentContainerStyle={styles.scrollContent}
@@ -86,7 +73,7 @@ export function CardFace({
           role="button"
           aria-label={joinDetails(card.front, side === 'back' && card.back)}
           accessibilityHint={t('flashcards.flipHint')}
-          disabled={!isInteractive}
+          tabIndex={tabIndex}
           onPress={onFlip}
           style={styles.body}
         >
@@ -102,16 +89,14 @@ export function CardFace({
         </Pressable>
       </ScrollView>
       <View style={[layout.center, styles.footer]}>
-        {side === 'front' && classRecord && (
-          <Badge label={getClassLabel(classRecord)} color={classRecord.color} />
-        )}
-        {side === 'back' && isInteractive && card.citation && (
+        {side === 'front' && <ClassBadge classId={card.classId} />}
+        {side === 'back' && card.citation && (
           <CitationChip citation={card.citation} tone="neutral" />
         )}
       </View>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   header: {
@@ -123,8 +108,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.sm,
   },
   topic: { flex: 1, alignItems: 'flex-start' },
-  buttons: { flexDirection: 'row' },
-  hidden: { display: 'none' },
   scrollContent: { flexGrow: 1 },
   body: {
     flexGrow: 1,

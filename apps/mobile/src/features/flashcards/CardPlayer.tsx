@@ -1,13 +1,11 @@
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { Deferred } from '../../lib/Deferred';
-import { useListClassesQuery } from '../classes/classes.endpoints';
 import { useStudyTimer } from '../progress/useStudyTimer';
 import { PlayerHeader } from '../studySets/PlayerHeader';
+import { CardDeck } from './CardDeck';
 import { CardEditor } from './CardEditor';
-import { CardFace, type EditorMode } from './CardFace';
-import { FlipCard } from './FlipCard';
+import type { EditorMode } from './CardFace';
 import { PlayerFooter } from './PlayerFooter';
 import {
   appendTurn,
@@ -44,7 +42,6 @@ export function CardPlayer({
   const { queue, reviews, flippedTo } = round;
   const { getCurrentTurn, updateRound, flipCard } = actions;
   const { t } = useTranslation();
-  const { data: classRecords } = useListClassesQuery();
   const [editor, setEditor] = useState<EditorState>();
 
   const recordActivity = useEffectEvent(useStudyTimer(turn.card.classId));
@@ -75,42 +72,19 @@ export function CardPlayer({
     );
   }
 
-  const isFlipped = flippedTo === 'back';
-  const faceProps = {
-    card: turn.card,
-    classRecord: classRecords?.find(({ id }) => id === turn.card.classId),
-    onFlip: flipCard,
-    onOpenEditor: openEditor,
-  };
   const header = (
-    <Deferred>
-      <PlayerHeader
-        label={t('flashcards.roundProgress')}
-        index={reviews.length}
-        totalCount={reviews.length + queue.length}
-      >
-        {undoButton}
-      </PlayerHeader>
-    </Deferred>
+    <PlayerHeader
+      label={t('flashcards.roundProgress')}
+      index={reviews.length}
+      totalCount={reviews.length + queue.length}
+    >
+      {undoButton}
+    </PlayerHeader>
   );
   return (
     <Screen header={header}>
-      <FlipCard
-        flippedTo={flippedTo}
-        front={<CardFace {...faceProps} side="front" isInteractive={!isFlipped} />}
-        back={
-          <Deferred>
-            {/* A hidden view cannot be scrolled to its top, so each turn mounts a new one. */}
-            <CardFace
-              key={`${reviews.length}/${turn.card.id}`}
-              {...faceProps}
-              side="back"
-              isInteractive={flippedTo !== 'front'}
-            />
-          </Deferred>
-        }
-      />
-      <PlayerFooter turn={turn} isRevealed={flippedTo !== undefined} actions={actions} />
+      <CardDeck round={round} onFlip={flipCard} onOpenEditor={openEditor} />
+      <PlayerFooter turn={turn} actions={actions} />
       {editor && renderEditor(editor)}
     </Screen>
   );

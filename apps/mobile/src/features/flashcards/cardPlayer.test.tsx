@@ -24,6 +24,24 @@ test('the next card starts with its answer hidden', async () => {
   expect(screen.queryByText(records.cards[1].back)).toBeNull();
 });
 
+test('the next card is hidden until the current one is graded', async () => {
+  await renderApp('/flashcards', { records });
+
+  await pressButtons('Show answer');
+
+  expect(screen.queryByText('Second front')).toBeNull();
+});
+
+test('the only card returns with its answer hidden after Again', async () => {
+  const [card] = records.cards;
+  await renderApp('/flashcards', { records: { ...records, cards: [card] } });
+
+  await pressButtons('Show answer', /^Again/);
+
+  expect(screen.getByText(card.front)).toBeVisible();
+  expect(screen.queryByText(card.back)).toBeNull();
+});
+
 test('a double press grades one card', async () => {
   await renderApp('/flashcards', { records });
   await pressButtons('Show answer');
