@@ -46,10 +46,9 @@ export async function insertInBulk<Table extends PgTable>(
     });
   });
   const defaults = Object.fromEntries(
-    Object.entries(getTableColumns<PgTable>(table)).map(([field, column]) => [
-      field,
-      column.default,
-    ]),
+    Object.entries(getTableColumns<PgTable>(table))
+      .filter(([, column]) => column.hasDefault)
+      .map(([field, column]) => [field, column.default]),
   );
 
   for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {

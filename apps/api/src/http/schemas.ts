@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** PostgreSQL cannot store NUL or an unpaired surrogate. */
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
 const SUPPORTED_YEAR = /^(19[7-9]\d|2\d{3})-/;
+const NORMALIZED_INSTANT_END = /\.\d{3}Z$/;
 
 function hasSupportedYear(value: string): boolean {
   return SUPPORTED_YEAR.test(value);
@@ -20,7 +21,9 @@ export const timeSchema = z.iso.time({ precision: -1 });
 /** Normalized to UTC with milliseconds, so that two instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toISOString())
+  .overwrite((value) =>
+    NORMALIZED_INSTANT_END.test(value) ? value : new Date(value).toISOString(),
+  )
   .refine(hasSupportedYear, 'Expected a year from 1970 to 2999');
 
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {

@@ -1,7 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
+import { createBatchLoader } from '../../db/batchLoader';
+import { isInList } from '../../db/conditions';
 import type { Database } from '../../db/connection';
+import { memoize } from '../../db/memoize';
 import { prepareQuery } from '../../db/prepareQuery';
 import { sessions, users, type User } from '../../db/schema/accounts';
 import type { Dependencies } from '../../dependencies';
@@ -30,6 +33,25 @@ export async function deleteSession(database: Database, tokenHash: string): Prom
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
+async function findUsersByTokenHash(
+  database: Database,
+  tokenHashes: string[],
+): Promise<Map<string, User>> {
+  const rows = await prepareQuery(database, 'find users by token hash', () =>
+    database
+      .select({ tokenHash: sessions.tokenHash, user: users })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(isInList(sessions.tokenHash, sql.placeholder('tokenHashes'))),
+  ).execute({ tokenHashes });
+  return new Map(rows.map(({ tokenHash, user }) => [tokenHash, user]));
+}
+
+/** This query is most of the cost of a pull without changes, so simultaneous requests share one. */
+const getUserLoader = memoize((database: Database) =>
+  createBatchLoader((tokenHashes) => findUsersByTokenHash(database, tokenHashes)),
+);
+
 export async function authenticateRequest(
   { database }: Dependencies,
   request: Request,
@@ -38,13 +60,7 @@ export async function authenticateRequest(
   if (!token) throw new ApiError('unauthorized', 'The Authorization header has no Bearer token');
 
   const tokenHash = hashToken(token);
-  const [user] = await prepareQuery(database, 'find user by token hash', () =>
-    database
-      .select(getTableColumns(users))
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-  ).execute({ tokenHash });
+  const user = await getUserLoader(database)(tokenHash);
   if (!user) throw new ApiError('unauthorized', 'The Bearer token is unknown or revoked');
   return { user, tokenHash };
 }

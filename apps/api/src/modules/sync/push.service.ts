@@ -97,7 +97,9 @@ async function pushRecords(
 
   const rows = [...acceptedRows.values()];
   const writtenFields = Object.keys({ ...push.schema.shape, ...tombstoneValues });
-  await writer.upsertRows(table, rows, [...writtenFields, 'version']);
+  // PostgreSQL runs a plain insert faster than one with a conflict clause.
+  const hasStoredRow = rows.some((row) => storedRows.has(row.id));
+  await writer.upsertRows(table, rows, hasStoredRow ? [...writtenFields, 'version'] : []);
   const deletedIds = rows
     .filter((row) => row.deletedAt && storedRows.get(row.id)?.deletedAt === null)
     .map((row) => row.id);
