@@ -23,3 +23,18 @@ test('a long answer starts at its top after the previous one was scrolled', asyn
 
   await expect(app.getText('Osmosis')).toBeInViewport();
 });
+
+test('the answer is not painted before the flip', async ({ app, account, page }) => {
+  await account.create();
+  const studySet = buildStudySet(account.classId);
+  const card = buildCard(studySet);
+  await account.pushChanges({ studySets: [studySet], cards: [card] });
+  await app.signIn(account);
+
+  await app.pressButton(/^1 card to review/);
+
+  const isPainted = await page
+    .getByText(card.back)
+    .evaluate((element) => element.checkVisibility({ opacityProperty: true }));
+  expect(isPainted).toBe(false);
+});

@@ -22,9 +22,14 @@ interface FaceProps extends PropsWithChildren {
 
 function Face({ rotation, offsetDegrees, children }: FaceProps): ReactNode {
   const styles = useStyles();
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ perspective: 1400 }, { rotateY: `${rotation.get() - offsetDegrees}deg` }],
-  }));
+  const animatedStyle = useAnimatedStyle(() => {
+    const degrees = rotation.get() - offsetDegrees;
+    return {
+      // `backfaceVisibility` does not apply to a child with its own layer, such as a scroll view.
+      opacity: Math.abs(degrees) < HALF_TURN_DEGREES / 2 ? 1 : 0,
+      transform: [{ perspective: 1400 }, { rotateY: `${degrees}deg` }],
+    };
+  });
   return <Animated.View style={[styles.face, animatedStyle]}>{children}</Animated.View>;
 }
 
@@ -66,6 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    backfaceVisibility: 'hidden',
   },
 }));
