@@ -1,6 +1,8 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { createAccount, pushChanges, type TestAccount } from '../../../test/accounts';
 import { buildAac } from '../../../test/audioFiles';
+import { buildParagraph } from '../../../test/blocks';
+import { buildPhoto } from '../../../test/pageFiles';
 import { createPopulatedAccount } from '../../../test/populatedAccounts';
 import { buildRecord, buildTombstone } from '../../../test/records';
 import { startTestServer } from '../../../test/testServer';
@@ -114,6 +116,24 @@ test.each(DELETIONS)(
     await waitForIdleQueue(server);
 
     expect(runTaskSpy).toHaveResolvedTimes(1);
+    expect(JSON.stringify(await dumpTables())).not.toMatch(/zircon/i);
+  },
+);
+
+test.each(DELETIONS)(
+  'a recognition job stores nothing if its %s is deleted while it runs',
+  async (_name, deleteOwner) => {
+    const account = await createAccount(server);
+    const materialId = await createMaterial(account);
+    const runTask = vi.spyOn(workerPools.recognition, 'runTask').mockImplementation(async () => {
+      await deleteOwner(account, materialId);
+      return [buildParagraph('Zircon is a mineral.')];
+    });
+
+    await uploadPart(account, materialId, buildPhoto([])).expect(200);
+    await waitForIdleQueue(server);
+
+    expect(runTask).toHaveResolvedTimes(1);
     expect(JSON.stringify(await dumpTables())).not.toMatch(/zircon/i);
   },
 );

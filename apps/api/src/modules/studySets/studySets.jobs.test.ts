@@ -159,6 +159,15 @@ test('the job ends without an error if the account is deleted during it', async 
   await expect(runJob(() => account.request.delete('/me').expect(204))).resolves.toBeUndefined();
 });
 
+test('a set whose material is deleted during its job gets its cards once', async () => {
+  const { account, runJob } = await createPendingJob();
+  const materials = (await pullRecords(account, 'materials')).map(buildTombstone);
+
+  await runJob(() => pushChanges(account, { materials }));
+
+  expect(await pullRecords(account, 'cards')).toHaveLength(8);
+});
+
 test('a set whose only material is deleted before its job has insufficient material', async () => {
   const { account, runJob } = await createPendingJob();
   const materials = (await pullRecords(account, 'materials')).map(buildTombstone);

@@ -6,6 +6,7 @@ import { buildParagraph } from '../../../test/blocks';
 import { createReadyMaterial } from '../../../test/readyMaterials';
 import { buildTombstone, editRecord } from '../../../test/records';
 import { startTestServer } from '../../../test/testServer';
+import { getPassages } from '../../../test/uploads';
 import { syllabusItems } from '../../db/schema/syllabus';
 import { processSyllabus } from './syllabus.service';
 
@@ -54,6 +55,11 @@ function countStoredItems(materialId) {
 
 function deleteClass(account) {
   return pushChanges(account, { classes: [buildTombstone(account.classes[0])] });
+}
+
+async function deleteMaterials(account) {
+  const materials = (await pullRecords(account, 'materials')).map(buildTombstone);
+  return pushChanges(account, { materials });
 }
 
 test('returns the items of an uploaded syllabus', async () => {
@@ -129,7 +135,19 @@ test('stores the items once when the job runs twice', async () => {
   expect(await countStoredItems(job.materialId)).toBe(1);
 });
 
+test('stores the passages once when parsing succeeds on a retry', async () => {
+  const account = await createAccount(server);
+  vi.spyOn(dependencies.studyEngine, 'parseSyllabus').mockRejectedValueOnce(
+    new Error('The parser process ended'),
+  );
+
+  const { id } = await uploadSyllabus(account);
+
+  expect(await getPassages(account, id)).toHaveLength(1);
+});
+
 test.each([
+  ['material', deleteMaterials],
   ['class', deleteClass],
   ['account', (account) => account.request.delete('/me').expect(204)],
 ])('stores nothing when the %s is deleted during parsing', async (_, deleteOwner) => {

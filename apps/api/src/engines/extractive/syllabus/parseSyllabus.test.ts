@@ -55,3 +55,22 @@ test('returns only verbatim citations for arbitrary blocks', async () => {
   });
   await fc.assert(property, { seed: 20270111, numRuns: 500 });
 });
+
+test('parses a long repetition of an arbitrary phrase, or refuses it as too complex', async () => {
+  const phrases = fc
+    .array(fc.constantFrom(...FRAGMENTS), { minLength: 1, maxLength: 5 })
+    .map((fragments) => Array(2000).fill(fragments.join(' ')));
+  const content = fc.oneof(
+    phrases,
+    phrases.map((texts) => [texts.join(' ')]),
+    phrases.map((texts) => [buildTable(texts.map((text) => [text, text]))]),
+    phrases.map((texts) => [buildTable([['Sep 4', texts.join('\n')]])]),
+  );
+
+  const property = fc.asyncProperty(content, async (blocks) => {
+    const [result] = await Promise.allSettled([parseItems(blocks)]);
+
+    expect(result.reason?.code ?? result.status).toBeOneOf(['fulfilled', 'too_complex']);
+  });
+  await fc.assert(property, { seed: 20270111, numRuns: 10 });
+});
