@@ -8,6 +8,7 @@ import { DateTimeField } from '../../components/DateTimeField';
 import { FieldRow } from '../../components/FieldRow';
 import { FormInputField } from '../../components/InputField';
 import { Sheet } from '../../components/Sheet';
+import { useSheetDiscardGuard } from '../../components/useSheetDiscardGuard';
 import { itemTitleSchema, itemWeightSchema } from '../items/itemFieldSchemas';
 import { ItemTypeField } from '../items/ItemTypeField';
 import { ITEM_TYPES } from '../items/itemTypes';
@@ -37,13 +38,14 @@ interface RowEditorSheetProps {
 
 export function RowEditorSheet({ row, context, onSave, onClose }: RowEditorSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset, getValues } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: getFormValues(row),
   });
   const { field: type } = useController({ control, name: 'type' });
   const { field: dueDate } = useController({ control, name: 'dueDate' });
   const { field: dueTime } = useController({ control, name: 'dueTime' });
+  const sheetProps = useSheetDiscardGuard(formState.isDirty, { isVisible: row !== null, onClose });
   useEffect(() => {
     if (row) reset(getFormValues(row));
   }, [row, reset]);
@@ -59,13 +61,6 @@ export function RowEditorSheet({ row, context, onSave, onClose }: RowEditorSheet
     onClose();
   });
 
-  /** Dismissing the sheet keeps what was typed, since nothing is stored before the review is confirmed. */
-  function dismissSheet(): void {
-    const isEdited = JSON.stringify(getValues()) !== JSON.stringify(getFormValues(row));
-    if (isEdited && getValues('title').trim() !== '') void saveRow();
-    else onClose();
-  }
-
   const shownTime =
     row &&
     getDueTime(
@@ -74,9 +69,8 @@ export function RowEditorSheet({ row, context, onSave, onClose }: RowEditorSheet
     );
   return (
     <Sheet
-      isVisible={row !== null}
+      {...sheetProps}
       title={t(row?.title ? 'review.editTitle' : 'review.addTitle')}
-      onClose={dismissSheet}
       footer={<Button label={t('common.done')} onPress={saveRow} />}
     >
       <SourceLine text={row?.sourceLine ?? null} />
