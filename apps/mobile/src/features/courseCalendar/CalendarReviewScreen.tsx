@@ -63,6 +63,13 @@ function CalendarReview({
           changeCount: 0,
         })
       }
+      unmarkReviewed={({ executor }) =>
+        updateCourseCalendar(executor, calendar.id, {
+          reviewedEvents: calendar.reviewedEvents,
+          courseMatches: calendar.courseMatches,
+          changeCount: calendar.changeCount,
+        })
+      }
     />
   );
 }

@@ -48,6 +48,8 @@ interface DeadlineReviewProps {
   isRemovable: (item: Item) => boolean;
   /** Runs in the transaction that saves the items. */
   markReviewed: (writer: RecordWriter) => Promise<void>;
+  /** Restores what `markReviewed` changed, in the transaction that undoes the review. */
+  unmarkReviewed: (writer: RecordWriter) => Promise<void>;
 }
 
 /** Opens the month of the next deadline among `rows`, or of the last one if all have passed. */
@@ -67,6 +69,7 @@ function ReviewForm({
   isOffered = () => true,
   isRemovable,
   markReviewed,
+  unmarkReviewed,
   records,
 }: DeadlineReviewProps & { records: ReviewRecords }): ReactNode {
   const { t } = useTranslation();
@@ -88,6 +91,11 @@ function ReviewForm({
   const pastRows = listPastRows(rows, context, now);
   const isReadOnly = records.classes.some(({ isActive }) => !isActive);
 
+  async function undoReview(writer: RecordWriter): Promise<void> {
+    await revertReview(writer, rows);
+    await unmarkReviewed(writer);
+  }
+
   async function confirmReview(): Promise<void> {
     const isSaved = await writeRecords(async (writer) => {
       await applyReview(
@@ -103,10 +111,7 @@ function ReviewForm({
     playHaptic('success');
     showToast({
       message: t('review.confirmed'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => writeRecords((writer) => revertReview(writer, rows)),
-      },
+      action: { label: t('common.undo'), onPress: () => writeRecords(undoReview) },
     });
     showRowsInCalendar(checkedRows, today);
   }

@@ -44,6 +44,7 @@ export function SyllabusReviewScreen(): ReactNode {
       wasReviewed={reviewedAt !== null}
       isRemovable={(item) => item.source === 'syllabus'}
       markReviewed={(writer) => writer.updateRecord('materials', materialId, { reviewedAt: now })}
+      unmarkReviewed={(writer) => writer.updateRecord('materials', materialId, { reviewedAt })}
     />
   );
 }
