@@ -2,6 +2,7 @@ import { useCalendarExport } from '../features/calendarSync/useCalendarExport';
 import { useCalendarLinkChecks } from '../features/courseCalendar/useCalendarLinkChecks';
 import { useJobUpdates } from '../features/jobs/useJobUpdates';
 import { useMaterialCachePruning } from '../features/materials/useMaterialCachePruning';
+import { useQuizProgressPruning } from '../features/quiz/useQuizProgressPruning';
 import { useReminders } from '../features/reminders/useReminders';
 import { useEntitlementUpdates } from '../features/upgrade/useEntitlementUpdates';
 
@@ -12,6 +13,7 @@ export function BackgroundTasks(): null {
   useCalendarLinkChecks();
   useJobUpdates();
   useMaterialCachePruning();
+  useQuizProgressPruning();
   useEntitlementUpdates();
   return null;
 }

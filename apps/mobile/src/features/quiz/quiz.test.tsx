@@ -3,6 +3,7 @@ import { fillField, pressButtons, pressControl } from '../../../test/interaction
 import { buildSemester } from '../../../test/records';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { buildQuestion, buildStudySet, buildTopic } from '../../../test/studyRecords';
+import { defineSavedAnswers } from './savedAnswers';
 
 const semester = buildSemester();
 const topic = buildTopic(semester.classes[0].id);
@@ -106,6 +107,14 @@ describe('a quiz that was left halfway', () => {
     await advanceTime();
 
     expect(server.listRecords('attempts')).toHaveLength(2);
+  });
+
+  test('loses its saved answers when it is deleted', async () => {
+    const { session } = await answerFirstQuestion();
+
+    await pressButtons('Close', /^Delete/, /^Delete/);
+
+    expect(await session.database.read(defineSavedAnswers(studySet.id).read)).toEqual([]);
   });
 
   test('can start over', async () => {

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -8,7 +7,6 @@ import { IconButton } from '../../components/IconButton';
 import { RenameSheet } from '../../components/RenameSheet';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useWriteRecords } from '../../components/useWriteRecords';
-import { examRuns } from '../../db/schema/examRuns';
 import { goBack } from '../../lib/navigation';
 import type { StudySetViewProps } from './StudySetCover';
 import { MAX_TITLE_LENGTH } from './studySets.rules';
@@ -31,11 +29,7 @@ export function StudySetHeader({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const isDeleted = await writeRecords(async (writer) => {
-      await writer.deleteRecords('studySets', [id]);
-      await writer.executor.delete(examRuns).where(eq(examRuns.studySetId, id));
-    });
-    if (isDeleted) goBack();
+    if (await writeRecords((writer) => writer.deleteRecords('studySets', [id]))) goBack();
   }
 
   return (
