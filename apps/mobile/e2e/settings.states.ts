@@ -1,3 +1,4 @@
+import { buildTerm } from '../test/records';
 import { checkState } from './support/checkState';
 import { expect, test } from './support/fixtures';
 
@@ -32,6 +33,23 @@ test('denied calendar access and a new term', async ({ app, account }) => {
   await checkState(app, 'settings-new-term', 'Done with your current classes?');
   await app.pressButton('Make them read-only');
   await expect(app.getText('Summer 2027 · 0 of 7 classes')).toBeVisible();
+});
+
+test('earlier terms', async ({ app, account }) => {
+  await account.create();
+  await account.pushChanges({
+    terms: [
+      buildTerm({ name: 'Fall 2026', startDate: '2026-08-24', endDate: '2026-12-18' }),
+      buildTerm({ name: 'Spring 2026', startDate: '2026-01-12', endDate: '2026-05-15' }),
+    ],
+  });
+  await app.signIn(account);
+  await app.pressButton('Settings');
+  await app.pressButton('Earlier terms');
+  await checkState(app, 'settings-earlier-terms', 'Fall 2026');
+
+  await app.pressButton(/^Fall 2026/);
+  await expect(app.getControl('textbox', 'Term name')).toHaveValue('Fall 2026');
 });
 
 test('an edit, an export and a sign-out while offline', async ({ app, account }) => {

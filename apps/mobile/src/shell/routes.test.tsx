@@ -72,7 +72,13 @@ const OPTIONS = {
     }),
   },
 };
-const PARAMETERS = { classId, itemId: exam.id, materialId: material.id, studySetId: studySet.id };
+const PARAMETERS = {
+  classId,
+  itemId: exam.id,
+  materialId: material.id,
+  studySetId: studySet.id,
+  termId: semester.terms[0].id,
+};
 
 function listRouteFiles(group) {
   return readdirSync(`app/${group}`, { recursive: true }).filter((path) =>

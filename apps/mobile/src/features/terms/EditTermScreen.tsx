@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { useWriteRecords } from '../../components/useWriteRecords';
 import type { Term } from '../../db/records';
 import { goBack } from '../../lib/navigation';
 import { TermFields } from './TermFields';
-import { useGetCurrentTermQuery } from './terms.endpoints';
+import { useGetTermQuery } from './terms.endpoints';
 import { termFormSchema } from './terms.rules';
 
 function EditTermForm({ term: { id, name, startDate, endDate } }: { term: Term }): ReactNode {
@@ -43,6 +44,7 @@ function EditTermForm({ term: { id, name, startDate, endDate } }: { term: Term }
 }
 
 export function EditTermScreen(): ReactNode {
-  const query = useGetCurrentTermQuery();
+  const { termId } = useLocalSearchParams<{ termId: string }>();
+  const query = useGetTermQuery(termId);
   return query.data ? <EditTermForm term={query.data} /> : <QueryFallbackScreen query={query} />;
 }

@@ -1,4 +1,4 @@
-import { desc } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { defineLocalQuery, localApi } from '../../db/localApi';
 import type { Term } from '../../db/records';
@@ -14,9 +14,16 @@ export async function findCurrentTerm(executor: QueryExecutor): Promise<Term | n
   return (await listTerms(executor))[0] ?? null;
 }
 
-export const { useListTermsQuery, useGetCurrentTermQuery } = localApi.injectEndpoints({
-  endpoints: (build) => ({
-    listTerms: build.query(defineLocalQuery([terms], listTerms)),
-    getCurrentTerm: build.query(defineLocalQuery([terms], findCurrentTerm)),
-  }),
-});
+async function findTerm(executor: QueryExecutor, termId: string): Promise<Term | null> {
+  const [term] = await executor.select().from(terms).where(eq(terms.id, termId));
+  return term ?? null;
+}
+
+export const { useListTermsQuery, useGetTermQuery, useGetCurrentTermQuery } =
+  localApi.injectEndpoints({
+    endpoints: (build) => ({
+      listTerms: build.query(defineLocalQuery([terms], listTerms)),
+      getTerm: build.query(defineLocalQuery([terms], findTerm)),
+      getCurrentTerm: build.query(defineLocalQuery([terms], findCurrentTerm)),
+    }),
+  });

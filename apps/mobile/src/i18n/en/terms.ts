@@ -7,6 +7,7 @@ export const terms = {
   endBeforeStart: 'The last day can’t be before the first day.',
   suggestedName: { spring: 'Spring {{year}}', summer: 'Summer {{year}}', fall: 'Fall {{year}}' },
   edit: 'Edit term',
+  earlier: 'Earlier terms',
   startNew: 'Start a new term',
   newTitle: 'New term',
   newMessage: 'A fresh start! Classes you add from now on go in this term.',

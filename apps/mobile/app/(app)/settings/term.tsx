@@ -1,1 +1,0 @@
-export { EditTermScreen as default } from '../../../src/features/terms/EditTermScreen';

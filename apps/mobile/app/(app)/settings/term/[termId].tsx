@@ -1,0 +1,1 @@
+export { EditTermScreen as default } from '../../../../src/features/terms/EditTermScreen';
