@@ -45,14 +45,14 @@ test('upload screen', async ({ app, account }) => {
 
   const photo = { name: 'board.png', mimeType: 'image/png', buffer: await app.page.screenshot() };
   await pickFiles(app, 'Choose files', buildTextFile('Week 5 slides.txt', NOTES));
-  await pickFiles(app, 'Photos', photo, photo, photo);
-  await checkState(app, 'upload-drafts', '3 photos');
+  await pickFiles(app, 'Photos', ...Array(6).fill(photo));
+  await checkState(app, 'upload-drafts', '6 photos');
 
   await app.pressButton('Slides');
   await checkState(app, 'upload-kind', 'A review sheet for an exam');
   await app.pressButton('Close');
 
-  await app.pressButton('Remove 3 photos');
+  await app.pressButton('Remove 6 photos');
   await app.pressButton('Remove Week 5 slides.txt');
   await pickFiles(app, 'Choose files', buildTextFile('Empty.txt', ''));
   await expect(app.getText('That file is empty.')).toBeVisible();

@@ -67,3 +67,18 @@ test('loading, and a syllabus that is already on the calendar', async ({ app, ac
   await (await heldRoute).continue();
   await checkState(app, 'review-up-to-date', 'You’re up to date');
 });
+
+test('more syllabi to review than Home lists', async ({ app, account }) => {
+  await account.create();
+  for (const name of ['Lecture', 'Lab', 'Seminar', 'Field trip'])
+    await account.uploadMaterial('syllabus', `${name} syllabus.txt`, 'Essay due February 12');
+  await app.signIn(account);
+  await app.pressButton('See all 4');
+  await checkState(app, 'home-all-jobs', 'Lecture syllabus.txt');
+
+  await app.pressButton('Review');
+  await expect(app.getControl('button', 'Add 1 to calendar')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton('Settings');
+  await expect(app.getText('Free plan')).toBeVisible();
+});

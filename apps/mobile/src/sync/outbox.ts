@@ -42,6 +42,10 @@ export async function dropOutboxEntries(
   if (droppedEntries.length > 0) await updateSyncState(executor, { cursor: 0 });
 }
 
+export function countRejectedEntries(executor: QueryExecutor): PromiseLike<number> {
+  return executor.$count(outbox, isNotNull(outbox.rejectionCode));
+}
+
 export function listRejectedEntries(executor: QueryExecutor): Promise<OutboxEntry[]> {
   return executor.select().from(outbox).where(isNotNull(outbox.rejectionCode));
 }

@@ -1,17 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { MascotBubble } from '../../components/MascotBubble';
-import { ScrollScreen } from '../../components/Screen';
+import { RowList } from '../../components/RowList';
+import { Screen, ScreenFooter, ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Typography } from '../../components/Typography';
 import type { ClassRecord } from '../../db/records';
 import type { CourseCalendar } from '../../db/schema/courseCalendars';
+import { SPACING } from '../../theme/tokens';
 import { getClassLabel } from '../classes/classes.rules';
 import { ClassPickerSheet } from '../classes/ClassPickerSheet';
 import { NoClassesState } from '../classes/NoClassesState';
@@ -38,6 +39,31 @@ export function CourseMatchStep({
     if (editedCourse !== null) setChoices([{ courseName: editedCourse, classId }, ...choices]);
   }
 
+  function renderMatch({ courseName, classId }: CourseMatches[number]): ReactNode {
+    const classRecord = activeClasses.find(({ id }) => id === classId);
+    const title = courseName || t('courseCalendar.match.unnamedCourse');
+    const choiceLabel = classRecord ? getClassLabel(classRecord) : t('courseCalendar.match.skip');
+    const subtitle = t('courseCalendar.match.eventCount', {
+      count: calendar.events.filter((event) => event.courseName === courseName).length,
+    });
+    return (
+      <ListRow
+        title={title}
+        label={`${title}, ${subtitle}, ${choiceLabel}`}
+        subtitle={subtitle}
+        trailing={
+          <Badge
+            label={choiceLabel}
+            color={classRecord?.color}
+            trailingIcon={ChevronDown}
+            style={styles.choice}
+          />
+        }
+        onPress={() => setEditedCourse(courseName)}
+      />
+    );
+  }
+
   const header = <ScreenHeader title={t('courseCalendar.match.title')} />;
   if (activeClasses.length === 0)
     return (
@@ -56,40 +82,21 @@ export function CourseMatchStep({
       <Button label={t('common.continue')} isDisabled={!hasMatch} onPress={() => onDone(matches)} />
     </>
   );
-  return (
-    <ScrollScreen header={header} footer={footer}>
+  const intro = (
+    <View style={styles.intro}>
       <MascotBubble>
         <Typography>{t('courseCalendar.match.message')}</Typography>
       </MascotBubble>
-      <ListGroup>
-        {matches.map(({ courseName, classId }) => {
-          const classRecord = activeClasses.find(({ id }) => id === classId);
-          const title = courseName || t('courseCalendar.match.unnamedCourse');
-          const choiceLabel = classRecord
-            ? getClassLabel(classRecord)
-            : t('courseCalendar.match.skip');
-          const subtitle = t('courseCalendar.match.eventCount', {
-            count: calendar.events.filter((event) => event.courseName === courseName).length,
-          });
-          return (
-            <ListRow
-              key={courseName}
-              title={title}
-              label={`${title}, ${subtitle}, ${choiceLabel}`}
-              subtitle={subtitle}
-              trailing={
-                <Badge
-                  label={choiceLabel}
-                  color={classRecord?.color}
-                  trailingIcon={ChevronDown}
-                  style={styles.choice}
-                />
-              }
-              onPress={() => setEditedCourse(courseName)}
-            />
-          );
-        })}
-      </ListGroup>
+    </View>
+  );
+  return (
+    <Screen header={header}>
+      <RowList
+        ListHeaderComponent={intro}
+        rows={matches.map((match) => ({ ...match, id: `course/${match.courseName}` }))}
+        renderRow={renderMatch}
+      />
+      <ScreenFooter>{footer}</ScreenFooter>
       <ClassPickerSheet
         isVisible={editedCourse !== null}
         title={editedCourse || t('courseCalendar.match.unnamedCourse')}
@@ -98,8 +105,11 @@ export function CourseMatchStep({
         onSelect={chooseClass}
         onClose={() => setEditedCourse(null)}
       />
-    </ScrollScreen>
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({ choice: { maxWidth: '45%' } });
+const styles = StyleSheet.create({
+  intro: { paddingBottom: SPACING.md },
+  choice: { maxWidth: '45%' },
+});

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ScrollScreen } from '../../components/Screen';
+import { Screen, ScreenFooter, ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { goBack } from '../../lib/navigation';
 import { calculateScore } from '../mastery/scores.rules';
@@ -37,24 +37,25 @@ export function RoundSummary({ round, undoButton }: RoundSummaryProps): ReactNod
       <Button label={t('common.done')} onPress={goBack} />
     </>
   );
-  return (
-    <ScrollScreen
-      header={<ScreenHeader closeIcon={X}>{totalCount > 0 && undoButton}</ScreenHeader>}
-      footer={footer}
-    >
-      {totalCount === 0 ? (
+  if (totalCount === 0)
+    return (
+      <ScrollScreen header={<ScreenHeader closeIcon={X} />} footer={footer}>
         <EmptyState
           title={t('flashcards.caughtUp.title')}
           message={t('flashcards.caughtUp.message')}
         />
-      ) : (
-        <ScoreSummary
-          title={t('flashcards.summary.title')}
-          scoreText={t('flashcards.summary.score', { correctCount, totalCount })}
-          caption={t('flashcards.summary.caption')}
-          outcomes={outcomes}
-        />
-      )}
-    </ScrollScreen>
+      </ScrollScreen>
+    );
+
+  return (
+    <Screen header={<ScreenHeader closeIcon={X}>{undoButton}</ScreenHeader>}>
+      <ScoreSummary
+        title={t('flashcards.summary.title')}
+        scoreText={t('flashcards.summary.score', { correctCount, totalCount })}
+        caption={t('flashcards.summary.caption')}
+        outcomes={outcomes}
+      />
+      <ScreenFooter>{footer}</ScreenFooter>
+    </Screen>
   );
 }

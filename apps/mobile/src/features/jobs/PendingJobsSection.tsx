@@ -1,21 +1,26 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Sheet } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetList';
 import { Typography } from '../../components/Typography';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useColors } from '../../theme/theme';
 import { getClassLabel } from '../classes/classes.rules';
 import { MaterialRow } from '../materials/MaterialRow';
-import { useListPendingMaterialEntriesQuery } from '../materials/materials.endpoints';
+import {
+  useListPendingMaterialEntriesQuery,
+  type MaterialEntry,
+} from '../materials/materials.endpoints';
 import { useListUnfinishedStudySetsQuery, type UnfinishedStudySet } from './jobs.endpoints';
 
-const COLLAPSED_ROW_COUNT = 3;
+const PREVIEW_ROW_COUNT = 3;
 
 function StudySetJobRow({ id, title, status, classRecord }: UnfinishedStudySet): ReactNode {
   const { t } = useTranslation();
@@ -41,30 +46,49 @@ function StudySetJobRow({ id, title, status, classRecord }: UnfinishedStudySet):
   );
 }
 
+function renderJob(job: MaterialEntry | UnfinishedStudySet): ReactNode {
+  return 'fileName' in job ? (
+    <MaterialRow key={job.id} entry={job} showsClass />
+  ) : (
+    <StudySetJobRow key={job.id} {...job} />
+  );
+}
+
 /** Home's uploads, running and failed jobs, and syllabi to review. Renders nothing without any. */
 export function PendingJobsSection(): ReactNode {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { data: entries = [] } = useListPendingMaterialEntriesQuery();
   const { data: studySets = [] } = useListUnfinishedStudySetsQuery();
-  const rows = [
-    ...entries.map((entry) => <MaterialRow key={entry.id} entry={entry} showsClass />),
-    ...studySets.map((studySet) => <StudySetJobRow key={studySet.id} {...studySet} />),
-  ];
-  if (rows.length === 0) return null;
+  // Each row opens a screen, and the sheet must not reappear when Home is next shown.
+  useFocusEffect(useCallback(() => () => setIsSheetVisible(false), []));
+  const jobs = [...entries, ...studySets];
+  if (jobs.length === 0) {
+    // Otherwise the sheet would open by itself with the next job.
+    if (isSheetVisible) setIsSheetVisible(false);
+    return null;
+  }
 
-  const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT;
-  const expandAction = {
-    label: t('materials.jobs.showAll', { count: rows.length }),
-    onPress: () => setIsExpanded(true),
+  const title = t('materials.jobs.title');
+  const showAllAction = {
+    label: t('materials.jobs.showAll', { count: jobs.length }),
+    onPress: () => setIsSheetVisible(true),
   };
   return (
     <View>
       <SectionHeader
-        title={t('materials.jobs.title')}
-        action={isCollapsed ? expandAction : undefined}
+        title={title}
+        action={jobs.length > PREVIEW_ROW_COUNT ? showAllAction : undefined}
       />
-      <ListGroup>{isCollapsed ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows}</ListGroup>
+      <ListGroup>{jobs.slice(0, PREVIEW_ROW_COUNT).map(renderJob)}</ListGroup>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={title}
+        onClose={() => setIsSheetVisible(false)}
+        hasList
+      >
+        <SheetList rows={jobs} renderRow={renderJob} />
+      </Sheet>
     </View>
   );
 }

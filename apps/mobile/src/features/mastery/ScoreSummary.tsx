@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { GroupedList } from '../../components/GroupedList';
 import { layout } from '../../components/layout';
-import { ListGroup } from '../../components/ListGroup';
 import { Mascot } from '../../components/Mascot';
 import { ProgressRing } from '../../components/ProgressRing';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
 import { useIsCompactScreen } from '../../components/useIsCompactScreen';
 import { useColors } from '../../theme/theme';
@@ -22,7 +21,7 @@ interface ScoreSummaryProps {
   outcomes: Outcome[];
 }
 
-/** The body of the screen that ends a round of cards, a quiz or an exam. */
+/** The scrolling body of the screen that ends a round of cards, a quiz or an exam. */
 export function ScoreSummary({
   title,
   scoreText,
@@ -34,9 +33,9 @@ export function ScoreSummary({
   const mascotSize = useIsCompactScreen() ? 84 : 150;
   const { fraction } = calculateScore(outcomes);
   const tone = getScoreTone(fraction);
-  const topicScores = calculateTopicScores(outcomes);
-  return (
-    <>
+  const rows = calculateTopicScores(outcomes).map((score) => ({ ...score, id: score.topicName }));
+  const listHeader = (
+    <View style={styles.header}>
       <View style={layout.center}>
         <Mascot pose={tone === 'success' ? 'celebrating' : 'reading'} size={mascotSize} />
         <Typography variant="display" role="heading" isCentered>
@@ -57,25 +56,24 @@ export function ScoreSummary({
           </Typography>
         </View>
       </Card>
-      {topicScores.length > 0 && (
-        <View>
-          <SectionHeader title={t('quiz.results.byTopic')} />
-          <ListGroup>
-            {topicScores.map(({ topicName, ...score }) => (
-              <ScoreRow
-                key={topicName}
-                title={topicName}
-                caption={t('progress.topicScore', score)}
-                score={score.fraction}
-              />
-            ))}
-          </ListGroup>
-        </View>
+    </View>
+  );
+  return (
+    <GroupedList
+      ListHeaderComponent={listHeader}
+      sections={[{ key: 'topics', title: t('quiz.results.byTopic'), rows }]}
+      renderRow={({ id, topicName, ...score }) => (
+        <ScoreRow
+          title={topicName}
+          caption={t('progress.topicScore', score)}
+          score={score.fraction}
+        />
       )}
-    </>
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   scoreCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ScrollScreen } from '../../components/Screen';
+import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { goBack } from '../../lib/navigation';
 import { getScoreTone } from '../mastery/mastery.rules';
@@ -62,13 +62,14 @@ export function ResultsView({ entries, caption, onOverride }: ResultsViewProps):
     </>
   );
   return (
-    <ScrollScreen header={<ScreenHeader closeIcon={X} />} footer={footer}>
+    <Screen header={<ScreenHeader closeIcon={X} />}>
       <ScoreSummary
         title={t(`quiz.results.${getVerdict(fraction)}`)}
         scoreText={t('quiz.results.score', { correctCount, totalCount })}
         caption={caption}
         outcomes={outcomes}
       />
-    </ScrollScreen>
+      <ScreenFooter>{footer}</ScreenFooter>
+    </Screen>
   );
 }

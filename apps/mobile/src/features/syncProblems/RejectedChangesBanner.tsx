@@ -16,6 +16,7 @@ import { outbox, type OutboxEntry } from '../../db/schema/sync';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useClock } from '../../store/ClockContext';
 import {
+  countRejectedEntries,
   discardRejectedEntries,
   listRejectedEntries,
   retryRejectedEntries,
@@ -25,8 +26,9 @@ const MAX_LISTED_COUNT = 30;
 /** Retrying fixes these only after the active classes have changed. */
 const CLASS_REJECTION_CODES = ['class_limit_reached', 'class_read_only'];
 
-const { useListRejectedEntriesQuery } = localApi.injectEndpoints({
+const { useCountRejectedEntriesQuery, useListRejectedEntriesQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
+    countRejectedEntries: build.query(defineLocalQuery([outbox], countRejectedEntries)),
     listRejectedEntries: build.query(defineLocalQuery([outbox], listRejectedEntries)),
   }),
 });
@@ -45,13 +47,16 @@ export function RejectedChangesBanner(): ReactNode {
   const { formatInstant } = useClock();
   const writeRecords = useWriteRecords();
   const askConfirmation = useAskConfirmation();
-  const { data: entries = [] } = useListRejectedEntriesQuery();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { data: entryCount = 0 } = useCountRejectedEntriesQuery();
+  const { data: entries = [], isLoading } = useListRejectedEntriesQuery(undefined, {
+    skip: !isSheetVisible,
+  });
   const listedEntries = entries
     .filter((entry) => getRecordName(entry) !== '')
     .slice(0, MAX_LISTED_COUNT);
   const otherEntries = entries.filter((entry) => !listedEntries.includes(entry));
-  const title = t('syncProblems.title', { count: entries.length });
+  const title = t('syncProblems.title', { count: entryCount });
 
   function describeCause({ rejectionCode: code }: OutboxEntry): string {
     return code === 'not_found' ? t('syncProblems.waitingForParent') : getErrorMessage({ code });
@@ -108,7 +113,7 @@ export function RejectedChangesBanner(): ReactNode {
   );
   return (
     <>
-      {entries.length > 0 && (
+      {entryCount > 0 && (
         <Banner
           tone="warning"
           icon={CloudAlert}
@@ -118,7 +123,7 @@ export function RejectedChangesBanner(): ReactNode {
         />
       )}
       <Sheet
-        isVisible={isSheetVisible}
+        isVisible={isSheetVisible && !isLoading}
         title={title}
         onClose={() => setIsSheetVisible(false)}
         footer={footer}

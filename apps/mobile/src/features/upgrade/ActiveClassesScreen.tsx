@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { GroupedList } from '../../components/GroupedList';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallbackScreen } from '../../components/QueryFallback';
-import { ScrollScreen } from '../../components/Screen';
+import { Screen, ScreenFooter, ScrollScreen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/SectionHeader';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
@@ -17,10 +17,11 @@ import { useAsyncAction } from '../../lib/useAsyncAction';
 import { useAccount } from '../../store/account';
 import { useIsOnline, useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
+import { SPACING } from '../../theme/tokens';
 import { NoClassesState } from '../classes/NoClassesState';
 import { useListTermsQuery } from '../terms/terms.endpoints';
 import { saveActiveClasses } from './activeClasses';
-import { ClassChecklist } from './ClassChecklist';
+import { ClassCheckRow } from './ClassCheckRow';
 import { useListAcceptedClassesQuery } from './upgrade.endpoints';
 
 export function ActiveClassesScreen(): ReactNode {
@@ -83,20 +84,29 @@ export function ActiveClassesScreen(): ReactNode {
     </>
   );
   return (
-    <ScrollScreen header={header} footer={footer}>
-      <Typography color="textSecondary">{t('upgrade.activeClasses.message')}</Typography>
-      {terms
-        .filter((term) => classRecords.some(({ termId }) => termId === term.id))
-        .map((term) => (
-          <View key={term.id}>
-            <SectionHeader title={term.name} />
-            <ClassChecklist
-              classRecords={classRecords.filter(({ termId }) => termId === term.id)}
-              selectedIds={selectedIds}
-              onToggle={(classId) => setToggledIds(toggleValue(toggledIds, classId))}
-            />
-          </View>
-        ))}
-    </ScrollScreen>
+    <Screen header={header}>
+      <GroupedList
+        ListHeaderComponent={
+          <Typography color="textSecondary" style={styles.intro}>
+            {t('upgrade.activeClasses.message')}
+          </Typography>
+        }
+        sections={terms.map(({ id, name }) => ({
+          key: id,
+          title: name,
+          rows: classRecords.filter(({ termId }) => termId === id),
+        }))}
+        renderRow={(classRecord) => (
+          <ClassCheckRow
+            classRecord={classRecord}
+            isChecked={selectedIds.includes(classRecord.id)}
+            onPress={() => setToggledIds(toggleValue(toggledIds, classRecord.id))}
+          />
+        )}
+      />
+      <ScreenFooter>{footer}</ScreenFooter>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ intro: { paddingBottom: SPACING.md } });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { ListGroup } from '../../components/ListGroup';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Sheet } from '../../components/Sheet';
 import { TextButton } from '../../components/TextButton';
@@ -12,7 +13,7 @@ import { useAccount } from '../../store/account';
 import { useIsOnline, useSession } from '../../store/SessionContext';
 import { useOpenUpgradeSheet } from '../../store/useOpenUpgradeSheet';
 import { saveActiveClasses } from './activeClasses';
-import { ClassChecklist } from './ClassChecklist';
+import { ClassCheckRow } from './ClassCheckRow';
 import { LinkRow } from './LinkRow';
 import { useListAcceptedClassesQuery } from './upgrade.endpoints';
 
@@ -38,6 +39,11 @@ export function LapsePrompt({ isEnabled, onDismiss }: LapsePromptProps): ReactNo
     saveActiveClasses(session, selectedIds),
   );
   const missingCount = classCount - selectedIds.length;
+
+  /** At the limit, a new choice replaces the oldest one. */
+  function toggleClass(classId: string): void {
+    setCheckedIds(toggleValue(selectedIds, classId).slice(-classCount));
+  }
 
   const footer = (
     <>
@@ -67,12 +73,16 @@ export function LapsePrompt({ isEnabled, onDismiss }: LapsePromptProps): ReactNo
       footer={footer}
     >
       <Typography color="textSecondary">{t('upgrade.lapse.message')}</Typography>
-      <ClassChecklist
-        classRecords={activeClasses}
-        selectedIds={selectedIds}
-        // At the limit, a new choice replaces the oldest one.
-        onToggle={(classId) => setCheckedIds(toggleValue(selectedIds, classId).slice(-classCount))}
-      />
+      <ListGroup>
+        {activeClasses.map((classRecord) => (
+          <ClassCheckRow
+            key={classRecord.id}
+            classRecord={classRecord}
+            isChecked={selectedIds.includes(classRecord.id)}
+            onPress={() => toggleClass(classRecord.id)}
+          />
+        ))}
+      </ListGroup>
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ import { sumBy } from '../../lib/collections';
 import { SPACING } from '../../theme/tokens';
 import { getMaterialIcon } from '../materials/materialIcons';
 import { formatFileSize, getMimeType, type Draft, type UploadFormValues } from './drafts.rules';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotoStrip } from './PhotoStrip';
 
 const KINDS = ['syllabus', 'notes', 'slides', 'guide', 'other'] as const;
 
@@ -67,7 +67,7 @@ export function DraftCard({
         />
       </View>
       {source === 'photos' && (
-        <PhotoGrid
+        <PhotoStrip
           photos={files}
           onChange={(photos) =>
             photos.length > 0 ? onChange({ ...draft, files: photos }) : onRemove()

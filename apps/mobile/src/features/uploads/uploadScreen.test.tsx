@@ -39,6 +39,17 @@ test('uploads the remaining note after an earlier draft is removed', async () =>
   expect(createMaterial.mock.calls).toMatchObject([[{ body: { sizeBytes: 10 } }]]);
 });
 
+test('renders only the first of 200 photos', async () => {
+  const { services } = await renderApp(`${CLASS_PATH}/upload`, { records: SEMESTER });
+  const photo = { name: 'Board.png', mimeType: 'image/png', text: 'pixels' };
+  services.pickers.state.update({ nextFiles: Array(200).fill(photo) });
+
+  await pressButtons(/photos/i);
+
+  expect(screen.getByText('200 photos')).toBeVisible();
+  expect(screen.getAllByLabelText(/^Remove photo/).length).toBeLessThan(50);
+});
+
 test("Home's shortcut skips the choice of class when only one is active", async () => {
   await renderApp('/', { records: SEMESTER });
   await advanceTime();

@@ -1,26 +1,36 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { FlatList, Image, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Tappable } from '../../components/Tappable';
 import type { PickedFile } from '../../services/media/pickers';
 import { createThemedStyles, useColors } from '../../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
-interface PhotoGridProps {
+/** In list widths. The default of 21 would decode about 100 photos. */
+const WINDOW_SIZE = 5;
+
+interface PhotoStripProps {
   photos: PickedFile[];
   onChange: (photos: PickedFile[]) => void;
 }
 
-export function PhotoGrid({ photos, onChange }: PhotoGridProps): ReactNode {
+export function PhotoStrip({ photos, onChange }: PhotoStripProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={styles.grid}>
-      {photos.map(({ uri }, index) => (
-        <View key={uri}>
+    <FlatList
+      horizontal
+      data={photos}
+      keyExtractor={({ uri }) => uri}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+      windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item: { uri }, index }) => (
+        <View style={styles.cell}>
           <Image aria-hidden source={{ uri }} resizeMethod="resize" style={styles.photo} />
           <Badge label={String(index + 1)} color={colors.primary} style={styles.number} />
           <Tappable
@@ -33,16 +43,19 @@ export function PhotoGrid({ photos, onChange }: PhotoGridProps): ReactNode {
             </View>
           </Tappable>
         </View>
-      ))}
-    </View>
+      )}
+    />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Extends to the card's edges, where a cut-off photo shows that more follow.
+  strip: { marginHorizontal: -SPACING.lg },
+  content: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  cell: { marginRight: SPACING.sm },
   photo: {
-    width: 73,
-    height: 96,
+    width: 64,
+    height: 84,
     borderRadius: RADIUS.sm,
     borderWidth: 1,
     borderColor: colors.border,
