@@ -63,14 +63,19 @@ export function getLocalDate(instant: string, timeZone: string): string {
 }
 
 /** A time that DST repeats gives its first occurrence. A time that DST skips moves forward. */
-export function getInstant({ date, time }: LocalDateTime, timeZone: string): string {
-  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+export function getEpochMs({ date, time }: LocalDateTime, timeZone: string): number {
+  const wallClockMs = Date.parse(date) + getMinuteOfDay(time) * MINUTE_MS;
   const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
   const laterOffsetMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  if (earlierOffsetMs === laterOffsetMs) return wallClockMs - earlierOffsetMs;
   const offsetMs = [earlierOffsetMs, laterOffsetMs].find(
     (candidateMs) => getOffsetMs(wallClockMs - candidateMs, timeZone) === candidateMs,
   );
-  return new Date(wallClockMs - (offsetMs ?? earlierOffsetMs)).toISOString();
+  return wallClockMs - (offsetMs ?? earlierOffsetMs);
+}
+
+export function getInstant(localDateTime: LocalDateTime, timeZone: string): string {
+  return new Date(getEpochMs(localDateTime, timeZone)).toISOString();
 }
 
 export function getStartOfDay(date: string, timeZone: string): string {

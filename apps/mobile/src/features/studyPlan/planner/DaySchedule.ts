@@ -1,12 +1,13 @@
-import { addDays, getInstant, getStartOfDay, getWeekday } from '../../../lib/time';
+import { addDays, getWeekday } from '../../../lib/time';
 import {
+  getEpochMinute,
   getLength,
   intersectIntervals,
   parseEpochMinute,
   subtractInterval,
   type Interval,
 } from './intervals';
-import { listClassMeetings } from './meetings';
+import { listMeetingTimes } from './meetings';
 import type { PlannerInput, StoredBlock } from './plannerTypes';
 
 /** Start times and lengths are multiples of this wherever the need and the capacity allow. */
@@ -37,18 +38,23 @@ export class DaySchedule {
     blocksByDate: Map<string, StoredBlock[]>,
     { now, timeZone, preferences, classes }: PlannerInput,
   ) {
-    const preferredStart = getInstant({ date, time: preferences.preferredStartTime }, timeZone);
-    const start = parseEpochMinute(getStartOfDay(date, timeZone));
-    const end = parseEpochMinute(getStartOfDay(addDays(date, 1), timeZone));
+    const start = getEpochMinute(date, '00:00', timeZone);
+    const end = getEpochMinute(addDays(date, 1), '00:00', timeZone);
     this.capacityMinutes = preferences.availableMinutes[getWeekday(date)] ?? 0;
-    this.usableRange = { start: parseEpochMinute(preferredStart), end };
+    this.usableRange = {
+      start: getEpochMinute(date, preferences.preferredStartTime, timeZone),
+      end,
+    };
+    const meetings = listMeetingTimes(classes, date).map((meeting) => ({
+      start: getEpochMinute(date, meeting.start, timeZone),
+      end: getEpochMinute(date, meeting.end, timeZone),
+    }));
     // A block of the previous day can run past midnight.
     const previousBlocks = blocksByDate.get(addDays(date, -1)) ?? [];
-    this.freeIntervals = [...listClassMeetings(classes, date, timeZone), ...previousBlocks]
-      .map(parseInterval)
-      .reduce(subtractInterval, [
-        { start: Math.max(start, roundUpToStep(parseEpochMinute(now) + 1)), end },
-      ]);
+    this.freeIntervals = [...meetings, ...previousBlocks.map(parseInterval)].reduce(
+      subtractInterval,
+      [{ start: Math.max(start, roundUpToStep(parseEpochMinute(now) + 1)), end }],
+    );
     for (const block of blocksByDate.get(date) ?? []) this.reserveInterval(parseInterval(block));
     this.updateMaxBlockMinutes();
   }

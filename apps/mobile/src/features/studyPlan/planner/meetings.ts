@@ -7,10 +7,10 @@ interface ClassMeeting<ClassInput> {
   end: string;
 }
 
-export function listClassMeetings<ClassInput extends PlannerClass>(
+/** Returns the meetings on `date`, whose `start` and `end` are local times. */
+export function listMeetingTimes<ClassInput extends PlannerClass>(
   classes: ClassInput[],
   date: string,
-  timeZone: string,
 ): ClassMeeting<ClassInput>[] {
   const weekday = getWeekday(date);
   return classes
@@ -18,10 +18,19 @@ export function listClassMeetings<ClassInput extends PlannerClass>(
     .flatMap((classRecord) =>
       classRecord.meetings
         .filter((meeting) => meeting.weekday === weekday)
-        .map(({ start, end }) => ({
-          classRecord,
-          start: getInstant({ date, time: start }, timeZone),
-          end: getInstant({ date, time: end }, timeZone),
-        })),
+        .map(({ start, end }) => ({ classRecord, start, end })),
     );
+}
+
+/** Returns the meetings on `date`, whose `start` and `end` are instants. */
+export function listClassMeetings<ClassInput extends PlannerClass>(
+  classes: ClassInput[],
+  date: string,
+  timeZone: string,
+): ClassMeeting<ClassInput>[] {
+  return listMeetingTimes(classes, date).map(({ classRecord, start, end }) => ({
+    classRecord,
+    start: getInstant({ date, time: start }, timeZone),
+    end: getInstant({ date, time: end }, timeZone),
+  }));
 }
