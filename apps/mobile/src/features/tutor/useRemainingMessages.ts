@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { generatedApi } from '../../api/generatedApi';
 import { useAccount } from '../../store/account';
 import { useClock } from '../../store/ClockContext';
@@ -15,11 +15,13 @@ export function useRemainingMessages(): RemainingMessages {
   const limit = useAccount().limits.tutorMessagesPerDay;
   const { today } = useClock();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
   const [fetchUsage, { data: usage }] = generatedApi.useLazyGetTutorUsageQuery();
-  useEffect(() => {
-    if (limit !== null && isOnline && isFocused) void fetchUsage();
-  }, [fetchUsage, isFocused, isOnline, limit, today]);
+  const limitedDate = limit === null ? null : today;
+  useFocusEffect(
+    useCallback(() => {
+      if (limitedDate && isOnline) void fetchUsage();
+    }, [fetchUsage, isOnline, limitedDate]),
+  );
 
   const remainingCount =
     limit !== null && usage?.date === today ? Math.max(0, limit - usage.usedMessages) : null;
