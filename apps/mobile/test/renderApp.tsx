@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../src/shell/AppProviders';
+import { PlatformProviders } from '../src/shell/PlatformProviders';
 import { startDevice } from './device';
 
 /** Advances the fake timers that renderRouter turns on, and renders the results. */
@@ -15,7 +16,11 @@ export async function renderApp(initialUrl: string, options?: Parameters<typeof 
   const device = await startDevice(options);
   await renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders {...device}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <PlatformProviders>
+        <AppProviders {...device}>{children}</AppProviders>
+      </PlatformProviders>
+    ),
   });
   await advanceTime();
   return device;

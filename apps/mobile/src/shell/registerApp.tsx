@@ -2,11 +2,12 @@ import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import type { Services } from '../services/services';
 import { FONT_ASSETS } from '../theme/fontAssets';
-import { AppProviders, loadAppState } from './AppProviders';
+import { AppProviders, loadAppState, type AppState } from './AppProviders';
 import { CrashScreen } from './CrashScreen';
+import { PlatformProviders } from './PlatformProviders';
 
 const routeContext = require.context('../../app', true, /\.tsx$/);
 
@@ -15,21 +16,16 @@ export function registerApp(
   createServices: () => Promise<Services>,
   Overlay?: ComponentType,
 ): void {
-  async function loadApp(): Promise<ReactNode> {
+  async function loadApp(): Promise<AppState | 'failed'> {
     try {
       const [appState] = await Promise.all([
         createServices().then(loadAppState),
         loadAsync(FONT_ASSETS),
       ]);
-      return (
-        <AppProviders {...appState}>
-          <ExpoRoot context={routeContext} />
-          {Overlay && <Overlay />}
-        </AppProviders>
-      );
+      return appState;
     } catch (error) {
       console.error('The app failed to start', error);
-      return <CrashScreen />;
+      return 'failed';
     }
   }
 
@@ -37,11 +33,24 @@ export function registerApp(
   const loadedApp = loadApp();
 
   registerRootComponent(function Root() {
-    const [app, setApp] = useState<ReactNode>(null);
-    useEffect(() => void loadedApp.then(setApp), []);
+    const [appState, setAppState] = useState<AppState | 'failed'>();
+    useEffect(() => void loadedApp.then(setAppState), []);
     useEffect(() => {
-      if (app) hide();
-    }, [app]);
-    return app;
+      if (appState) hide();
+    }, [appState]);
+    if (appState === 'failed') return <CrashScreen />;
+
+    // Creating the element evaluates the router's modules, so it is done while the database opens.
+    const routes = <ExpoRoot context={routeContext} />;
+    return (
+      <PlatformProviders>
+        {appState && (
+          <AppProviders {...appState}>
+            {routes}
+            {Overlay && <Overlay />}
+          </AppProviders>
+        )}
+      </PlatformProviders>
+    );
   });
 }
