@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TIME_SLICE_MS = 5;
+/** A push waits for one slice at each of its dozen queries. */
+const TIME_SLICE_MS = 1;
 
 export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

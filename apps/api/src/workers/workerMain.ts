@@ -1,15 +1,13 @@
-// The entry point of a worker process. Its arguments are its memory limit and scheduling priority.
-import { getPriority, setPriority } from 'node:os';
+// The entry point of a worker process. Its argument is its memory limit.
 import { Worker } from 'node:worker_threads';
 import { DocumentError } from '../documents/documentError';
 import { MEMORY_LIMIT_SIGNAL, TASK_LOADERS, type TaskRequest, type TaskResponse } from './tasks';
 
-const [maxMemoryBytes, priority = 0] = process.argv.slice(2).map(Number);
+const maxMemoryBytes = Number(process.argv[2]);
 
 // This process's output goes to the server's log, and a library's warning can quote the file.
 for (const stream of [process.stdout, process.stderr]) stream.write = () => true;
 
-setPriority(Math.max(getPriority(), priority));
 new Worker(new URL('watchdog.js', import.meta.url), {
   execArgv: [],
   workerData: { maxMemoryBytes, signal: MEMORY_LIMIT_SIGNAL, parentProcessId: process.ppid },

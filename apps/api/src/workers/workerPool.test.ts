@@ -1,5 +1,7 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { truncate, writeFile } from 'node:fs/promises';
-import { expect, onTestFinished, test } from 'vitest';
+import { getPriority } from 'node:os';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createEndlessFile, createTemporaryPath } from '../../test/temporaryPaths';
 import { createWorkerPool } from './workerPool';
 
@@ -30,6 +32,17 @@ test("throws a task's unexpected error with its stack", async () => {
 
   expect(error).toBeInstanceOf(Error);
   expect(error.stack).toContain('ENOENT');
+});
+
+test('starts a process at the priority of its pool', async () => {
+  const recordSpawn = vi.fn();
+  subscribe('child_process', recordSpawn);
+  onTestFinished(() => unsubscribe('child_process', recordSpawn));
+  const priority = getPriority() + 1;
+
+  await createPool({ priority }).loadTasks('inspectFile');
+
+  expect(getPriority(recordSpawn.mock.lastCall[0].process.pid)).toBe(priority);
 });
 
 test('fails a task that exceeds its timeout with too_complex', async () => {

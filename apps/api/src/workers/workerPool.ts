@@ -1,3 +1,4 @@
+import { getPriority, setPriority } from 'node:os';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 import { DocumentError } from '../documents/documentError';
@@ -19,7 +20,7 @@ interface WorkerPoolOptions {
   processCount: number;
   timeoutMs: number;
   maxMemoryBytes: number;
-  /** The processes' scheduling priority, one of `os.constants.priority`. */
+  /** The processes' scheduling priority, as for `os.setPriority`. */
   priority: number;
   /** See `createNodeArguments`. */
   preloadedModules: string[];
@@ -69,15 +70,19 @@ export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
       minThreads: 1,
       maxThreads: 1,
       execArgv: createNodeArguments(preloadedModules),
-      argv: [maxMemoryBytes, priority].map(String),
+      argv: [String(maxMemoryBytes)],
     });
     const worker = { tinypool, isOutOfMemory: false };
-    tinypool.threads[0]?.once('exit', (_exitCode: number | null, signal: string) => {
+    const [child] = tinypool.threads;
+    child?.once('exit', (_exitCode: number | null, signal: string) => {
       worker.isOutOfMemory = OUT_OF_MEMORY_SIGNALS.has(signal);
     });
     // Tinypool emits 'error' when its process ends while it has no task.
     tinypool.on('error', () => void stopWorker(worker));
     workers.add(worker);
+    // On Linux, a child that set its own priority would miss the threads that V8 has started by
+    // then, which collect garbage. `threadId` is the child's process id.
+    if (child) setPriority(child.threadId, Math.max(getPriority(), priority));
     return worker;
   }
 

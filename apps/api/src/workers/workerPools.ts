@@ -5,6 +5,8 @@ import { createWorkerPool, type WorkerPool } from './workerPool';
 
 const INSPECTION_PROCESS_COUNT = 2;
 const INSPECTION_TIMEOUT_MS = 30_000;
+/** Below requests and PostgreSQL, and above recognition and generation, which take longer anyway. */
+const EXTRACTION_PRIORITY = constants.priority.PRIORITY_BELOW_NORMAL / 2;
 
 /** Separate pools, so that a scan delays no syllabus, and neither delays an upload's response. */
 export type WorkerPools = Record<
@@ -25,7 +27,11 @@ export function createWorkerPools(config: Config): WorkerPools {
       processCount: INSPECTION_PROCESS_COUNT,
       timeoutMs: INSPECTION_TIMEOUT_MS,
     }),
-    extraction: createWorkerPool({ ...defaults, processCount: config.EXTRACTION_PROCESS_COUNT }),
+    extraction: createWorkerPool({
+      ...defaults,
+      processCount: config.EXTRACTION_PROCESS_COUNT,
+      priority: EXTRACTION_PRIORITY,
+    }),
     recognition: createWorkerPool({
       ...defaults,
       processCount: config.RECOGNITION_PROCESS_COUNT,
