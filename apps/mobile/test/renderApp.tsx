@@ -2,7 +2,6 @@ import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../src/shell/AppProviders';
-import { PlatformProviders } from '../src/shell/PlatformProviders';
 import { startDevice } from './device';
 
 /** Advances the fake timers that renderRouter turns on, and renders the results. */
@@ -16,11 +15,7 @@ export async function renderApp(initialUrl: string, options?: Parameters<typeof 
   const device = await startDevice(options);
   await renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => (
-      <PlatformProviders>
-        <AppProviders {...device}>{children}</AppProviders>
-      </PlatformProviders>
-    ),
+    wrapper: ({ children }) => <AppProviders {...device}>{children}</AppProviders>,
   });
   await advanceTime();
   return device;

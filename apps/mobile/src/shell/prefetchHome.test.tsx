@@ -3,7 +3,6 @@ import { renderRouter } from 'expo-router/testing-library';
 import { startDevice } from '../../test/device';
 import { buildItem, buildSemester } from '../../test/records';
 import { AppProviders } from './AppProviders';
-import { PlatformProviders } from './PlatformProviders';
 import { prefetchHome } from './prefetchHome';
 
 test('Home shows its items without waiting for another query', async () => {
@@ -17,11 +16,7 @@ test('Home shows its items without waiting for another query', async () => {
   void device.session.database.read(() => databaseLock.promise);
 
   await renderRouter('./app', {
-    wrapper: ({ children }) => (
-      <PlatformProviders>
-        <AppProviders {...device}>{children}</AppProviders>
-      </PlatformProviders>
-    ),
+    wrapper: ({ children }) => <AppProviders {...device}>{children}</AppProviders>,
   });
   const checkbox = screen.queryByRole('checkbox', { name: 'Mark Essay done' });
   await screen.unmount();

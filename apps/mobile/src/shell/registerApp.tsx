@@ -2,12 +2,11 @@ import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import type { Services } from '../services/services';
 import { FONT_ASSETS } from '../theme/fontAssets';
-import { AppProviders, loadAppState, type AppState } from './AppProviders';
+import { AppProviders, loadAppState } from './AppProviders';
 import { CrashScreen } from './CrashScreen';
-import { PlatformProviders } from './PlatformProviders';
 
 const routeContext = require.context('../../app', true, /\.tsx$/);
 
@@ -16,16 +15,21 @@ export function registerApp(
   createServices: () => Promise<Services>,
   Overlay?: ComponentType,
 ): void {
-  async function loadApp(): Promise<AppState | 'failed'> {
+  async function loadApp(): Promise<ReactNode> {
     try {
       const [appState] = await Promise.all([
         createServices().then(loadAppState),
         loadAsync(FONT_ASSETS),
       ]);
-      return appState;
+      return (
+        <AppProviders {...appState}>
+          <ExpoRoot context={routeContext} />
+          {Overlay && <Overlay />}
+        </AppProviders>
+      );
     } catch (error) {
       console.error('The app failed to start', error);
-      return 'failed';
+      return <CrashScreen />;
     }
   }
 
@@ -33,24 +37,11 @@ export function registerApp(
   const loadedApp = loadApp();
 
   registerRootComponent(function Root() {
-    const [appState, setAppState] = useState<AppState | 'failed'>();
-    useEffect(() => void loadedApp.then(setAppState), []);
+    const [app, setApp] = useState<ReactNode>(null);
+    useEffect(() => void loadedApp.then(setApp), []);
     useEffect(() => {
-      if (appState) hide();
-    }, [appState]);
-    if (appState === 'failed') return <CrashScreen />;
-
-    // Creating the element evaluates the router's modules, so it is done while the database opens.
-    const routes = <ExpoRoot context={routeContext} />;
-    return (
-      <PlatformProviders>
-        {appState && (
-          <AppProviders {...appState}>
-            {routes}
-            {Overlay && <Overlay />}
-          </AppProviders>
-        )}
-      </PlatformProviders>
-    );
+      if (app) hide();
+    }, [app]);
+    return app;
   });
 }
