@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import {
   AnnotationMode,
   type PDFDocumentProxy,
@@ -7,12 +8,14 @@ import {
 import type { Box } from './geometry';
 import { buildLines } from './lines';
 import { findRulingLines } from './rulingLines';
-import { readTextRuns, type TextRun } from './textRuns';
+import { readTextRuns, type PageText, type TextRun } from './textRuns';
 
 /** TeX's bold fonts are named CMBX, SFBX and -Medi. */
 const BOLD_FONT_NAME = /bold|black|heavy|demi|(?:CM|CMSS|SF|EC)BX|-Medi(?!um)/i;
 /** These fonts map their bullets to letters. */
 const BULLET_FONT_NAME = /wingdings|webdings/i;
+/** pdf.js parses one page while it waits for the decompression of the next ones. */
+const PAGE_CONCURRENCY = 4;
 
 export interface PageContent {
   pageNumber: number;
@@ -39,31 +42,40 @@ function canContainTable(runs: TextRun[]): boolean {
   return buildLines(runs).some((line) => line.segments.length > 1);
 }
 
-async function readPage(page: PDFPageProxy, fontNames: Map<string, string>): Promise<PageContent> {
-  const { runs, width, height, transform } = await readTextRuns(page);
+/** Also adds the names of the page's new fonts to `fontNames`. */
+async function readRules(
+  page: PDFPageProxy,
+  { runs, transform }: PageText,
+  fontNames: Map<string, string>,
+): Promise<Box[]> {
   const newFontIds = new Set(runs.map((run) => run.fontId).filter((id) => !fontNames.has(id)));
-
   // Font names and ruling lines need the operator list, which costs a second pass over the page.
-  let rules: Box[] = [];
-  if (newFontIds.size > 0 || canContainTable(runs)) {
-    const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
-    rules = findRulingLines(operators, transform);
-    for (const fontId of newFontIds) fontNames.set(fontId, await readFontName(page, fontId));
-  }
-  for (const run of runs) applyFont(run, fontNames.get(run.fontId));
-  return { pageNumber: page.pageNumber, width, height, runs, rules };
+  if (newFontIds.size === 0 && !canContainTable(runs)) return [];
+  // Set before any await, so that a font is new to its first page alone.
+  for (const fontId of newFontIds) fontNames.set(fontId, '');
+
+  const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
+  const rules = findRulingLines(operators, transform);
+  for (const fontId of newFontIds) fontNames.set(fontId, await readFontName(page, fontId));
+  page.cleanup();
+  return rules;
 }
 
 export async function readPages(
   document: PDFDocumentProxy,
   pageNumbers: number[],
 ): Promise<PageContent[]> {
-  const fontNames = new Map<string, string>();
-  const pages: PageContent[] = [];
-  for (const pageNumber of pageNumbers) {
+  const limitConcurrency = pLimit(PAGE_CONCURRENCY);
+  const pageTexts = await limitConcurrency.map(pageNumbers, async (pageNumber) => {
     const page = await document.getPage(pageNumber);
-    pages.push(await readPage(page, fontNames));
-    page.cleanup();
-  }
+    return { page, text: await readTextRuns(page) };
+  });
+  const fontNames = new Map<string, string>();
+  const pages = await limitConcurrency.map(pageTexts, async ({ page, text }) => {
+    const { width, height, runs } = text;
+    const rules = await readRules(page, text, fontNames);
+    return { pageNumber: page.pageNumber, width, height, runs, rules };
+  });
+  for (const run of pages.flatMap(({ runs }) => runs)) applyFont(run, fontNames.get(run.fontId));
   return pages;
 }

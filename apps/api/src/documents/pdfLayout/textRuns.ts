@@ -19,7 +19,7 @@ export interface TextRun extends Box {
   streamIndex: number;
 }
 
-interface PageText {
+export interface PageText {
   runs: TextRun[];
   width: number;
   height: number;

@@ -13,7 +13,7 @@ import { processSyllabus } from '../syllabus/syllabus.service';
 import type { AccountWriter } from '../sync/accountWriter';
 import { listParts, updateMaterial } from './materials.service';
 import { convertAacPart } from './partFiles.service';
-import { createPassages } from './passages.service';
+import { indexPassages, splitMaterial } from './passages.service';
 import {
   advanceMaterial,
   completeMaterial,
@@ -77,12 +77,13 @@ async function storeText(
   job: MaterialJob,
   blocks: Block[],
 ): Promise<void> {
-  const passages = await createPassages(job.materialId, blocks);
+  const passages = splitMaterial(job.materialId, blocks);
   const canParseNow = passages.length > 0 && !dependencies.config.LLM_BASE_URL;
   const isParsed = canParseNow && (await processSyllabus(dependencies, job, passages));
   if (isParsed) return;
+  const indexedPassages = await indexPassages(passages);
   await writeJobResult(dependencies, job, (writer, material) =>
-    completeMaterial(writer, material, passages),
+    completeMaterial(writer, material, indexedPassages),
   );
 }
 

@@ -69,10 +69,18 @@ export async function deletePassages(
     .where(and(inArray(classTerms.classId, classIds), eq(classTerms.passageCount, 0)));
 }
 
-export function createPassages(materialId: string, blocks: Block[]): Promise<IndexedPassage[]> {
-  return flatMapYielding(splitIntoPassages(blocks), (content) => [
-    { ...content, id: randomUUID(), materialId, searchTerms: listPassageTerms(content).join(' ') },
+export function splitMaterial(materialId: string, blocks: Block[]): Passage[] {
+  return splitIntoPassages(blocks).map((content) => ({ ...content, id: randomUUID(), materialId }));
+}
+
+export function indexPassages(newPassages: Passage[]): Promise<IndexedPassage[]> {
+  return flatMapYielding(newPassages, (passage) => [
+    { ...passage, searchTerms: listPassageTerms(passage).join(' ') },
   ]);
+}
+
+export function createPassages(materialId: string, blocks: Block[]): Promise<IndexedPassage[]> {
+  return indexPassages(splitMaterial(materialId, blocks));
 }
 
 export async function replacePassages(

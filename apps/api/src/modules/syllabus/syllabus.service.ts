@@ -6,10 +6,10 @@ import { materials, type MaterialRow } from '../../db/schema/materials';
 import { classes, terms } from '../../db/schema/planner';
 import { syllabusItems } from '../../db/schema/syllabus';
 import type { Dependencies } from '../../dependencies';
-import type { SyllabusItem, SyllabusRequest } from '../../engines/studyEngine';
+import type { Passage, SyllabusItem, SyllabusRequest } from '../../engines/studyEngine';
 import { ApiError } from '../../http/errors';
 import { getMaterial, updateMaterial } from '../materials/materials.service';
-import { listPassages, replacePassages, type IndexedPassage } from '../materials/passages.service';
+import { indexPassages, listPassages, replacePassages } from '../materials/passages.service';
 import { writeJobResult, type MaterialJob } from '../materials/processing.service';
 import type { AccountWriter } from '../sync/accountWriter';
 import type { Syllabus } from './syllabus.schemas';
@@ -41,6 +41,17 @@ async function findCourse(
   return { term: course.term, meetingWeekdays };
 }
 
+async function storePassages(
+  dependencies: Dependencies,
+  job: MaterialJob,
+  passages: Passage[],
+): Promise<void> {
+  const indexedPassages = await indexPassages(passages);
+  await writeJobResult(dependencies, job, ({ transaction }, material) =>
+    replacePassages(transaction, material, indexedPassages),
+  );
+}
+
 /** Also makes the material ready. */
 async function storeSyllabusItems(
   writer: AccountWriter,
@@ -68,7 +79,7 @@ async function storeSyllabusItems(
 export async function processSyllabus(
   dependencies: Dependencies,
   job: MaterialJob,
-  newPassages?: IndexedPassage[],
+  newPassages?: Passage[],
 ): Promise<boolean> {
   const { database, studyEngine } = dependencies;
   const course = await findCourse(database, job.materialId);
@@ -76,10 +87,7 @@ export async function processSyllabus(
   const passages = newPassages ?? (await listPassages(database, job.materialId));
   const [items] = await Promise.all([
     studyEngine.parseSyllabus({ ...course, passages }),
-    newPassages &&
-      writeJobResult(dependencies, job, ({ transaction }, material) =>
-        replacePassages(transaction, material, newPassages),
-      ),
+    newPassages && storePassages(dependencies, job, newPassages),
   ]);
   await writeJobResult(dependencies, job, (writer, material) =>
     storeSyllabusItems(writer, material, items),
