@@ -71,8 +71,8 @@ export class AccountWriter {
     overwrittenFields: string[],
   ): Promise<void> {
     const versionedRows = rows.map((row, index) => ({
-      updatedAt: this.timestamp,
       ...row,
+      updatedAt: row.updatedAt ?? this.timestamp,
       userId: this.user.id,
       version: this.latestVersion + index + 1,
     }));

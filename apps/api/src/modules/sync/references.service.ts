@@ -21,17 +21,17 @@ type ReferencedRow = Record<'tableName' | 'id' | 'userId', string> &
   Record<'classId' | 'deletedAt', string | null>;
 
 function listReferences({ parents = {}, push }: SyncedTable, record: SyncedRecord): Reference[] {
-  const parentReferences = Object.entries(parents).map(([field, tableName]) => ({
-    tableName,
-    id: record[field],
-    isParent: true,
-  }));
-  const otherReferences = Object.entries(push?.getReferences?.(record) ?? {}).flatMap(
-    ([tableName, ids]) => ids.map((id) => ({ tableName, id, isParent: false })),
-  );
-  return [...parentReferences, ...otherReferences].filter(
-    (reference): reference is Reference => typeof reference.id === 'string',
-  );
+  const references: Reference[] = [];
+  for (const [field, tableName] of Object.entries(parents)) {
+    const id = record[field];
+    if (typeof id === 'string') references.push({ tableName, id, isParent: true });
+  }
+  for (const [tableName, ids] of Object.entries(push?.getReferences?.(record) ?? {})) {
+    for (const id of ids) {
+      if (id) references.push({ tableName: tableName as ReferencedTableName, id, isParent: false });
+    }
+  }
+  return references;
 }
 
 /** The ids are in the placeholder that is named `tableName`. */
