@@ -13,7 +13,7 @@ import {
   type SyllabusLabels,
 } from './labels';
 
-type Material = StudySetRequest['materials'][number];
+export type Material = StudySetRequest['materials'][number];
 
 export interface SyllabusCase extends SyllabusLabels {
   name: string;
@@ -55,13 +55,17 @@ async function listDirectoryNames(directory: string): Promise<string[]> {
     .sort();
 }
 
-function readLabels<Labels>(directory: string, schema: z.ZodType<Labels>): Promise<Labels> {
-  return readPath(join(directory, 'expected.json'), async (path) =>
+export function readJson<Value>(path: string, schema: z.ZodType<Value>): Promise<Value> {
+  return readPath(path, async () =>
     schema.parse(JSON.parse(decodeText(await readFile(path)) ?? '')),
   );
 }
 
-async function readMaterial(path: string): Promise<Material> {
+function readLabels<Labels>(directory: string, schema: z.ZodType<Labels>): Promise<Labels> {
+  return readJson(join(directory, 'expected.json'), schema);
+}
+
+export async function readMaterial(path: string): Promise<Material> {
   const blocks = await readPath(path, async () =>
     extractBlocks(new Uint8Array(await readFile(path))),
   );

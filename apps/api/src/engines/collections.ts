@@ -55,3 +55,8 @@ export async function flatMapYielding<Item, Result>(
   await setImmediate();
   return results.flat();
 }
+
+/** From 0 to 1, and 0 for no items. */
+export function getShare<Item>(items: Item[], isMatch: (item: Item) => boolean): number {
+  return items.filter(isMatch).length / (items.length || 1);
+}

@@ -1,23 +1,27 @@
 import type { GeneratedCard } from '../../studyEngine';
 import { capitalize } from '../../titles';
-import type { Concept } from './analysis/concepts';
+import type { Definition } from './analysis/definition';
 import type { Fact } from './analysis/facts';
 import { citeFinding } from './analysis/lines';
 import type { StudyItem } from './studyItems';
 import { formatSentence } from './text/sentences';
 
+export type CardSides = Pick<GeneratedCard, 'front' | 'back'>;
+
 /** "Endoplasmic reticulum (ER)" */
-export function formatTerm({ term, alias, context, source }: Concept): string {
+export function formatTerm({ term, alias, context, source }: Definition): string {
   const isAlternative =
     alias !== undefined && source.includes(` or `) && !source.includes(`${alias})`);
   const note = isAlternative ? `or ${alias}` : (alias ?? context);
   return note ? `${capitalize(term)} (${note})` : capitalize(term);
 }
 
-function formatDefinition({ text, elaboration }: Concept): string {
-  return elaboration
+export function formatConcept(definition: Definition): CardSides {
+  const { text, elaboration } = definition;
+  const back = elaboration
     ? `${formatSentence(text, 1)}\n\n${formatSentence(elaboration, 1)}`
     : formatSentence(text);
+  return { front: formatTerm(definition), back };
 }
 
 /** Restates an item in one line, with its prompt and its answer. */
@@ -33,15 +37,12 @@ export function formatStatement(item: StudyItem): string {
   return formatSentence(item.prompt + separator + capitalize(answers.join('; ')));
 }
 
-function formatAnswers({ answers }: Fact): string {
+export function formatFact({ prompt, answers }: Fact): CardSides {
   const bullet = answers.length > 1 ? '• ' : '';
-  return answers.map((answer) => bullet + capitalize(answer)).join('\n');
+  return { front: prompt, back: answers.map((answer) => bullet + capitalize(answer)).join('\n') };
 }
 
 export function buildCard(item: StudyItem): GeneratedCard {
-  const sides =
-    item.kind === 'concept'
-      ? { front: formatTerm(item), back: formatDefinition(item) }
-      : { front: item.prompt, back: formatAnswers(item) };
+  const sides = item.kind === 'concept' ? formatConcept(item) : formatFact(item);
   return { ...sides, topicName: item.topicName, citation: citeFinding(item) };
 }

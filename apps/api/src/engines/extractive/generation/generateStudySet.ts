@@ -1,4 +1,4 @@
-import { flatMapYielding, rankBy, removeDuplicates, restoreOrder } from '../../collections';
+import { flatMapYielding, rankBy, restoreOrder } from '../../collections';
 import { getMaxEntryCount, interleaveTopics } from '../../selection';
 import type { GeneratedCard, GeneratedStudySet, StudySetRequest } from '../../studyEngine';
 import { analyzeMaterial, type MaterialAnalysis } from './analysis/analyzeMaterial';
@@ -6,26 +6,11 @@ import { buildCard } from './cards';
 import { buildGuide } from './content/guide';
 import { buildSummary } from './content/summary';
 import { buildQuestions } from './questions/buildQuestions';
-import { listItemsBySection, type StudyItem } from './studyItems';
-import { getTermKey } from './text/words';
-
-function getItemKey(item: StudyItem): string {
-  return getTermKey(item.kind === 'concept' ? `${item.term} ${item.context ?? ''}` : item.prompt);
-}
-
-/** A term that several materials define is kept where it is most important. */
-function listStudyItems(analyses: MaterialAnalysis[]): StudyItem[] {
-  const items = analyses.flatMap((analysis) =>
-    listItemsBySection(analysis, analysis.topics)
-      .flatMap((topic) => topic.items)
-      .toSorted((left, right) => left.line.index - right.line.index),
-  );
-  const rankedItems = rankBy(items, (item) => item.importance);
-  return restoreOrder(removeDuplicates(rankedItems, getItemKey), items);
-}
+import { listDrafts } from './questions/listDrafts';
+import { listStudyItems, type StudyItem } from './studyItems';
 
 function buildCards(items: StudyItem[], request: StudySetRequest): Promise<GeneratedCard[]> {
-  const rankedItems = interleaveTopics(rankBy(items, (item) => item.importance));
+  const rankedItems = interleaveTopics(rankBy(items, (item) => item.quality));
   const selectedItems = rankedItems.slice(0, getMaxEntryCount(request));
   return flatMapYielding(restoreOrder(selectedItems, items), (item) => [buildCard(item)]);
 }
@@ -43,7 +28,10 @@ export async function generateStudySet(request: StudySetRequest): Promise<Genera
   } else if (request.type === 'flashcards') {
     studySet.cards = await buildCards(listStudyItems(analyses), request);
   } else {
-    studySet.questions = await buildQuestions(analyses, listStudyItems(analyses), request);
+    studySet.questions = buildQuestions(
+      await listDrafts(analyses, listStudyItems(analyses), request),
+      request,
+    );
   }
   return studySet;
 }

@@ -1,79 +1,54 @@
-import { flatMapYielding, groupBy } from '../../../collections';
+import { flatMapYielding, groupBy, rankBy } from '../../../collections';
+import { getConceptFeatures } from '../scoring/cardFeatures';
+import { predictCardQuality } from '../scoring/cardQuality';
 import { countWords, getStems, getTermKey, getWordOverlap, mentionsTerm } from '../text/words';
-import { isAdjective } from './context';
+import {
+  findConceptCandidates,
+  MAX_DEFINITION_COUNT,
+  type ConceptCandidate,
+} from './conceptCandidates';
 import { isWeakEvidence, type Definition } from './definition';
-import { findElaboration } from './elaborations';
-import { isInformative, isOpinion } from './informativeness';
 import { definesKeyTerm } from './keyTerms';
-import type { Line } from './lines';
-import { rankDefinitions, scoreImportance } from './ranking';
-import { isProperName, measureSalience, type Salience } from './salience';
-import type { MaterialStyle } from './style';
+import type { MaterialText } from './materialText';
+import { isProperName } from './salience';
 
-/** Bounds the work on a term that a whole book repeats. */
-const MAX_CANDIDATE_COUNT = 100;
 const MIN_DUPLICATE_OVERLAP = 0.4;
 
 /** A key term with its best definition. */
 export interface Concept extends Definition {
   isProperName: boolean;
-  /** Decides which concepts a set of limited size keeps. */
-  importance: number;
+  /** From 0 to 1, by the card model. */
+  quality: number;
 }
 
-/** "Tea Act of 1773" and "Tea Act" are one concept. */
-function getConceptKey({ term }: Definition): string {
-  return getTermKey(term.replace(/(?<= \w+) of \d{4}$/, ''));
-}
-
-/** "(ER)" or "(singular: cilium)" */
-function hasShortForm({ alias = '', source }: Definition): boolean {
-  return /^\p{Lu}{2,}$/u.test(alias)
-    ? source.includes(`(${alias})`)
-    : alias !== '' && /\((?:singular|plural)/.test(source);
-}
-
-/** Returns one concept, or for an adjective one for each context in which it is defined. */
-function selectBestDefinitions(
-  candidates: Definition[],
-  salience: Salience,
-  style: MaterialStyle,
-): Concept[] {
-  const informative = candidates.filter(
-    (candidate) => isInformative(candidate, style) && (salience.isBold || !isOpinion(candidate)),
-  );
-  const salient = informative.filter((candidate) =>
-    definesKeyTerm({ ...candidate, salience, style }),
-  );
-  const getSense = ({ term, context }: Definition): string | undefined =>
-    context && isAdjective(term) ? context : undefined;
-  return [...groupBy(salient, getSense).values()]
-    .flatMap((group) => rankDefinitions(group).slice(0, 1))
-    .map((best) => ({
-      ...best,
-      alias: best.alias ?? candidates.find(hasShortForm)?.alias,
-      elaboration: findElaboration(best, style.isSpoken ? salient : informative, style.isSpoken),
-      isProperName: isProperName(best, salience),
-      importance: scoreImportance(best, salience),
-    }));
+function selectBestCandidate(candidates: ConceptCandidate[], material: MaterialText): Concept[] {
+  const concepts = candidates.map((candidate) => ({
+    ...candidate,
+    isProperName: isProperName(candidate, candidate.salience),
+    quality: predictCardQuality(getConceptFeatures(candidate, material)),
+  }));
+  const [best] = rankBy(concepts, ({ quality }) => quality);
+  return best && definesKeyTerm(best, best.quality) ? [best] : [];
 }
 
 function listAliasKeys({ term, alias }: Concept): string[] {
   return alias && getTermKey(alias) !== getTermKey(term) ? [getTermKey(alias)] : [];
 }
 
-function isCoveredBy({ term, evidence, text, importance, line }: Concept, other: Concept): boolean {
+function isCoveredBy({ term, evidence, text, quality, line }: Concept, other: Concept): boolean {
   // A sentence that defines a term of its own does not also define the heading above it.
   if (evidence === 'topic' && !isWeakEvidence(other.evidence)) return true;
   if (evidence === 'mention' && other.evidence === 'explicit')
     return mentionsTerm(`${other.term} ${other.text}`, term);
   const isBoldSubject = evidence === 'subject' && line.boldTerms.includes(term);
   return (
-    isWeakEvidence(evidence) &&
-    !isBoldSubject &&
-    other.text === text &&
-    other.importance > importance
+    isWeakEvidence(evidence) && !isBoldSubject && other.text === text && other.quality > quality
   );
+}
+
+/** A heading cites the whole line below it, but only its first sentence is on the card. */
+function getDefiningSentence({ evidence, source, line }: Concept): string {
+  return evidence === 'topic' ? (line.sentences[0]?.source ?? source) : source;
 }
 
 /** Keeps one card where a sentence gave two: for a term and its alias, or for two of its nouns. */
@@ -94,30 +69,24 @@ function removeShortenedTerms(concepts: Concept[]): Promise<Concept[]> {
   return flatMapYielding(concepts, (concept) => {
     const compounds = compoundsByStem.get(getTermKey(concept.term)) ?? [];
     const isShortened = compounds
-      .slice(0, MAX_CANDIDATE_COUNT)
+      .slice(0, MAX_DEFINITION_COUNT)
       .some(({ text }) => getWordOverlap(text, concept.text) >= MIN_DUPLICATE_OVERLAP);
     return isShortened ? [] : [concept];
   });
 }
 
 /** Keeps the best definition of each term that is worth a card. */
-export async function selectConcepts(
-  definitions: Definition[],
-  lines: Line[],
-  style: MaterialStyle,
-): Promise<Concept[]> {
-  const definitionsByKey = groupBy(definitions, getConceptKey);
-  const getSalience = await measureSalience(lines, definitionsByKey);
-  const concepts = await flatMapYielding([...definitionsByKey], ([key, candidates]) =>
-    selectBestDefinitions(candidates.slice(0, MAX_CANDIDATE_COUNT), getSalience(key), style),
+export async function findConcepts(material: MaterialText): Promise<Concept[]> {
+  const concepts = await flatMapYielding(await findConceptCandidates(material), (candidates) =>
+    selectBestCandidate(candidates, material),
   );
   // A term that another card gives as a synonym needs a real definition to get a card of its own.
   const aliasKeys = new Set(concepts.flatMap(listAliasKeys));
   const distinctConcepts = (
-    style.isGlossary ? concepts : await removeShortenedTerms(concepts)
+    material.style.isGlossary ? concepts : await removeShortenedTerms(concepts)
   ).filter(({ term, evidence }) => !isWeakEvidence(evidence) || !aliasKeys.has(getTermKey(term)));
   return flatMapYielding(
-    [...groupBy(distinctConcepts, ({ source }) => source).values()],
+    [...groupBy(distinctConcepts, getDefiningSentence).values()],
     removeRedundantConcepts,
   );
 }

@@ -10,7 +10,7 @@ import type { Wording } from './wording';
  * - label: "X" above a line that is worded as a definition, or "X: " before any other text
  * - subject: "X produces Y"
  * - topic: "X" above any other line
- * - mention: a sentence that has X in bold
+ * - mention: a sentence that has X in bold, or that the term model takes for X's introduction
  */
 export type Evidence =
   'explicit' | 'description' | 'naming' | 'aside' | 'label' | 'subject' | 'topic' | 'mention';
@@ -20,7 +20,7 @@ export function isWeakEvidence(evidence: Evidence): boolean {
   return evidence === 'subject' || evidence === 'topic' || evidence === 'mention';
 }
 
-/** A candidate: `selectConcepts` decides whether it is worth a card. */
+/** A candidate: `findConcepts` decides whether it is worth a card. */
 export interface Definition extends Finding {
   term: string;
   /** A synonym, an abbreviation or a date. */
@@ -35,4 +35,6 @@ export interface Definition extends Finding {
   evidence: Evidence;
   /** Set if the layout marks the definition, and not the wording of a sentence. */
   wording?: Wording;
+  /** Set for a sentence: how likely it is, by the term model, to introduce a key term. */
+  termProbability?: number;
 }

@@ -3,16 +3,19 @@ import { isEverydayTerm } from '../text/wordFrequency';
 import { getWordOverlap, mentionsTerm } from '../text/words';
 import { isWeakEvidence, type Definition } from './definition';
 import { countInformativeWords, isBareNaming, isNounPhrase, isSideRemark } from './informativeness';
-import { getCompleteness, rankDefinitions } from './ranking';
+import { rankDefinitions } from './ranking';
 import { isBoldIntroduction } from './salience';
 
 /** How many lines away a candidate may be and still complete a definition. */
 const MAX_DISTANCES = { strongEvidence: 12, weakEvidence: 4 };
 const MIN_WORD_COUNT = 3;
+/** A phrase with this many informative words needs no second sentence. */
+const COMPLETE_WORD_COUNT = 10;
 const MAX_ELABORATED_LENGTH = 390;
 const MAX_WORD_OVERLAP = 0.35;
 /** A sentence is about a term that starts within this many characters. */
 const MAX_SUBJECT_OFFSET = 20;
+const DEMONSTRATIVE_OPENING = /^(?:This|These) /;
 const RESTATEMENT = /^(?:In other words|That is|Specifically|Simply put|Put simply|In essence),/;
 
 function canElaborate(best: Definition, candidate: Definition): boolean {
@@ -34,12 +37,15 @@ function canElaborate(best: Definition, candidate: Definition): boolean {
   );
 }
 
-/** Returns the next sentence if it restates the definition, names the term, or follows a mere mention. */
-function readNextSentence({ term, source, evidence, line: { sentences } }: Definition): string {
+/** Returns the next sentence if it restates the definition, names the term, or explains a mere mention. */
+function readNextSentence({ term, source, evidence, line }: Definition): string {
+  const { sentences, boldTerms } = line;
   const index = sentences.findIndex((sentence) => sentence.source === source);
   const next = index < 0 ? undefined : sentences[index + 1];
   if (!next) return '';
-  if (evidence === 'mention' && isAssertion(next.text)) return next.text;
+  const needsExplanation =
+    evidence === 'mention' && (boldTerms.includes(term) || DEMONSTRATIVE_OPENING.test(next.text));
+  if (needsExplanation && isAssertion(next.text)) return next.text;
   const isRelated =
     RESTATEMENT.test(next.source) || (!isEverydayTerm(term) && mentionsTerm(next.text, term));
   return isRelated && isSelfContained(next.text) ? next.text : '';
@@ -51,9 +57,13 @@ export function findElaboration(
   candidates: Definition[],
   isSpoken: boolean,
 ): string | undefined {
-  if (best.form === 'phrase' && getCompleteness(best) === 1) return undefined;
+  if (best.form === 'phrase' && countInformativeWords(best) >= COMPLETE_WORD_COUNT)
+    return undefined;
   const additions = rankDefinitions(
-    candidates.filter((candidate) => canElaborate(best, candidate)),
+    candidates.filter(
+      (candidate) =>
+        !(isSpoken && isWeakEvidence(candidate.evidence)) && canElaborate(best, candidate),
+    ),
   );
   const texts = [
     best.elaboration ?? '',

@@ -29,6 +29,11 @@ export interface Fact extends Finding {
 
 export type FactContent = Pick<Fact, 'kind' | 'prompt' | 'answers'>;
 
+/** True for "Q: ...", which the author wrote to be studied. */
+export function isMarkedQuestion({ source }: Pick<Finding, 'source'>): boolean {
+  return QUESTION_MARKER.test(source);
+}
+
 /** The first choice of a multiple-choice question is not its answer. */
 function hasChoices({ source, next }: Line): boolean {
   return [source, next?.source, next?.next?.source].some((text) => SECOND_CHOICE.test(text ?? ''));
@@ -36,7 +41,7 @@ function hasChoices({ source, next }: Line): boolean {
 
 /** "Q: ..." with "A: ..." on the same or the next line. */
 function readMarkedQuestion(line: Line): FactContent | null {
-  if (!QUESTION_MARKER.test(line.source) && !line.text.endsWith('?')) return null;
+  if (!isMarkedQuestion(line) && !line.text.endsWith('?')) return null;
   if (hasChoices(line)) return null;
   const { next } = line;
   const isAnsweredBelow = next?.source.search(ANSWER_MARKER) === 0;

@@ -4,7 +4,7 @@ import { isWeakEvidence, type Definition } from './definition';
 import { isReadableSpeech } from './speech';
 import type { MaterialStyle } from './style';
 
-const MIN_WORD_COUNTS = { glossary: 1, phrase: 2, spoken: 3, statement: 4 };
+const MIN_WORD_COUNTS = { glossary: 1, phrase: 2, spoken: 3, statement: 3 };
 const OPENING_WORD_COUNT = 3;
 /** Beside a label, a longer text goes on to say something of substance. */
 const MAX_LABEL_OPINION_WORDS = 3;

@@ -54,6 +54,7 @@ function shortenText(text: string): string {
   const isComplete =
     text.length <= MAX_DEFINITION_LENGTH && sentences.slice(1).every(isImpersonalAssertion);
   return removePronounSubject(removeAsides(isComplete ? text : (sentences[0] ?? '')))
+    .replace(/^[-–] /, '')
     .replace(NEXT_ENTRY, '')
     .replace(COLON_AFTER_CLAUSE, '');
 }

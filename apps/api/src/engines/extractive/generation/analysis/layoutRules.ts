@@ -31,6 +31,7 @@ const PRONOUN_SUBJECT = new RegExp(
 const SUBTITLE = /^\w+ing(?: \S+){1,3}$/;
 const GLOSSED_TERM = /^(?<label>(?:\S+ ){0,2}\S+) \((?<text>\p{Ll}[^()]+)\)$/u;
 const DEFINITION_OPENING = /^(?:\p{Ll}|(?:An?|The|When)(?: \S+){5})/u;
+const SENTENCE_OPENING = /^\p{Lu}\p{Ll}* \p{Ll}\S*(?: \S+){3}/u;
 const OPEN_ENDING = / (?:are|by|for|in|includes?|is|of|to|with)$/;
 const USAGE_OPENING = /^use (?:these |this |it )?(?=when|for|if)/i;
 const WORD_OPENING = /^["“]?[\p{L}\p{N}]/u;
@@ -136,16 +137,15 @@ const readEntry: LayoutRule = (line) => {
   };
 };
 
-/** "**inertia** resistance to a change in motion" */
+/** "**inertia** resistance to a change in motion", or "**Inertia** Bodies keep moving." */
 const readBoldOpening: LayoutRule = (line) => {
   const [label] = line.boldTerms;
   if (!label || !line.text.startsWith(`${label} `) || isProse(line)) return null;
   const text = line.text.slice(label.length + 1);
+  const isJoined = SENTENCE_OPENING.test(text);
   const isRestOfSentence =
-    /^\p{Ll}.*\.$|^\P{L}/u.test(text) || classifyWording(text) !== 'nounPhrase';
-  return isRestOfSentence
-    ? null
-    : { label, text, isJoined: false, line, detailLines: line.children };
+    !isJoined && (/^\p{Ll}.*\.$|^\P{L}/u.test(text) || classifyWording(text) !== 'nounPhrase');
+  return isRestOfSentence ? null : { label, text, isJoined, line, detailLines: line.children };
 };
 
 function getOwnLabel(line: Line): string {

@@ -1,5 +1,6 @@
 import { CONTINUATION_SUFFIX } from '../../../titles';
 import { isAssertion, isSelfContained } from '../text/filters';
+import { LIST_NOUNS } from '../text/vocabulary';
 import { countWords } from '../text/words';
 import type { FactContent } from './facts';
 import { isListLabel } from './labels';
@@ -11,6 +12,8 @@ import { isNounTerm, isVagueTerm, parseLabel } from './terms';
 const MAX_ITEM_COUNT = 8;
 const MAX_ITEM_WORDS = 8;
 const MIN_MEMBER_COUNT = 3;
+const MAX_TITLE_WORDS = 5;
+const MAX_ANNOUNCEMENT_WORDS = 14;
 /** The index of a number's word is its value. */
 const NUMBER_WORDS = 'zero one two three four five six seven eight'.split(' ');
 const COUNT = `(?:[2-8]|${NUMBER_WORDS.slice(2).join('|')})`;
@@ -19,6 +22,7 @@ const STATED_COUNT = new RegExp(String.raw`^(?:the )?(${COUNT})\b`, 'i');
 const DIVIDED_SUBJECT = new RegExp(
   String.raw`^(?<subject>(?:\S+ ){0,3}\S+?) (?:has|have|consists? of|(?:is|are|can be) (?:made(?: up)? of|composed of|(?:divided|classified) into)) (?<parts>${COUNT}(?: \w+){1,2})$`,
 );
+const COUNTED_NOUN = new RegExp(String.raw`\b(?<count>${COUNT})(?: [\w-]+){0,3}? \w+s\b`, 'i');
 const LABEL_FRAME = /^there are |(?: include| are)?:?$/gi;
 const ITEM_SEPARATOR = /[,;] (?:and )?(?![^(]*\))/;
 const PLURAL_COMPOUND = /^(?:[\p{L}-]+ ){1,2}\p{L}+[^siu]s$/u;
@@ -36,13 +40,31 @@ function isCategory(label: string, { type, children }: Line): boolean {
   );
 }
 
+/** "Skeleton functions" or "Waves come in three forms", above bullets. */
+function announcesBullets(label: string, { entry, children }: Line): boolean {
+  const wordCount = countWords(label);
+  const endsWithListNoun =
+    wordCount <= MAX_TITLE_WORDS &&
+    children.every((child) => !child.entry) &&
+    LIST_NOUNS.has(label.toLowerCase().replace(/^.* /, ''));
+  const statedCount = COUNTED_NOUN.exec(label)?.groups?.count?.toLowerCase();
+  return (
+    !entry &&
+    wordCount > 1 &&
+    children.length >= MIN_MEMBER_COUNT &&
+    (statedCount
+      ? statedCount === NUMBER_WORDS[children.length] && wordCount <= MAX_ANNOUNCEMENT_WORDS
+      : endsWithListNoun)
+  );
+}
+
 function readPrompt(line: Line, style: MaterialStyle): string | null {
   const label = (line.entry?.label ?? line.text).replace(LABEL_FRAME, '');
   // The rest of a continued list is on another slide.
   if (CONTINUATION_SUFFIX.test(line.source)) return null;
   const { subject, parts } = DIVIDED_SUBJECT.exec(label)?.groups ?? {};
   if (subject && parts) return parseLabel(subject) && `${subject}: ${parts}`;
-  if (!isListLabel(label) && !isCategory(label, line))
+  if (!isListLabel(label) && !isCategory(label, line) && !announcesBullets(label, line))
     return line.entry ? null : formatPropertyPrompt(label, line, style);
   return isSelfContained(label.replace(/^the /i, '')) ? label : null;
 }

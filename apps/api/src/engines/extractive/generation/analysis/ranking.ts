@@ -1,9 +1,8 @@
 import { getTermKey, mentionsTerm } from '../text/words';
 import { isWeakEvidence, type Definition, type Evidence } from './definition';
 import { countInformativeWords, isOpinion, isSideRemark } from './informativeness';
-import { isBoldIntroduction, type Salience } from './salience';
+import { isBoldIntroduction } from './salience';
 
-/** The weight of each kind of evidence in a concept's importance. */
 const EVIDENCE_STRENGTHS: Record<Evidence, number> = {
   explicit: 3,
   description: 2,
@@ -14,8 +13,6 @@ const EVIDENCE_STRENGTHS: Record<Evidence, number> = {
   topic: 0,
   mention: 0,
 };
-/** A phrase with this many informative words needs no second sentence. */
-const COMPLETE_WORD_COUNT = 10;
 const MIN_SUBSTANTIAL_WORD_COUNT = 4;
 
 const DEMONSTRATIVE = /\b(?:this|these)\b/i;
@@ -49,21 +46,4 @@ function compareDefinitions(left: Definition, right: Definition): number {
 /** Sorts from best to worst. Of equal definitions the earlier wins, since it introduces the term. */
 export function rankDefinitions(definitions: Definition[]): Definition[] {
   return definitions.toSorted(compareDefinitions);
-}
-
-/** From 0 to 1. */
-export function getCompleteness(definition: Definition): number {
-  return Math.min(countInformativeWords(definition) / COMPLETE_WORD_COUNT, 1);
-}
-
-/** Adds to the evidence a point each for a complete text, bold type, a heading and every tenfold of mentions. */
-export function scoreImportance(
-  definition: Definition,
-  { isBold, headings, mentionLines }: Salience,
-): number {
-  const emphasis = Number(isBold) + Math.min(headings.length, 1);
-  const frequency = Math.log10(1 + mentionLines.length);
-  return (
-    EVIDENCE_STRENGTHS[definition.evidence] + getCompleteness(definition) + emphasis + frequency
-  );
 }

@@ -9,6 +9,7 @@ const MAX_RELATED_CANDIDATE_COUNT = 3;
 /** How much the whole material stresses one term. */
 export interface Salience {
   isBold: boolean;
+  definitions: Definition[];
   /** The first heading of each wording that names the term. */
   headings: Line[];
   /** The line of each occurrence. */
@@ -50,6 +51,7 @@ export async function measureSalience(
     index.get(key)?.map(({ line }) => line) ?? [];
   return (key) => ({
     isBold: boldKeys.has(key),
+    definitions: definitionsByKey.get(key) ?? [],
     headings: getLines(headingIndex, key),
     mentionLines: getLines(mentionIndex, key),
     relatedDefinitions: compoundsByHead.get(getHeadStem(key)) ?? [],

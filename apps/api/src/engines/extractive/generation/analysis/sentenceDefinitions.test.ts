@@ -1,14 +1,15 @@
 import { expect, test } from 'vitest';
 import { buildParagraph } from '../../../../../test/blocks';
 import { buildLines } from '../../../../../test/lines';
+import { readSentences } from './sentenceContext';
 import { findSentenceDefinitions } from './sentenceDefinitions';
 
 /** Omits the weak candidates that nearly every sentence gives. */
 async function findStrongDefinitions(text: string, boldTerms: string[] = []) {
   const [line] = await buildLines(buildParagraph(text, { boldTerms }));
-  return findSentenceDefinitions(line).filter(
-    ({ evidence }) => !['subject', 'mention'].includes(evidence),
-  );
+  return readSentences(line)
+    .flatMap(findSentenceDefinitions)
+    .filter(({ evidence }) => !['subject', 'mention'].includes(evidence));
 }
 
 test.each([

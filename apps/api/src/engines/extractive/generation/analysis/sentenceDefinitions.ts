@@ -1,11 +1,11 @@
 import { isAssertion, isSelfContained } from '../text/filters';
-import { findMatches, tagText } from '../text/tokenPattern';
+import { findMatches } from '../text/tokenPattern';
 import { countWords } from '../text/words';
 import type { Definition, Evidence } from './definition';
 import { isBareNaming } from './informativeness';
 import { splitLabel } from './labels';
 import { readDescription } from './layoutRules';
-import type { Line } from './lines';
+import type { SentenceContext } from './sentenceContext';
 import { selectRules, type SentenceRule } from './sentenceRules';
 import { isPlausibleTerm } from './terms';
 import { classifyWording } from './wording';
@@ -16,14 +16,10 @@ const MAX_LEAD_IN_LENGTH = 110;
 const MAX_LABEL_WORDS = 3;
 /** Weak evidence is not worth a long lead-in. */
 const MAX_SENTENCE_COUNTS: Partial<Record<Evidence, number>> = { subject: 1, mention: 2 };
-const NEIGHBOR_COUNT = 2;
 const MIN_CLAUSE_WORDS = 7;
 /** A sentence whose opening refers back to the one before it. */
 const CONTINUATION =
   /^(?:It(?! (?:is|was|would be) (?:\w+ ){1,2}(?:to|that)\b)|They|(?:(?:Under|In|On|With) )?[Tt]h(?:is|ese)(?! case)|On that|\w+(?:ed|nt) by [^,]+, the) /;
-/** Ends a bullet that is complete without the bullets under it, unlike "... has three parts:". */
-const COLON_BEFORE_DETAILS =
-  /(?<!\b(?:are|is|be|by|for|from|in|of|on|to|with|when|through|includes?|(?:\d+|two|three|four|five|several) [\w -]+)):$/;
 /** The openings of a sentence that gives the meaning of a name in the sentence before it. */
 const MEANING_OPENINGS = [
   `(?:that|it|this)(?:['’]s| is| means| refers to) (?=(?:an?|the|how|when|what) )`,
@@ -44,13 +40,7 @@ const POSSESSOR_AFTER_TERM = /(?<=^\S+(?: \S+)+) of the \p{Ll}.*/u;
 const SECOND_COPULA = /^((?:(?! that | wh).)+? and) (?:is|are)(?= )/;
 const NOUN_SUBSTITUTE = /^(?:those|one)(?= (?:that|in which|which|who|whose|where|we|you) )/;
 
-/** The cleaned text of a sentence and of its neighbors in the same line. */
-interface SentenceContext {
-  earlierTexts: string[];
-  text: string;
-  laterTexts: string[];
-}
-
+type Reading = Omit<SentenceRule, 'pattern'>;
 type Meaning = Pick<Definition, 'text' | 'form'>;
 
 function startsWithTerm(text: string, term: string): boolean {
@@ -58,10 +48,7 @@ function startsWithTerm(text: string, term: string): boolean {
 }
 
 /** Returns the sentence with the earlier sentences that it depends on, if they fit a card. */
-function readStatement(
-  { earlierTexts, text }: SentenceContext,
-  rule: SentenceRule,
-): Meaning | null {
+function readStatement({ earlierTexts, text }: SentenceContext, rule: Reading): Meaning | null {
   // An example that names its own term needs no lead-in.
   const lastText =
     rule.evidence === 'naming' ? text.replace(/^For (?:example|instance), /, '') : text;
@@ -110,7 +97,7 @@ function addArticle(noun: string): string {
 }
 
 /** "Fixed costs are those that ..." gives "costs that ...", and "This flow of ..." "the flow of ...". */
-function resolveDemonstrative(phrase: string, term: string, rule: SentenceRule): string {
+function resolveDemonstrative(phrase: string, term: string, rule: Reading): string {
   if (rule.evidence === 'naming')
     return phrase.replace(/^this (?=(?:\w+ ){1,2}(?:of|between|in|to) )/i, 'the ');
   const headNoun = / (\S+)$/.exec(term)?.[1];
@@ -133,7 +120,7 @@ function selectOwnClause(statement: string, term: string): string {
 
 function readMeaning(
   context: SentenceContext,
-  rule: SentenceRule,
+  rule: Reading,
   { term = '', phrase, predicate }: Partial<Record<string, string>>,
 ): Meaning | null {
   if (rule.definedIn === 'nextSentence') return readNextSentence(context);
@@ -161,8 +148,7 @@ function readMeaning(
  */
 function findContinuation(
   term: string,
-  { text, laterTexts }: SentenceContext,
-  line: Line,
+  { text, laterTexts, line }: SentenceContext,
 ): string | undefined {
   const [nextText] = laterTexts;
   const isSubject = startsWithTerm(text, term);
@@ -178,44 +164,25 @@ function findContinuation(
     : undefined;
 }
 
-function findDefinitionsInSentence(
-  context: SentenceContext,
-  source: string,
-  line: Line,
+/** `groups` are those of a `SentenceRule`'s pattern. Returns no definition if they cannot fill a card. */
+export function readDefinition(
+  sentence: SentenceContext,
+  rule: Reading,
+  groups: Partial<Record<string, string>>,
 ): Definition[] {
-  const taggedText = tagText(context.text, line.boldTerms);
-  const definitions: Definition[] = [];
-  for (const rule of selectRules(taggedText)) {
-    for (const groups of findMatches(taggedText, rule.pattern)) {
-      const term = groups.term?.replace(POSSESSOR_AFTER_TERM, '') ?? '';
-      const meaning = isPlausibleTerm(term) && readMeaning(context, rule, { ...groups, term });
-      if (!meaning) continue;
-      const elaboration = rule.definedIn ? undefined : findContinuation(term, context, line);
-      definitions.push({
-        term,
-        alias: groups.alias,
-        ...meaning,
-        elaboration,
-        evidence: rule.evidence,
-        source,
-        line,
-      });
-    }
-  }
-  return definitions;
+  const term = groups.term?.replace(POSSESSOR_AFTER_TERM, '') ?? '';
+  const meaning = isPlausibleTerm(term) && readMeaning(sentence, rule, { ...groups, term });
+  if (!meaning) return [];
+  const { source, line } = sentence;
+  const elaboration = rule.definedIn ? undefined : findContinuation(term, sentence);
+  return [
+    { term, alias: groups.alias, ...meaning, elaboration, evidence: rule.evidence, source, line },
+  ];
 }
 
-/** Finds the definitions that the wording of a line marks. */
-export function findSentenceDefinitions(line: Line): Definition[] {
-  // Title case misleads the tagger, so a heading counts only in the form "X is a ...".
-  if (line.type === 'heading' && !/ (?:is|are) (?:an?|the) /.test(line.source)) return [];
-  const texts = line.sentences.map(({ text }) =>
-    line.type === 'listItem' ? text.replace(COLON_BEFORE_DETAILS, '') : text,
+/** Finds the definitions that the wording of a sentence marks. */
+export function findSentenceDefinitions(sentence: SentenceContext): Definition[] {
+  return selectRules(sentence).flatMap((rule) =>
+    findMatches(sentence, rule.pattern).flatMap((groups) => readDefinition(sentence, rule, groups)),
   );
-  return line.sentences.flatMap(({ source }, index) => {
-    const text = texts[index] ?? '';
-    const earlierTexts = texts.slice(Math.max(0, index - NEIGHBOR_COUNT), index);
-    const laterTexts = texts.slice(index + 1, index + 1 + NEIGHBOR_COUNT);
-    return findDefinitionsInSentence({ earlierTexts, text, laterTexts }, source, line);
-  });
 }

@@ -1,11 +1,10 @@
 import { EVALUATION_NOUNS, GENUS_NOUNS } from '../text/vocabulary';
 import { isEverydayTerm, isTechnicalTerm } from '../text/wordFrequency';
 import { countWords, getHeadStem, getStems, getTermKey, mentionsTerm } from '../text/words';
-import type { Definition } from './definition';
+import type { ConceptCandidate } from './conceptCandidates';
 import { isListLabel } from './labels';
 import { isProse } from './lines';
-import { isBoldIntroduction, isProperName, type Salience } from './salience';
-import type { MaterialStyle } from './style';
+import { isBoldIntroduction, isProperName } from './salience';
 import { isVagueTerm, namesEventOrTheory, parseLabel } from './terms';
 
 const MIN_FREQUENT_MENTION_COUNT = 3;
@@ -17,9 +16,6 @@ const GENUS_WORD_COUNT = 3;
 const PARTICULAR_THING = /['’]s | of the \p{Ll}/u;
 const RESTRICTIVE_CLAUSE = /^(?!the )(?:[\w,-]+ ){1,5}(?:that|who|in which|where)\b/i;
 const DEFINING_CONDITION = / (?:(?:occurs?|happens?) when|(?:is|are) responsible for) /;
-
-/** A definition, with how much its material stresses its term and how that material is written. */
-export type Candidate = Definition & { salience: Salience; style: MaterialStyle };
 
 /** The observations that make a candidate's term more or less likely to be a key term. */
 export const SIGNALS = {
@@ -125,4 +121,8 @@ export const SIGNALS = {
   /** False where the key terms are bold, or much is said in passing. */
   plainWriting: ({ line, style }) =>
     !line.isSpeakerNote && (style.isBrief || (!style.isSpoken && !style.hasBoldKeyTerms)),
-} satisfies Record<string, (candidate: Candidate) => boolean>;
+} satisfies Record<string, (candidate: ConceptCandidate) => boolean>;
+
+export function listSignals(candidate: ConceptCandidate): string[] {
+  return Object.entries(SIGNALS).flatMap(([name, isPresent]) => (isPresent(candidate) ? name : []));
+}

@@ -1,4 +1,6 @@
-import { groupBy } from '../../../collections';
+import { getShare, groupBy } from '../../../collections';
+import { isEverydayTerm } from '../text/wordFrequency';
+import { getStems } from '../text/words';
 import { getTextLength, isProse, type Line } from './lines';
 
 const MIN_LABELLED_SHARE = 0.35;
@@ -9,6 +11,11 @@ const MIN_BOLD_TERM_COUNT = 5;
 const MIN_CHARACTERS_PER_KEY_TERM = 250;
 const MIN_LABEL_SUBJECT_COUNT = 3;
 const MAX_BRIEF_LENGTH = 8000;
+const MAX_TERSE_LENGTH = 2000;
+const MIN_WORD_LIST_SHARE = 0.9;
+const MIN_VOCABULARY_SHARE = 0.5;
+const MAX_PAIR_WORDS = 3;
+const MIN_EVERYDAY_SHARE = 0.2;
 /** The opening lines are enough to tell the style. */
 const SAMPLE_LINE_COUNT = 1000;
 const CONVERSATIONAL_SENTENCE =
@@ -18,6 +25,10 @@ const CONVERSATIONAL_SENTENCE =
 export interface MaterialStyle {
   /** Largely "term: definition" lines or two-column rows, as in a student's notes. */
   isGlossary: boolean;
+  /** A glossary of translations or in another language, whose wording the models cannot judge. */
+  isVocabulary: boolean;
+  /** A short note or a word list. The models were not fitted to these. */
+  isTerse: boolean;
   isSpoken: boolean;
   /** Too short for a key term to recur. */
   isBrief: boolean;
@@ -25,10 +36,6 @@ export interface MaterialStyle {
   hasBoldKeyTerms: boolean;
   /** Labels that recur under different subjects, such as "Habitat", and so are no terms. */
   repeatedLabels: Set<string>;
-}
-
-function getShare<Item>(items: Item[], isMatch: (item: Item) => boolean): number {
-  return items.filter(isMatch).length / (items.length || 1);
 }
 
 function hasBoldKeyTerms(lines: Line[]): boolean {
@@ -40,6 +47,12 @@ function hasBoldKeyTerms(lines: Line[]): boolean {
     termCount >= MIN_BOLD_TERM_COUNT &&
     proseLength / termCount >= MIN_CHARACTERS_PER_KEY_TERM
   );
+}
+
+function isVocabularyEntry({ entry }: Line): boolean {
+  if (!entry) return false;
+  const stems = getStems(entry.text);
+  return stems.length <= MAX_PAIR_WORDS || getShare(stems, isEverydayTerm) < MIN_EVERYDAY_SHARE;
 }
 
 function findRepeatedLabels(lines: Line[]): Set<string> {
@@ -55,9 +68,14 @@ export function detectStyle(lines: Line[]): MaterialStyle {
     .slice(0, SAMPLE_LINE_COUNT)
     .filter((line) => line.type !== 'heading' && !line.isSpeakerNote);
   const sentences = sample.flatMap((line) => line.sentences);
+  const length = getTextLength(sample);
+  const entryShare = getShare(sample, (line) => line.entry !== null);
+  const isVocabulary = getShare(sample, isVocabularyEntry) > MIN_VOCABULARY_SHARE;
   return {
-    isGlossary: getShare(sample, (line) => line.entry !== null) >= MIN_LABELLED_SHARE,
-    isBrief: getTextLength(sample) <= MAX_BRIEF_LENGTH,
+    isGlossary: entryShare >= MIN_LABELLED_SHARE,
+    isVocabulary,
+    isTerse: length <= MAX_TERSE_LENGTH || entryShare >= MIN_WORD_LIST_SHARE || isVocabulary,
+    isBrief: length <= MAX_BRIEF_LENGTH,
     isSpoken:
       getShare(sentences, ({ source }) => CONVERSATIONAL_SENTENCE.test(source)) >=
       MIN_CONVERSATIONAL_SHARE,

@@ -30,11 +30,11 @@ const POSITION_PATTERNS = Object.values({
   numberedName:
     /^(?!type|phase|stage|class|level|layer)\p{L}+ \d$|^\d(?:st|nd|rd|th) (?!amendment|law|degree|order)/iu,
   date: new RegExp(String.raw`^${MONTH} \d+$`, 'i'),
-  number: /^(?:[a-z]|lo)?\d{1,2}$|^\d+[/.]\d+$|^\d+\. /i,
+  number: /^(?:[a-z]|l ?o ?)?\d{1,2}$|^\d+[/.]\d+$|^\d+\. /i,
 });
 /** "Key point" or "Why it matters": a label that announces a remark. */
 const REMARK_LABEL =
-  /^(?:key|main|teaching|talking) (?:concept|insight|message|point|term)s?$|^why | when$|^real[ -]world |^(?:knowledge|concept|self)[ -]check$|rule of thumb$|^(?:e\.g|i\.e)\b|^bottom line$|^so far$|^(?:example|today)\b/i;
+  /^(?:key|main|teaching|talking) (?:concept|insight|message|point|term)s?$|^why | when$|^real[ -]world |^(?:knowledge|concept|self)[ -]check$|rule of thumb$|^(?:e\.g|i\.e)\b|^bottom line$|^so far$|^(?:example|today)\b|^(?:chapter|learning|lesson) (?:objective|outcome|overview)s?$/i;
 const PARTITIVE = /\b(?:amount|form|kind|lack|number|part|rest|sort|source|type) of /i;
 const LABEL_WITH_NOTE = /^(?<name>.+?) \((?<note>[^()]+)\):?$/;
 const LABEL_DECORATION =
@@ -100,7 +100,7 @@ export function isNounTerm(term: string): boolean {
 export function parseLabel(label: string): { term: string; alias?: string } | null {
   const { name = label, note = '' } = LABEL_WITH_NOTE.exec(label)?.groups ?? {};
   const alias = note !== '' && note.length <= MAX_ALIAS_LENGTH ? note : undefined;
-  const term = name.replace(LABEL_DECORATION, '');
+  const term = name.trim().replace(LABEL_DECORATION, '');
   if (!isPlausibleTerm(term) || isBoilerplate(`${label}:`)) return null;
   if (ACRONYM.test(term)) return { term, alias };
   const isInstruction = countWords(term) > 2 && INSTRUCTION_VERBS.has(getFirstWord(term));

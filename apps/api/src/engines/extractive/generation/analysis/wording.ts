@@ -6,7 +6,7 @@ import {
   PARENTHESIS,
   RELATIVE_WORD,
 } from '../text/phrases';
-import { compilePattern, hasMatch, tagText } from '../text/tokenPattern';
+import { compilePattern, hasMatch, tagText, type TaggedText } from '../text/tokenPattern';
 
 /**
  * The grammar of the text that stands beside or under a term:
@@ -57,10 +57,18 @@ const OPENING_VERB = compilePattern('^ ADV? (VERB | NOUN (?= DET))');
 /** "Holds back the water" describes a term. "Hold back the water" may be a command. */
 const THIRD_PERSON_OPENING = /^(?:\w+ly |often )?\w+[^su]s /i;
 
+/** The tagger would take a capitalized first word for a name. */
+export function tagPhrase(text: string): TaggedText {
+  return tagText(text.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()));
+}
+
 export function classifyWording(text: string): Wording {
-  // The tagger takes a capitalized first word for a name.
-  const taggedText = tagText(text.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase()));
-  if (THIRD_PERSON_OPENING.test(text) && hasMatch(taggedText, OPENING_VERB)) return 'predicate';
+  return classifyTaggedWording(tagPhrase(text));
+}
+
+export function classifyTaggedWording(taggedText: TaggedText): Wording {
+  if (THIRD_PERSON_OPENING.test(taggedText.text) && hasMatch(taggedText, OPENING_VERB))
+    return 'predicate';
   return (
     WORDING_PATTERNS.find(({ pattern }) => hasMatch(taggedText, pattern))?.wording ?? 'fragment'
   );

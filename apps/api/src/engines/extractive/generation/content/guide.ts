@@ -44,7 +44,8 @@ function listContrastingPairs(concepts: ConceptItem[]): [ConceptItem, ConceptIte
   );
 }
 
-function askToCompare([first, second]: [ConceptItem, ConceptItem]): SelfCheck {
+function askToCompare(pair: [ConceptItem, ConceptItem]): SelfCheck {
+  const [first, second] = pair[0].line.index <= pair[1].line.index ? pair : [pair[1], pair[0]];
   return {
     question: `What is the difference between “${first.term}” and “${second.term}”?`,
     answer: [...new Set([first, second].map(formatStatement))].join('\n'),
@@ -56,7 +57,7 @@ function askToCompare([first, second]: [ConceptItem, ConceptItem]): SelfCheck {
 function listSelfChecks(items: StudyItem[]): SelfCheck[] {
   const concepts = rankBy(
     items.filter((item) => item.kind === 'concept'),
-    ({ importance }) => importance,
+    ({ quality }) => quality,
   );
   const pairs = listContrastingPairs(concepts).slice(0, MAX_COMPARISON_COUNT);
   const otherConcepts = concepts

@@ -15,6 +15,13 @@ function getGenus(text: string): string {
   return text.split(' ', GENUS_WORD_COUNT).join(' ');
 }
 
+/** Equal for "monism" and "monist". */
+function getVariantKey(word: string): string {
+  return getTermKey(word)
+    .replace(/is[mt]$/, '')
+    .slice(0, VARIANT_PREFIX_LENGTH);
+}
+
 /** "Lateral glacial moraine" includes "lateral moraine", and "metamorphism" "metamorphic". */
 function includesName(name: string, other: string): boolean {
   if (name.includes(' ')) {
@@ -22,8 +29,7 @@ function includesName(name: string, other: string): boolean {
     const marks = getStems(other).filter((stem) => stem.length === 1);
     return revealsTerm(name, other) && marks.every((mark) => getStems(name).includes(mark));
   }
-  const prefix = getTermKey(other).slice(0, VARIANT_PREFIX_LENGTH);
-  return !other.includes(' ') && getTermKey(name).slice(0, VARIANT_PREFIX_LENGTH) === prefix;
+  return !other.includes(' ') && getVariantKey(name) === getVariantKey(other);
 }
 
 /** True if `narrower` is listed under a bullet or a heading that is about `broader` alone. */

@@ -6,6 +6,7 @@ import { isTechnicalTerm } from '../text/wordFrequency';
 import type { ChoiceTerm } from './quizTerms';
 
 const PLURAL = /(?<!s|u|i|ic|a|len|serie|specie|diabete)s$/;
+const UPPER_CASE_WORDS = /^[\p{Lu} ]{7,}$/u;
 const COMPLEMENT = / (?:of|with|for|and|to) .*/;
 
 export function isPlural(term: string): boolean {
@@ -16,9 +17,11 @@ function isCommonNoun({ termKind }: ChoiceTerm): boolean {
   return termKind === 'noun' || termKind === 'idea';
 }
 
-/** Undoes the title case of a heading or a label, which would set its term apart from the other choices. */
+/** Undoes the title case or upper case of a heading or a label, which would set its term apart from the other choices. */
 export function formatChoice(choice: ChoiceTerm): string {
   const { term, line } = choice;
+  if (UPPER_CASE_WORDS.test(term) && term.toLowerCase().split(' ').every(isEnglishWord))
+    return capitalize(term.toLowerCase());
   const isName =
     !isCommonNoun(choice) ||
     (line && isProse(line)) ||

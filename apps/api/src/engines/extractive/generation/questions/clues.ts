@@ -17,6 +17,10 @@ const ALIAS_BLANK = new RegExp(
   `(?<=${BLANK})(?:, (?:or|also \\w+(?: as)?) (?:the |a\\(n\\) )?${BLANK},?| or ${BLANK})`,
   'g',
 );
+const BLANK_SUBJECT = new RegExp(
+  String.raw`^(?:(?:the|a\(n\)) )?${BLANK} (?<predicate>(?!of |in |and |or |can |may |also )\p{Ll}[^_.]+)$`,
+  'iu',
+);
 const AUTHOR_AND_YEAR = / ?\(\p{Lu}[^()]* (?:19|20)\d\d\)/gu;
 /** "Turning to rivers, _____ is ..." and "_____, for instance, is ..." */
 const TRANSITION = new RegExp(
@@ -76,4 +80,11 @@ export function extendDescription(definition: Definition, text: string): string 
     isAssertion(nextSentence) &&
     listSharedRoots(nextSentence, definition.term).length === 0;
   return canExtend ? `${text}. ${nextSentence}` : text;
+}
+
+/** Returns the clue as a choice: "_____ holds back floods" gives "holds back floods". */
+export function convertToDescription(clue: Clue | null): Clue | null {
+  if (clue?.wording !== 'cloze') return clue;
+  const predicate = BLANK_SUBJECT.exec(clue.text)?.groups?.predicate;
+  return predicate ? { text: predicate, wording: 'predicate' } : null;
 }

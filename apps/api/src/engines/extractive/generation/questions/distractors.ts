@@ -7,7 +7,7 @@ import {
   getWordOverlap,
 } from '../text/words';
 import { couldAlsoBeCorrect } from './ambiguity';
-import { DISTRACTOR_COUNT, MIN_RATING } from './draft';
+import { DISTRACTOR_COUNT } from './draft';
 import { listSharedRoots } from './giveaways';
 import type { ChoiceTerm } from './quizTerms';
 
@@ -16,7 +16,7 @@ const HALF_PROXIMITY_DISTANCE = 4;
 const LATIN_LETTER = /\p{Script=Latin}/u;
 
 /** Returns 1 for a shared category, 0 if one is unknown, and less for different ones. */
-function compareCategories({ categories }: ChoiceTerm, candidate: ChoiceTerm): number {
+export function compareCategories({ categories }: ChoiceTerm, candidate: ChoiceTerm): number {
   if (categories.some((category) => candidate.categories.includes(category))) return 1;
   return categories.length > 0 && candidate.categories.length > 0 ? -0.6 : 0;
 }
@@ -48,7 +48,7 @@ function getPlausibility(answer: ChoiceTerm, candidate: ChoiceTerm): number {
     2 / (1 + distance / HALF_PROXIMITY_DISTANCE) +
     4 * getWordOverlap(answer.text, candidate.text) +
     Math.min(listSharedRoots(`${answer.term} ${answer.text}`, candidate.term).length, 1) +
-    0.3 * (candidate.termRating + Math.min(candidate.rating, MIN_RATING))
+    4 * candidate.quality
   );
 }
 
@@ -62,31 +62,24 @@ function areCompatible(answer: ChoiceTerm, candidate: ChoiceTerm): boolean {
   return haveSameScript && (standsIn || candidate.termKind === answer.termKind);
 }
 
-/** A label with a poor definition and no other mark of a term is probably none. */
-function isCredible({ termRating, rating }: ChoiceTerm): boolean {
-  return termRating >= 1 || (termRating >= 0 && rating >= 1) || rating >= MIN_RATING;
-}
-
 function rankWrongTerms(answer: ChoiceTerm, candidates: ChoiceTerm[]): ChoiceTerm[] {
   const wrongTerms = candidates.filter(
-    (candidate) =>
-      areCompatible(answer, candidate) &&
-      isCredible(candidate) &&
-      !couldAlsoBeCorrect(answer, candidate),
+    (candidate) => areCompatible(answer, candidate) && !couldAlsoBeCorrect(answer, candidate),
   );
   return rankBy(wrongTerms, (candidate) => getPlausibility(answer, candidate));
 }
 
 /**
- * Returns the terms that are of the answer's kind and surely wrong, most plausible first.
- * `classTerms` fill in if `sourceTerms` has too few.
+ * Returns the terms that are of the answer's kind and surely wrong, most plausible first. Each of
+ * `termPools` fills in if the earlier ones have too few.
  */
-export function rankDistractors(
-  answer: ChoiceTerm,
-  sourceTerms: ChoiceTerm[],
-  classTerms: ChoiceTerm[],
-): ChoiceTerm[] {
-  const wrongTerms = rankWrongTerms(answer, sourceTerms);
-  if (wrongTerms.length < DISTRACTOR_COUNT) wrongTerms.push(...rankWrongTerms(answer, classTerms));
-  return removeDuplicates(wrongTerms, ({ term }) => getTermKey(term));
+export function rankDistractors(answer: ChoiceTerm, termPools: ChoiceTerm[][]): ChoiceTerm[] {
+  let wrongTerms: ChoiceTerm[] = [];
+  for (const terms of termPools) {
+    if (wrongTerms.length >= DISTRACTOR_COUNT) break;
+    wrongTerms = removeDuplicates([...wrongTerms, ...rankWrongTerms(answer, terms)], ({ term }) =>
+      getTermKey(term),
+    );
+  }
+  return wrongTerms;
 }

@@ -2,31 +2,35 @@ import type { StudySetQuestion } from '../../../studyEngine';
 import { capitalize } from '../../../titles';
 import { MAX_SHORT_ANSWER_WORDS } from '../../../validation/validateStudySet';
 import type { Finding } from '../analysis/lines';
+import type { Features } from '../scoring/linearModel';
 import { formatSentence } from '../text/sentences';
 import { countWords } from '../text/words';
 import { isGivenAway } from './giveaways';
 
-export const MAX_CHOICE_LENGTH = 130;
-
-/** A draft with a lower rating is asked only to fill a very short set. */
-export const MIN_RATING = 3;
-export const MIN_FILLER_RATING = 2;
+export const MAX_CHOICE_LENGTH = 150;
 export const DISTRACTOR_COUNT = 3;
 const MIN_DISTRACTOR_COUNT = 2;
 
 export type QuestionContent = Pick<StudySetQuestion, 'kind' | 'prompt' | 'choices' | 'answer'>;
-export type ExplainedContent = QuestionContent & Pick<StudySetQuestion, 'explanation'>;
+
+/** One way to ask, with what the question model needs to judge it. */
+export interface QuestionVariant {
+  content: QuestionContent & Pick<StudySetQuestion, 'explanation'>;
+  features: Features;
+}
 
 /** Something that a question could be about. */
 export interface QuestionDraft extends Finding {
   topicName: string;
-  /** How surely the question is fair and worth asking. */
-  rating: number;
+  /** True if it is asked whatever the question model says. */
+  isTrusted: boolean;
+  /** That of its card, from 0 to 1. Better drafts are tried first. */
+  quality: number;
   /**
-   * Returns null if no fair question is possible. `cycleIndex` counts the questions since the last
-   * short answer, and varies the format.
+   * Returns the fair variants, in the order of preference. `cycleIndex` counts the questions since
+   * the last short answer, and varies that order.
    */
-  writeContent: (cycleIndex: number) => ExplainedContent | null;
+  listVariants: (cycleIndex: number) => QuestionVariant[];
 }
 
 /** The app shows the first line of a prompt as an instruction. */

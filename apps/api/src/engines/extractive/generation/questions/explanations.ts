@@ -3,12 +3,12 @@ import { isAssertion } from '../text/filters';
 import { formatSentence } from '../text/sentences';
 import { getWordOverlap } from '../text/words';
 import { findNextSentence } from './clues';
-import { MIN_RATING } from './draft';
 import type { ChoiceTerm, QuizTerm } from './quizTerms';
 
 /** The app shows an explanation in a panel over the choices. */
 const MAX_LENGTH = 260;
 const MIN_CONTRAST_OVERLAP = 0.14;
+const MIN_CONTRAST_QUALITY = 0.6;
 const EXAMPLE_OPENING = /^For (?:example|instance), /;
 const BACK_REFERENCE = /\b(?:former|latter|above)\b|^[“"]/;
 
@@ -24,7 +24,8 @@ function areCounterparts(answer: QuizTerm, distractor: ChoiceTerm): boolean {
 
 function writeContrast(answer: QuizTerm, distractor: ChoiceTerm | undefined): string | undefined {
   if (!distractor?.clue || distractor.clue.wording === 'cloze') return undefined;
-  if (distractor.rating < MIN_RATING || !areCounterparts(answer, distractor)) return undefined;
+  if (distractor.quality < MIN_CONTRAST_QUALITY || !areCounterparts(answer, distractor))
+    return undefined;
   return `Don’t confuse it with “${distractor.term}”: ${distractor.clue.text}`;
 }
 

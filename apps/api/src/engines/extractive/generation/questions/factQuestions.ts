@@ -1,17 +1,16 @@
 import { groupBy, rankBy } from '../../../collections';
 import { capitalize } from '../../../titles';
+import { isMarkedQuestion } from '../analysis/facts';
 import { isNounTerm } from '../analysis/terms';
 import { formatStatement } from '../cards';
+import { listQualityLevels } from '../scoring/questionFeatures';
 import type { ConceptItem, StudyItem } from '../studyItems';
 import { BLANK } from '../text/blanks';
 import { countWords, getFirstWord } from '../text/words';
-import { rateCloze } from './clozeRating';
 import {
   buildMultipleChoice,
   buildShortAnswer,
   formatClozePrompt,
-  MIN_FILLER_RATING,
-  MIN_RATING,
   MAX_CHOICE_LENGTH,
   type QuestionContent,
   type QuestionDraft,
@@ -24,7 +23,6 @@ const MIN_TYPED_LIST_LENGTH = 3;
 const MAX_TYPED_LIST_LENGTH = 6;
 const MAX_TYPED_ITEM_WORDS = 2;
 const ORDERED_LIST = /\b(?:phases(?! of matter)|stages|steps)\b/i;
-const MARKED_QUESTION = /^(?:q|question) ?\d*[:.)]/i;
 
 type FactItem = Exclude<StudyItem, ConceptItem>;
 
@@ -106,12 +104,6 @@ function askAboutFact(
   }
 }
 
-function rateFact({ kind, prompt, source }: FactItem): number {
-  if (kind === 'cloze') return rateCloze(prompt);
-  // A question that a slide raises is often rhetorical.
-  return kind === 'question' && !MARKED_QUESTION.test(source) ? MIN_FILLER_RATING : MIN_RATING;
-}
-
 export function draftFactQuestions(items: FactItem[]): QuestionDraft[] {
   const facts = items.map((item) => ({ ...item, prompt: formatSubject(item) }));
   const factsByPeerKey = groupBy(facts, getPeerKey);
@@ -119,10 +111,16 @@ export function draftFactQuestions(items: FactItem[]): QuestionDraft[] {
     source: fact.source,
     line: fact.line,
     topicName: fact.topicName,
-    rating: rateFact(fact),
-    writeContent: (cycleIndex) => {
+    isTrusted: fact.material.style.isTerse || isMarkedQuestion(fact),
+    quality: fact.quality,
+    listVariants: (cycleIndex) => {
       const content = askAboutFact(fact, factsByPeerKey.get(getPeerKey(fact)) ?? [], cycleIndex);
-      return content && { ...content, explanation: formatStatement(fact) };
+      if (!content) return [];
+      const features = {
+        format: `${fact.kind} ${content.kind}`,
+        quality: listQualityLevels(fact.quality),
+      };
+      return [{ content: { ...content, explanation: formatStatement(fact) }, features }];
     },
   }));
 }

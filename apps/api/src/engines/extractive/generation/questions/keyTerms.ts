@@ -1,6 +1,7 @@
 import { flatMapYielding, rankBy, removeDuplicates } from '../../../collections';
 import type { MaterialAnalysis } from '../analysis/analyzeMaterial';
 import { isInExample, type Line } from '../analysis/lines';
+import type { MaterialText } from '../analysis/materialText';
 import { isClause } from '../content/claims';
 import { BLANK } from '../text/blanks';
 import { isSelfContained } from '../text/filters';
@@ -8,14 +9,13 @@ import { isEverydayTerm, isTechnicalTerm } from '../text/wordFrequency';
 import { countWords, getTermKey, mentionsTerm } from '../text/words';
 import { findKeyPhrases, listNounCompounds, type KeyPhrase } from '../topics/keyPhrases';
 import { listCategories } from './categories';
-import { rateCloze } from './clozeRating';
-import { writeClue } from './clues';
-import type { ChoiceTerm, QuizTerm } from './quizTerms';
+import { convertToQuizTerm, type ChoiceTerm, type QuizTerm } from './quizTerms';
 import { classifyTerm } from './termKinds';
 
 const MAX_TERM_COUNT = 30;
 const MAX_CHOICE_COUNT = 12;
 const MAX_LINES_PER_TERM = 40;
+const MAX_CLOZES_PER_TERM = 3;
 const SENTENCE_WORDS = { min: 7, max: 32 };
 
 /** Each ties a sentence to the speaker, the moment or the board. */
@@ -29,7 +29,7 @@ const SITUATED_PATTERNS = Object.values({
 });
 
 interface KeyTerms {
-  /** The plainest statement that uses each term. */
+  /** The first plain statements that use each term. */
   clozes: QuizTerm[];
   /** Wrong choices for a material that defines too few. */
   choices: ChoiceTerm[];
@@ -51,41 +51,41 @@ function isPlainStatement(text: string): boolean {
   );
 }
 
-function listClozes(key: string, line: Line, topicName: string): QuizTerm[] {
+function listClozes(
+  key: string,
+  line: Line,
+  topicName: string,
+  material: MaterialText,
+): QuizTerm[] {
   if (line.type === 'heading' || isInExample(line)) return [];
   return line.sentences.flatMap(({ text, source }): QuizTerm[] => {
     if (!mentionsTerm(text, key) || !isPlainStatement(text)) return [];
     const term = listNounCompounds(text).find((compound) => getTermKey(compound) === key);
     if (!term) return [];
-    const concept = { term, text, form: 'statement', isProperName: false } as const;
-    const clue = writeClue(concept);
-    if (clue?.text.split(BLANK).length !== 2) return [];
-    return [
-      {
-        ...concept,
-        kind: 'concept',
-        evidence: 'mention',
-        importance: 0,
-        source,
-        line,
-        topicName,
-        clue,
-        termKind: classifyTerm(concept),
-        categories: listCategories(term, clue.text),
-        termRating: 0,
-        rating: rateCloze(clue.text),
-      },
-    ];
+    const mention = { kind: 'concept', form: 'statement', evidence: 'mention' } as const;
+    const cloze = convertToQuizTerm({
+      ...mention,
+      term,
+      text,
+      source,
+      line,
+      topicName,
+      isProperName: false,
+      quality: 0,
+      material,
+    });
+    return cloze.clue?.text.split(BLANK).length === 2 ? [cloze] : [];
   });
 }
 
 function convertToChoice({ text: term }: KeyPhrase): ChoiceTerm {
-  const choice = { term, text: term, isProperName: false, clue: null, termRating: 0, rating: 1 };
+  const choice = { term, text: term, isProperName: false, clue: null, quality: 0 };
   return { ...choice, termKind: classifyTerm(choice), categories: listCategories(term, '') };
 }
 
 /** Finds the material's most repeated technical terms. */
-export async function findKeyTerms({ topics, concepts }: MaterialAnalysis): Promise<KeyTerms> {
+export async function findKeyTerms(analysis: MaterialAnalysis): Promise<KeyTerms> {
+  const { topics, concepts } = analysis;
   const topicNames = new Map(
     topics.flatMap(({ name, lines }) => lines.map((line) => [line, name])),
   );
@@ -102,14 +102,11 @@ export async function findKeyTerms({ topics, concepts }: MaterialAnalysis): Prom
     ({ text, mentionLines }) =>
       [...new Set(mentionLines)]
         .slice(0, MAX_LINES_PER_TERM)
-        .flatMap((line) => listClozes(getTermKey(text), line, topicNames.get(line) ?? '')),
-  );
-  const rankedClozes = removeDuplicates(
-    rankBy(clozes, ({ rating }) => rating),
-    ({ source }) => source,
+        .flatMap((line) => listClozes(getTermKey(text), line, topicNames.get(line) ?? '', analysis))
+        .slice(0, MAX_CLOZES_PER_TERM),
   );
   return {
-    clozes: removeDuplicates(rankedClozes, ({ term }) => getTermKey(term)),
+    clozes: removeDuplicates(clozes, ({ source }) => source),
     choices: keyTerms.slice(0, MAX_CHOICE_COUNT).map(convertToChoice),
   };
 }

@@ -1,42 +1,51 @@
+import { rankBy } from '../../../collections';
 import { isWeakEvidence } from '../analysis/definition';
 import { countInformativeWords } from '../analysis/informativeness';
 import { spellsOutAcronym } from '../analysis/terms';
 import { formatTerm } from '../cards';
+import {
+  getClueFeatures,
+  getDistractorFeatures,
+  listQualityLevels,
+} from '../scoring/questionFeatures';
 import { formatSentence } from '../text/sentences';
 import { countWords, getFirstWord } from '../text/words';
 import { formatChoice, formatPlural, formatSingular, isPlural } from './choiceForms';
-import { extendDescription, type Clue } from './clues';
+import { convertToDescription, extendDescription, type Clue } from './clues';
 import { isConfusable, rankDistractors } from './distractors';
 import {
   buildMultipleChoice,
   buildShortAnswer,
   DISTRACTOR_COUNT,
   formatClozePrompt,
-  MIN_RATING,
-  type ExplainedContent,
   MAX_CHOICE_LENGTH,
   type QuestionContent,
   type QuestionDraft,
+  type QuestionVariant,
 } from './draft';
 import { explainTerm } from './explanations';
 import { revealsTerm } from './giveaways';
+import { hasPlainClue } from './plainClues';
 import type { ChoiceTerm, QuizTerm } from './quizTerms';
 
 /** Wrong choices come from this many terms on each side of the one that is asked. */
 const NEIGHBOR_DISTANCE = 25;
 /** Terms beyond this rank are too unlike the answer to be plausible. */
-const CANDIDATE_COUNT = 6;
+const CANDIDATE_COUNT = 10;
 const MAX_CHOICE_LENGTH_RATIO = 2;
 const MIN_TYPED_CLUE_WORDS = 4;
 const MAX_TYPED_WORDS = 3;
 /** "Testing soil samples" and "Site B" are labels that a student would word differently. */
 const FREELY_WORDED_TERM = /^\w+ing \w+ \w+s$|^(?!vitamin)\w+ [a-d]$/i;
 
-type QuestionFormat = (
-  answer: QuizTerm,
-  clue: Clue,
-  distractors: ChoiceTerm[],
-) => QuestionContent | null;
+interface TermQuestion {
+  format: string;
+  content: QuestionContent | null;
+  /** The terms that the wrong choices stand for. */
+  distractors: ChoiceTerm[];
+}
+
+type QuestionFormat = (answer: QuizTerm, clue: Clue, candidates: ChoiceTerm[]) => TermQuestion;
 
 function writeTermPrompt(answer: QuizTerm, { text, wording }: Clue): string {
   const { context, termKind } = answer;
@@ -51,81 +60,123 @@ function writeTermPrompt(answer: QuizTerm, { text, wording }: Clue): string {
 }
 
 /** A choice that differs in number from the others, or from the sentence around a blank, stands out. */
-const askToChooseTerm: QuestionFormat = (answer, clue, distractors) => {
-  const formatNumber =
-    clue.wording === 'cloze' && isPlural(answer.term) ? formatPlural : formatSingular;
-  const choices = [answer, ...distractors.slice(0, CANDIDATE_COUNT)];
-  const arePlural = choices.slice(0, DISTRACTOR_COUNT + 1).every(({ term }) => isPlural(term));
-  const [answerChoice = '', ...wrongChoices] = choices.flatMap(
-    (choice) => (arePlural ? formatChoice(choice) : formatNumber(choice)) ?? [],
+const askToChooseTerm: QuestionFormat = (answer, clue, candidates) => {
+  const arePlural = [answer, ...candidates.slice(0, DISTRACTOR_COUNT)].every(({ term }) =>
+    isPlural(term),
   );
-  return buildMultipleChoice(writeTermPrompt(answer, clue), answerChoice, wrongChoices);
+  const needsPlural = clue.wording === 'cloze' && isPlural(answer.term);
+  const formatNumber = needsPlural ? formatPlural : formatSingular;
+  const writeChoice = (choice: ChoiceTerm): string =>
+    (arePlural ? formatChoice(choice) : formatNumber(choice)) ?? '';
+  const distractors = candidates
+    .filter((candidate) => writeChoice(candidate) !== '')
+    .slice(0, DISTRACTOR_COUNT);
+  const prompt = writeTermPrompt(answer, clue);
+  const content = buildMultipleChoice(prompt, writeChoice(answer), distractors.map(writeChoice));
+  return { format: 'chooseTerm', content, distractors };
 };
 
 const askToTypeTerm: QuestionFormat = (answer, clue) => {
-  const { term, alias, context, evidence, termKind, rating } = answer;
+  const { term, alias, context, evidence, termKind, line } = answer;
   // A synonym would be graded as wrong, and a loose description fits many answers.
   const hasOneAnswer =
     !alias &&
     !context &&
     !isWeakEvidence(evidence) &&
-    rating >= MIN_RATING &&
     !revealsTerm(clue.text, getFirstWord(term)) &&
     termKind !== 'acronym' &&
-    (termKind !== 'name' || answer.line.boldTerms.includes(term)) &&
+    (termKind !== 'name' || line.boldTerms.includes(term)) &&
     !['fragment', 'clause'].includes(clue.wording) &&
     countWords(term) <= MAX_TYPED_WORDS &&
     !FREELY_WORDED_TERM.test(term) &&
     countInformativeWords({ term, text: clue.text }) >= MIN_TYPED_CLUE_WORDS;
-  return hasOneAnswer
+  const content = hasOneAnswer
     ? buildShortAnswer(writeTermPrompt(answer, clue), formatChoice(answer))
     : null;
+  return { format: 'typeTerm', content, distractors: [] };
 };
 
-function isParallel(answerClue: Clue, clue: Clue): boolean {
-  const lengths = [answerClue.text.length, clue.text.length];
+/** A choice that is much longer or shorter than the others stands out. */
+function isParallel(description: Clue, other: Clue): boolean {
+  const lengths = [description.text.length, other.text.length];
   return (
-    clue.wording === answerClue.wording &&
+    (description.wording === 'clause') === (other.wording === 'clause') &&
     Math.max(...lengths) <=
       Math.min(MAX_CHOICE_LENGTH, MAX_CHOICE_LENGTH_RATIO * Math.min(...lengths))
   );
 }
 
-const askToChooseDefinition: QuestionFormat = (answer, answerClue, distractors) => {
-  if (answerClue.wording === 'cloze') return null;
-  const definitions = distractors
-    .slice(0, CANDIDATE_COUNT)
-    .flatMap(({ clue, rating }) =>
-      clue && rating >= MIN_RATING && isParallel(answerClue, clue) ? clue.text : [],
-    );
-  if (definitions.length < DISTRACTOR_COUNT) return null;
+const askToChooseDefinition: QuestionFormat = (answer, clue, candidates) => {
+  const description = convertToDescription(clue);
+  const parallels = candidates.flatMap((candidate) => {
+    const other = convertToDescription(candidate.clue);
+    return description && other && isParallel(description, other)
+      ? { ...candidate, clue: other }
+      : [];
+  });
+  const distractors = rankBy(parallels, (candidate) =>
+    Number(candidate.clue.wording === description?.wording),
+  ).slice(0, DISTRACTOR_COUNT);
   const prompt =
     answer.termKind === 'year'
       ? `What happened in ${answer.term}?`
       : `Which of these best describes “${formatTerm(answer)}”?`;
-  return buildMultipleChoice(prompt, answerClue.text, definitions);
+  const wrongChoices = distractors.map((distractor) => distractor.clue.text);
+  const content = description && buildMultipleChoice(prompt, description.text, wrongChoices);
+  return { format: 'chooseDefinition', content, distractors };
 };
 
 /** Questions take these formats in turn. */
 const FORMAT_CYCLE = [askToChooseTerm, askToChooseDefinition, askToChooseTerm, askToTypeTerm];
 
-function askAboutTerm(
+function listQuestions(
   answer: QuizTerm,
-  distractors: ChoiceTerm[],
+  clue: Clue,
+  candidates: ChoiceTerm[],
   cycleIndex: number,
-): QuestionContent | null {
-  if (!answer.clue) return null;
-  const hasCloseChoice = distractors
+): TermQuestion[] {
+  const { term, text } = answer;
+  // Among choices, the initials would give the answer away.
+  if (spellsOutAcronym(text, term)) {
+    const content = buildShortAnswer(`What does “${term}” stand for?`, text.replace(/\.$/, ''));
+    return [{ format: 'spellOut', content, distractors: [] }];
+  }
+  const hasCloseChoice = candidates
     .slice(0, DISTRACTOR_COUNT)
-    .some((distractor) => isConfusable(answer, distractor));
+    .some((candidate) => isConfusable(answer, candidate));
   const preferredFormat = hasCloseChoice
     ? (FORMAT_CYCLE[cycleIndex] ?? askToTypeTerm)
     : askToTypeTerm;
-  for (const askQuestion of new Set([preferredFormat, ...FORMAT_CYCLE])) {
-    const content = askQuestion(answer, answer.clue, distractors);
-    if (content) return content;
-  }
-  return null;
+  return [...new Set([preferredFormat, ...FORMAT_CYCLE])].map((askQuestion) =>
+    askQuestion(answer, clue, candidates.slice(0, CANDIDATE_COUNT)),
+  );
+}
+
+function listVariants(
+  answer: QuizTerm,
+  clue: Clue,
+  candidates: ChoiceTerm[],
+  cycleIndex: number,
+): QuestionVariant[] {
+  const clueFeatures = getClueFeatures(answer, clue);
+  const explanation = explainTerm(answer, candidates);
+  return listQuestions(answer, clue, candidates, cycleIndex).flatMap(
+    ({ format, content, distractors }) => {
+      if (!content) return [];
+      const features = {
+        format: [format, `${format} ${clue.wording}`, `${format} ${answer.termKind}`],
+        qualityByFormat: listQualityLevels(answer.quality).map((level) => `${format} ${level}`),
+        ...clueFeatures,
+        ...(distractors.length > 0 && getDistractorFeatures(answer, distractors, format)),
+      };
+      return { content: { ...content, explanation }, features };
+    },
+  );
+}
+
+function isTrusted(answer: QuizTerm): boolean {
+  const { isVocabulary, isTerse } = answer.material.style;
+  return isVocabulary || (isTerse && hasPlainClue(answer));
 }
 
 /**
@@ -137,28 +188,25 @@ export function draftTermQuestions(
   classTerms: ChoiceTerm[],
   keyTerms: ChoiceTerm[],
 ): QuestionDraft[] {
+  // A term without a card has quality 0, and is trusted only if there is nothing else to ask.
+  const hasCards = terms.some(({ quality }) => quality > 0);
   return terms.map((answer, index) => {
-    const { term, text, source, line, topicName } = answer;
-    const isSpelledOut = spellsOutAcronym(text, term);
-    const writeContent = (cycleIndex: number): ExplainedContent | null => {
-      const neighbors = terms.slice(
-        Math.max(0, index - NEIGHBOR_DISTANCE),
-        index + NEIGHBOR_DISTANCE,
-      );
-      const distractors = rankDistractors(answer, neighbors, classTerms);
-      // Among choices, the initials would give the answer away.
-      const content = isSpelledOut
-        ? buildShortAnswer(`What does “${term}” stand for?`, text.replace(/\.$/, ''))
-        : (askAboutTerm(answer, distractors, cycleIndex) ??
-          askAboutTerm(answer, rankDistractors(answer, distractors, keyTerms), cycleIndex));
-      return content && { ...content, explanation: explainTerm(answer, distractors) };
-    };
+    const { source, line, topicName, quality } = answer;
     return {
       source,
       line,
       topicName,
-      rating: isSpelledOut ? MIN_RATING : answer.rating,
-      writeContent,
+      isTrusted: (quality > 0 || !hasCards) && isTrusted(answer),
+      quality,
+      listVariants: (cycleIndex) => {
+        if (!answer.clue) return [];
+        const neighbors = terms.slice(
+          Math.max(0, index - NEIGHBOR_DISTANCE),
+          index + NEIGHBOR_DISTANCE,
+        );
+        const candidates = rankDistractors(answer, [neighbors, classTerms, keyTerms]);
+        return listVariants(answer, answer.clue, candidates, cycleIndex);
+      },
     };
   });
 }

@@ -5,15 +5,10 @@ import { BLANK } from '../text/blanks';
 import { isSelfContained } from '../text/filters';
 import { formatSentence } from '../text/sentences';
 import { countWords } from '../text/words';
-import {
-  formatClozePrompt,
-  MIN_RATING,
-  type ExplainedContent,
-  type QuestionContent,
-  type QuestionDraft,
-} from './draft';
+import { formatClozePrompt, type QuestionContent, type QuestionDraft } from './draft';
 
-const RATING = MIN_RATING + 1;
+/** A trend has no card, so this sets its rank among the drafts. */
+const DRAFT_QUALITY = 0.75;
 const MIN_SENTENCE_WORDS = 7;
 const MAX_SENTENCE_WORDS = 28;
 /** Each verb with its opposite and with the absence of a change. */
@@ -57,11 +52,15 @@ function draftFromLine(line: Line, topicName: string): QuestionDraft[] {
     const content =
       wordCount >= MIN_SENTENCE_WORDS && wordCount <= MAX_SENTENCE_WORDS && askForOutcome(text);
     if (!content) return [];
-    const writeContent = (): ExplainedContent => ({
-      ...content,
-      explanation: formatSentence(text),
-    });
-    return { source, line, topicName, rating: RATING, writeContent };
+    const variant = { content: { ...content, explanation: formatSentence(text) }, features: {} };
+    return {
+      source,
+      line,
+      topicName,
+      isTrusted: true,
+      quality: DRAFT_QUALITY,
+      listVariants: () => [variant],
+    };
   });
 }
 

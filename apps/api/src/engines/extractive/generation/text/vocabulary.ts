@@ -12,8 +12,8 @@ export const FUNCTION_WORDS = createWordSet(`
 export const ANNOTATION_LABELS = createWordSet(`
   adv advice aka aside author caution caveat code comment con conclusion corollary date demo
   description detail disadv eg ex exception exercise explanation figure finding flashcard hint ie important
-  moral name nb objective optional other overview pro ps q quote reality recap remark remember
-  reminder review setup source suggested summary title todo topic trick update warning
+  intuition moral name nb objective optional other overview pro ps q quote reality recap remark
+  remember reminder review setup source suggested summary title tldr todo topic trick update warning
 `);
 
 /** A phrase that ends in one of these is about the discussion, whatever qualifies it. */

@@ -2,21 +2,20 @@ import { expect, test } from 'vitest';
 import { buildListItem } from '../../../../../test/blocks';
 import { analyzeBlocks } from '../../../../../test/lines';
 import { listItemsBySection } from '../studyItems';
-import { MIN_RATING } from './draft';
-import { rateConcepts } from './quizTerms';
+import { hasPlainClue } from './plainClues';
+import { convertToQuizTerm } from './quizTerms';
 
-async function rateDefinition(text: string) {
+async function identifiesTerm(text: string) {
   const analysis = await analyzeBlocks(buildListItem('Loess: a deposit of fine silt'));
   const [{ items }] = listItemsBySection(analysis, analysis.topics);
-  const [{ rating }] = await rateConcepts([{ ...items[0], text }], analysis);
-  return rating;
+  return hasPlainClue(convertToQuizTerm({ ...items[0], text }));
 }
 
 test.each([
   ['a noun phrase', 'a deposit of fine silt that the wind leaves'],
   ['a predicate', 'forms when wind drops fine silt on grassland'],
 ])('%s identifies its term', async (_description, text) => {
-  expect(await rateDefinition(text)).toBeGreaterThanOrEqual(MIN_RATING);
+  expect(await identifiesTerm(text)).toBe(true);
 });
 
 test.each([
@@ -27,5 +26,5 @@ test.each([
   ['a dangling pronoun', 'the silt it leaves on the open plain'],
   ['shorthand', 'a deposit of silt -> steep cliffs -> slides'],
 ])('%s does not identify its term', async (_description, text) => {
-  expect(await rateDefinition(text)).toBeLessThan(MIN_RATING);
+  expect(await identifiesTerm(text)).toBe(false);
 });
