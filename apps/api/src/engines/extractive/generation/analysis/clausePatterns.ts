@@ -20,7 +20,7 @@ export const DEMONSTRATIVE = '(this|these|that|those|it|they|them|such)';
 const OPENING_PHRASE = `((ADP|ADV|GERUND|PAST|like|unlike) ${NON_VERB}{0,9} COMMA (for (example|instance) COMMA)?)`;
 export const CLAUSE_START = `(^ ${OPENING_PHRASE}? | ^ (SCONJ|PAST) ANY{3,25}? COMMA | COMMA (and|but) | (?<! ^) (while|whereas) | SEMICOLON | OPEN because
   | ^ ((?! example) ANY){1,4} COLON)`;
-export const CLAUSE_END = `(?= COLON? $ | SEMICOLON | COMMA (while|whereas|but|yet|so (?! that)|just as)
+export const CLAUSE_END = `(?= COLON? $ | SEMICOLON | COMMA (while|whereas|(?<! not (only|just) ANY+) but|yet|so (?! that)|just as)
   | (?<! COMMA ANY{1,2}) COMMA and (although|so|then|every | (PRON|this|${NOUN_PHRASE}) ADV? (${FINITE_VERB}|PAST)) | (COMMA|and) (it|that|they) ('s|'re) | and this (is|VERB))`;
 export const PHRASE = `(?<phrase> ANY{2,70}?) ${CLAUSE_END}`;
 

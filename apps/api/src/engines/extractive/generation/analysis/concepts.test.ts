@@ -87,6 +87,8 @@ test.each([
   ['a worked calculation', 'Discharge: 12 * 3 = 36 cubic meters'],
   ['a LaTeX formula', String.raw`Gradient: $\frac{rise}{run}$`],
   ['a version number', '2.1: the revised survey of the northern valley'],
+  ['a part of a figure', 'The red line is a curve that marks the depth of the river.'],
+  ['a label that stops in mid-sentence', 'Floods force farmers to: a move toward higher ground'],
   ['a bare classification', 'Creep is a form of erosion.'],
 ])('drops %s', async (_, text) => {
   expect(await findConcepts(buildListItem(text))).toEqual([]);
@@ -95,6 +97,12 @@ test.each([
 test.each([
   ['Levee: It holds back a river in flood', 'Levee', 'holds back a river in flood'],
   ['1.Outer core: liquid iron below the mantle', 'Outer core', 'liquid iron below the mantle'],
+  [
+    'Resilience is the ability to not only survive a flood, but also recover from it.',
+    'Resilience',
+    'the ability to not only survive a flood, but also recover from it',
+  ],
+  ['1950 - 53: a long drought on the plains', '1950 - 53', 'a long drought on the plains'],
   ['Sill: a flat intrusion | Dike: a steep intrusion', 'Sill', 'a flat intrusion'],
   [
     'This slow movement of soil down a slope is called creep.',

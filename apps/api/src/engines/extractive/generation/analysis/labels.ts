@@ -4,7 +4,7 @@ import { LIST_NOUNS } from '../text/vocabulary';
 const LABEL = String.raw`(?:[^():=]|\([^()]{0,60}\)){1,70}?`;
 const ARROW = '[=-]+>|→|⇒';
 /** The dash of a range, as in "1914 - 1918", is no separator. */
-const DASH = String.raw`—|[-–]{1,2}(?= )(?!(?<=\d{4} .) \d{4})`;
+const DASH = String.raw`—|[-–]{1,2}(?= )(?!(?<=\d{4} .) (?:\d{4}|\d\d ?:))`;
 const LABELLED_TEXT = new RegExp(
   `^(?<label>${LABEL}) ?(?:::?(?= |[A-Z][a-z])|(?<arrow>${ARROW})|=|${DASH}) ?(?<text>.+)$`,
 );

@@ -38,7 +38,7 @@ const NON_DEFINITION_PATTERNS = Object.values({
   pageNumberOrPrice: /^[$€£]?[\d,.]{0,3}%?$|^[$€£][\d,.]+$/,
   surveyResult: /^\d+% \w+/,
   example: /^(?:examples?|ex|e\.?g|step \d|purpose)\b/i,
-  unfinishedText: /(?:,| an?| the| and| or)$|…|\.\.\.|\t|\?\?/,
+  unfinishedText: /(?:,| an?| the| and| or| based on| there is)$|…|\.\.\.|\t|\?\?/,
   quotedTitle: /^[^:]{0,40}: ["“]\p{Lu}|^["“]\p{Lu}[^"”]{0,40}["”]\.?$/u,
   /** A card shows plain text. */
   latexCommand: /\\[a-z]{2}/,

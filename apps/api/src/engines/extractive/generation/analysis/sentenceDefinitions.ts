@@ -7,7 +7,7 @@ import { splitLabel } from './labels';
 import { readDescription } from './layoutRules';
 import type { SentenceContext } from './sentenceContext';
 import { selectRules, type SentenceRule } from './sentenceRules';
-import { isPlausibleTerm } from './terms';
+import { isNounTerm, isPlausibleTerm } from './terms';
 import { classifyWording } from './wording';
 
 const MAX_STATEMENT_LENGTH = 380;
@@ -125,6 +125,10 @@ function readMeaning(
 ): Meaning | null {
   if (rule.definedIn === 'nextSentence') return readNextSentence(context);
   if (context.text.endsWith('?')) return null;
+  const entry = splitLabel(context.text);
+  // The back of a card does not repeat its front as a label.
+  if (rule.evidence === 'mention' && entry?.label.replace(/ \(.*/, '') === term)
+    return isNounTerm(term) ? readPhrase(entry.text.replace(/\.$/, '')) : null;
   // The phrase before "is called" must be that verb's subject, and no clause of its own.
   const isLeadingClause =
     phrase &&

@@ -22,13 +22,15 @@ const MAX_TERM_WORDS = 6;
 const MAX_ALIAS_LENGTH = 30;
 const TERM_SPELLING = /^[\p{L}\p{N}](?:[\p{L}\p{M}\p{N} '’./&–-]|(?<! )[+#]){1,59}(?:\(\))?$/u;
 const ACRONYM = /^\p{Lu}{2,5}$/u;
-/** Labels that give a position in the material or in the calendar. */
+/** Labels that give a position in the material, in a figure or in the calendar. */
 const POSITION_PATTERNS = Object.values({
   numberedPart:
     /\b(?:step|case|example|experiment|group|part|question|problem|option|day|week|wk|lecture|lesson|unit|point|line|area|scenario|study|trial) (?:\d+|[a-z]|one|two|three|four)$/i,
   ordinalPart: /^(?:\d(?:st|nd|rd|th)|first|second|third)(?: (?:group|half|part|stage|type))?$/i,
   numberedName:
     /^(?!type|phase|stage|class|level|layer)\p{L}+ \d$|^\d(?:st|nd|rd|th) (?!amendment|law|degree|order)/iu,
+  partOfFigure:
+    /^(?:(?:black|blue|dashed|dotted|green|orange|red) (?:arrow|circle|curve|dot|ellipse|line)s?|[xy][ -]axis)$/i,
   date: new RegExp(String.raw`^${MONTH} \d+$`, 'i'),
   number: /^(?:[a-z]|l ?o ?)?\d{1,2}$|^\d+[/.]\d+$|^\d+\. /i,
 });
@@ -40,7 +42,7 @@ const LABEL_WITH_NOTE = /^(?<name>.+?) \((?<note>[^()]+)\):?$/;
 const LABEL_DECORATION =
   /^(?:what(?: is| are|['’]s) |defining |definition of |introduction to )?(?:the |an? (?!priori|posteriori))?["“]?|["”]?(?: definition| defined)?[:?]*$/gi;
 const CLAUSE = compilePattern(`
-  (?! i|us) PRON | AUX | this | these | ^ (SCONJ|CCONJ|also) | ^ (ADV|INTJ) $ | (ADP|DET|include|includes) $
+  (?! i|us) PRON | AUX | this | these | ^ (SCONJ|CCONJ|also|as) | ^ (ADV|INTJ) $ | (ADP|DET|SCONJ|to|include|includes) $
   | (VERB|PAST|GERUND|^ ADJ) DET | ^ (VERB|PAST) (ADP|to|when) | ^ ADJ about | ^ (at|for|from|with|after|before|during|in (?! vitro|vivo|situ)) ANY
 `);
 const NOUN_TERM = compilePattern(`^ the (${TERM} ((SYM|or|to) ${TERM})? | ANY) $`);
@@ -99,7 +101,9 @@ export function isNounTerm(term: string): boolean {
  */
 export function parseLabel(label: string): { term: string; alias?: string } | null {
   const { name = label, note = '' } = LABEL_WITH_NOTE.exec(label)?.groups ?? {};
-  const alias = note !== '' && note.length <= MAX_ALIAS_LENGTH ? note : undefined;
+  const isAlias =
+    note !== '' && note.length <= MAX_ALIAS_LENGTH && !/^cont(?:['’]?d|inued)?\b/i.test(note);
+  const alias = isAlias ? note : undefined;
   const term = name.trim().replace(LABEL_DECORATION, '');
   if (!isPlausibleTerm(term) || isBoilerplate(`${label}:`)) return null;
   if (ACRONYM.test(term)) return { term, alias };

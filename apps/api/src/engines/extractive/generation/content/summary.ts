@@ -7,6 +7,8 @@ import { listItemsBySection, type StudyItem } from '../studyItems';
 import { isGeneralClaim } from './claims';
 import { listClaimPoints, selectKeyPoints, type KeyPoint } from './keyPoints';
 
+/** A poorer card is kept for its term, but does not summarize anything. */
+const MIN_POINT_QUALITY = 0.5;
 const BONUS_PER_QUALITY = 0.45;
 
 /** Running text keeps its own sentence, which reads better than "term: definition". */
@@ -26,7 +28,9 @@ export async function buildSummary(analysis: MaterialAnalysis): Promise<ContentS
   const { style } = analysis;
   const content: ContentSection[] = [];
   for (const section of listItemsBySection(analysis, analysis.sections)) {
-    const { items } = section;
+    const items = section.items.filter(
+      (item) => style.isTerse || item.quality >= MIN_POINT_QUALITY,
+    );
     const candidates = [
       ...items.map((item) => restateItem(item, style)),
       ...(await listClaimPoints(section, items, style)),

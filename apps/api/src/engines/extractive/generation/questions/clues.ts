@@ -18,7 +18,7 @@ const ALIAS_BLANK = new RegExp(
   'g',
 );
 const BLANK_SUBJECT = new RegExp(
-  String.raw`^(?:(?:the|a\(n\)) )?${BLANK} (?<predicate>(?!of |in |and |or |can |may |also )\p{Ll}[^_.]+)$`,
+  String.raw`^(?:(?:the|a\(n\)) )?${BLANK} (?:is |are )?(?<predicate>(?!is |are |of |in |and |or |can |may |also )\p{Ll}[^_.]+)$`,
   'iu',
 );
 const AUTHOR_AND_YEAR = / ?\(\p{Lu}[^()]* (?:19|20)\d\d\)/gu;

@@ -32,7 +32,7 @@ export const SUBORDINATORS = createAlternation(
 );
 
 export const DANGLING_WORDS = createAlternation(
-  'if, as, and, or, the, including, that, what, where, based on, made up of, such as, vs[.]?',
+  'if, as, and, or, the, involves, includes, including, that, what, where, based on, made up of, such as, vs[.]?',
 );
 
 /** Phrases that point at the speaker, the board or the page. */
