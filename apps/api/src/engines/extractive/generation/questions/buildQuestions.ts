@@ -71,7 +71,7 @@ export function buildQuestions(
   for (const draft of rankedDrafts.slice(0, MAX_DRAFTS_PER_QUESTION * maxCount)) {
     if (questions.length >= maxCount) break;
     const variants = rateVariants(draft, questions);
-    const sureVariant = variants.find(({ quality }) => draft.isTrusted || quality >= MIN_QUALITY);
+    const sureVariant = variants.find(({ quality }) => draft.isSure ?? quality >= MIN_QUALITY);
     if (sureVariant) appendQuestion(sureVariant);
     else fillers.push(...rankBy(variants, ({ quality }) => quality).slice(0, 1));
   }

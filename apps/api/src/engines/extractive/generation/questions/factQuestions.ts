@@ -111,7 +111,7 @@ export function draftFactQuestions(items: FactItem[]): QuestionDraft[] {
     source: fact.source,
     line: fact.line,
     topicName: fact.topicName,
-    isTrusted: fact.material.style.isTerse || isMarkedQuestion(fact),
+    isSure: fact.material.style.isTerse || isMarkedQuestion(fact) ? true : undefined,
     quality: fact.quality,
     listVariants: (cycleIndex) => {
       const content = askAboutFact(fact, factsByPeerKey.get(getPeerKey(fact)) ?? [], cycleIndex);

@@ -174,9 +174,11 @@ function listVariants(
   );
 }
 
-function isTrusted(answer: QuizTerm): boolean {
+/** A term without a card has quality 0, and is sure only if there is nothing else to ask. */
+function judgeByRule(answer: QuizTerm, hasCards: boolean): boolean | undefined {
   const { isVocabulary, isTerse } = answer.material.style;
-  return isVocabulary || (isTerse && hasPlainClue(answer));
+  if (!isTerse) return undefined;
+  return (answer.quality > 0 || !hasCards) && (isVocabulary || hasPlainClue(answer));
 }
 
 /**
@@ -188,7 +190,6 @@ export function draftTermQuestions(
   classTerms: ChoiceTerm[],
   keyTerms: ChoiceTerm[],
 ): QuestionDraft[] {
-  // A term without a card has quality 0, and is trusted only if there is nothing else to ask.
   const hasCards = terms.some(({ quality }) => quality > 0);
   return terms.map((answer, index) => {
     const { source, line, topicName, quality } = answer;
@@ -196,7 +197,7 @@ export function draftTermQuestions(
       source,
       line,
       topicName,
-      isTrusted: (quality > 0 || !hasCards) && isTrusted(answer),
+      isSure: judgeByRule(answer, hasCards),
       quality,
       listVariants: (cycleIndex) => {
         if (!answer.clue) return [];

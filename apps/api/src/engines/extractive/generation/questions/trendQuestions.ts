@@ -57,7 +57,7 @@ function draftFromLine(line: Line, topicName: string): QuestionDraft[] {
       source,
       line,
       topicName,
-      isTrusted: true,
+      isSure: true,
       quality: DRAFT_QUALITY,
       listVariants: () => [variant],
     };
