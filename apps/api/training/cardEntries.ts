@@ -18,7 +18,7 @@ function joinSides({ front, back }: CardSides): string {
   return `${front} => ${back}`;
 }
 
-/** Lists every card that the card model would judge, whatever its present weights. */
+/** Lists every card that the rules propose, whatever the card model's present weights. */
 export async function listCardEntries({ passages }: Material): Promise<Entry[]> {
   const material = await readMaterialText(passages);
   const { lines, style } = material;

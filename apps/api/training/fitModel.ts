@@ -1,4 +1,5 @@
 import {
+  convertToProbability,
   listValues,
   type Features,
   type ModelFile,
@@ -15,7 +16,7 @@ export interface Example {
   /** From 0 to 1. */
   target: number;
   /** The number of examples that this one stands for. */
-  multiplicity: number;
+  sampleWeight: number;
   /** The book, course or author. */
   sourceName: string;
 }
@@ -36,7 +37,7 @@ interface Parameter {
   sourceNames: Set<string>;
 }
 
-interface Row extends Pick<Example, 'target' | 'multiplicity'> {
+interface Row extends Pick<Example, 'target' | 'sampleWeight'> {
   /** Indexes into the list of parameters. */
   indexes: number[];
 }
@@ -46,7 +47,7 @@ const BIAS_INDEX = 0;
 function indexParameters(examples: Example[]): { parameters: Parameter[]; rows: Row[] } {
   const parameters: Parameter[] = [{ name: 'bias', value: '', sourceNames: new Set() }];
   const indexesByKey = new Map<string, number>();
-  const rows = examples.map(({ features, target, multiplicity, sourceName }) => {
+  const rows = examples.map(({ features, target, sampleWeight, sourceName }) => {
     const indexes = Object.entries(features).flatMap(([name, feature]) =>
       listValues(feature).map((value) => {
         const key = `${name}=${value}`;
@@ -57,17 +58,17 @@ function indexParameters(examples: Example[]): { parameters: Parameter[]; rows: 
         return index;
       }),
     );
-    return { indexes, target, multiplicity };
+    return { indexes, target, sampleWeight };
   });
   return { parameters, rows };
 }
 
 function computeGradient(rows: Row[], weights: Float64Array, penalty: number): Float64Array {
   const gradient = weights.map((weight, index) => (index === BIAS_INDEX ? 0 : penalty * weight));
-  for (const { indexes, target, multiplicity } of rows) {
+  for (const { indexes, target, sampleWeight } of rows) {
     let logOdds = 0;
     for (const index of indexes) logOdds += weights[index] ?? 0;
-    const error = multiplicity * (1 / (1 + Math.exp(-logOdds)) - target);
+    const error = sampleWeight * (convertToProbability(logOdds) - target);
     for (const index of indexes) gradient[index] = (gradient[index] ?? 0) + error;
   }
   return gradient;
@@ -83,9 +84,10 @@ function fitWeights(allRows: Row[], isActive: boolean[], penalty: number): Float
   const momenta = new Float64Array(isActive.length);
   const variances = new Float64Array(isActive.length);
   for (let step = 0; step < STEP_COUNT; step += 1) {
-    computeGradient(rows, weights, penalty).forEach((slope, index) => {
-      const momentum = MOMENTUM_DECAY * (momenta[index] ?? 0) + (1 - MOMENTUM_DECAY) * slope;
-      const variance = VARIANCE_DECAY * (variances[index] ?? 0) + (1 - VARIANCE_DECAY) * slope ** 2;
+    computeGradient(rows, weights, penalty).forEach((derivative, index) => {
+      const momentum = MOMENTUM_DECAY * (momenta[index] ?? 0) + (1 - MOMENTUM_DECAY) * derivative;
+      const variance =
+        VARIANCE_DECAY * (variances[index] ?? 0) + (1 - VARIANCE_DECAY) * derivative ** 2;
       momenta[index] = momentum;
       variances[index] = variance;
       weights[index] =

@@ -4,7 +4,7 @@ import { listDrafts } from '../src/engines/extractive/generation/questions/listD
 import { listStudyItems } from '../src/engines/extractive/generation/studyItems';
 import type { Entry } from './verdicts';
 
-/** Lists every question that the question model would judge. They depend on the other two models. */
+/** Lists every question that the rules propose. They depend on the other two models. */
 export async function listQuestionEntries(material: Material): Promise<Entry[]> {
   const analyses = [await analyzeMaterial(material)];
   const drafts = await listDrafts(analyses, listStudyItems(analyses), { type: 'questions' });

@@ -59,9 +59,9 @@ export async function listTermExamples({
   const sourceName = name.replace(/-\d+$/, '');
   return occurrences.flatMap((occurrence, index) => {
     const { features } = occurrence;
-    if (introductions.has(occurrence)) return { features, sourceName, target: 1, multiplicity: 1 };
+    if (introductions.has(occurrence)) return { features, sourceName, target: 1, sampleWeight: 1 };
     return index % NEGATIVE_STRIDE === 0
-      ? { features, sourceName, target: 0, multiplicity: NEGATIVE_STRIDE }
+      ? { features, sourceName, target: 0, sampleWeight: NEGATIVE_STRIDE }
       : [];
   });
 }

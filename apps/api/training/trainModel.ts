@@ -13,7 +13,7 @@ import { listQuestionEntries } from './questionEntries';
 import { listTermExamples } from './termExamples';
 import { listJudgedExamples, verdictsSchema, type Entry } from './verdicts';
 
-interface Recipe {
+interface TrainingConfig {
   readExamples: (directory: string) => Promise<Example[]>;
   options: FitOptions;
 }
@@ -39,7 +39,7 @@ async function readJudgedExamples(
   return examples.flat();
 }
 
-const RECIPES = {
+const TRAINING_CONFIGS = {
   term: {
     readExamples: readGlossaryExamples,
     options: { penalty: 8, minSourceCount: 6, minWeight: 0.1 },
@@ -53,17 +53,17 @@ const RECIPES = {
       readJudgedExamples(directory, 'questions.json', listQuestionEntries),
     options: { penalty: 55, minSourceCount: 8, minWeight: 0.025 },
   },
-} satisfies Record<string, Recipe>;
+} satisfies Record<string, TrainingConfig>;
 
-export function isModelName(name: string): name is keyof typeof RECIPES {
-  return Object.hasOwn(RECIPES, name);
+export function isModelName(name: string): name is keyof typeof TRAINING_CONFIGS {
+  return Object.hasOwn(TRAINING_CONFIGS, name);
 }
 
 export async function trainModel(
-  name: keyof typeof RECIPES,
+  name: keyof typeof TRAINING_CONFIGS,
   directory: string,
 ): Promise<ModelFile> {
-  const { readExamples, options } = RECIPES[name];
+  const { readExamples, options } = TRAINING_CONFIGS[name];
   const examples = await readExamples(directory);
   const sourceCount = new Set(examples.map(({ sourceName }) => sourceName)).size;
   if (sourceCount < options.minSourceCount)

@@ -13,7 +13,7 @@ function buildExamples(word: string, target: number, sourceNames = SOURCE_NAMES)
   return sourceNames.map((sourceName) => ({
     features: { word },
     target,
-    multiplicity: 1,
+    sampleWeight: 1,
     sourceName,
   }));
 }
@@ -30,8 +30,7 @@ async function writeFiles(contentsByPath: Record<string, string>) {
 
 function writeJudgedNotes(verdictsFileName: string, verdicts, sourceNames = SOURCE_NAMES) {
   const fileNames = sourceNames.map((sourceName) => `${sourceName}__notes.txt`);
-  const notes =
-    'Levee: a low ridge of mud beside a river\nRiver trip: a long day in the cold rain';
+  const notes = 'Levee: a low ridge of mud beside a river\nField trip: a long day in the cold rain';
   return writeFiles({
     ...Object.fromEntries(fileNames.map((fileName) => [`materials/${fileName}`, notes])),
     [verdictsFileName]: JSON.stringify(
@@ -64,7 +63,7 @@ test('a value that one source has gets no weight', () => {
 test('the card model learns from the verdicts on cards', async () => {
   const directory = await writeJudgedNotes('cards.json', {
     'Levee => A low ridge of mud beside a river.': 'excellent',
-    'River trip => A long day in the cold rain.': 'delete',
+    'Field trip => A long day in the cold rain.': 'delete',
   });
 
   const { frontHead } = (await trainModel('card', directory)).weights;
@@ -76,9 +75,12 @@ test('the question model learns from the verdicts on questions', async () => {
   const directory = await writeJudgedNotes('questions.json', {
     'Which term matches this description?\nA low ridge of mud beside a river. || *Levee':
       'excellent',
+    'Which term matches this description?\nA long day in the cold rain. || *Field trip': 'delete',
   });
 
-  expect((await trainModel('question', directory)).bias).toBeGreaterThan(0);
+  const { frontHead } = (await trainModel('question', directory)).weights;
+
+  expect([frontHead.levee, frontHead.trip].map(Math.sign)).toEqual([1, -1]);
 });
 
 test('the term model learns from glossaries', async () => {

@@ -27,6 +27,6 @@ export function listJudgedExamples(
   const sourceName = fileName.replace(/__.*/, '');
   return entries.flatMap(({ text, features }) => {
     const verdict = verdictsByText.get(text);
-    return verdict ? { features, sourceName, target: TARGETS[verdict], multiplicity: 1 } : [];
+    return verdict ? { features, sourceName, target: TARGETS[verdict], sampleWeight: 1 } : [];
   });
 }

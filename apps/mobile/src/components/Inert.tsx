@@ -14,11 +14,11 @@ interface InertProps extends Pick<ViewProps, 'style' | 'children'> {
 
 /** While `isInert`, its children keep their layout, but no touch, screen reader or keyboard reaches them. */
 export function Inert({ isInert, style, children }: InertProps): ReactNode {
-  // Touch and focus follow in a background render, because that updates every control inside.
-  const ignoresInput = useDeferredValue(use(InertContext) || isInert);
+  // The focus order follows in a background render, because that updates every control inside.
+  const isUnfocusable = useDeferredValue(use(InertContext) || isInert);
   return (
-    <View aria-hidden={isInert} collapsable={false} style={[style, ignoresInput && styles.inert]}>
-      <InertContext value={ignoresInput}>{children}</InertContext>
+    <View aria-hidden={isInert} collapsable={false} style={[style, isInert && styles.inert]}>
+      <InertContext value={isUnfocusable}>{children}</InertContext>
     </View>
   );
 }

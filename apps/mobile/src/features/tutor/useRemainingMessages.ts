@@ -16,11 +16,11 @@ export function useRemainingMessages(): RemainingMessages {
   const { today } = useClock();
   const isOnline = useIsOnline();
   const [fetchUsage, { data: usage }] = generatedApi.useLazyGetTutorUsageQuery();
-  const limitedDate = limit === null ? null : today;
+  const usageDate = limit === null ? null : today;
   useFocusEffect(
     useCallback(() => {
-      if (limitedDate && isOnline) void fetchUsage();
-    }, [fetchUsage, isOnline, limitedDate]),
+      if (usageDate && isOnline) void fetchUsage();
+    }, [fetchUsage, isOnline, usageDate]),
   );
 
   const remainingCount =

@@ -10,8 +10,6 @@ import { rankDefinitions } from './ranking';
 import { measureSalience, type Salience } from './salience';
 import type { MaterialStyle } from './style';
 
-/** Bounds the work on a term that a whole book repeats. */
-export const MAX_DEFINITION_COUNT = 100;
 const SHORTLIST_SIZE = 2;
 
 /** A complete card that the card model has yet to judge. */
@@ -45,7 +43,7 @@ function selectShortlist(definitions: Definition[]): Definition[] {
 }
 
 function listAlternatives(salience: Salience, style: MaterialStyle): ConceptCandidate[][] {
-  const definitions = salience.definitions.slice(0, MAX_DEFINITION_COUNT);
+  const { definitions } = salience;
   const informative = definitions.filter(
     (definition) => isInformative(definition, style) && (salience.isBold || !isOpinion(definition)),
   );

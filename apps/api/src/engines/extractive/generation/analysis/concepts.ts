@@ -2,15 +2,11 @@ import { flatMapYielding, groupBy, rankBy } from '../../../collections';
 import { getConceptFeatures } from '../scoring/cardFeatures';
 import { predictCardQuality } from '../scoring/cardQuality';
 import { countWords, getStems, getTermKey, getWordOverlap, mentionsTerm } from '../text/words';
-import {
-  findConceptCandidates,
-  MAX_DEFINITION_COUNT,
-  type ConceptCandidate,
-} from './conceptCandidates';
+import { findConceptCandidates, type ConceptCandidate } from './conceptCandidates';
 import { isWeakEvidence, type Definition } from './definition';
 import { definesKeyTerm } from './keyTerms';
 import type { MaterialText } from './materialText';
-import { isProperName } from './salience';
+import { isProperName, MAX_DEFINITION_COUNT } from './salience';
 
 const MIN_DUPLICATE_OVERLAP = 0.4;
 

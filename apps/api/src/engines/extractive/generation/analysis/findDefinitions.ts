@@ -17,7 +17,7 @@ const predictIntroduction = createPredictor(termModel);
 
 type ScoredCandidate = TermCandidate & { probability: number };
 
-function overlaps(left: TermCandidate, right: TermCandidate): boolean {
+function hasOverlap(left: TermCandidate, right: TermCandidate): boolean {
   return left.startIndex < right.endIndex && right.startIndex < left.endIndex;
 }
 
@@ -28,7 +28,7 @@ function selectIntroducedTerms(candidates: ScoredCandidate[]): string[] {
     ({ probability }) => probability,
   );
   return likely
-    .filter((candidate) => likely.find((other) => overlaps(candidate, other)) === candidate)
+    .filter((candidate) => likely.find((other) => hasOverlap(candidate, other)) === candidate)
     .map(({ term }) => term);
 }
 

@@ -5,18 +5,18 @@ import { SIGNALS } from './signals';
 
 const BASE_MIN_QUALITY = 0.55;
 /** A set must cover every key term, so a term that stands out is kept with a poorer definition. */
-const MIN_QUALITY_OFFSETS = { marked: -0.2, repeated: -0.15, prose: 0.1, weakEvidence: 0.05 };
+const MIN_QUALITY_OFFSETS = { prominent: -0.2, repeated: -0.15, prose: 0.1, weakEvidence: 0.05 };
 const MIN_BOLD_TERM_QUALITY = 0.1;
 
-function isMarked(candidate: ConceptCandidate): boolean {
+function isProminent(candidate: ConceptCandidate): boolean {
   return SIGNALS.bold(candidate) || SIGNALS.eventOrTheory(candidate);
 }
 
 function getMinQuality(candidate: ConceptCandidate): number {
-  const { marked, repeated, prose, weakEvidence } = MIN_QUALITY_OFFSETS;
+  const { prominent, repeated, prose, weakEvidence } = MIN_QUALITY_OFFSETS;
   return (
     BASE_MIN_QUALITY +
-    (isMarked(candidate) ? marked : 0) +
+    (isProminent(candidate) ? prominent : 0) +
     (SIGNALS.repeated(candidate) ? repeated : 0) +
     (isProse(candidate.line) && !candidate.style.isSpoken ? prose : 0) +
     (isWeakEvidence(candidate.evidence) ? weakEvidence : 0)
@@ -26,7 +26,7 @@ function getMinQuality(candidate: ConceptCandidate): number {
 /** In a short note or a word list, the student has chosen the terms, and none can stand out by repetition. */
 function isChosenByStudent(candidate: ConceptCandidate): boolean {
   const { evidence, style } = candidate;
-  if (isMarked(candidate) || SIGNALS.contrasted(candidate)) return true;
+  if (isProminent(candidate) || SIGNALS.contrasted(candidate)) return true;
   if (isWeakEvidence(evidence))
     return style.isGlossary && SIGNALS.technical(candidate) && SIGNALS.opensGeneralFact(candidate);
   if (!SIGNALS.commonNoun(candidate) || SIGNALS.evaluationPoint(candidate)) return false;

@@ -5,6 +5,8 @@ import type { Line } from './lines';
 import { indexMentions, type Mention, type MentionIndex } from './mentions';
 
 const MAX_RELATED_CANDIDATE_COUNT = 3;
+/** Bounds the work on a term, or a head noun, that a whole book repeats. */
+export const MAX_DEFINITION_COUNT = 100;
 
 /** How much the whole material stresses one term. */
 export interface Salience {
@@ -51,10 +53,10 @@ export async function measureSalience(
     index.get(key)?.map(({ line }) => line) ?? [];
   return (key) => ({
     isBold: boldKeys.has(key),
-    definitions: definitionsByKey.get(key) ?? [],
+    definitions: definitionsByKey.get(key)?.slice(0, MAX_DEFINITION_COUNT) ?? [],
     headings: getLines(headingIndex, key),
     mentionLines: getLines(mentionIndex, key),
-    relatedDefinitions: compoundsByHead.get(getHeadStem(key)) ?? [],
+    relatedDefinitions: compoundsByHead.get(getHeadStem(key))?.slice(0, MAX_DEFINITION_COUNT) ?? [],
   });
 }
 

@@ -40,7 +40,7 @@ const POSSESSOR_AFTER_TERM = /(?<=^\S+(?: \S+)+) of the \p{Ll}.*/u;
 const SECOND_COPULA = /^((?:(?! that | wh).)+? and) (?:is|are)(?= )/;
 const NOUN_SUBSTITUTE = /^(?:those|one)(?= (?:that|in which|which|who|whose|where|we|you) )/;
 
-type Reading = Omit<SentenceRule, 'pattern'>;
+type RuleOptions = Omit<SentenceRule, 'pattern'>;
 type Meaning = Pick<Definition, 'text' | 'form'>;
 
 function startsWithTerm(text: string, term: string): boolean {
@@ -48,7 +48,7 @@ function startsWithTerm(text: string, term: string): boolean {
 }
 
 /** Returns the sentence with the earlier sentences that it depends on, if they fit a card. */
-function readStatement({ earlierTexts, text }: SentenceContext, rule: Reading): Meaning | null {
+function readStatement({ earlierTexts, text }: SentenceContext, rule: RuleOptions): Meaning | null {
   // An example that names its own term needs no lead-in.
   const lastText =
     rule.evidence === 'naming' ? text.replace(/^For (?:example|instance), /, '') : text;
@@ -97,7 +97,7 @@ function addArticle(noun: string): string {
 }
 
 /** "Fixed costs are those that ..." gives "costs that ...", and "This flow of ..." "the flow of ...". */
-function resolveDemonstrative(phrase: string, term: string, rule: Reading): string {
+function resolveDemonstrative(phrase: string, term: string, rule: RuleOptions): string {
   if (rule.evidence === 'naming')
     return phrase.replace(/^this (?=(?:\w+ ){1,2}(?:of|between|in|to) )/i, 'the ');
   const headNoun = / (\S+)$/.exec(term)?.[1];
@@ -120,7 +120,7 @@ function selectOwnClause(statement: string, term: string): string {
 
 function readMeaning(
   context: SentenceContext,
-  rule: Reading,
+  rule: RuleOptions,
   { term = '', phrase, predicate }: Partial<Record<string, string>>,
 ): Meaning | null {
   if (rule.definedIn === 'nextSentence') return readNextSentence(context);
@@ -171,7 +171,7 @@ function findContinuation(
 /** `groups` are those of a `SentenceRule`'s pattern. Returns no definition if they cannot fill a card. */
 export function readDefinition(
   sentence: SentenceContext,
-  rule: Reading,
+  rule: RuleOptions,
   groups: Partial<Record<string, string>>,
 ): Definition[] {
   const term = groups.term?.replace(POSSESSOR_AFTER_TERM, '') ?? '';

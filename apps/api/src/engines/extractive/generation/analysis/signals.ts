@@ -17,7 +17,10 @@ const PARTICULAR_THING = /['’]s | of the \p{Ll}/u;
 const RESTRICTIVE_CLAUSE = /^(?!the )(?:[\w,-]+ ){1,5}(?:that|who|in which|where)\b/i;
 const DEFINING_CONDITION = / (?:(?:occurs?|happens?) when|(?:is|are) responsible for) /;
 
-/** The observations that make a candidate's term more or less likely to be a key term. */
+/**
+ * The observations that make a candidate's term more or less likely to be a key term. Each key is a
+ * feature value in cardModel.json, so a change needs a new fit.
+ */
 export const SIGNALS = {
   // The term
 

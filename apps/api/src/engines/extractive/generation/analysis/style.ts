@@ -27,7 +27,7 @@ export interface MaterialStyle {
   isGlossary: boolean;
   /** A glossary of translations or in another language, whose wording the models cannot judge. */
   isVocabulary: boolean;
-  /** A short note or a word list. The models were not fitted to these. */
+  /** A short note or a word list. The models saw few of these. */
   isTerse: boolean;
   isSpoken: boolean;
   /** Too short for a key term to recur. */
@@ -49,6 +49,10 @@ function hasBoldKeyTerms(lines: Line[]): boolean {
   );
 }
 
+function isEntry({ entry }: Line): boolean {
+  return entry !== null;
+}
+
 function isVocabularyEntry({ entry }: Line): boolean {
   if (!entry) return false;
   const stems = getStems(entry.text);
@@ -68,14 +72,16 @@ export function detectStyle(lines: Line[]): MaterialStyle {
     .slice(0, SAMPLE_LINE_COUNT)
     .filter((line) => line.type !== 'heading' && !line.isSpeakerNote);
   const sentences = sample.flatMap((line) => line.sentences);
-  const length = getTextLength(sample);
-  const entryShare = getShare(sample, (line) => line.entry !== null);
-  const isVocabulary = getShare(sample, isVocabularyEntry) > MIN_VOCABULARY_SHARE;
+  const bodyLines = lines.filter((line) => line.type !== 'heading');
+  const isVocabulary = getShare(bodyLines, isVocabularyEntry) > MIN_VOCABULARY_SHARE;
   return {
-    isGlossary: entryShare >= MIN_LABELLED_SHARE,
+    isGlossary: getShare(sample, isEntry) >= MIN_LABELLED_SHARE,
     isVocabulary,
-    isTerse: length <= MAX_TERSE_LENGTH || entryShare >= MIN_WORD_LIST_SHARE || isVocabulary,
-    isBrief: length <= MAX_BRIEF_LENGTH,
+    isTerse:
+      getTextLength(bodyLines) <= MAX_TERSE_LENGTH ||
+      isVocabulary ||
+      getShare(bodyLines, isEntry) >= MIN_WORD_LIST_SHARE,
+    isBrief: getTextLength(sample) <= MAX_BRIEF_LENGTH,
     isSpoken:
       getShare(sentences, ({ source }) => CONVERSATIONAL_SENTENCE.test(source)) >=
       MIN_CONVERSATIONAL_SHARE,

@@ -5,7 +5,6 @@ import { listTermSpans, type TermSpan } from './termSpans';
 import type { WordUsage } from './wordUsage';
 
 export interface TermCandidate extends TermSpan {
-  term: string;
   features: Features;
 }
 
@@ -15,11 +14,9 @@ export function createCandidateReader(
 ): (sentence: SentenceContext) => TermCandidate[] {
   const earlierCounts = new Map<string, number>();
   return (sentence) => {
-    const { text, tokens } = sentence;
     const profile = profileSentence(sentence);
-    const candidates = listTermSpans(tokens).map((span) => ({
+    const candidates = listTermSpans(sentence).map((span) => ({
       ...span,
-      term: text.slice(tokens[span.startIndex]?.start, tokens[span.endIndex - 1]?.end),
       features: getTermFeatures(span, profile, usage, earlierCounts.get(span.key) ?? 0),
     }));
     for (const key of new Set(candidates.map((candidate) => candidate.key)))

@@ -1,3 +1,4 @@
+import type { TaggedText } from '../text/tokenPattern';
 import type { Token } from '../text/tokens';
 import { singularize } from '../text/words';
 
@@ -10,6 +11,7 @@ export interface TermSpan {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;
+  term: string;
   /** The tokens in lower case and in the singular. */
   key: string;
 }
@@ -20,16 +22,21 @@ function canContinue(tokens: Token[], index: number): boolean {
 }
 
 /** Lists overlapping spans too, since only the term model can tell where a term starts. */
-export function listTermSpans(tokens: Token[]): TermSpan[] {
-  const stems = tokens.map(({ text }) => singularize(text.toLowerCase()));
+export function listTermSpans({ text, tokens }: TaggedText): TermSpan[] {
+  const stems = tokens.map((token) => singularize(token.text.toLowerCase()));
   const spans: TermSpan[] = [];
-  for (const [startIndex, { tag }] of tokens.entries()) {
+  for (const [startIndex, { tag, start }] of tokens.entries()) {
     if (!MODIFIER_TAGS.has(tag)) continue;
     const limit = startIndex + MAX_TOKEN_COUNT;
     for (let index = startIndex; index < limit && canContinue(tokens, index); index += 1) {
       if (!HEAD_TAGS.has(tokens[index]?.tag ?? '')) continue;
       const endIndex = index + 1;
-      spans.push({ startIndex, endIndex, key: stems.slice(startIndex, endIndex).join(' ') });
+      spans.push({
+        startIndex,
+        endIndex,
+        term: text.slice(start, tokens[index]?.end),
+        key: stems.slice(startIndex, endIndex).join(' '),
+      });
     }
   }
   return spans;

@@ -177,7 +177,28 @@ describe('a prompt', () => {
   });
 });
 
+test('a description that spells out its acronym is not asked', async () => {
+  const questions = await generateQuestions(
+    buildList(
+      'GPR: ground penetrating radar that maps buried ice',
+      'DEM: a grid of ground heights over a region',
+      'XRF: a ground test that names elements by their glow',
+    ),
+  );
+
+  expect(questions.filter(({ citation }) => citation.snippet.startsWith('GPR'))).toEqual([]);
+});
+
 describe('a trend', () => {
+  test('is asked although another has the same answer', async () => {
+    const questions = await generateQuestions([
+      buildParagraph('As the depth of a mine increases, the rock temperature rises.'),
+      buildParagraph('As the slope of a river increases, the water speed rises.'),
+    ]);
+
+    expect(questions.map(({ answer }) => answer)).toEqual(['rises', 'rises']);
+  });
+
   test('is asked with its opposite among the choices', async () => {
     const question = await generateQuestion(
       'As the depth of a mine increases, the rock temperature rises.',

@@ -4,7 +4,7 @@ import type { StudySetQuestion, StudySetRequest } from '../../../studyEngine';
 import { citeFinding } from '../analysis/lines';
 import { createPredictor } from '../scoring/linearModel';
 import questionModel from '../scoring/questionModel.json';
-import { getTermKey, mentionsTerm } from '../text/words';
+import { mentionsTerm } from '../text/words';
 import type { QuestionDraft } from './draft';
 
 const MIN_QUALITY = 0.7;
@@ -23,6 +23,7 @@ const predictQuestionQuality = createPredictor(questionModel);
 
 interface RatedQuestion {
   question: StudySetQuestion;
+  subjectKey: string;
   quality: number;
 }
 
@@ -34,21 +35,26 @@ function selectDrafts(drafts: QuestionDraft[], request: StudySetRequest): Questi
 }
 
 /** Returns the draft's variants in the order of preference. */
-function rateVariants(draft: QuestionDraft, earlierQuestions: StudySetQuestion[]): RatedQuestion[] {
+function rateVariants(draft: QuestionDraft, earlierQuestions: RatedQuestion[]): RatedQuestion[] {
   const cycleIndex =
-    earlierQuestions.length - 1 - earlierQuestions.findLastIndex(({ kind }) => kind === 'short');
+    earlierQuestions.length -
+    1 -
+    earlierQuestions.findLastIndex(({ question }) => question.kind === 'short');
   return draft.listVariants(cycleIndex).map(({ content, features }) => ({
     question: { ...content, topicName: draft.topicName, citation: citeFinding(draft) },
+    subjectKey: draft.subjectKey,
     quality: predictQuestionQuality(features),
   }));
 }
 
-/** True if `earlier` asks for the same term, or shows the answer from the same sentence. */
-function repeats(question: StudySetQuestion, earlier: StudySetQuestion): boolean {
-  const isSameSentence = earlier.citation.snippet === question.citation.snippet;
-  return isSameSentence
-    ? mentionsTerm(earlier.prompt, question.answer) || earlier.answer === question.answer
-    : question.kind === earlier.kind && getTermKey(earlier.answer) === getTermKey(question.answer);
+/** True if `earlier` has the same subject, or shows the answer from the same sentence. */
+function isRepeat({ question, subjectKey }: RatedQuestion, earlier: RatedQuestion): boolean {
+  const { citation, prompt, answer } = earlier.question;
+  return (
+    earlier.subjectKey === subjectKey ||
+    (citation.snippet === question.citation.snippet &&
+      (mentionsTerm(prompt, question.answer) || answer === question.answer))
+  );
 }
 
 export function buildQuestions(
@@ -62,9 +68,9 @@ export function buildQuestions(
       ({ quality }) => quality + Math.random() * QUALITY_JITTER,
     ),
   );
-  const questions: StudySetQuestion[] = [];
-  const appendQuestion = ({ question }: RatedQuestion): void => {
-    if (!questions.some((earlier) => repeats(question, earlier))) questions.push(question);
+  const questions: RatedQuestion[] = [];
+  const appendQuestion = (question: RatedQuestion): void => {
+    if (!questions.some((earlier) => isRepeat(question, earlier))) questions.push(question);
   };
 
   const fillers: RatedQuestion[] = [];
@@ -82,5 +88,5 @@ export function buildQuestions(
     );
     if (isNeeded) appendQuestion(filler);
   }
-  return questions;
+  return questions.map(({ question }) => question);
 }

@@ -3,6 +3,7 @@ import type { Finding } from '../analysis/lines';
 import { classifyWording, type Wording } from '../analysis/wording';
 import { BLANK, maskTerm } from '../text/blanks';
 import { isAssertion } from '../text/filters';
+import { compilePattern, matchesPattern } from '../text/tokenPattern';
 import { countWords } from '../text/words';
 import { listSharedRoots, revealsTerm } from './giveaways';
 
@@ -18,9 +19,11 @@ const ALIAS_BLANK = new RegExp(
   'g',
 );
 const BLANK_SUBJECT = new RegExp(
-  String.raw`^(?:(?:the|a\(n\)) )?${BLANK} (?:is |are )?(?<predicate>(?!is |are |of |in |and |or |can |may |also )\p{Ll}[^_.]+)$`,
+  String.raw`^(?:(?:the|a\(n\)) )?${BLANK} (?:is |are )?(?<predicate>(?!is |are |can |may |also )\p{Ll}[^_.]+)$`,
   'iu',
 );
+/** In "The _____ between two plates is a fault", the subject goes on after the blank. */
+const SUBJECT_CONTINUATION = compilePattern('^ (ADP|SCONJ|CCONJ|that|which|who)');
 const AUTHOR_AND_YEAR = / ?\(\p{Lu}[^()]* (?:19|20)\d\d\)/gu;
 /** "Turning to rivers, _____ is ..." and "_____, for instance, is ..." */
 const TRANSITION = new RegExp(
@@ -86,5 +89,7 @@ export function extendDescription(definition: Definition, text: string): string 
 export function convertToDescription(clue: Clue | null): Clue | null {
   if (clue?.wording !== 'cloze') return clue;
   const predicate = BLANK_SUBJECT.exec(clue.text)?.groups?.predicate;
-  return predicate ? { text: predicate, wording: 'predicate' } : null;
+  return predicate && !matchesPattern(predicate, SUBJECT_CONTINUATION)
+    ? { text: predicate, wording: 'predicate' }
+    : null;
 }

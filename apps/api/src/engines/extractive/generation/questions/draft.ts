@@ -22,6 +22,8 @@ export interface QuestionVariant {
 /** Something that a question could be about. */
 export interface QuestionDraft extends Finding {
   topicName: string;
+  /** Equal for drafts about the same term or fact, of which a set asks one. */
+  subjectKey: string;
   /** Set where a rule decides in place of the question model. False leaves it as a filler. */
   isSure?: boolean;
   /** That of its card, from 0 to 1. Better drafts are tried first. */

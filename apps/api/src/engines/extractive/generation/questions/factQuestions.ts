@@ -111,6 +111,7 @@ export function draftFactQuestions(items: FactItem[]): QuestionDraft[] {
     source: fact.source,
     line: fact.line,
     topicName: fact.topicName,
+    subjectKey: fact.prompt,
     isSure: fact.material.style.isTerse || isMarkedQuestion(fact) ? true : undefined,
     quality: fact.quality,
     listVariants: (cycleIndex) => {

@@ -74,12 +74,12 @@ function listClozes(
       quality: 0,
       material,
     });
-    return cloze.clue?.text.split(BLANK).length === 2 ? [cloze] : [];
+    return cloze.clue?.text.split(BLANK).length === 2 ? [{ ...cloze, hasCard: false }] : [];
   });
 }
 
 function convertToChoice({ text: term }: KeyPhrase): ChoiceTerm {
-  const choice = { term, text: term, isProperName: false, clue: null, quality: 0 };
+  const choice = { term, text: term, isProperName: false, clue: null, hasCard: false, quality: 0 };
   return { ...choice, termKind: classifyTerm(choice), categories: listCategories(term, '') };
 }
 

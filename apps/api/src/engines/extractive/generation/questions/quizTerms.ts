@@ -18,6 +18,8 @@ export interface ChoiceTerm
   termKind: TermKind;
   categories: string[];
   clue: Clue | null;
+  /** False for a term that the material only repeats. Its quality is 0. */
+  hasCard: boolean;
 }
 
 export type QuizTerm = ChoiceTerm & ConceptItem;
@@ -38,6 +40,7 @@ export function readCardTerms({
       termKind: classifyTerm(card),
       categories: listCategories(card.term, clue?.text ?? ''),
       clue,
+      hasCard: true,
       quality: STORED_CARD_QUALITY,
     },
   ];
@@ -46,5 +49,5 @@ export function readCardTerms({
 export function convertToQuizTerm(concept: ConceptItem): QuizTerm {
   const clue = writeClue(concept);
   const categories = listCategories(concept.term, clue?.text ?? '');
-  return { ...concept, clue, termKind: classifyTerm(concept), categories };
+  return { ...concept, clue, termKind: classifyTerm(concept), categories, hasCard: true };
 }

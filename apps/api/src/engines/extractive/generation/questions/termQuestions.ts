@@ -9,7 +9,7 @@ import {
   listQualityLevels,
 } from '../scoring/questionFeatures';
 import { formatSentence } from '../text/sentences';
-import { countWords, getFirstWord } from '../text/words';
+import { countWords, getFirstWord, getTermKey } from '../text/words';
 import { formatChoice, formatPlural, formatSingular, isPlural } from './choiceForms';
 import { convertToDescription, extendDescription, type Clue } from './clues';
 import { isConfusable, rankDistractors } from './distractors';
@@ -24,7 +24,7 @@ import {
   type QuestionVariant,
 } from './draft';
 import { explainTerm } from './explanations';
-import { revealsTerm } from './giveaways';
+import { revealsTerm, showsInitials } from './giveaways';
 import { hasPlainClue } from './plainClues';
 import type { ChoiceTerm, QuizTerm } from './quizTerms';
 
@@ -109,7 +109,8 @@ function isParallel(description: Clue, other: Clue): boolean {
 const askToChooseDefinition: QuestionFormat = (answer, clue, candidates) => {
   const description = convertToDescription(clue);
   const parallels = candidates.flatMap((candidate) => {
-    const other = convertToDescription(candidate.clue);
+    // A sentence that only uses its term may be true of the answer too.
+    const other = candidate.hasCard ? convertToDescription(candidate.clue) : null;
     return description && other && isParallel(description, other)
       ? { ...candidate, clue: other }
       : [];
@@ -122,7 +123,10 @@ const askToChooseDefinition: QuestionFormat = (answer, clue, candidates) => {
       ? `What happened in ${answer.term}?`
       : `Which of these best describes “${formatTerm(answer)}”?`;
   const wrongChoices = distractors.map((distractor) => distractor.clue.text);
-  const content = description && buildMultipleChoice(prompt, description.text, wrongChoices);
+  const content =
+    description && wrongChoices.length === DISTRACTOR_COUNT
+      ? buildMultipleChoice(prompt, description.text, wrongChoices)
+      : null;
   return { format: 'chooseDefinition', content, distractors };
 };
 
@@ -141,6 +145,7 @@ function listQuestions(
     const content = buildShortAnswer(`What does “${term}” stand for?`, text.replace(/\.$/, ''));
     return [{ format: 'spellOut', content, distractors: [] }];
   }
+  if (answer.termKind === 'acronym' && showsInitials(clue.text, term)) return [];
   const hasCloseChoice = candidates
     .slice(0, DISTRACTOR_COUNT)
     .some((candidate) => isConfusable(answer, candidate));
@@ -174,11 +179,11 @@ function listVariants(
   );
 }
 
-/** A term without a card has quality 0, and is sure only if there is nothing else to ask. */
-function judgeByRule(answer: QuizTerm, hasCards: boolean): boolean | undefined {
+/** A term without a card is sure only if there is nothing else to ask. */
+function isSureByRule(answer: QuizTerm, hasCards: boolean): boolean | undefined {
   const { isVocabulary, isTerse } = answer.material.style;
   if (!isTerse) return undefined;
-  return (answer.quality > 0 || !hasCards) && (isVocabulary || hasPlainClue(answer));
+  return (answer.hasCard || !hasCards) && (isVocabulary || hasPlainClue(answer));
 }
 
 /**
@@ -190,14 +195,15 @@ export function draftTermQuestions(
   classTerms: ChoiceTerm[],
   keyTerms: ChoiceTerm[],
 ): QuestionDraft[] {
-  const hasCards = terms.some(({ quality }) => quality > 0);
+  const hasCards = terms.some(({ hasCard }) => hasCard);
   return terms.map((answer, index) => {
     const { source, line, topicName, quality } = answer;
     return {
       source,
       line,
       topicName,
-      isSure: judgeByRule(answer, hasCards),
+      subjectKey: getTermKey(`${answer.term} ${answer.context ?? ''}`),
+      isSure: isSureByRule(answer, hasCards),
       quality,
       listVariants: (cycleIndex) => {
         if (!answer.clue) return [];

@@ -57,6 +57,7 @@ function draftFromLine(line: Line, topicName: string): QuestionDraft[] {
       source,
       line,
       topicName,
+      subjectKey: text,
       isSure: true,
       quality: DRAFT_QUALITY,
       listVariants: () => [variant],

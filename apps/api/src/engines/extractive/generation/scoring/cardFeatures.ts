@@ -7,7 +7,7 @@ import type { MaterialText } from '../analysis/materialText';
 import { isProperName } from '../analysis/salience';
 import { listSignals } from '../analysis/signals';
 import { countWords, getFirstWord, getStems, mentionsTerm } from '../text/words';
-import { getMedium, getShape, listReached } from './featureValues';
+import { getMedium, getShape, listThresholds } from './featureValues';
 import type { Features } from './linearModel';
 import { getBackFeatures, getFrontFeatures } from './textFeatures';
 
@@ -22,14 +22,14 @@ function getLineFeatures(front: string, line: Line, { lines }: MaterialText): Fe
     lineType: isProse(line) ? 'prose' : type,
     location: passage.location?.kind,
     isSpeakerNote: line.isSpeakerNote,
-    depth: listReached(depth, [11, 12, 13]),
-    position: listReached(index / lines.length, [0.03, 0.1, 0.5, 0.9]),
-    lineCount: listReached(lines.length, [30, 80, 200]),
-    sentenceCount: listReached(sentences.length, [2, 4]),
-    columnCount: listReached(row?.cells.length ?? 0, [3, 4]),
-    childCount: listReached(children.length, [1, 3]),
-    siblingCount: listReached(siblings.length, [2, 4, 8, 16]),
-    siblingEntryShare: listReached(
+    depth: listThresholds(depth, [11, 12, 13]),
+    position: listThresholds(index / lines.length, [0.03, 0.1, 0.5, 0.9]),
+    lineCount: listThresholds(lines.length, [30, 80, 200]),
+    sentenceCount: listThresholds(sentences.length, [2, 4]),
+    columnCount: listThresholds(row?.cells.length ?? 0, [3, 4]),
+    childCount: listThresholds(children.length, [1, 3]),
+    siblingCount: listThresholds(siblings.length, [2, 4, 8, 16]),
+    siblingEntryShare: listThresholds(
       getShare(siblings, ({ entry }) => entry !== null),
       [0.2, 0.5, 0.8],
     ),
@@ -39,8 +39,8 @@ function getLineFeatures(front: string, line: Line, { lines }: MaterialText): Fe
     continuesInNextLine: /^\p{Ll}/u.test(next?.text ?? '') && /^\p{Lu}.*\p{L}$/u.test(line.text),
     parentType: parent?.type,
     parentWord: parentStems.slice(0, 8),
-    parentWordCount: listReached(parentStems.length, [2, 4, 8]),
-    parentShare: listReached(
+    parentWordCount: listThresholds(parentStems.length, [2, 4, 8]),
+    parentShare: listThresholds(
       getShare(getStems(front), (stem) => parentStems.includes(stem)),
       [0.1, 0.9],
     ),
@@ -52,14 +52,14 @@ function getSourceFeatures({ term, text, source }: ConceptCandidate): Features {
   const offset = lowerCaseSource.indexOf(term.toLowerCase());
   const features = {
     endsWithPeriod: source.endsWith('.'),
-    sourceShare: listReached((term.length + text.length) / source.length, [0.4, 0.6, 0.8, 0.95]),
+    sourceShare: listThresholds((term.length + text.length) / source.length, [0.4, 0.6, 0.8, 0.95]),
   };
   if (offset < 0) return { ...features, isTermElsewhere: true };
   const before = lowerCaseSource.slice(0, offset).match(WORD_OR_SYMBOL) ?? [];
   const after = lowerCaseSource.slice(offset + term.length).match(WORD_OR_SYMBOL) ?? [];
   return {
     ...features,
-    termOffset: listReached(before.length, [1, 2, 4, 10, 20]),
+    termOffset: listThresholds(before.length, [1, 2, 4, 10, 20]),
     wordBefore: before.slice(-1).join(' '),
     wordsBefore: before.slice(-2).join(' '),
     wordAfter: after.slice(0, 1).join(' '),
@@ -73,31 +73,31 @@ function getSalienceFeatures(candidate: ConceptCandidate): Features {
   const strongDefinitions = definitions.filter((other) => !isWeakEvidence(other.evidence));
   const probabilities = [0.003, 0.01, 0.03, 0.06, 0.1, 0.2, 0.35, 0.5, 0.7];
   return {
-    termProbability: listReached(termProbability, probabilities),
-    weakTermProbability: isWeakEvidence(evidence) && listReached(termProbability, probabilities),
-    bestTermProbability: listReached(
+    termProbability: listThresholds(termProbability, probabilities),
+    weakTermProbability: isWeakEvidence(evidence) && listThresholds(termProbability, probabilities),
+    bestTermProbability: listThresholds(
       Math.max(...definitions.map((other) => other.termProbability ?? 0)),
       probabilities,
     ),
     isProperName: isProperName(candidate, salience),
-    mentionCount: listReached(mentionLines.length, [1, 2, 3, 5, 8, 15, 30]),
-    earlierMentionCount: listReached(
+    mentionCount: listThresholds(mentionLines.length, [1, 2, 3, 5, 8, 15, 30]),
+    earlierMentionCount: listThresholds(
       mentionLines.filter(({ index, type }) => index < line.index && type !== 'heading').length,
       [1, 2, 4, 8],
     ),
-    nearbyMentionCount: listReached(
+    nearbyMentionCount: listThresholds(
       mentionLines.filter(({ index }) => Math.abs(index - line.index) <= 2).length,
       [2, 3, 5],
     ),
-    definitionCount: listReached(definitions.length, [2, 3, 5, 9]),
-    strongDefinitionCount: listReached(
+    definitionCount: listThresholds(definitions.length, [2, 3, 5, 9]),
+    strongDefinitionCount: listThresholds(
       new Set(strongDefinitions.map(({ source }) => source)).size,
       [1, 2, 3],
     ),
     otherEvidence: [...new Set(definitions.map((other) => other.evidence))].filter(
       (other) => other !== evidence,
     ),
-    relatedCount: listReached(relatedDefinitions.length, [2, 4, 8]),
+    relatedCount: listThresholds(relatedDefinitions.length, [2, 4, 8]),
   };
 }
 
@@ -112,7 +112,7 @@ export function getConceptFeatures(candidate: ConceptCandidate, material: Materi
     signalByMedium: signals.map((signal) => `${medium} ${signal}`),
     aliasShape: alias && getShape(alias),
     elaborationOpening: elaboration && getFirstWord(elaboration),
-    elaborationWordCount: listReached(elaboration ? countWords(elaboration) : 0, [1, 6, 10, 18]),
+    elaborationWordCount: listThresholds(elaboration ? countWords(elaboration) : 0, [1, 6, 10, 18]),
     elaborationHasTerm: mentionsTerm(elaboration ?? '', term),
     ...getFrontFeatures(term, material.usage),
     ...getBackFeatures(term, text, line, material.usage),
@@ -131,7 +131,7 @@ export function getFactFeatures(
     kind: [kind, `${kind} ${line.type}`],
     isRepeatedLabel: material.style.repeatedLabels.has(label),
     promptWord: getStems(prompt),
-    answerCount: listReached(answers.length, [2, 3, 4, 6]),
+    answerCount: listThresholds(answers.length, [2, 3, 4, 6]),
     ...getFrontFeatures(prompt, material.usage),
     ...getBackFeatures(prompt, answers.join('; '), line, material.usage),
     ...getLineFeatures(prompt, line, material),

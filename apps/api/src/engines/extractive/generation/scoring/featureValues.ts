@@ -2,7 +2,7 @@ import { isProse, type Line } from '../analysis/lines';
 import type { MaterialStyle } from '../analysis/style';
 
 /** Returns the thresholds that `value` reaches, so that a linear model can fit a curve. */
-export function listReached(value: number, thresholds: number[]): string[] {
+export function listThresholds(value: number, thresholds: number[]): string[] {
   return thresholds.filter((threshold) => value >= threshold).map(String);
 }
 

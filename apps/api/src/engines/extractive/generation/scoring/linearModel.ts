@@ -13,6 +13,10 @@ export function listValues(feature: Features[string]): string[] {
   return feature === undefined || feature === false ? [] : [String(feature)];
 }
 
+export function convertToProbability(logOdds: number): number {
+  return 1 / (1 + Math.exp(-logOdds));
+}
+
 /** Returns a function from features to a probability. A value without a weight has no effect. */
 export function createPredictor({ bias, weights }: ModelFile): (features: Features) => number {
   // The values are a student's words, so an object would find "constructor" in its prototype.
@@ -23,8 +27,11 @@ export function createPredictor({ bias, weights }: ModelFile): (features: Featur
   return (features) => {
     let logOdds = bias;
     for (const { name, weightsByValue } of tables) {
-      for (const value of listValues(features[name])) logOdds += weightsByValue.get(value) ?? 0;
+      const feature = features[name];
+      // Most features are one string, and need no list.
+      if (typeof feature === 'string') logOdds += weightsByValue.get(feature) ?? 0;
+      else for (const value of listValues(feature)) logOdds += weightsByValue.get(value) ?? 0;
     }
-    return 1 / (1 + Math.exp(-logOdds));
+    return convertToProbability(logOdds);
   };
 }

@@ -12,14 +12,14 @@ import {
   getWordOverlap,
   mentionsTerm,
 } from '../text/words';
-import { getMedium, listReached } from './featureValues';
+import { getMedium, listThresholds } from './featureValues';
 import type { Features } from './linearModel';
 import { getBackFeatures, getFrontFeatures } from './textFeatures';
 
 const QUALITY_THRESHOLDS = [0.1, 0.4, 0.5, 0.55, 0.6, 0.65, 0.7, 0.75, 0.8, 0.85, 0.9];
 
 export function listQualityLevels(quality: number): string[] {
-  return listReached(quality, QUALITY_THRESHOLDS);
+  return listThresholds(quality, QUALITY_THRESHOLDS);
 }
 
 function getBlankFeatures(text: string): Features {
@@ -29,7 +29,7 @@ function getBlankFeatures(text: string): Features {
   const wordsAfter = after.match(/\S+/g) ?? [];
   return {
     hasSeveralBlanks: laterParts.length > 0,
-    blankOffset: listReached(wordsBefore.length, [1, 2, 5, 12]),
+    blankOffset: listThresholds(wordsBefore.length, [1, 2, 5, 12]),
     wordBeforeBlank: wordsBefore.slice(-1).join(' '),
     wordAfterBlank: wordsAfter.slice(0, 1).join(' '),
     wordsAfterBlank: wordsAfter.slice(0, 2).join(' '),
@@ -49,14 +49,14 @@ export function getClueFeatures(answer: QuizTerm, clue: Clue): Features {
       `${medium} ${clue.wording}`,
     ],
     quality: listQualityLevels(quality),
-    termProbability: listReached(answer.termProbability ?? 0, [0.01, 0.03, 0.1, 0.2, 0.35, 0.5]),
+    termProbability: listThresholds(answer.termProbability ?? 0, [0.01, 0.03, 0.1, 0.2, 0.35, 0.5]),
     termKind,
     hasAlias: alias !== undefined,
     hasContext: context !== undefined,
     hasElaboration: answer.elaboration !== undefined,
     isBold: line.boldTerms.includes(term),
     isEntry: line.entry !== null,
-    sharedRootCount: listReached(listSharedRoots(clue.text, term).length, [1, 2]),
+    sharedRootCount: listThresholds(listSharedRoots(clue.text, term).length, [1, 2]),
     hasModifierInClue:
       term.includes(' ') && listSharedRoots(clue.text, getFirstWord(term)).length > 0,
     ...getFrontFeatures(term, material.usage),
@@ -71,7 +71,7 @@ export function getDistractorFeatures(
   format: string,
 ): Features {
   const countMatches = (isMatch: (distractor: ChoiceTerm) => boolean): string[] =>
-    listReached(distractors.filter(isMatch).length, [1, 2, 3]).flatMap((count) => [
+    listThresholds(distractors.filter(isMatch).length, [1, 2, 3]).flatMap((count) => [
       count,
       `${format} ${count}`,
     ]);
@@ -105,8 +105,8 @@ export function getDistractorFeatures(
     distantDistractors: countMatches((distractor) => getDistance(distractor) > 30),
     distractorsInClue: countMatches(({ term }) => listSharedRoots(answer.text, term).length > 0),
     distractorsNamingAnswer: countMatches(({ text }) => mentionsTerm(text, answer.term)),
-    maxOverlap: listReached(Math.max(...overlaps), [0.05, 0.1, 0.2, 0.3, 0.45]),
-    overlapShare: listReached(
+    maxOverlap: listThresholds(Math.max(...overlaps), [0.05, 0.1, 0.2, 0.3, 0.45]),
+    overlapShare: listThresholds(
       getShare(overlaps, (overlap) => overlap > 0),
       [0.3, 0.6, 1],
     ),

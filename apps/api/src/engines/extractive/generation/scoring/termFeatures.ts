@@ -4,7 +4,7 @@ import type { TermSpan } from '../analysis/termSpans';
 import { countUses, type WordUsage } from '../analysis/wordUsage';
 import { FUNCTION_WORDS } from '../text/vocabulary';
 import { getFirstWord, getTermKey } from '../text/words';
-import { getShape, listReached } from './featureValues';
+import { getShape, listThresholds } from './featureValues';
 import type { Features } from './linearModel';
 
 const CUE_DISTANCE = 6;
@@ -45,7 +45,7 @@ function joinRange(items: string[], startIndex: number, endIndex: number): strin
 
 /** `earlierCount` is the number of earlier sentences that have the span. */
 export function getTermFeatures(
-  { startIndex: start, endIndex: end, key }: TermSpan,
+  { startIndex: start, endIndex: end, term, key }: TermSpan,
   profile: SentenceProfile,
   usage: WordUsage,
   earlierCount: number,
@@ -56,10 +56,9 @@ export function getTermFeatures(
   const stems = key.split(/[ -]/);
   const head = stems.at(-1) ?? '';
   const useCount = countUses(usage, stems);
-  const term = text.slice(tokens[start]?.start, tokens[end - 1]?.end);
-  const size = String(end - start);
-  const novelty = String(Math.min(earlierCount, 3));
-  const repetition = String(Math.min(Math.floor(Math.log2(useCount || 1)), 4));
+  const tokenCount = String(end - start);
+  const earlierBucket = String(Math.min(earlierCount, 3));
+  const useBucket = String(Math.min(Math.floor(Math.log2(useCount || 1)), 4));
   const isSubject = start === 0 || (start === 1 && tags[0] === 'DET');
   const paddedKey = ` ${key} `;
   const headingMatch = headingKey === paddedKey ? 'whole' : String(headingKey.includes(paddedKey));
@@ -72,18 +71,18 @@ export function getTermFeatures(
     modifier: stems.length > 1 ? stems[0] : undefined,
     isPlural: term.endsWith('s'),
     isQuoted: /["“]/.test(text.charAt((tokens[start]?.start ?? 0) - 1)),
-    specificity: `${size} ${Math.max(...specificities.slice(start, end)).toFixed(1)}`,
+    specificity: `${tokenCount} ${Math.max(...specificities.slice(start, end)).toFixed(1)}`,
     headSpecificity: specificities[end - 1]?.toFixed(1),
 
-    usage: `${size} ${novelty} ${repetition}`,
-    earlierCount: listReached(earlierCount, [1, 2, 4, 8, 16]),
-    headCount: stems.length > 1 && listReached(usage.stemCounts.get(head) ?? 0, [2, 4, 8, 16]),
+    usage: `${tokenCount} ${earlierBucket} ${useBucket}`,
+    earlierCount: listThresholds(earlierCount, [1, 2, 4, 8, 16]),
+    headCount: stems.length > 1 && listThresholds(usage.stemCounts.get(head) ?? 0, [2, 4, 8, 16]),
     // A phrase that nearly always has the same neighbor is a part of a longer term.
     isBoundLeft:
       useCount > 1 && countUses(usage, [words[start - 1] ?? '', ...stems]) > useCount / 2,
     isBoundRight: useCount > 1 && countUses(usage, [...stems, words[end] ?? '']) > useCount / 2,
-    heading: `${headingMatch} ${novelty}`,
-    recursNearby: `${String(laterKey.includes(paddedKey))} ${novelty}`,
+    heading: `${headingMatch} ${earlierBucket}`,
+    recursNearby: `${String(laterKey.includes(paddedKey))} ${earlierBucket}`,
 
     wordBefore: joinRange(words, start - 1, start),
     wordsBefore: joinRange(words, start - 2, start),
@@ -93,16 +92,16 @@ export function getTermFeatures(
     skeletonAfter: joinRange(skeleton, end, end + 3),
     tagsAfter: joinRange(tags, end, end + 2),
     frame: `${joinRange(skeleton, start - 1, start)}_${joinRange(skeleton, end, end + 1)}`,
-    noveltyBefore: `${novelty} ${joinRange(tags, start - 1, start)}`,
-    noveltyAfter: `${novelty} ${joinRange(tags, end, end + 1)}`,
+    noveltyBefore: `${earlierBucket} ${joinRange(tags, start - 1, start)}`,
+    noveltyAfter: `${earlierBucket} ${joinRange(tags, end, end + 1)}`,
     cueBefore: words.slice(Math.max(0, start - CUE_DISTANCE), start),
     cueAfter: words.slice(end + 1, end + 1 + CUE_DISTANCE),
-    subject: isSubject && `${novelty} ${size}`,
+    subject: isSubject && `${earlierBucket} ${tokenCount}`,
     subjectVerb: isSubject && joinRange(skeleton, end, end + 2),
-    offset: listReached(start, [2, 4, 8, 16]),
-    remainder: listReached(words.length - end, [1, 3, 6, 10, 15, 25]),
+    offset: listThresholds(start, [2, 4, 8, 16]),
+    remainder: listThresholds(words.length - end, [1, 3, 6, 10, 15, 25]),
 
-    sentenceLength: listReached(words.length, [8, 12, 18, 26, 40]),
+    sentenceLength: listThresholds(words.length, [8, 12, 18, 26, 40]),
     sentenceOpening: words[0],
     sentenceTag: distinctTags,
     nextOpening: `${end === words.length ? '$' : ''}${getFirstWord(laterTexts[0] ?? '')}`,

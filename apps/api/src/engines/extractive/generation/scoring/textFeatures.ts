@@ -7,7 +7,7 @@ import { classifyTaggedWording, tagPhrase } from '../analysis/wording';
 import { tagText } from '../text/tokenPattern';
 import { isEverydayTerm, isTechnicalTerm } from '../text/wordFrequency';
 import { getContentStems, getHeadStem, getStems } from '../text/words';
-import { getShape, listReached } from './featureValues';
+import { getShape, listThresholds } from './featureValues';
 import type { Features } from './linearModel';
 
 const PLAIN_WORD = /^[("“]?[\p{L}'’-]+[)"”]?[.,;:]?$/u;
@@ -29,18 +29,18 @@ export function getFrontFeatures(front: string, usage: WordUsage): Features {
     frontLastTag: tags.at(-1),
     frontTag: [...new Set(tags)],
     frontShape: getShape(front),
-    frontWordCount: listReached(stems.length, [2, 3, 4, 5]),
-    frontLength: listReached(front.length, [3, 5, 8, 12, 20, 30]),
-    frontSpecificity: listReached(
+    frontWordCount: listThresholds(stems.length, [2, 3, 4, 5]),
+    frontLength: listThresholds(front.length, [3, 5, 8, 12, 20, 30]),
+    frontSpecificity: listThresholds(
       Math.max(...stems.map(getSpecificity)),
       [0.5, 0.6, 0.7, 0.8, 0.9, 1],
     ),
-    headSpecificity: listReached(getSpecificity(head), [0.5, 0.7, 0.9, 1]),
-    openingSpecificity: listReached(getSpecificity(firstStem), [0.5, 0.7, 0.9, 1]),
+    headSpecificity: listThresholds(getSpecificity(head), [0.5, 0.7, 0.9, 1]),
+    openingSpecificity: listThresholds(getSpecificity(firstStem), [0.5, 0.7, 0.9, 1]),
     isFrontPlural: /[^s]s$/.test(front),
     hasUnknownFrontWord: !stems.every(isEnglishWord),
-    headCount: listReached(countUses(usage, [head]), [2, 3, 5, 10, 20, 40]),
-    rarestWordCount: listReached(
+    headCount: listThresholds(countUses(usage, [head]), [2, 3, 5, 10, 20, 40]),
+    rarestWordCount: listThresholds(
       Math.min(...stems.map((stem) => countUses(usage, [stem]))),
       [2, 3, 5, 10, 20],
     ),
@@ -84,34 +84,34 @@ export function getBackFeatures(
     backTag: [...new Set(tags)],
     backTagPair: [...new Set(tags.slice(1).map((tag, index) => `${tags[index] ?? ''} ${tag}`))],
     backWord: [...new Set(tokenWords)].filter((word) => !frontStems.includes(word)),
-    backWordCount: listReached(words.length, [3, 4, 5, 6, 8, 10, 13, 17, 22, 30, 40, 50]),
-    informativeWordCount: listReached(
+    backWordCount: listThresholds(words.length, [3, 4, 5, 6, 8, 10, 13, 17, 22, 30, 40, 50]),
+    informativeWordCount: listThresholds(
       countInformativeWords({ term: front, text: back }),
       [2, 3, 4, 5, 6, 8, 11, 15],
     ),
-    nameShare: listReached(
+    nameShare: listThresholds(
       getShare(tags, (tag) => tag === 'PROPN'),
       [0.01, 0.1, 0.2, 0.4],
     ),
-    numberShare: listReached(
+    numberShare: listThresholds(
       getShare(words, (word) => /\d/.test(word)),
       [0.01, 0.1, 0.25, 0.5],
     ),
-    symbolShare: listReached(
+    symbolShare: listThresholds(
       getShare(words, (word) => !PLAIN_WORD.test(word)),
       [0.01, 0.1, 0.2, 0.4],
     ),
-    unknownShare: listReached(
+    unknownShare: listThresholds(
       getShare(stems, (stem) => !isEnglishWord(stem)),
       [0.01, 0.15, 0.3],
     ),
-    technicalShare: listReached(getShare(stems, isTechnicalTerm), [0.1, 0.25, 0.5]),
-    everydayShare: listReached(getShare(stems, isEverydayTerm), [0.4, 0.6, 0.8, 1]),
-    frontShare: listReached(
+    technicalShare: listThresholds(getShare(stems, isTechnicalTerm), [0.1, 0.25, 0.5]),
+    everydayShare: listThresholds(getShare(stems, isEverydayTerm), [0.4, 0.6, 0.8, 1]),
+    frontShare: listThresholds(
       getShare(frontStems, (stem) => stems.includes(stem)),
       [0.1, 0.6],
     ),
-    centrality: listReached(centrality, [0.5, 1, 1.5, 2, 2.5, 3, 4]),
+    centrality: listThresholds(centrality, [0.5, 1, 1.5, 2, 2.5, 3, 4]),
     opensWithFrontHead: stems.slice(0, 2).includes(getHeadStem(front)),
     hasSeveralSentences: /\. \p{Lu}/u.test(back),
     hasOpenParenthesis: back.split('(').length !== back.split(')').length,

@@ -2,7 +2,8 @@ import { getStems, singularize } from './words';
 
 export const BLANK = '_____';
 
-const WORD = /[\p{L}\p{N}+#]+/gu;
+/** The signs of "C++" and "C#" belong to the word, unlike that of "ADP+Pi". */
+const WORD = /[\p{L}\p{N}]+(?:[+#]+(?![\p{L}\p{N}]))?/gu;
 const MAX_GAP_LENGTH = 3;
 /** The choice between "a" and "an" would give away the first letter. */
 const ARTICLE_BEFORE_BLANK = new RegExp(`\\b(a)n? (?=${BLANK})`, 'gi');
@@ -12,7 +13,8 @@ function isFormOf(word: string, stem: string): boolean {
   return (
     singularize(lowerCaseWord) === stem ||
     lowerCaseWord.replace(/e?s$/, '') === stem ||
-    lowerCaseWord === `${stem}s`
+    lowerCaseWord === `${stem}s` ||
+    lowerCaseWord === stem.replace(/y$/, 'ie')
   );
 }
 
