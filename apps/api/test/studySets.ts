@@ -19,6 +19,16 @@ export const GEOLOGY_NOTES = [
   buildListItem('Gorge: a narrow valley that a river cuts through hard ground'),
 ];
 
+/** Texts that do not identify loess, each after its description. */
+export const VAGUE_LOESS_CLUES = [
+  ['a remark', 'farmers have settled on the plains for ages'],
+  ['an appraisal', 'the most fertile of the soils on the plain'],
+  ['a bare class', 'a kind of soil'],
+  ['an example', 'a bluff of 60 meters near Council Bluffs'],
+  ['a dangling pronoun', 'the silt it leaves on the open plain'],
+  ['shorthand', 'a deposit of silt -> steep cliffs -> slides'],
+];
+
 export function buildStudySetRequest(blocks: Block[], fields = {}): StudySetRequest {
   const id = randomUUID();
   const materials = [{ id, fileName: 'Geology notes.txt', passages: buildPassages(blocks, id) }];

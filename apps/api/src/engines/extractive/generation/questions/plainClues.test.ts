@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildListItem } from '../../../../../test/blocks';
 import { analyzeBlocks } from '../../../../../test/lines';
+import { VAGUE_LOESS_CLUES } from '../../../../../test/studySets';
 import { listItemsBySection } from '../studyItems';
 import { hasPlainClue } from './plainClues';
 import { convertToQuizTerm } from './quizTerms';
@@ -18,13 +19,6 @@ test.each([
   expect(await identifiesTerm(text)).toBe(true);
 });
 
-test.each([
-  ['a remark', 'farmers have settled on the plains for ages'],
-  ['an appraisal', 'the most fertile of the soils on the plain'],
-  ['a bare class', 'a kind of soil'],
-  ['an example', 'a bluff of 60 meters near Council Bluffs'],
-  ['a dangling pronoun', 'the silt it leaves on the open plain'],
-  ['shorthand', 'a deposit of silt -> steep cliffs -> slides'],
-])('%s does not identify its term', async (_description, text) => {
+test.each(VAGUE_LOESS_CLUES)('%s does not identify its term', async (_description, text) => {
   expect(await identifiesTerm(text)).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildHeading, buildListItem, buildParagraph } from '../../../../../test/blocks';
-import { buildStudySetRequest } from '../../../../../test/studySets';
+import { buildStudySetRequest, VAGUE_LOESS_CLUES } from '../../../../../test/studySets';
 import { SIGNALS } from '../analysis/signals';
 import { generateStudySet } from '../generateStudySet';
 import cardModel from './cardModel.json';
@@ -67,20 +67,16 @@ test('a long vocabulary list keeps every pair', async () => {
   expect(await listFronts(pairs.map((pair) => buildListItem(pair)))).toHaveLength(pairs.length);
 });
 
-test.each([
-  ['a remark', 'farmers have settled on the plains for ages'],
-  ['an appraisal', 'the most fertile of the soils on the plain'],
-  ['a bare class', 'a kind of soil'],
-  ['an example', 'a bluff of 60 meters near Council Bluffs'],
-  ['a dangling pronoun', 'the silt it leaves on the open plain'],
-  ['shorthand', 'a deposit of silt -> steep cliffs -> slides'],
-])('a chapter with enough definitions does not ask about %s', async (_description, text) => {
-  const { questions } = await generateSet([buildListItem(`Loess: ${text}`), ...COAST_CHAPTER], {
-    type: 'questions',
-  });
+test.each(VAGUE_LOESS_CLUES)(
+  'a chapter with enough definitions does not ask about %s',
+  async (_description, text) => {
+    const { questions } = await generateSet([buildListItem(`Loess: ${text}`), ...COAST_CHAPTER], {
+      type: 'questions',
+    });
 
-  expect(questions.filter(({ citation }) => citation.snippet.includes('Loess'))).toEqual([]);
-});
+    expect(questions.filter(({ citation }) => citation.snippet.includes('Loess'))).toEqual([]);
+  },
+);
 
 test('every signal that the card model weighs exists', () => {
   expect(Object.keys(SIGNALS)).toEqual(
